@@ -1,0 +1,33 @@
+import { z } from 'zod'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import { timestampSchema } from '../values/time'
+
+export const connectionKindSchema = z.enum([
+  'storefront',
+  'shopify',
+  'woocommerce',
+  'email',
+  'smtp',
+  'imap',
+  'sms',
+  'ai',
+])
+export type ConnectionKind = z.infer<typeof connectionKindSchema>
+
+/** What the owner may see of a connection. Its secrets are in a server-only collection. */
+export const connectionCollection = defineCollection({
+  name: 'connections',
+  noun: 'connection',
+  schema: businessRecordSchema.extend({
+    kind: connectionKindSchema,
+    publicSettings: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
+    lastSuccessAt: timestampSchema.nullable().default(null),
+    lastErrorAt: timestampSchema.nullable().default(null),
+    lastError: z.string().nullable().default(null),
+  }),
+})
+export type Connection = RecordOf<typeof connectionCollection>
+
+export function getConnectionId(businessId: string, kind: ConnectionKind): string {
+  return `${businessId}_${kind}`
+}

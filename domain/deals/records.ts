@@ -1,0 +1,20 @@
+import { z } from 'zod'
+import { customerFields } from '../members/records'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+
+export const dealStageSchema = z.enum(['lead', 'qualified', 'proposal', 'won', 'lost'])
+export type DealStage = z.infer<typeof dealStageSchema>
+
+export const dealCollection = defineCollection({
+  name: 'deals',
+  noun: 'deal',
+  schema: businessRecordSchema.extend({
+    title: z.string(),
+    ...customerFields,
+    value: z.int(),
+    stage: dealStageSchema,
+    expectedClose: z.string().nullable().default(null),
+  }),
+  getSearchFields: (deal) => [deal.title, deal.customerName],
+})
+export type Deal = RecordOf<typeof dealCollection>

@@ -1,0 +1,13 @@
+import { defineQuery } from '../query/defineQuery'
+import { emailMessageCollection, emailThreadCollection } from './records'
+
+export const emailThreadsQuery = defineQuery(emailThreadCollection, {
+  where: { folder: '==' },
+  optional: { unread: '==' },
+  orderBy: ['lastMessageAt', 'desc'],
+})
+
+export const emailMessagesQuery = defineQuery(emailMessageCollection, {
+  where: { threadId: '==' },
+  orderBy: ['createdAt', 'desc'],
+})

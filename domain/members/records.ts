@@ -1,0 +1,40 @@
+import { z } from 'zod'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import { timestampSchema } from '../values/time'
+
+export const memberCollection = defineCollection({
+  name: 'members',
+  noun: 'member',
+  schema: businessRecordSchema.extend({
+    name: z.string(),
+    email: z.string(),
+    phone: z.string().nullable().default(null),
+    tags: z.array(z.string()).default([]),
+    notes: z.string().default(''),
+    lastActiveAt: timestampSchema,
+  }),
+  getSearchFields: (member) => [member.name, member.email, member.phone, ...member.tags],
+})
+export type Member = RecordOf<typeof memberCollection>
+
+export const activityCollection = defineCollection({
+  name: 'activities',
+  noun: 'activity',
+  schema: businessRecordSchema.extend({
+    /** Null for a guest, such as an order without an email address. */
+    memberId: z.string().nullable(),
+    customerName: z.string().default(''),
+    kind: z.enum(['order', 'ticket', 'chat', 'invoice', 'email']),
+    refId: z.string(),
+    summary: z.string(),
+    at: timestampSchema,
+  }),
+})
+export type Activity = RecordOf<typeof activityCollection>
+
+/** A record's link to its member, with a copy of the details that outlives the member. */
+export const customerFields = {
+  memberId: z.string().nullable().default(null),
+  customerName: z.string().default(''),
+  customerEmail: z.string().nullable().default(null),
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod'
+import { timestampSchema } from '../values/time'
+
+export const storedRecordSchema = z.object({
+  id: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+})
+export const businessRecordSchema = storedRecordSchema.extend({ businessId: z.string() })
+
+export type StoredRecord = z.infer<typeof storedRecordSchema>
+
+/** A record without the fields that `ChangeSet` maintains. */
+export type RecordFields<R> = Omit<R, keyof z.infer<typeof businessRecordSchema>>
+
+export interface Collection<R extends StoredRecord = StoredRecord, Input = unknown> {
+  name: string
+  /** What users call one record, for messages such as "This ticket no longer exists." */
+  noun: string
+  /** A field added after a release needs a default, so that stored documents still parse. */
+  schema: z.ZodType<R, Input>
+  /** A server-only collection. Its records are never returned to a client. */
+  isPrivate?: boolean
+  /** Makes the collection searchable by these values. */
+  getSearchFields?(record: R): (string | null)[]
+}
+
+export function defineCollection<R extends StoredRecord, Input>(
+  collection: Collection<R, Input>,
+): Collection<R, Input> {
+  return collection
+}
+
+export type RecordOf<C extends Collection> = z.output<C['schema']>
+
+/** A collection and a record id. An absent id stands for an unset optional reference. */
+export type RecordReference = readonly [Collection, string | null | undefined]
+
+export function getRecordPath(collection: Collection, id: string): string {
+  return `${collection.name}/${id}`
+}

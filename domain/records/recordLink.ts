@@ -1,0 +1,21 @@
+import { z } from 'zod'
+import { idSchema } from '../values/ids'
+
+/** Points to a record that has a screen of its own. */
+export const recordLinkSchema = z.object({
+  kind: z.enum([
+    'member',
+    'ticket',
+    'email',
+    'chat',
+    'order',
+    'cart',
+    'invoice',
+    'deal',
+    'task',
+    'event',
+  ]),
+  id: idSchema,
+})
+export type RecordLink = z.infer<typeof recordLinkSchema>
+export type RecordKind = RecordLink['kind']

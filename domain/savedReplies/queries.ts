@@ -1,0 +1,7 @@
+import { defineQuery } from '../query/defineQuery'
+import { savedReplyCollection } from './records'
+
+export const savedRepliesQuery = defineQuery(savedReplyCollection, {
+  optional: { channels: 'array-contains' },
+  orderBy: ['title', 'asc'],
+})

@@ -1,0 +1,17 @@
+import { z } from 'zod'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+
+export const replyChannelSchema = z.enum(['ticket', 'chat', 'sms'])
+export type ReplyChannel = z.infer<typeof replyChannelSchema>
+
+export const savedReplyCollection = defineCollection({
+  name: 'savedReplies',
+  noun: 'saved reply',
+  schema: businessRecordSchema.extend({
+    title: z.string(),
+    body: z.string(),
+    channels: z.array(replyChannelSchema),
+  }),
+  getSearchFields: (reply) => [reply.title, reply.body],
+})
+export type SavedReply = RecordOf<typeof savedReplyCollection>

@@ -1,0 +1,12 @@
+import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
+import { membershipCollection } from './records'
+
+/** The most staff in one business, and the most businesses for one user. One page holds them. */
+export const MAX_MEMBERSHIP_COUNT = 50
+
+export const staffQuery = defineQuery(membershipCollection, { orderBy: ['displayName', 'asc'] })
+
+export const userMembershipsQuery = defineGlobalQuery(membershipCollection, {
+  where: { userId: '==' },
+  orderBy: ['createdAt', 'asc'],
+})

@@ -1,0 +1,23 @@
+import { z } from 'zod'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import { recordLinkSchema } from '../records/recordLink'
+
+export const taskStatusSchema = z.enum(['todo', 'doing', 'done'])
+export type TaskStatus = z.infer<typeof taskStatusSchema>
+
+export const OPEN_TASK_STATUSES: TaskStatus[] = ['todo', 'doing']
+
+export const taskCollection = defineCollection({
+  name: 'tasks',
+  noun: 'task',
+  schema: businessRecordSchema.extend({
+    title: z.string(),
+    assigneeId: z.string().nullable().default(null),
+    dueDate: z.string().nullable().default(null),
+    status: taskStatusSchema,
+    /** The record from which the task was made. */
+    link: recordLinkSchema.nullable().default(null),
+  }),
+  getSearchFields: (task) => [task.title],
+})
+export type Task = RecordOf<typeof taskCollection>

@@ -1,0 +1,12 @@
+import { defineQuery } from '../query/defineQuery'
+import { ticketCollection, ticketMessageCollection } from './records'
+
+export const ticketsQuery = defineQuery(ticketCollection, {
+  optional: { status: '==', priority: '==', assigneeId: '==' },
+  orderBy: ['lastMessageAt', 'desc'],
+})
+
+export const ticketMessagesQuery = defineQuery(ticketMessageCollection, {
+  where: { ticketId: '==' },
+  orderBy: ['createdAt', 'desc'],
+})
