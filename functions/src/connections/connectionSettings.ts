@@ -1,0 +1,92 @@
+import { z } from 'zod'
+import { businessCollection } from '../../../domain/businesses/records'
+import {
+  connectionCollection,
+  getConnectionId,
+  type ConnectionKind,
+} from '../../../domain/connections/records'
+import {
+  connectionSettingsSchema,
+  SECRET_SETTINGS,
+  type ConnectionSettings,
+} from '../../../domain/connections/settings'
+import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { readRecord } from '../database/readRecords'
+import type { Transaction } from '../database/Transaction'
+import { decryptJson, encryptJson } from '../security/encryption'
+import type { ServerAdapters } from '../server'
+
+const connectionSecretCollection = defineCollection({
+  name: 'connectionSecrets',
+  noun: 'connection',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({ ciphertext: z.string() }),
+})
+
+/** Returns the decrypted settings, or undefined if the business has no such connection. */
+export async function readConnectionSettings<Kind extends ConnectionKind>(
+  server: ServerAdapters,
+  businessId: string,
+  kind: Kind,
+): Promise<ConnectionSettings<Kind> | undefined> {
+  const id = getConnectionId(businessId, kind)
+  const secret = await readRecord(server.firestore, businessId, connectionSecretCollection, id)
+  if (!secret) return undefined
+  const settings = decryptJson(
+    server.getMasterKey(),
+    `connection ${id}`,
+    secret.ciphertext,
+    connectionSettingsSchema,
+  )
+  return settings && hasKind(settings, kind) ? settings : undefined
+}
+
+function hasKind<Kind extends ConnectionKind>(
+  settings: ConnectionSettings,
+  kind: Kind,
+): settings is ConnectionSettings<Kind> {
+  return settings.kind === kind
+}
+
+export async function storeConnection(
+  transaction: Transaction,
+  masterKey: string,
+  settings: ConnectionSettings,
+): Promise<void> {
+  const { kind, ...values } = settings
+  const id = await loadConnection(transaction, kind)
+  const publicEntries = Object.entries(values).filter(([name]) => !SECRET_SETTINGS.includes(name))
+  transaction.upsert(connectionCollection, id, {
+    kind,
+    publicSettings: Object.fromEntries(publicEntries),
+    lastSuccessAt: null,
+    lastErrorAt: null,
+    lastError: null,
+  })
+  transaction.upsert(connectionSecretCollection, id, {
+    ciphertext: encryptJson(masterKey, `connection ${id}`, settings),
+  })
+  const connectedKinds = [...new Set([...transaction.getBusiness().connectedKinds, kind])]
+  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
+}
+
+export async function deleteConnection(
+  transaction: Transaction,
+  kind: ConnectionKind,
+): Promise<void> {
+  const id = await loadConnection(transaction, kind)
+  transaction.delete(connectionCollection, id)
+  transaction.delete(connectionSecretCollection, id)
+  const connectedKinds = transaction.getBusiness().connectedKinds.filter((other) => other !== kind)
+  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
+}
+
+/** Loads both documents of the connection, and returns their common id. */
+async function loadConnection(transaction: Transaction, kind: ConnectionKind): Promise<string> {
+  const id = getConnectionId(transaction.businessId, kind)
+  await transaction.loadAll([
+    [connectionCollection, id],
+    [connectionSecretCollection, id],
+  ])
+  return id
+}

@@ -1,0 +1,3 @@
+import type { ServerArea } from '../area'
+
+export const invoicesArea: ServerArea = {}

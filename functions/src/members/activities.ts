@@ -1,0 +1,31 @@
+import { activityCollection, type Activity } from '../../../domain/members/records'
+import type { RecordFields, RecordReference } from '../../../domain/records/collection'
+import { deriveId } from '../database/deriveId'
+import type { Transaction } from '../database/Transaction'
+
+type ActivityKey = Pick<Activity, 'kind' | 'refId'>
+
+function getActivityId(businessId: string, { kind, refId }: ActivityKey): string {
+  return deriveId(businessId, 'activity', kind, refId)
+}
+
+/** Add it to a `loadAll` to save `saveActivity` a round trip. */
+export function getActivityReference(businessId: string, key: ActivityKey): RecordReference {
+  return [activityCollection, getActivityId(businessId, key)]
+}
+
+/** Creates or replaces the one timeline entry of the record `refId`. */
+export async function saveActivity(
+  transaction: Transaction,
+  activity: RecordFields<Activity>,
+): Promise<void> {
+  const id = getActivityId(transaction.businessId, activity)
+  await transaction.load(activityCollection, id)
+  transaction.upsert(activityCollection, id, activity)
+}
+
+export async function deleteActivity(transaction: Transaction, key: ActivityKey): Promise<void> {
+  const id = getActivityId(transaction.businessId, key)
+  await transaction.load(activityCollection, id)
+  transaction.delete(activityCollection, id)
+}

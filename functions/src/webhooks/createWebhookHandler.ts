@@ -1,0 +1,59 @@
+import { Refusal } from '../../../domain/refusal'
+import { newIdSchema } from '../../../domain/values/ids'
+import { readConnectionSettings } from '../connections/connectionSettings'
+import { recordConnectionStatus } from '../connections/recordConnectionStatus'
+import {
+  getClientAddress,
+  getRequestBody,
+  HttpError,
+  withErrorResponses,
+  type HttpHandler,
+} from '../http/httpHandler'
+import { createRateLimiter } from '../limits/rateLimiter'
+import type { ServerAdapters } from '../server'
+import type { WebhookRequest, WebhookSource } from './webhookSource'
+
+/** For each client address and business, so that a stranger cannot use up a storefront's limit. */
+const MAX_REQUESTS_PER_MINUTE = 12_000
+
+export function createWebhookHandler(
+  server: ServerAdapters,
+  sources: WebhookSource[],
+): HttpHandler {
+  const limiter = createRateLimiter(MAX_REQUESTS_PER_MINUTE)
+
+  return withErrorResponses(async (httpRequest, response) => {
+    const [businessId = '', kind] = httpRequest.path.split('/').filter(Boolean).slice(-2)
+    const source = sources.find((candidate) => candidate.kind === kind)
+    if (!source) throw new HttpError(404, 'The path must be /webhooks/<businessId>/<source>')
+    if (httpRequest.method !== 'POST') throw new HttpError(405, 'The method must be POST')
+    await limiter.consume(`${getClientAddress(httpRequest)} ${businessId}`)
+
+    const request: WebhookRequest = {
+      body: getRequestBody(httpRequest, source.maxBodyBytes),
+      getHeader: (name) => httpRequest.get(name),
+    }
+    if (source.isPing?.(request)) {
+      response.json({ ignored: true })
+      return
+    }
+
+    const settings = newIdSchema.safeParse(businessId).success
+      ? await readConnectionSettings(server, businessId, source.kind)
+      : undefined
+    if (!settings || !source.verify(request, settings.secret)) {
+      throw new HttpError(401, 'Unauthorized')
+    }
+
+    const result = await source
+      .ingest(request, server, businessId)
+      .catch(async (error: unknown) => {
+        if (error instanceof Refusal) {
+          await recordConnectionStatus(server, businessId, source.kind, error.message)
+        }
+        throw error
+      })
+    await recordConnectionStatus(server, businessId, source.kind, null)
+    response.json(result)
+  })
+}

@@ -1,0 +1,42 @@
+import type { ConnectionKind } from '../../../domain/connections/records'
+import type { ConnectionSettings } from '../../../domain/connections/settings'
+import { Refusal } from '../../../domain/refusal'
+import type { ServerAdapters } from '../server'
+
+export const MAX_JSON_WEBHOOK_BYTES = 1024 * 1024
+
+export type WebhookKind = Extract<ConnectionSettings<ConnectionKind>, { secret: string }>['kind']
+
+export interface WebhookRequest {
+  body: Buffer
+  getHeader(name: string): string | undefined
+}
+
+/** The record that holds the event, or a note that Tilldesk has no use for it. */
+export type WebhookResult = { collection: string; id: string } | { ignored: true }
+
+/** One format that `POST /webhooks/<businessId>/<kind>` accepts. */
+export interface WebhookSource {
+  kind: WebhookKind
+  maxBodyBytes: number
+  /** Whether this is an unsigned reachability check, which gets 200 and has no effect. */
+  isPing?(request: WebhookRequest): boolean
+  verify(request: WebhookRequest, secret: string): boolean
+  /** Resolves after the write. An `invalid-argument` refusal becomes a 400. */
+  ingest(
+    request: WebhookRequest,
+    server: ServerAdapters,
+    businessId: string,
+  ): Promise<WebhookResult>
+}
+
+export function parseJsonBody(
+  body: Buffer,
+  parse: (text: string) => unknown = JSON.parse,
+): unknown {
+  try {
+    return parse(new TextDecoder().decode(body))
+  } catch {
+    throw new Refusal('invalid-argument', 'The body is not valid JSON')
+  }
+}
