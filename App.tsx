@@ -1,0 +1,49 @@
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactElement } from 'react'
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { FatalErrorScreen } from './src/components/FatalErrorScreen'
+import { ToastHost } from './src/components/ToastHost'
+import { DependenciesContext, type AppDependencies } from './src/dependencies'
+import { RootNavigator } from './src/navigation/RootNavigator'
+import { colors } from './src/theme'
+
+interface AppProps {
+  dependencies: AppDependencies
+}
+
+export function App({ dependencies }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <DependenciesContext value={dependencies}>
+              <RootNavigator />
+            </DependenciesContext>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ErrorBoundary>
+    </GestureHandlerRootView>
+  )
+}
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <FatalErrorScreen
+      title="Something went wrong"
+      explanation="Your drafts and unsent changes are safe on this phone."
+      action={{ label: 'Restart Tilldesk', onPress: resetErrorBoundary }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+})

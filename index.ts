@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import * as SplashScreen from 'expo-splash-screen'
+import { initializeApp } from 'firebase/app'
+import { getReactNativePersistence } from 'firebase/auth'
+import { createElement, type ReactElement } from 'react'
+import { App } from './App'
+import { getFunctionsOrigin } from './domain/functionsOrigin'
+import { FatalErrorScreen } from './src/components/FatalErrorScreen'
+import { createFirebaseClient } from './src/services/firebaseClient'
+import { readFirebaseSettings } from './src/services/firebaseSettings'
+import { deviceNetworkMonitor } from './src/services/networkMonitor'
+
+function createRootElement(): ReactElement {
+  const { options, missingNames } = readFirebaseSettings()
+  if (missingNames.length > 0) {
+    return createElement(FatalErrorScreen, {
+      title: 'Firebase is not set up',
+      explanation: `Set these variables and build the app again:\n${missingNames.join('\n')}`,
+    })
+  }
+  void SplashScreen.preventAutoHideAsync()
+  const firebase = createFirebaseClient(
+    initializeApp(options),
+    getReactNativePersistence(AsyncStorage),
+    getFunctionsOrigin(options.projectId),
+  )
+  return createElement(App, {
+    dependencies: { firebase, storage: AsyncStorage, network: deviceNetworkMonitor },
+  })
+}
+
+const rootElement = createRootElement()
+registerRootComponent(() => rootElement)

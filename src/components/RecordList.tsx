@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react'
+import { FlatList, StyleSheet } from 'react-native'
+import type { ListState } from '../store/hooks/useRecordList'
+import { spacing } from '../theme'
+import { Banner } from './Banner'
+import { Button } from './Button'
+import type { EmptyStateProps } from './EmptyState'
+import { ListPlaceholder } from './ListPlaceholder'
+import { useRefreshControl } from './useRefreshControl'
+
+const INITIAL_ROW_COUNT = 8
+
+interface RowSlotProps {
+  record: { id: string }
+  renderRow(record: { id: string }): ReactElement
+}
+
+const RowSlot = memo(function RowSlot({ record, renderRow }: RowSlotProps): ReactElement {
+  return renderRow(record)
+})
+
+interface RecordListProps<R> {
+  list: ListState<R>
+  /** Keep it stable (module level or `useCallback`): then only a changed record's row renders. */
+  renderRow: (record: R) => ReactElement
+  empty: EmptyStateProps
+  /** Shown before the first record, which is at the bottom of an inverted list. */
+  header?: ReactElement
+  /** For a thread: the first record, the newest, is at the bottom and in view. */
+  isInverted?: boolean
+  /** For `ListItem` rows in a sheet: no padding and no gaps. */
+  isFlush?: boolean
+}
+
+/** The frame of every list: virtualised, with paging, pull to refresh and the four states. */
+export function RecordList<R extends { id: string }>({
+  list,
+  renderRow,
+  empty,
+  header,
+  isInverted = false,
+  isFlush = false,
+}: RecordListProps<R>): ReactElement {
+  const refreshControl = useRefreshControl(list.refresh)
+  const hasRecords = list.records.length > 0
+  return (
+    <FlatList
+      data={list.records}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => <RowSlot record={item} renderRow={renderRow} />}
+      inverted={isInverted && hasRecords}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}
+      ListFooterComponent={<ListFooter list={list} />}
+      onEndReached={hasRecords ? list.loadMore : undefined}
+      onEndReachedThreshold={1}
+      refreshControl={isInverted ? undefined : refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !isFlush && styles.padded]}
+    />
+  )
+}
+
+function ListFooter({ list }: { list: ListState<unknown> }): ReactElement | null {
+  if (list.status === 'error' && list.records.length > 0) {
+    const action = { label: 'Try again', onPress: list.refresh }
+    return <Banner tone="red" message="This list could not be updated." action={action} />
+  }
+  return list.hasMore ? <Button variant="plain" label="Load more" onPress={list.loadMore} /> : null
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+})

@@ -1,0 +1,19 @@
+import { createContext } from 'react'
+import type { FirebaseClient } from './services/firebaseClient'
+import type { NetworkMonitor } from './services/networkMonitor'
+import { useRequiredContext } from './store/useRequiredContext'
+import type { KeyValueStorage } from './store/UserStorage'
+
+/** The outside dependencies that an entry point passes to `App`. */
+export interface AppDependencies {
+  firebase: FirebaseClient
+  storage: KeyValueStorage
+  network: NetworkMonitor
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null)
+DependenciesContext.displayName = 'DependenciesContext'
+
+export function useDependencies(): AppDependencies {
+  return useRequiredContext(DependenciesContext)
+}

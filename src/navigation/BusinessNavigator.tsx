@@ -1,0 +1,62 @@
+import { useNavigationContainerRef } from '@react-navigation/native'
+import { useEffect, useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { BusinessContext, createStaffQuery, type BusinessAccess } from '../store/hooks/useBusiness'
+import { useSession } from '../store/hooks/useSession'
+import { AppStack } from './AppStack'
+import { AREAS } from './areas'
+import { createSectionParams, RECORD_KINDS } from './links'
+import type { Routes } from './routes'
+import { TabNavigator } from './TabNavigator'
+import { usePrefetch } from './usePrefetch'
+
+const SCREENS = [
+  { Tabs: TabNavigator },
+  ...AREAS.map((area) => ({ ...area.screens, ...area.accountScreens })),
+]
+const MODALS = AREAS.map((area) => area.modals ?? {})
+
+interface BusinessNavigatorProps {
+  access: BusinessAccess
+}
+
+/** Every screen of one business. Key it by the business id, so that no state crosses a switch. */
+export function BusinessNavigator({ access }: BusinessNavigatorProps): ReactElement {
+  const session = useSession()
+  const businessId = access.business.id
+  const navigationRef = useNavigationContainerRef<Routes>()
+  const [isReady, setIsReady] = useState(false)
+  const requestedLink = useStore(session.state, (state) =>
+    state.selectedBusinessId === businessId ? state.requestedLink : null,
+  )
+
+  usePrefetch(access)
+
+  useEffect(() => session.watchList(createStaffQuery(businessId)), [session, businessId])
+
+  useEffect(() => {
+    if (!isReady || !requestedLink) return
+    session.state.setState({ requestedLink: null })
+    const { routeName, sectionId } = RECORD_KINDS[requestedLink.kind]
+    // Back leads from the record to its list.
+    navigationRef.resetRoot({
+      index: 1,
+      routes: [
+        { name: 'Tabs', params: createSectionParams(sectionId) },
+        { name: routeName, params: { id: requestedLink.id } },
+      ],
+    })
+  }, [session, navigationRef, isReady, requestedLink])
+
+  return (
+    <BusinessContext value={access}>
+      <AppStack
+        initialRouteName="Tabs"
+        ref={navigationRef}
+        screens={SCREENS}
+        modals={MODALS}
+        onReady={() => setIsReady(true)}
+      />
+    </BusinessContext>
+  )
+}

@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react'
+import { AppState } from 'react-native'
+import { useStore } from 'zustand'
+import { useBusinesses } from '../store/hooks/useBusinesses'
+import { useSession } from '../store/hooks/useSession'
+import { AppStack } from './AppStack'
+import { AREAS } from './areas'
+import { BusinessNavigator } from './BusinessNavigator'
+
+const ACCOUNT_SCREENS = AREAS.map((area) => area.accountScreens ?? {})
+
+/** Shows the selected business, or the business picker while there is none. */
+export function SignedInNavigator(): ReactElement {
+  const session = useSession()
+  const selectedId = useStore(session.state, (state) => state.selectedBusinessId)
+  const access = useBusinesses().businesses.find(({ business }) => business.id === selectedId)
+
+  useEffect(() => {
+    // The system may end a backgrounded app before the next scheduled save.
+    const subscription = AppState.addEventListener('change', () => session.cache.save())
+    return () => subscription.remove()
+  }, [session])
+
+  if (!access) return <AppStack initialRouteName="BusinessPicker" screens={ACCOUNT_SCREENS} />
+  return <BusinessNavigator key={access.business.id} access={access} />
+}

@@ -1,0 +1,40 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { SyncStatusBar } from '../components/SyncStatusBar'
+import { colors } from '../theme'
+import type { Section } from './area'
+import { BusinessHeader } from './BusinessHeader'
+import type { TabRoutes } from './routes'
+import { SectionPills } from './SectionPills'
+
+interface TabScreenProps extends BottomTabScreenProps<TabRoutes> {
+  sections: Section[]
+}
+
+export function TabScreen({ sections, route, navigation }: TabScreenProps): ReactElement {
+  const { sectionId, filter, requestId } = route.params ?? {}
+  const section = sections.find(({ id }) => id === sectionId) ?? sections[0]
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <View style={styles.header}>
+        <BusinessHeader />
+        {section && sections.length > 1 && (
+          <SectionPills
+            sections={sections}
+            selectedId={section.id}
+            onSelect={(id) => navigation.setParams({ sectionId: id, filter: undefined })}
+          />
+        )}
+      </View>
+      <SyncStatusBar />
+      {section && <section.component key={`${section.id} ${requestId}`} initialFilter={filter} />}
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border },
+})

@@ -1,0 +1,7 @@
+import type { AppArea } from '../../navigation/area'
+
+export type CartsRoutes = {
+  CartDetail: { id: string }
+}
+
+export const cartsArea: AppArea = {}

@@ -1,0 +1,3 @@
+import type { AppArea } from '../../navigation/area'
+
+export const dashboardArea: AppArea = {}

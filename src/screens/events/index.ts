@@ -1,0 +1,7 @@
+import type { AppArea } from '../../navigation/area'
+
+export type EventsRoutes = {
+  EventEditor: { id?: string }
+}
+
+export const eventsArea: AppArea = {}

@@ -1,0 +1,7 @@
+import type { AppArea } from '../../navigation/area'
+
+export type OrdersRoutes = {
+  OrderDetail: { id: string }
+}
+
+export const ordersArea: AppArea = {}

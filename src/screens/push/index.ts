@@ -1,0 +1,7 @@
+import type { AppArea } from '../../navigation/area'
+
+export type PushRoutes = {
+  NotificationSettings: undefined
+}
+
+export const pushArea: AppArea = {}

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react'
+import { pickChanges } from '../../../domain/records/pickChanges'
+import {
+  createSavedReply,
+  deleteSavedReply,
+  savedReplyFieldsSchema,
+  updateSavedReply,
+} from '../../../domain/savedReplies/commands'
+import { savedReplyCollection, type SavedReply } from '../../../domain/savedReplies/records'
+import { REPLY_VARIABLES } from '../../../domain/savedReplies/variables'
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { Button } from '../../components/Button'
+import { Chip, ChipGroup } from '../../components/Chip'
+import { EditorScreen } from '../../components/EditorScreen'
+import { ChipsField } from '../../components/form/ChipsField'
+import { Field } from '../../components/form/Field'
+import { TextField } from '../../components/form/TextField'
+import { useDraftForm } from '../../components/form/useDraftForm'
+import { useTextInsertion } from '../../components/form/useTextInsertion'
+import type { ScreenProps } from '../../navigation/routes'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { createId } from '../../services/createId'
+import { confirmAction } from '../../services/notices'
+import { useRecord } from '../../store/hooks/useRecord'
+import { CHANNEL_OPTIONS } from './channelLabels'
+
+export function SavedReplyEditorScreen({ route }: ScreenProps<'SavedReplyEditor'>): ReactElement {
+  const { id } = route.params
+  const { record, status } = useRecord(savedReplyCollection, id)
+  if (id && !record) return <AbsentRecordScreen title="Saved reply" status={status} />
+  return <SavedReplyForm reply={record} />
+}
+
+function SavedReplyForm({ reply }: { reply: SavedReply | undefined }): ReactElement {
+  const navigation = useAppNavigation()
+  const draft = useDraftForm(`savedReply/${reply?.id ?? 'new'}`, savedReplyFieldsSchema, {
+    title: reply?.title ?? '',
+    body: reply?.body ?? '',
+    channels: reply?.channels ?? ['ticket', 'chat'],
+  })
+  const { control, handleSubmit, getValues, setValue } = draft.form
+  const { onSelectionChange, insertText } = useTextInsertion()
+
+  const saveReply = handleSubmit(async (fields) => {
+    if (reply) {
+      const changes = pickChanges(draft.initialValues, fields)
+      await draft.submitCommand(updateSavedReply, { savedReplyId: reply.id, changes })
+    } else {
+      await draft.submitCommand(createSavedReply, { savedReplyId: createId(), ...fields })
+    }
+    navigation.goBack()
+  })
+
+  async function confirmDelete(savedReplyId: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this saved reply?',
+      message: 'It will be removed for the whole team.',
+      confirmLabel: 'Delete',
+    })
+    if (!isConfirmed) return
+    await draft.submitCommand(deleteSavedReply, { savedReplyId })
+    navigation.goBack()
+  }
+
+  return (
+    <EditorScreen
+      title={reply ? 'Edit saved reply' : 'New saved reply'}
+      draft={draft}
+      onSubmit={saveReply}
+    >
+      <TextField control={control} name="title" label="Title" autoFocus={!reply} />
+      <TextField
+        control={control}
+        name="body"
+        label="Reply"
+        multiline
+        onSelectionChange={onSelectionChange}
+      />
+      <Field label="Insert a variable" hint="Filled in each time the reply is used.">
+        <ChipGroup>
+          {REPLY_VARIABLES.map(({ token, label }) => (
+            <Chip
+              key={token}
+              icon="add"
+              label={label}
+              onPress={() => setValue('body', insertText(getValues('body'), token))}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <ChipsField
+        control={control}
+        name="channels"
+        label="Use in"
+        options={CHANNEL_OPTIONS}
+        isMultiple
+      />
+      {reply && (
+        <Button
+          variant="destructive"
+          label="Delete saved reply"
+          onPress={() => confirmDelete(reply.id)}
+        />
+      )}
+    </EditorScreen>
+  )
+}

@@ -1,0 +1,8 @@
+import type { AppArea } from '../../navigation/area'
+import { SettingsScreen } from './SettingsScreen'
+
+export type SettingsRoutes = {
+  Settings: undefined
+}
+
+export const settingsArea: AppArea = { screens: { Settings: SettingsScreen } }

@@ -1,0 +1,33 @@
+import { FirebaseError } from 'firebase/app'
+import { z } from 'zod'
+import { Refusal, refusalCodeSchema } from '../../domain/refusal'
+import { UnreachableError } from '../store/Backend'
+
+const refusalDetailsSchema = z.object({
+  details: z.object({ code: refusalCodeSchema, message: z.string() }),
+})
+
+/** None of these says anything about the request itself, so it is sent again. */
+const UNREACHABLE_CODES = [
+  'auth/network-request-failed',
+  'functions/deadline-exceeded',
+  'functions/resource-exhausted',
+  'functions/unauthenticated',
+  'functions/unavailable',
+  'deadline-exceeded',
+  'unauthenticated',
+  'unavailable',
+]
+
+/** Converts an error of the Firebase SDK to a `Refusal` or an `UnreachableError`, if it is one. */
+export function translateBackendError(error: unknown): unknown {
+  if (!(error instanceof FirebaseError)) return error
+  const refusal = refusalDetailsSchema.safeParse(error).data?.details
+  if (refusal) return new Refusal(refusal.code, refusal.message)
+  if (error.code === 'permission-denied') {
+    return new Refusal('permission-denied', 'You do not have access to this.')
+  }
+  // A network failure and a server crash share a code. The message ends with the HTTP status.
+  const isNetworkFailure = error.code === 'functions/internal' && !/\[5\d\d]$/.test(error.message)
+  return isNetworkFailure || UNREACHABLE_CODES.includes(error.code) ? new UnreachableError() : error
+}

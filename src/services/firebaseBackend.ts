@@ -1,0 +1,119 @@
+import {
+  count,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getAggregateFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  sum,
+  type QuerySnapshot,
+  type SnapshotMetadata,
+} from 'firebase/firestore'
+import { httpsCallable } from 'firebase/functions'
+import { userCollection } from '../../domain/accounts/records'
+import { ACTION_TIMEOUT_SECONDS } from '../../domain/commands/action'
+import { commandOutcomeSchema } from '../../domain/commands/command'
+import { saveOwnDocument } from '../../domain/commands/saveOwnDocument'
+import type { Query } from '../../domain/query/query'
+import type { StoredRecord } from '../../domain/records/collection'
+import { decodeRecord } from '../../domain/records/document'
+import { SECOND_MS } from '../../domain/values/time'
+import { UnreachableError, type Backend, type Observer } from '../store/Backend'
+import { translateBackendError } from './backendErrors'
+import type { FirebaseClient } from './firebaseClient'
+import { buildPageQuery, buildUnlimitedQuery } from './firestoreQuery'
+import { writeOwnDocument } from './writeOwnDocument'
+
+/** Without it, no snapshot follows when the server confirms what Firestore had in memory. */
+const LISTEN_OPTIONS = { includeMetadataChanges: true }
+
+export function createFirebaseBackend(client: FirebaseClient, userId: string): Backend {
+  const { auth, firestore, functions } = client
+  const callRunCommand = httpsCallable(functions, 'runCommand')
+  const callRunAction = httpsCallable(functions, 'runAction', {
+    timeout: ACTION_TIMEOUT_SECONDS * SECOND_MS,
+  })
+
+  /** Sends a request as `userId`, and never as a user who has signed in since. */
+  async function sendRequest<Result>(send: (idToken: string) => Promise<Result>): Promise<Result> {
+    try {
+      await auth.authStateReady()
+      if (auth.currentUser?.uid !== userId) throw new UnreachableError()
+      return await send(await auth.currentUser.getIdToken())
+    } catch (error) {
+      throw translateBackendError(error)
+    }
+  }
+
+  return {
+    watchQuery: (query, observer) =>
+      onSnapshot(
+        buildPageQuery(firestore, query),
+        LISTEN_OPTIONS,
+        observeServerSnapshots(observer, (snapshot: QuerySnapshot) =>
+          decodeRecords(query, snapshot),
+        ),
+      ),
+    watchRecord: (collection, id, observer) =>
+      onSnapshot(
+        doc(firestore, collection.name, id),
+        LISTEN_OPTIONS,
+        observeServerSnapshots(observer, (snapshot) =>
+          snapshot.exists() ? decodeRecord(collection, snapshot) : undefined,
+        ),
+      ),
+    watchReachability: (listener) =>
+      onSnapshot(doc(firestore, userCollection.name, userId), LISTEN_OPTIONS, {
+        next: (snapshot) => listener(!snapshot.metadata.fromCache),
+        // A refusal is an answer from the server too.
+        error: () => listener(true),
+      }),
+    fetchQuery: (query) =>
+      sendRequest(async () =>
+        decodeRecords(query, await getDocsFromServer(buildPageQuery(firestore, query))),
+      ),
+    fetchAggregate: (query) =>
+      sendRequest(async () => {
+        const fields = { count: count(), ...(query.sumField && { sum: sum(query.sumField) }) }
+        const snapshot = await getAggregateFromServer(buildUnlimitedQuery(firestore, query), fields)
+        return { count: snapshot.data().count, sum: Number(snapshot.data().sum ?? 0) }
+      }),
+    runCommand: (request) =>
+      sendRequest(async () =>
+        request.type === saveOwnDocument.type
+          ? writeOwnDocument(firestore, request)
+          : commandOutcomeSchema.parse((await callRunCommand(omitUndefined(request))).data),
+      ),
+    runAction: (request) =>
+      sendRequest(async () => (await callRunAction(omitUndefined(request))).data),
+    getIdToken: () => sendRequest(async (idToken) => idToken),
+    setNetworkEnabled: (isEnabled) => (isEnabled ? enableNetwork : disableNetwork)(firestore),
+  }
+}
+
+/** The callable protocol sends undefined as null, which would clear a field that is meant to stay. */
+function omitUndefined(data: object): unknown {
+  return JSON.parse(JSON.stringify(data))
+}
+
+function decodeRecords<R extends StoredRecord>(query: Query<R>, snapshot: QuerySnapshot): R[] {
+  return snapshot.docs.map((document) => decodeRecord(query.collection, document))
+}
+
+function observeServerSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Value>(
+  observer: Observer<Value>,
+  decode: (snapshot: Snapshot) => Value,
+): Observer<Snapshot> {
+  return {
+    next(snapshot) {
+      if (snapshot.metadata.fromCache) return
+      try {
+        observer.next(decode(snapshot))
+      } catch (error) {
+        observer.error(error)
+      }
+    },
+    error: (error) => observer.error(translateBackendError(error)),
+  }
+}

@@ -1,0 +1,34 @@
+import {
+  collection,
+  documentId,
+  endAt,
+  limit,
+  orderBy,
+  query as createQuery,
+  startAfter,
+  where,
+  type Firestore,
+  type Query as FirestoreQuery,
+} from 'firebase/firestore'
+import { getSortFields, type Query } from '../../domain/query/query'
+import { encodeCursor, encodeField } from '../../domain/records/document'
+
+/** Without limit and cursors, for an aggregation. */
+export function buildUnlimitedQuery(firestore: Firestore, query: Query): FirestoreQuery {
+  return createQuery(
+    collection(firestore, query.collection.name),
+    ...query.filters.map(({ field, operator, value }) =>
+      where(field, operator, encodeField(field, value)),
+    ),
+    ...[...getSortFields(query), documentId()].map((field) => orderBy(field, query.direction)),
+  )
+}
+
+export function buildPageQuery(firestore: Firestore, query: Query): FirestoreQuery {
+  return createQuery(
+    buildUnlimitedQuery(firestore, query),
+    ...(query.startAfter ? [startAfter(...encodeCursor(query, query.startAfter))] : []),
+    ...(query.endAt ? [endAt(...encodeCursor(query, query.endAt))] : []),
+    limit(query.limit),
+  )
+}

@@ -1,0 +1,68 @@
+import { AccessibilityInfo, Alert } from 'react-native'
+import Toast from 'react-native-toast-message'
+import { Refusal } from '../../domain/refusal'
+import { UnreachableError } from '../store/Backend'
+import { StorageFullError } from '../store/UserStorage'
+
+const SHORT_NOTICE_MS = 3000
+const LONG_NOTICE_MS = 6000
+
+export interface NoticeAction {
+  label: string
+  onPress: () => void
+}
+
+/** What to tell the user about `error`. It never holds an error code. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof Refusal) return error.message
+  if (error instanceof UnreachableError) return 'No connection. Check your network and try again.'
+  if (error instanceof StorageFullError) {
+    return 'This phone is out of storage, so nothing was saved. Free some space and try again.'
+  }
+  return 'Something went wrong. Please try again.'
+}
+
+function showToast(type: 'success' | 'error', message: string, action?: NoticeAction): void {
+  const visibilityTime = type === 'error' || action ? LONG_NOTICE_MS : SHORT_NOTICE_MS
+  Toast.show({ type, text1: message, visibilityTime, props: { action } })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+/** Confirms what happened, optionally with an action such as Undo. */
+export function showSuccess(message: string, action?: NoticeAction): void {
+  showToast('success', message, action)
+}
+
+export function showWarning(message: string): void {
+  showToast('error', message)
+}
+
+export function showError(error: unknown): void {
+  showWarning(getErrorMessage(error))
+}
+
+export interface Confirmation {
+  title: string
+  message: string
+  confirmLabel: string
+  /** True by default. */
+  isDestructive?: boolean
+}
+
+/** Asks in the system's dialog, and resolves with whether the user confirmed. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, isDestructive = true } = confirmation
+  return new Promise((resolve) => {
+    const cancel = (): void => resolve(false)
+    const style = isDestructive ? 'destructive' : 'default'
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: 'Cancel', style: 'cancel', onPress: cancel },
+        { text: confirmLabel, style, onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: cancel },
+    )
+  })
+}

@@ -1,0 +1,40 @@
+import type { ActionRequest } from '../../domain/commands/action'
+import type { CommandOutcome, CommandRequest } from '../../domain/commands/command'
+import type { Aggregate, Query } from '../../domain/query/query'
+import type { Collection, StoredRecord } from '../../domain/records/collection'
+
+export type Unsubscribe = () => void
+
+export interface Observer<Value> {
+  next: (value: Value) => void
+  error: (error: unknown) => void
+}
+
+/**
+ * The server, as one signed-in user reaches it. Observers get only what the server has confirmed. A
+ * request rejects with a `Refusal`, an `UnreachableError`, or any other error for a server fault.
+ */
+export interface Backend {
+  watchQuery<R extends StoredRecord>(query: Query<R>, observer: Observer<R[]>): Unsubscribe
+  watchRecord<R extends StoredRecord>(
+    collection: Collection<R>,
+    id: string,
+    observer: Observer<R | undefined>,
+  ): Unsubscribe
+  watchReachability(listener: (isReachable: boolean) => void): Unsubscribe
+  fetchQuery<R extends StoredRecord>(query: Query<R>): Promise<R[]>
+  fetchAggregate(query: Query): Promise<Aggregate>
+  runCommand(request: CommandRequest): Promise<CommandOutcome>
+  runAction(request: ActionRequest): Promise<unknown>
+  /** For the `Authorization` header of a request to an HTTP function. */
+  getIdToken(): Promise<string>
+  setNetworkEnabled(isEnabled: boolean): Promise<void>
+}
+
+/** The request got no answer, so it may or may not have taken effect. */
+export class UnreachableError extends Error {
+  constructor() {
+    super('The backend is unreachable')
+    this.name = 'UnreachableError'
+  }
+}

@@ -1,0 +1,31 @@
+import { useCallback } from 'react'
+import type { Command } from '../../../domain/commands/command'
+import { showError } from '../../services/notices'
+import type { EnqueueOptions } from '../outbox/Outbox'
+import { useBusiness } from './useBusiness'
+import { useSession } from './useSession'
+
+/** Resolves with true once the command is stored. Otherwise it shows the error and gives false. */
+export type QueueCommand = <Payload, Input>(
+  command: Command<Payload, Input>,
+  payload: NoInfer<Input>,
+  options?: EnqueueOptions,
+) => Promise<boolean>
+
+/** Returns the function with which a screen changes the open business's records. */
+export function useQueueCommand(): QueueCommand {
+  const { outbox } = useSession()
+  const businessId = useBusiness().id
+  return useCallback<QueueCommand>(
+    async (command, payload, options) => {
+      try {
+        await outbox.enqueue(businessId, command, payload, options)
+        return true
+      } catch (error) {
+        showError(error)
+        return false
+      }
+    },
+    [outbox, businessId],
+  )
+}

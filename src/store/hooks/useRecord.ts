@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
+import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import { Refusal } from '../../../domain/refusal'
+import { useBusiness } from './useBusiness'
+import { useCollectionView } from './useCollectionView'
+import { useIsOnline, useSession } from './useSession'
+
+/** Why there is no record to show. */
+export type RecordAbsence = 'loading' | 'offline' | 'missing' | 'forbidden' | 'error'
+
+export type RecordState<R> =
+  { record: R; status: 'ready' } | { record: undefined; status: RecordAbsence }
+
+/** A record of the open business, kept current while the screen is focused. */
+export function useRecord<R extends StoredRecord>(
+  collection: Collection<R>,
+  id: string | null | undefined,
+): RecordState<R> {
+  const session = useSession()
+  const isOnline = useIsOnline()
+  const businessId = useBusiness().id
+  const view = useCollectionView(businessId, collection)
+  const [answer, setAnswer] = useState<{ id: string; absence: RecordAbsence }>()
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!id) return undefined
+      return session.watchRecord(businessId, collection, id, {
+        next: () => setAnswer({ id, absence: 'missing' }),
+        error(error) {
+          const isForbidden = error instanceof Refusal
+          if (isForbidden) session.records.deleteRecord(businessId, collection, id)
+          setAnswer({ id, absence: isForbidden ? 'forbidden' : 'error' })
+        },
+      })
+    }, [session, businessId, collection, id]),
+  )
+
+  const record = id ? view.find(id) : undefined
+  if (record) return { record, status: 'ready' }
+  const isDeletedLocally = !id || view.cached.records.has(id)
+  if (isDeletedLocally) return { record, status: 'missing' }
+  if (answer?.id === id) return { record, status: answer.absence }
+  return { record, status: isOnline ? 'loading' : 'offline' }
+}

@@ -1,0 +1,121 @@
+import isEqual from 'fast-deep-equal'
+import { createStore } from 'zustand/vanilla'
+import { findCollection } from '../../../domain/collections'
+import type { CommandOutcome } from '../../../domain/commands/command'
+import { getQueryKey, type Aggregate, type Query } from '../../../domain/query/query'
+import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import {
+  ACCOUNT_SCOPE,
+  EMPTY_COLLECTION,
+  getCacheKey,
+  mergeRecords,
+  parseCacheKey,
+  setMostRecent,
+  type CachedCollection,
+} from './cachedCollection'
+
+const MAX_LIST_COUNT = 200
+const MAX_AGGREGATE_COUNT = 50
+
+export interface RecordState {
+  /** By `getCacheKey`. */
+  collections: ReadonlyMap<string, CachedCollection>
+}
+
+export function getQueryScope(query: Query): string {
+  return query.businessId ?? ACCOUNT_SCOPE
+}
+
+/** What the server has confirmed, by scope, collection and id. Pending commands are not in it. */
+export class RecordStore {
+  readonly state = createStore<RecordState>(() => ({ collections: new Map() }))
+
+  getCollection(scope: string, collection: Collection): CachedCollection {
+    return this.state.getState().collections.get(getCacheKey(scope, collection)) ?? EMPTY_COLLECTION
+  }
+
+  findRecord<R extends StoredRecord>(
+    scope: string,
+    collection: Collection<R>,
+    id: string,
+  ): R | undefined {
+    // Every record under a collection's name was parsed by that collection's schema.
+    return this.getCollection(scope, collection).records.get(id) as R | undefined
+  }
+
+  storeRecords(scope: string, collection: Collection, records: StoredRecord[]): void {
+    this.update(scope, collection, (cached) => mergeRecords(cached, collection, records))
+  }
+
+  /** Replaces the list's ids. A record that left the list is not thereby deleted. */
+  storeList(query: Query, records: StoredRecord[], listKey = getQueryKey(query)): void {
+    const list = {
+      filters: query.filters,
+      ids: records.map((record) => record.id),
+      isFull: records.length >= query.limit,
+      isFirstPage: query.startAfter === undefined,
+    }
+    this.update(getQueryScope(query), query.collection, (cached) => {
+      const merged = mergeRecords(cached, query.collection, records)
+      return { ...merged, lists: setMostRecent(merged.lists, listKey, list, MAX_LIST_COUNT) }
+    })
+  }
+
+  storeAggregate(query: Query, name: string, aggregate: Aggregate): void {
+    this.update(getQueryScope(query), query.collection, (cached) => {
+      if (isEqual(cached.aggregates.get(name), aggregate)) return cached
+      const aggregates = setMostRecent(cached.aggregates, name, aggregate, MAX_AGGREGATE_COUNT)
+      return { ...cached, aggregates }
+    })
+  }
+
+  deleteRecord(scope: string, collection: Collection, id: string): void {
+    this.update(scope, collection, (cached) => {
+      const records = new Map(cached.records)
+      return records.delete(id) ? { ...cached, records } : cached
+    })
+  }
+
+  /** Skips what only a newer release can read, because the command succeeded either way. */
+  storeOutcome(scope: string, outcome: CommandOutcome): void {
+    for (const change of outcome.records) {
+      const collection = findCollection(change.collection)
+      const record = collection?.schema.safeParse(change.record).data
+      if (collection && record) this.storeRecords(scope, collection, [record])
+    }
+    for (const change of outcome.deleted) {
+      const collection = findCollection(change.collection)
+      if (collection) this.deleteRecord(scope, collection, change.id)
+    }
+  }
+
+  /** Removes the records of every business that is not in `businessIds`. */
+  retainBusinesses(businessIds: string[]): void {
+    const scopes = [ACCOUNT_SCOPE, ...businessIds]
+    const { collections } = this.state.getState()
+    const retained = [...collections].filter(([key]) => scopes.includes(parseCacheKey(key).scope))
+    if (retained.length < collections.size) this.state.setState({ collections: new Map(retained) })
+  }
+
+  /** Adds what was read from storage. Whatever arrived from the server meanwhile takes precedence. */
+  restore(scope: string, collection: Collection, stored: CachedCollection): void {
+    this.update(scope, collection, (cached) => ({
+      records: new Map([...stored.records, ...cached.records]),
+      lists: new Map([...stored.lists, ...cached.lists]),
+      aggregates: new Map([...stored.aggregates, ...cached.aggregates]),
+    }))
+  }
+
+  private update(
+    scope: string,
+    collection: Collection,
+    transform: (cached: CachedCollection) => CachedCollection,
+  ): void {
+    const current = this.getCollection(scope, collection)
+    const next = transform(current)
+    if (next === current) return
+    this.state.setState(({ collections }) => ({
+      collections: new Map(collections).set(getCacheKey(scope, collection), next),
+    }))
+  }
+}

@@ -1,0 +1,172 @@
+import { createStore } from 'zustand/vanilla'
+import type { Action } from '../../../domain/commands/action'
+import type { Command } from '../../../domain/commands/command'
+import { saveOwnDocument } from '../../../domain/commands/saveOwnDocument'
+import type { Query } from '../../../domain/query/query'
+import type { Collection, RecordFields, StoredRecord } from '../../../domain/records/collection'
+import type { RecordLink } from '../../../domain/records/recordLink'
+import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
+import type { Backend, Observer, Unsubscribe } from '../Backend'
+import { DraftStore } from '../DraftStore'
+import { Outbox } from '../outbox/Outbox'
+import { computePendingChanges, type PendingChanges } from '../outbox/pendingChanges'
+import { ACCOUNT_SCOPE, getCacheKey, parseCacheKey } from '../records/cachedCollection'
+import { CachePersister, isNeededAtStartup } from '../records/CachePersister'
+import { RecordStore } from '../records/RecordStore'
+import { CollectionView } from '../records/selectRecords'
+import { UserStorage, type KeyValueStorage } from '../UserStorage'
+
+const SELECTED_BUSINESS_KEY = 'selectedBusinessId'
+
+export interface SessionOptions {
+  userId: string
+  backend: Backend
+  storage: KeyValueStorage
+  createId: () => string
+}
+
+export interface SessionState {
+  selectedBusinessId: string | null
+  /** A record to open as soon as the selected business's navigator is ready. */
+  requestedLink: RecordLink | null
+  isOnline: boolean
+}
+
+/** Everything that the app holds for one signed-in user. `startSync` connects it to the server. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({
+    selectedBusinessId: null,
+    requestedLink: null,
+    isOnline: true,
+  }))
+  readonly pending = createStore<{ changes: PendingChanges }>(() => ({ changes: new Map() }))
+  readonly records = new RecordStore()
+  readonly userId: string
+  readonly backend: Backend
+  readonly storage: UserStorage
+  readonly outbox: Outbox
+  readonly drafts: DraftStore
+  readonly cache: CachePersister
+  private readonly createId: () => string
+
+  constructor({ userId, backend, storage, createId }: SessionOptions) {
+    this.userId = userId
+    this.backend = backend
+    this.createId = createId
+    this.storage = new UserStorage(storage, userId)
+    this.outbox = new Outbox(this.storage, createId)
+    this.drafts = new DraftStore(this.storage)
+    this.cache = new CachePersister(this.records, this.storage)
+    this.records.state.subscribe(() => this.updatePendingChanges())
+    this.outbox.state.subscribe(() => this.updatePendingChanges())
+  }
+
+  /** Loads what the first screen needs. `startSync` loads the other businesses' caches. */
+  async restore(): Promise<void> {
+    const selectedBusinessId = await this.storage.read('settings', SELECTED_BUSINESS_KEY)
+    this.state.setState({ selectedBusinessId })
+    await Promise.all([
+      this.outbox.restore(),
+      this.drafts.restore(),
+      this.cache.restore(
+        (key) => isNeededAtStartup(key) || parseCacheKey(key).scope === selectedBusinessId,
+      ),
+    ])
+  }
+
+  /** Switches to the business, and then opens `link` in it if one is given. */
+  selectBusiness(businessId: string, link: RecordLink | null = null): void {
+    this.state.setState({ selectedBusinessId: businessId, requestedLink: link })
+    // Without this setting, the next start shows the business picker.
+    this.storage.write('settings', SELECTED_BUSINESS_KEY, businessId).catch(() => undefined)
+  }
+
+  getView<R extends StoredRecord>(scope: string, collection: Collection<R>): CollectionView<R> {
+    return new CollectionView(
+      this.records.getCollection(scope, collection),
+      this.pending.getState().changes.get(getCacheKey(scope, collection)),
+    )
+  }
+
+  /** Keeps one record of the store current. */
+  watchRecord<R extends StoredRecord>(
+    scope: string,
+    collection: Collection<R>,
+    id: string,
+    observer?: Observer<R | undefined>,
+  ): Unsubscribe {
+    return this.backend.watchRecord(collection, id, {
+      next: (received) => {
+        // A user of two businesses may read both, but a record shows only in its own.
+        const record = received && belongsToScope(received, scope) ? received : undefined
+        if (record) this.records.storeRecords(scope, collection, [record])
+        else this.records.deleteRecord(scope, collection, id)
+        observer?.next(record)
+      },
+      error: (error) => observer?.error(error),
+    })
+  }
+
+  /** Keeps one list of the store current. */
+  watchList<R extends StoredRecord>(
+    query: Query<R>,
+    observer?: Partial<Observer<R[]>>,
+    listKey?: string,
+  ): Unsubscribe {
+    return this.backend.watchQuery(query, {
+      next: (records) => {
+        this.records.storeList(query, records, listKey)
+        observer?.next?.(records)
+      },
+      error: (error) => observer?.error?.(error),
+    })
+  }
+
+  async refreshList(query: Query): Promise<void> {
+    this.records.storeList(query, await this.backend.fetchQuery(query))
+  }
+
+  /** Sends a command past the outbox: one that needs the server's answer or carries a password. */
+  async executeCommand<Payload, Input>(
+    businessId: string,
+    command: Command<Payload, Input>,
+    payload: NoInfer<Input>,
+    id = this.createId(),
+  ): Promise<void> {
+    const outcome = await this.backend.runCommand({ id, businessId, type: command.type, payload })
+    this.records.storeOutcome(businessId, outcome)
+    // A membership that the command created can be selected before its snapshot arrives.
+    const membershipId = getMembershipId(businessId, this.userId)
+    const membership = this.records.findRecord(businessId, membershipCollection, membershipId)
+    if (membership) this.records.storeRecords(ACCOUNT_SCOPE, membershipCollection, [membership])
+  }
+
+  async runAction<Payload, Input, Result>(
+    businessId: string | null,
+    action: Action<Payload, Input, Result>,
+    payload: NoInfer<Input>,
+  ): Promise<Result> {
+    const result = await this.backend.runAction({ businessId, type: action.type, payload })
+    return action.resultSchema.parse(result)
+  }
+
+  /** Queues a write to one of the user's own documents. Fields that are left out keep their value. */
+  saveOwnDocument<R extends StoredRecord, Input>(
+    scope: string,
+    collection: Collection<R, Input>,
+    id: string,
+    fields: NoInfer<RecordFields<Input>>,
+  ): Promise<void> {
+    return this.outbox.enqueue(scope, saveOwnDocument, { collection: collection.name, id, fields })
+  }
+
+  private updatePendingChanges(): void {
+    this.pending.setState(({ changes }) => ({
+      changes: computePendingChanges(this.outbox.listEntries(), this.records, this.userId, changes),
+    }))
+  }
+}
+
+function belongsToScope(record: StoredRecord, scope: string): boolean {
+  return scope === ACCOUNT_SCOPE || ('businessId' in record && record.businessId === scope)
+}

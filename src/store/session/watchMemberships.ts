@@ -1,0 +1,56 @@
+import { businessCollection } from '../../../domain/businesses/records'
+import type { Query } from '../../../domain/query/query'
+import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '../../../domain/staff/queries'
+import type { Membership } from '../../../domain/staff/records'
+import type { Unsubscribe } from '../Backend'
+import type { Session } from './Session'
+
+export function createMembershipsQuery(userId: string): Query<Membership> {
+  return userMembershipsQuery({ userId, limit: MAX_MEMBERSHIP_COUNT })
+}
+
+/**
+ * Keeps the user's memberships and their businesses current, and removes the cache of a business
+ * that the user has lost. `cacheRestored` resolves when no more of the cache will be loaded.
+ */
+export function watchMemberships(
+  session: Session,
+  cacheRestored: Promise<void>,
+  showNotice: (message: string) => void,
+): Unsubscribe {
+  const businessListeners = new Map<string, Unsubscribe>()
+
+  function updateBusinessListeners(businessIds: string[]): void {
+    for (const [id, unsubscribe] of businessListeners) {
+      if (businessIds.includes(id)) continue
+      unsubscribe()
+      businessListeners.delete(id)
+    }
+    for (const id of businessIds) {
+      if (businessListeners.has(id)) continue
+      businessListeners.set(id, session.watchRecord(id, businessCollection, id))
+    }
+  }
+
+  function handleMemberships(memberships: Membership[]): void {
+    const businessIds = memberships.map((membership) => membership.businessId)
+    const { selectedBusinessId: selectedId } = session.state.getState()
+    const [firstId] = businessIds
+    if (selectedId === null && firstId !== undefined && businessIds.length === 1) {
+      session.selectBusiness(firstId)
+    } else if (selectedId !== null && !businessIds.includes(selectedId)) {
+      const business = session.records.findRecord(selectedId, businessCollection, selectedId)
+      if (business) showNotice(`You no longer have access to ${business.name}.`)
+    }
+    updateBusinessListeners(businessIds)
+    void cacheRestored.then(() => session.records.retainBusinesses(businessIds))
+  }
+
+  const unsubscribe = session.watchList(createMembershipsQuery(session.userId), {
+    next: handleMemberships,
+  })
+  return () => {
+    unsubscribe()
+    updateBusinessListeners([])
+  }
+}
