@@ -1,0 +1,30 @@
+import { context, type BuildOptions } from 'esbuild'
+import { ROOT_DIRECTORY } from './paths'
+import { addCleanup } from './runScript'
+
+interface FunctionsBuildOptions {
+  filesDirectory: string
+  publicHost: string
+  /** Builds again after each edit, which the emulator then loads. */
+  isWatching: boolean
+}
+
+/** Bundles the dev entry of the functions, with its settings inlined. */
+export async function buildFunctions(options: FunctionsBuildOptions): Promise<void> {
+  const buildOptions: BuildOptions = {
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: ['dev/functions/index.ts'],
+    outfile: 'dev/functions/lib/index.js',
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+    define: {
+      FILES_DIRECTORY: JSON.stringify(options.filesDirectory),
+      PUBLIC_HOST: JSON.stringify(options.publicHost),
+    },
+  }
+  const builder = await context(buildOptions)
+  addCleanup(() => void builder.dispose())
+  await builder.rebuild()
+  if (options.isWatching) await builder.watch()
+}

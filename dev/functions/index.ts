@@ -1,0 +1,40 @@
+import { initializeApp } from 'firebase-admin/app'
+import { getFirestore } from 'firebase-admin/firestore'
+import { onRequest } from 'firebase-functions/https'
+import { createFunctions, SCHEDULES } from '../../functions/src/createFunctions'
+import { isPublicAddress, publicHostPolicy } from '../../functions/src/network/hostPolicy'
+import type { ServerAdapters } from '../../functions/src/server'
+import { getEmulatedFunctionsOrigin, LOOPBACK_HOST } from '../addresses'
+import { DEFAULT_CONNECTIONS } from '../defaultConnections'
+import { createDiskAttachmentStore } from './diskAttachmentStore'
+
+// Inlined by `buildFunctions`.
+declare const FILES_DIRECTORY: string
+declare const PUBLIC_HOST: string
+
+initializeApp()
+
+const server: ServerAdapters = {
+  firestore: getFirestore(),
+  loadAuth: async () => (await import('firebase-admin/auth')).getAuth(),
+  attachmentStore: createDiskAttachmentStore(FILES_DIRECTORY),
+  hostPolicy: {
+    ...publicHostPolicy,
+    isAllowedAddress: (address) =>
+      [LOOPBACK_HOST, '::1'].includes(address) || isPublicAddress(address),
+  },
+  defaultConnections: DEFAULT_CONNECTIONS,
+  getMasterKey: () => 'dev-master-key',
+  getFunctionsOrigin: () => getEmulatedFunctionsOrigin(PUBLIC_HOST),
+}
+
+export = {
+  ...createFunctions(server),
+  /** `POST /runSchedule/<name>` runs one schedule, and `/runSchedule` all. The emulator runs none. */
+  runSchedule: onRequest({ timeoutSeconds: 540 }, async (request, response) => {
+    const name = request.path.slice(1)
+    const schedules = SCHEDULES.filter((schedule) => name === '' || schedule.name === name)
+    await Promise.all(schedules.map((schedule) => schedule.run(server)))
+    response.sendStatus(schedules.length > 0 ? 204 : 404)
+  }),
+}

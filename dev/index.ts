@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth'
+import { createElement } from 'react'
+import { Platform } from 'react-native'
+import { App } from '../App'
+import type { AppDependencies } from '../src/dependencies'
+import { deviceNetworkMonitor } from '../src/services/networkMonitor'
+import { browserNetworkMonitor, setUpBrowserPreview } from './browserPreview'
+import { createEmulatorClient } from './createEmulatorClient'
+
+const isBrowser = Platform.OS === 'web'
+if (isBrowser) setUpBrowserPreview()
+
+const dependencies: AppDependencies = {
+  firebase: createEmulatorClient({
+    host: process.env.EXPO_PUBLIC_DEV_HOST,
+    persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+  }),
+  storage: AsyncStorage,
+  network: isBrowser ? browserNetworkMonitor : deviceNetworkMonitor,
+}
+
+registerRootComponent(() => createElement(App, { dependencies }))

@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native'
+import { setLogLevel } from 'firebase/firestore'
+import { Alert } from 'react-native'
+import { disposePhones } from './TestPhone'
+
+configure({ asyncUtilTimeout: 30_000 })
+// Firestore logs each connection that a test cuts on purpose.
+setLogLevel('silent')
+
+beforeEach(() => {
+  jest.spyOn(Alert, 'alert').mockClear()
+  // Snapshots from the real backend arrive at any time, so they cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
+
+afterEach(disposePhones)
