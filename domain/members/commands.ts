@@ -1,3 +1,61 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { defineCommand, type Command } from '../commands/command'
+import type { ChangeSet } from '../records/ChangeSet'
+import { parseOrRefuse } from '../refusal'
+import { idSchema, newIdSchema } from '../values/ids'
+import { createPhoneSchema, memberFieldsSchema } from './memberFields'
+import { memberCollection } from './records'
+import { formatTags } from './tags'
 
-export const memberCommands: Command[] = []
+const memberChangesSchema = memberFieldsSchema.partial()
+type MemberChanges = z.infer<typeof memberChangesSchema>
+
+function normalizePhone(phone: MemberChanges['phone'], records: ChangeSet): typeof phone {
+  if (typeof phone !== 'string') return phone
+  const schema = z.object({ phone: createPhoneSchema(records.getBusiness().country) })
+  return parseOrRefuse(schema, { phone }).phone
+}
+
+function formatTypedText({ name, email, phone, tags = [], notes }: MemberChanges): string {
+  return [name, email, phone, formatTags(tags), notes].filter(Boolean).join('\n')
+}
+
+export const createMember = defineCommand({
+  type: 'createMember',
+  permission: 'editRecords',
+  payloadSchema: memberFieldsSchema.extend({ memberId: newIdSchema }),
+  describe: (fields) => ({ title: `Add member ${fields.name}`, text: formatTypedText(fields) }),
+  listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId, phone, ...fields }, { records }) {
+    records.create(memberCollection, memberId, {
+      ...fields,
+      phone: normalizePhone(phone, records),
+      lastActiveAt: records.now,
+    })
+  },
+})
+
+export const updateMember = defineCommand({
+  type: 'updateMember',
+  permission: 'editRecords',
+  payloadSchema: z.object({ memberId: idSchema, changes: memberChangesSchema }),
+  describe: ({ changes }) => ({ title: 'Edit member', text: formatTypedText(changes) }),
+  listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId, changes }, { records }) {
+    const phone = normalizePhone(changes.phone, records)
+    records.update(memberCollection, memberId, { ...changes, phone })
+  },
+})
+
+export const deleteMember = defineCommand({
+  type: 'deleteMember',
+  permission: 'deleteMembers',
+  payloadSchema: z.object({ memberId: idSchema }),
+  describe: () => ({ title: 'Delete member' }),
+  listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId }, { records }) {
+    records.delete(memberCollection, memberId)
+  },
+})
+
+export const memberCommands: Command[] = [createMember, updateMember, deleteMember]

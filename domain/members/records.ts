@@ -38,3 +38,4 @@ export const customerFields = {
   customerName: z.string().default(''),
   customerEmail: z.string().nullable().default(null),
 }
+export type CustomerFields = z.infer<z.ZodObject<typeof customerFields>>

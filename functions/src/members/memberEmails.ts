@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { memberCollection, type Member } from '../../../domain/members/records'
 import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { Refusal } from '../../../domain/refusal'
 import { deriveId } from '../database/deriveId'
 import type { Transaction } from '../database/Transaction'
 
@@ -23,4 +24,23 @@ export async function findMemberByEmail(
   const entryId = getMemberEmailId(transaction.businessId, email)
   const entry = await transaction.load(memberEmailCollection, entryId)
   return entry && transaction.load(memberCollection, entry.memberId)
+}
+
+/**
+ * Writes the index entry of `member.email`, or refuses if another member has that address.
+ * Concurrent claims conflict on the entry, so only one of them commits.
+ */
+export async function claimMemberEmail(transaction: Transaction, member: Member): Promise<void> {
+  const holder = await findMemberByEmail(transaction, member.email)
+  if (holder && holder.id !== member.id) {
+    throw new Refusal('already-exists', `${holder.name} already has the address ${member.email}.`)
+  }
+  const entryId = getMemberEmailId(transaction.businessId, member.email)
+  transaction.upsert(memberEmailCollection, entryId, { memberId: member.id })
+}
+
+export async function releaseMemberEmail(transaction: Transaction, member: Member): Promise<void> {
+  const entryId = getMemberEmailId(transaction.businessId, member.email)
+  const entry = await transaction.load(memberEmailCollection, entryId)
+  if (entry?.memberId === member.id) transaction.delete(memberEmailCollection, entryId)
 }
