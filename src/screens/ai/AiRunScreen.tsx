@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react'
+import { deleteAiRun } from '../../../domain/ai/commands'
+import { aiRunCollection } from '../../../domain/ai/records'
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { Button } from '../../components/Button'
+import { Screen } from '../../components/Screen'
+import { ScrollContent } from '../../components/ScrollContent'
+import type { ScreenProps } from '../../navigation/routes'
+import { confirmAction } from '../../services/notices'
+import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { useRecord } from '../../store/hooks/useRecord'
+import { useSession } from '../../store/hooks/useSession'
+import { getOutputDraftKey } from './AiOutputEditor'
+import { AiToolContent } from './AiToolContent'
+import { TOOL_DETAILS } from './toolDetails'
+
+/** Shows a run from the history. */
+export function AiRunScreen({ route, navigation }: ScreenProps<'AiRun'>): ReactElement {
+  const { drafts } = useSession()
+  const queueCommand = useQueueCommand()
+  const { record: run, status } = useRecord(aiRunCollection, route.params.id)
+  if (!run) return <AbsentRecordScreen title="AI result" status={status} />
+  const { id, businessId } = run
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this result?',
+      message: 'It will be removed from your history, with your edits.',
+      confirmLabel: 'Delete',
+    })
+    if (!isConfirmed || !(await queueCommand(deleteAiRun, { aiRunId: id }))) return
+    navigation.goBack()
+    await drafts.save(businessId, getOutputDraftKey(id), {})
+  }
+
+  return (
+    <Screen title={TOOL_DETAILS[run.tool].label}>
+      <ScrollContent>
+        <AiToolContent request={run} initialRun={run} />
+        <Button variant="destructive" label="Delete from history" onPress={confirmDelete} />
+      </ScrollContent>
+    </Screen>
+  )
+}
