@@ -1,5 +1,5 @@
 import { defineQuery } from '../query/defineQuery'
-import { chatMessageCollection, conversationCollection } from './records'
+import { chatMessageCollection, conversationCollection, readMarkerCollection } from './records'
 
 /** The rules require `participantIds` when `kind` is `team`. */
 export const conversationsQuery = defineQuery(conversationCollection, {
@@ -8,7 +8,17 @@ export const conversationsQuery = defineQuery(conversationCollection, {
   orderBy: ['lastMessageAt', 'desc'],
 })
 
+export const unreadConversationsQuery = defineQuery(conversationCollection, {
+  where: { kind: 'in', unreadCount: '>' },
+  orderBy: ['unreadCount', 'desc'],
+})
+
 export const chatMessagesQuery = defineQuery(chatMessageCollection, {
   where: { conversationId: '==' },
   orderBy: ['sentAt', 'desc'],
+})
+
+export const readMarkersQuery = defineQuery(readMarkerCollection, {
+  where: { userId: '==' },
+  orderBy: ['updatedAt', 'desc'],
 })
