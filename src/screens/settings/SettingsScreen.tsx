@@ -17,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             title="Notifications"
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <ListItem title="Invoice details" onPress={() => navigation.navigate('SellerDetails')} />
           <ListItem title="Import members" onPress={() => navigation.navigate('MemberImport')} />
           <ListItem title="Export data" onPress={() => navigation.navigate('DataExport')} />
           <ListItem title="Unsent changes" onPress={() => navigation.navigate('UnsentChanges')} />
