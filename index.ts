@@ -7,6 +7,7 @@ import { createElement, type ReactElement } from 'react'
 import { App } from './App'
 import { getFunctionsOrigin } from './domain/functionsOrigin'
 import { FatalErrorScreen } from './src/components/FatalErrorScreen'
+import { createExpoPushGateway } from './src/services/expoPushGateway'
 import { createFirebaseClient } from './src/services/firebaseClient'
 import { readFirebaseSettings } from './src/services/firebaseSettings'
 import { deviceNetworkMonitor } from './src/services/networkMonitor'
@@ -26,7 +27,12 @@ function createRootElement(): ReactElement {
     getFunctionsOrigin(options.projectId),
   )
   return createElement(App, {
-    dependencies: { firebase, storage: AsyncStorage, network: deviceNetworkMonitor },
+    dependencies: {
+      firebase,
+      storage: AsyncStorage,
+      network: deviceNetworkMonitor,
+      pushGateway: createExpoPushGateway(),
+    },
   })
 }
 

@@ -8,13 +8,20 @@ import type { AppDependencies } from '../src/dependencies'
 import { deviceNetworkMonitor } from '../src/services/networkMonitor'
 import { browserNetworkMonitor, setUpBrowserPreview } from './browserPreview'
 import { createEmulatorClient } from './createEmulatorClient'
+import { FakePushGateway } from './FakePushGateway'
+import { relayPushes } from './relayPushes'
 
 const isBrowser = Platform.OS === 'web'
 if (isBrowser) setUpBrowserPreview()
 
+const host = process.env.EXPO_PUBLIC_DEV_HOST
+const pushGateway = new FakePushGateway(`dev-${Platform.OS}`)
+relayPushes(pushGateway, host)
+
 const dependencies: AppDependencies = {
+  pushGateway,
   firebase: createEmulatorClient({
-    host: process.env.EXPO_PUBLIC_DEV_HOST,
+    host,
     persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   }),
   storage: AsyncStorage,

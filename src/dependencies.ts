@@ -1,6 +1,7 @@
 import { createContext } from 'react'
 import type { FirebaseClient } from './services/firebaseClient'
 import type { NetworkMonitor } from './services/networkMonitor'
+import type { PushGateway } from './services/PushGateway'
 import { useRequiredContext } from './store/useRequiredContext'
 import type { KeyValueStorage } from './store/UserStorage'
 
@@ -9,6 +10,7 @@ export interface AppDependencies {
   firebase: FirebaseClient
   storage: KeyValueStorage
   network: NetworkMonitor
+  pushGateway: PushGateway
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null)

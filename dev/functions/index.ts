@@ -7,6 +7,7 @@ import type { ServerAdapters } from '../../functions/src/server'
 import { getEmulatedFunctionsOrigin, LOOPBACK_HOST } from '../addresses'
 import { DEFAULT_CONNECTIONS } from '../defaultConnections'
 import { createDiskAttachmentStore } from './diskAttachmentStore'
+import { standInPushSender } from './standInPushSender'
 
 // Inlined by `buildFunctions`.
 declare const FILES_DIRECTORY: string
@@ -23,6 +24,7 @@ const server: ServerAdapters = {
     isAllowedAddress: (address) =>
       [LOOPBACK_HOST, '::1'].includes(address) || isPublicAddress(address),
   },
+  pushSenders: { android: standInPushSender, ios: standInPushSender },
   defaultConnections: DEFAULT_CONNECTIONS,
   getMasterKey: () => 'dev-master-key',
   getFunctionsOrigin: () => getEmulatedFunctionsOrigin(PUBLIC_HOST),

@@ -32,10 +32,14 @@ export const notificationPrefCollection = defineCollection({
 })
 export type NotificationPref = RecordOf<typeof notificationPrefCollection>
 
-/** The id is `<installationId>_<userId>`. */
+/** The id is `<random id>_<userId>`. */
 export const deviceTokenCollection = defineCollection({
   name: 'deviceTokens',
   noun: 'notification registration',
-  schema: ownRecordSchema.extend({ userId: z.string(), token: z.string(), platform: z.string() }),
+  schema: ownRecordSchema.extend({
+    userId: z.string(),
+    token: z.string(),
+    platform: z.enum(['android', 'ios']),
+  }),
 })
 export type DeviceToken = RecordOf<typeof deviceTokenCollection>

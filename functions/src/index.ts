@@ -6,17 +6,28 @@ import { FUNCTIONS_REGION, getFunctionsOrigin } from '../../domain/functionsOrig
 import { createCloudAttachmentStore } from './attachments/cloudAttachmentStore'
 import { createFunctions } from './createFunctions'
 import { publicHostPolicy } from './network/hostPolicy'
+import { createApnsSender, loadApnsClient } from './push/apnsSender'
+import { createFcmSender } from './push/fcmSender'
 
 const masterKey = defineSecret('MASTER_KEY')
+const apnsCredentials = defineSecret('APNS_CREDENTIALS')
 
 initializeApp()
-setGlobalOptions({ region: FUNCTIONS_REGION, secrets: [masterKey], maxInstances: 20 })
+setGlobalOptions({
+  region: FUNCTIONS_REGION,
+  secrets: [masterKey, apnsCredentials],
+  maxInstances: 20,
+})
 
 export = createFunctions({
   firestore: getFirestore(),
   loadAuth: async () => (await import('firebase-admin/auth')).getAuth(),
   attachmentStore: createCloudAttachmentStore(),
   hostPolicy: publicHostPolicy,
+  pushSenders: {
+    android: createFcmSender(async () => (await import('firebase-admin/messaging')).getMessaging()),
+    ios: createApnsSender(() => loadApnsClient(apnsCredentials.value())),
+  },
   defaultConnections: [],
   getMasterKey: () => masterKey.value(),
   getFunctionsOrigin: () => getFunctionsOrigin(projectID.value()),

@@ -1,8 +1,10 @@
 import type { Auth } from 'firebase-admin/auth'
 import type { Firestore } from 'firebase-admin/firestore'
 import type { ConnectionSettings } from '../../domain/connections/settings'
+import type { DeviceToken } from '../../domain/push/records'
 import type { AttachmentStore } from './attachments/AttachmentStore'
 import type { HostPolicy } from './network/hostPolicy'
+import type { PushSender } from './push/PushSender'
 
 /** The outside dependencies that an entry point passes to `createFunctions`. */
 export interface ServerAdapters {
@@ -11,6 +13,7 @@ export interface ServerAdapters {
   loadAuth(): Promise<Auth>
   attachmentStore: AttachmentStore
   hostPolicy: HostPolicy
+  pushSenders: Record<DeviceToken['platform'], PushSender>
   /** The connections with which a new business starts. */
   defaultConnections: ConnectionSettings[]
   /** The secret from which encryption and signing keys derive. */

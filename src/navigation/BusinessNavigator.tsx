@@ -6,6 +6,7 @@ import { useSession } from '../store/hooks/useSession'
 import { AppStack } from './AppStack'
 import { AREAS } from './areas'
 import { createSectionParams, RECORD_KINDS } from './links'
+import { useBannerFilter } from './notificationRouting'
 import type { Routes } from './routes'
 import { TabNavigator } from './TabNavigator'
 import { usePrefetch } from './usePrefetch'
@@ -31,6 +32,7 @@ export function BusinessNavigator({ access }: BusinessNavigatorProps): ReactElem
   )
 
   usePrefetch(access)
+  useBannerFilter(navigationRef)
 
   useEffect(() => session.watchList(createStaffQuery(businessId)), [session, businessId])
 

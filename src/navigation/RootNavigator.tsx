@@ -8,6 +8,7 @@ import { SignedInUserContext } from '../store/hooks/useSession'
 import { SessionManager } from '../store/session/SessionManager'
 import { AppStack } from './AppStack'
 import { SignedInNavigator } from './SignedInNavigator'
+import { useDeviceRegistration } from './useDeviceRegistration'
 
 export function RootNavigator(): ReactElement | null {
   const dependencies = useDependencies()
@@ -19,6 +20,7 @@ export function RootNavigator(): ReactElement | null {
   )
 
   useEffect(() => manager.start(), [manager])
+  useDeviceRegistration(state)
 
   useEffect(() => {
     if (state.status !== 'starting') SplashScreen.hide()

@@ -6,6 +6,7 @@ import { useSession } from '../store/hooks/useSession'
 import { AppStack } from './AppStack'
 import { AREAS } from './areas'
 import { BusinessNavigator } from './BusinessNavigator'
+import { useNotificationTaps } from './notificationRouting'
 
 const ACCOUNT_SCREENS = AREAS.map((area) => area.accountScreens ?? {})
 
@@ -14,6 +15,8 @@ export function SignedInNavigator(): ReactElement {
   const session = useSession()
   const selectedId = useStore(session.state, (state) => state.selectedBusinessId)
   const access = useBusinesses().businesses.find(({ business }) => business.id === selectedId)
+
+  useNotificationTaps()
 
   useEffect(() => {
     // The system may end a backgrounded app before the next scheduled save.

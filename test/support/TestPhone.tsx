@@ -4,6 +4,7 @@ import { deleteApp } from 'firebase/app'
 import { signInWithEmailAndPassword } from 'firebase/auth'
 import { App } from '../../App'
 import { createEmulatorClient } from '../../dev/createEmulatorClient'
+import { FakePushGateway } from '../../dev/FakePushGateway'
 import { TEST_PASSWORD } from '../../dev/testLogins'
 import { createAuthPersistence } from './authPersistence'
 import { MemoryStorage } from './MemoryStorage'
@@ -15,6 +16,7 @@ const phones = new Set()
 export class TestPhone {
   storage = new MemoryStorage()
   network = new TestNetwork()
+  pushGateway = new FakePushGateway(randomUUID())
   #appName = randomUUID()
   #firebase
   #view
@@ -34,7 +36,12 @@ export class TestPhone {
       persistence: createAuthPersistence(this.storage),
     })
     if (user) await signInWithEmailAndPassword(this.#firebase.auth, user.email, TEST_PASSWORD)
-    const dependencies = { firebase: this.#firebase, storage: this.storage, network: this.network }
+    const dependencies = {
+      firebase: this.#firebase,
+      storage: this.storage,
+      network: this.network,
+      pushGateway: this.pushGateway,
+    }
     this.#view = render(<App dependencies={dependencies} />)
   }
 

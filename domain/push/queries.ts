@@ -1,0 +1,8 @@
+import { defineQuery } from '../query/defineQuery'
+import { notificationPrefCollection } from './records'
+
+/** Matches at most one record. As a list, the cache also remembers that there is none. */
+export const notificationPrefsQuery = defineQuery(notificationPrefCollection, {
+  where: { userId: '==' },
+  orderBy: ['updatedAt', 'desc'],
+})
