@@ -17,10 +17,28 @@ export const mailMessageSchema = businessRecordSchema.extend({
   replyText: z.string().nullable().default(null),
   kind: z.enum(['normal', 'autoReply', 'bounce']).default('normal'),
   attachmentIds: z.array(z.string()),
+  /** The images that the HTML body embeds. */
+  inlineAttachmentIds: z.array(z.string()).default([]),
+  /** The sanitised HTML body. It is a file, so that lists and the cache stay small. */
+  htmlAttachmentId: z.string().nullable().default(null),
+  /** Set if `body` is truncated: the one of `attachmentIds` that holds the whole text. */
+  fullBodyAttachmentId: z.string().nullable().default(null),
+  /** The Message-ID header, with its angle brackets. */
+  internetMessageId: z.string().nullable().default(null),
+  /** The Message-IDs of the message's ancestors, oldest first. */
+  references: z.array(z.string()).default([]),
   /** The user who wrote an outbound message or a note. */
   authorId: z.string().nullable().default(null),
   /** Set for outbound messages only. */
   deliveryStatus: z.enum(['sending', 'sent', 'failed']).nullable().default(null),
   deliveryError: z.string().nullable().default(null),
+  /** After a partial failure, the only recipients to whom a retry is sent. */
+  undeliveredRecipients: z.array(z.string()).default([]),
 })
 export type MailMessage = z.infer<typeof mailMessageSchema>
+
+/** Every file that belongs to the message, and is deleted with it. */
+export function listMessageAttachmentIds(message: MailMessage): string[] {
+  const { attachmentIds, inlineAttachmentIds, htmlAttachmentId } = message
+  return [...attachmentIds, ...inlineAttachmentIds, ...(htmlAttachmentId ? [htmlAttachmentId] : [])]
+}

@@ -1,0 +1,54 @@
+import { isIP } from 'node:net'
+import { Refusal } from '../../../domain/refusal'
+import { SECOND_MS } from '../../../domain/values/time'
+import { JobFailure } from '../jobs/job'
+import { resolveAllowedAddress, type HostPolicy } from '../network/hostPolicy'
+
+interface MailServer {
+  host: string
+  port: number
+  security: 'tls' | 'starttls' | 'none'
+}
+
+/** The options that nodemailer and imapflow share. */
+interface SocketOptions {
+  host: string
+  port: number
+  servername: string | undefined
+  secure: boolean
+  connectionTimeout: number
+  greetingTimeout: number
+  socketTimeout: number
+}
+
+/** Pins the connection to the address that `policy` allows. `host` is only the TLS server name. */
+export async function resolveSocketOptions(
+  policy: HostPolicy,
+  { host, port, security }: MailServer,
+): Promise<SocketOptions> {
+  const address = await resolveAllowedAddress(policy, host).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error
+    throw new JobFailure(error.message, { isTemporary: error.code === 'not-found' })
+  })
+  return {
+    host: address,
+    port,
+    servername: isIP(host) ? undefined : host,
+    secure: security === 'tls',
+    connectionTimeout: 15 * SECOND_MS,
+    greetingTimeout: 15 * SECOND_MS,
+    socketTimeout: 60 * SECOND_MS,
+  }
+}
+
+export function describeUnreachableServer({ host, port }: MailServer): string {
+  return `The mail server ${host} could not be reached on port ${port}.`
+}
+
+export function describeTlsFailure({ host }: MailServer): string {
+  return `No secure connection could be made to ${host}. Check the port and the security setting.`
+}
+
+export function describeLoginFailure({ host }: MailServer): string {
+  return `The mail server ${host} did not accept the username and password.`
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto'
+import { domainToASCII } from 'node:url'
+import { emailMessagesQuery } from '../../../domain/inbox/queries'
+import {
+  getMessageCollection,
+  getMessageLink,
+  type ThreadMessage,
+} from '../../../domain/mail/threadMessage'
+import type { Query } from '../../../domain/query/query'
+import { ticketMessagesQuery } from '../../../domain/tickets/queries'
+import { readPages } from '../database/readRecords'
+import type { Transaction } from '../database/Transaction'
+import { queueJob } from '../jobs/job'
+import { deliverMessageJob } from './deliverMessageJob'
+import { getBackupMessageId, limitReferences, saveThreadKey } from './threadKeys'
+
+const PARENT_PAGE_SIZE = 5
+
+/** Gives a new outbound message its threading headers, and sends it after the commit. */
+export async function queueMessageDelivery(
+  transaction: Transaction,
+  message: ThreadMessage,
+): Promise<void> {
+  const domain = domainToASCII(message.from.slice(message.from.lastIndexOf('@') + 1))
+  const internetMessageId = `<${randomUUID()}@${domain}>`
+  const [references] = await Promise.all([
+    readReferences(transaction, message),
+    saveThreadKey(transaction, internetMessageId, message),
+    saveThreadKey(transaction, getBackupMessageId(internetMessageId), message),
+  ])
+  transaction.update(getMessageCollection(message), message.id, { internetMessageId, references })
+  queueJob(transaction, deliverMessageJob, getMessageLink(message))
+}
+
+/** The parent is the thread's newest mail that a person wrote. A note has no Message-ID. */
+async function readReferences(transaction: Transaction, message: ThreadMessage): Promise<string[]> {
+  const parameters = { businessId: message.businessId, limit: PARENT_PAGE_SIZE }
+  const query: Query<ThreadMessage> =
+    'ticketId' in message
+      ? ticketMessagesQuery({ ...parameters, ticketId: message.ticketId })
+      : emailMessagesQuery({ ...parameters, threadId: message.threadId })
+  for await (const page of readPages(transaction.firestore, query)) {
+    const parent = page.find(
+      ({ kind, internetMessageId }) => kind === 'normal' && internetMessageId,
+    )
+    if (parent?.internetMessageId) {
+      return limitReferences([...parent.references, parent.internetMessageId])
+    }
+  }
+  return []
+}

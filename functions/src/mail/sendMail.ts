@@ -1,0 +1,90 @@
+import { promisify } from 'node:util'
+import type MimeNode from 'nodemailer/lib/mime-node'
+import { businessCollection, type Business } from '../../../domain/businesses/records'
+import { collapseWhitespace } from '../../../domain/values/text'
+import { readConnectionSettings } from '../connections/connectionSettings'
+import { recordConnectionStatus } from '../connections/recordConnectionStatus'
+import { readRecord } from '../database/readRecords'
+import { JobFailure, type JobContext } from '../jobs/job'
+import { getOriginMarker, ORIGIN_HEADER } from './ownHeaders'
+import { runSmtpSession } from './smtpConnection'
+import { createSmtpFailure, quoteSmtpReply } from './smtpFailure'
+
+export interface MailAttachment {
+  fileName: string
+  mime: string
+  content: Buffer
+}
+
+export interface Mail {
+  /** A bare address. The business's name becomes its display name. */
+  from: string
+  to: string[]
+  cc?: string[]
+  /** The envelope recipients, which is the only place for Bcc. By default `to` and `cc`. */
+  recipients?: string[]
+  subject: string
+  text: string
+  headers?: Record<string, string>
+  attachments?: MailAttachment[]
+}
+
+export interface SendResult {
+  /** The recipients that the server refused while it accepted at least one other. */
+  rejectedRecipients: string[]
+  /** The server's explanation for `rejectedRecipients`, to append to a sentence. */
+  rejectionReply: string
+  /** The Message-ID with which the provider replaced ours, if its reply names one. */
+  providerMessageId: string | undefined
+}
+
+/** Sends one mail through the business's SMTP connection, or throws a `JobFailure`. */
+export async function sendMail(
+  { server, businessId }: Pick<JobContext, 'server' | 'businessId'>,
+  mail: Mail,
+): Promise<SendResult> {
+  const [settings, business] = await Promise.all([
+    readConnectionSettings(server, businessId, 'smtp'),
+    readRecord(server.firestore, businessId, businessCollection, businessId),
+  ])
+  if (!settings || !business) {
+    throw new JobFailure('Outgoing mail is not set up.', { isTemporary: false })
+  }
+  const envelope = { from: mail.from, to: mail.recipients ?? [...mail.to, ...(mail.cc ?? [])] }
+  const message = (await composeMail(business, mail)).setEnvelope(envelope)
+  const stream = message.createReadStream()
+
+  const info = await runSmtpSession(server.hostPolicy, settings, (connection) =>
+    promisify(connection.send).call(connection, message.getEnvelope(), stream),
+  ).catch(async (error: unknown) => {
+    const failure = createSmtpFailure(error, settings, { isTransmitted: stream.readableEnded })
+    await recordConnectionStatus(server, businessId, 'smtp', failure.message)
+    throw failure
+  })
+  await recordConnectionStatus(server, businessId, 'smtp', null)
+  return {
+    rejectedRecipients: info.rejected,
+    rejectionReply: quoteSmtpReply(info.rejectedErrors?.[0]?.response),
+    providerMessageId: info.serverMessageId,
+  }
+}
+
+async function composeMail(business: Business, mail: Mail): Promise<MimeNode> {
+  const { default: MailComposer } = await import('nodemailer/lib/mail-composer')
+  return new MailComposer({
+    from: { name: collapseWhitespace(business.name), address: mail.from },
+    to: mail.to,
+    cc: mail.cc,
+    subject: collapseWhitespace(mail.subject),
+    text: mail.text,
+    headers: { ...mail.headers, [ORIGIN_HEADER]: getOriginMarker(business.id) },
+    attachments: mail.attachments?.map(({ fileName, mime, content }) => ({
+      filename: fileName,
+      contentType: mime,
+      contentDisposition: 'attachment',
+      content,
+    })),
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  }).compile()
+}

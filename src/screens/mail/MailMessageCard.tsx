@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import type { ThreadMessage } from '../../../domain/mail/threadMessage'
+import { Card } from '../../components/Card'
+import { tones, type Tone } from '../../theme'
+import { DeliveryState } from './DeliveryState'
+import { MessageBody } from './MessageBody'
+import { MessageHeader } from './MessageHeader'
+
+const EDGE_TONES: Record<ThreadMessage['direction'], Tone | undefined> = {
+  in: undefined,
+  out: 'blue',
+  note: 'amber',
+}
+
+interface MailMessageCardProps {
+  message: ThreadMessage
+  /** An `IconButton` at the end of the header. */
+  action?: ReactNode
+}
+
+/** One message of a ticket or of an inbox thread. */
+export function MailMessageCard({ message, action }: MailMessageCardProps): ReactElement {
+  return (
+    <Card edge={EDGE_TONES[message.direction]} style={message.direction === 'note' && styles.note}>
+      <MessageHeader message={message} action={action} />
+      <MessageBody message={message} />
+      {message.direction !== 'in' && <DeliveryState message={message} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  note: { backgroundColor: tones.amber.tint },
+})
