@@ -1,3 +1,4 @@
+import { aiCommands } from '../ai/commands'
 import { businessCommands } from '../businesses/commands'
 import { cartCommands } from '../carts/commands'
 import { chatCommands } from '../chat/commands'
@@ -17,6 +18,7 @@ import type { Command } from './command'
 
 /** Every command that `runCommand` accepts. */
 export const COMMANDS: Command[] = [
+  ...aiCommands,
   ...businessCommands,
   ...cartCommands,
   ...chatCommands,

@@ -1,23 +1,31 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { CountBadge } from '../components/CountBadge'
 import { Icon } from '../components/Icon'
 import { Row } from '../components/Stack'
 import { Text } from '../components/Text'
 import { Touchable } from '../components/Touchable'
 import { colors, radii, sizes, spacing } from '../theme'
 import type { Section } from './area'
-import type { SectionId } from './tabs'
+import { appendUnreadCount } from './tabAccessibility'
+import type { SectionId, UnreadCounts } from './tabs'
 
 /** With more sections, icons would push the last pill off a phone's screen. */
 const MAX_SECTION_COUNT_WITH_ICONS = 3
 
 interface SectionPillsProps {
   sections: Section[]
+  unreadCounts: UnreadCounts
   selectedId: SectionId
   onSelect: (sectionId: SectionId) => void
 }
 
-export function SectionPills({ sections, selectedId, onSelect }: SectionPillsProps): ReactElement {
+export function SectionPills({
+  sections,
+  unreadCounts,
+  selectedId,
+  onSelect,
+}: SectionPillsProps): ReactElement {
   const hasIcons = sections.length <= MAX_SECTION_COUNT_WITH_ICONS
   return (
     <ScrollView
@@ -28,12 +36,13 @@ export function SectionPills({ sections, selectedId, onSelect }: SectionPillsPro
     >
       {sections.map(({ id, label, icon }) => {
         const isSelected = id === selectedId
+        const unreadCount = unreadCounts[id] ?? 0
         const color = isSelected ? 'primary' : 'secondary'
         return (
           <Touchable
             key={id}
             role="tab"
-            label={label}
+            label={appendUnreadCount(label, unreadCount)}
             aria-selected={isSelected}
             onPress={() => onSelect(id)}
           >
@@ -42,6 +51,7 @@ export function SectionPills({ sections, selectedId, onSelect }: SectionPillsPro
               <Text variant="label" color={color}>
                 {label}
               </Text>
+              <CountBadge count={unreadCount} />
             </Row>
           </Touchable>
         )

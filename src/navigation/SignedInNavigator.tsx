@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
+import { NeedsMeProvider } from '../screens/needsMe/NeedsMeProvider'
 import { useBusinesses } from '../store/hooks/useBusinesses'
 import { useSession } from '../store/hooks/useSession'
 import { AppStack } from './AppStack'
@@ -24,6 +25,13 @@ export function SignedInNavigator(): ReactElement {
     return () => subscription.remove()
   }, [session])
 
-  if (!access) return <AppStack initialRouteName="BusinessPicker" screens={ACCOUNT_SCREENS} />
-  return <BusinessNavigator key={access.business.id} access={access} />
+  return (
+    <NeedsMeProvider>
+      {access ? (
+        <BusinessNavigator key={access.business.id} access={access} />
+      ) : (
+        <AppStack initialRouteName="BusinessPicker" screens={ACCOUNT_SCREENS} />
+      )}
+    </NeedsMeProvider>
+  )
 }

@@ -2,11 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
-import { colors, sizes, typography } from '../theme'
+import { useUnreadCounts } from '../screens/chat/useUnreadCounts'
+import { useBusiness } from '../store/hooks/useBusiness'
+import { colors, sizes, tones, typography } from '../theme'
 import type { Section } from './area'
 import { AREAS } from './areas'
 import type { TabRoutes } from './routes'
-import { TABS, type Tab } from './tabs'
+import { appendUnreadCount } from './tabAccessibility'
+import { TABS, type Tab, type UnreadCounts } from './tabs'
 import { TabScreen } from './TabScreen'
 
 const BottomTabs = createBottomTabNavigator<TabRoutes>()
@@ -18,11 +21,19 @@ function listSections(tab: Tab): Section[] {
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets()
+  const { mail, chat } = useUnreadCounts(useBusiness().id)
+  const unreadCounts: UnreadCounts = { inbox: mail, chat }
+
+  function countUnread(tab: Tab): number {
+    return listSections(tab).reduce((sum, { id }) => sum + (unreadCounts[id] ?? 0), 0)
+  }
+
   return (
     <BottomTabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
+        tabBarBadgeStyle: { backgroundColor: tones.amber.text, color: colors.background },
         tabBarLabelStyle: typography.badge,
         tabBarStyle: { height: sizes.largeTile + insets.bottom },
       }}
@@ -32,7 +43,8 @@ export function TabNavigator(): ReactElement {
           key={tab.name}
           name={tab.name}
           options={{
-            tabBarAccessibilityLabel: `${tab.name} tab`,
+            tabBarAccessibilityLabel: appendUnreadCount(`${tab.name} tab`, countUnread(tab)),
+            tabBarBadge: countUnread(tab) || undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? tab.icon : `${tab.icon}-outline`}
@@ -42,7 +54,9 @@ export function TabNavigator(): ReactElement {
             ),
           }}
         >
-          {(props) => <TabScreen {...props} sections={listSections(tab)} />}
+          {(props) => (
+            <TabScreen {...props} sections={listSections(tab)} unreadCounts={unreadCounts} />
+          )}
         </BottomTabs.Screen>
       ))}
     </BottomTabs.Navigator>

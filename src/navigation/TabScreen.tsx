@@ -8,12 +8,19 @@ import type { Section } from './area'
 import { BusinessHeader } from './BusinessHeader'
 import type { TabRoutes } from './routes'
 import { SectionPills } from './SectionPills'
+import type { UnreadCounts } from './tabs'
 
 interface TabScreenProps extends BottomTabScreenProps<TabRoutes> {
   sections: Section[]
+  unreadCounts: UnreadCounts
 }
 
-export function TabScreen({ sections, route, navigation }: TabScreenProps): ReactElement {
+export function TabScreen({
+  sections,
+  unreadCounts,
+  route,
+  navigation,
+}: TabScreenProps): ReactElement {
   const { sectionId, filter, requestId } = route.params ?? {}
   const section = sections.find(({ id }) => id === sectionId) ?? sections[0]
   return (
@@ -23,6 +30,7 @@ export function TabScreen({ sections, route, navigation }: TabScreenProps): Reac
         {section && sections.length > 1 && (
           <SectionPills
             sections={sections}
+            unreadCounts={unreadCounts}
             selectedId={section.id}
             onSelect={(id) => navigation.setParams({ sectionId: id, filter: undefined })}
           />

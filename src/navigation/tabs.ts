@@ -11,6 +11,7 @@ export const TABS = [
 export type Tab = (typeof TABS)[number]
 export type TabName = Tab['name']
 export type SectionId = Tab['sectionIds'][number]
+export type UnreadCounts = Partial<Record<SectionId, number>>
 
 export function getSectionTab(sectionId: SectionId): Tab {
   return TABS.find((tab) => tab.sectionIds.some((id) => id === sectionId)) ?? TABS[0]

@@ -1,15 +1,11 @@
 import { businessCollection } from '../../../domain/businesses/records'
-import {
-  commandRequestSchema,
-  type Command,
-  type CommandOutcome,
-} from '../../../domain/commands/command'
+import { commandRequestSchema, type CommandOutcome } from '../../../domain/commands/command'
 import { findCommand } from '../../../domain/commands/registry'
 import { parseOrRefuse, Refusal } from '../../../domain/refusal'
 import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
 import { runTransaction } from '../database/runTransaction'
 import type { ServerAdapters } from '../server'
-import type { Caller, CommandHandler, CommandHandlerContext } from './handlers'
+import type { Caller, CommandHandler } from './handlers'
 import {
   createOutcomeReceipt,
   createRefusalReceipt,
@@ -29,10 +25,17 @@ export async function runCommand(
   const command = findCommand(type)
   if (!command) throw new Refusal('invalid-argument', `Unknown command type: ${type}`)
   const payload = parseOrRefuse(command.payloadSchema, rawPayload)
+  const handler = handlers.find((candidate) => candidate.command === command)
   const receiptId = `${caller.userId}_${id}`
   const membershipId = getMembershipId(businessId, caller.userId)
 
   const receipt = await runTransaction(server.firestore, businessId, async (transaction) => {
+    const recordsLoaded = transaction.loadAll([
+      ...command.listTargets(payload, businessId),
+      ...(command.listReads?.(payload, businessId) ?? []),
+    ])
+    // Both loads run at once, but a foreign id is reported only after the checks below.
+    recordsLoaded.catch(() => undefined)
     await transaction.loadAll([
       [receiptCollection, receiptId],
       [membershipCollection, membershipId],
@@ -43,8 +46,10 @@ export async function runCommand(
     if (command.permission !== null) {
       requirePermission(transaction.find(membershipCollection, membershipId), command.permission)
     }
+    await recordsLoaded
+    command.apply?.(payload, { records: transaction, userId: caller.userId })
     const previous = transaction.withoutChanges()
-    await executeCommand(command, payload, handlers, { transaction, previous, caller, server })
+    await handler?.handle(payload, { transaction, previous, caller, server })
     return createOutcomeReceipt(transaction, receiptId)
   }).catch((error: unknown) => {
     // A caller without access causes no write, not even a receipt.
@@ -59,19 +64,4 @@ export async function runCommand(
     )
   })
   return getOutcome(receipt)
-}
-
-async function executeCommand(
-  command: Command,
-  payload: unknown,
-  handlers: CommandHandler[],
-  context: CommandHandlerContext,
-): Promise<void> {
-  const { transaction, caller } = context
-  await transaction.loadAll([
-    ...command.listTargets(payload, transaction.businessId),
-    ...(command.listReads?.(payload, transaction.businessId) ?? []),
-  ])
-  command.apply?.(payload, { records: transaction, userId: caller.userId })
-  await handlers.find((handler) => handler.command === command)?.handle(payload, context)
 }

@@ -14,6 +14,8 @@ const DEBOUNCE_MS = 700
 export interface AggregateState {
   /** The last result, or undefined if there has been none. */
   aggregate: Aggregate | undefined
+  /** How many results have arrived since the component mounted, equal ones included. */
+  resultCount: number
   /** Whether the last attempt failed. */
   hasError: boolean
   /** Never rejects. */
@@ -30,6 +32,7 @@ export function useAggregate(name: string, requestedQuery: Query): AggregateStat
   const query = useStableQuery(requestedQuery)
   const scope = getQueryScope(query)
   const [hasError, setHasError] = useState(false)
+  const [resultCount, setResultCount] = useState(0)
   const requestCount = useRef(0)
   const aggregate = useStore(records.state, () =>
     records.getCollection(scope, query.collection).aggregates.get(name),
@@ -39,8 +42,10 @@ export function useAggregate(name: string, requestedQuery: Query): AggregateStat
     const requestNumber = ++requestCount.current
     const result = await backend.fetchAggregate(query).catch(() => undefined)
     if (requestNumber !== requestCount.current) return
-    if (result) records.storeAggregate(query, name, result)
     setHasError(!result)
+    if (!result) return
+    records.storeAggregate(query, name, result)
+    setResultCount((count) => count + 1)
   }, [backend, records, query, name])
 
   useFocusEffect(
@@ -73,5 +78,5 @@ export function useAggregate(name: string, requestedQuery: Query): AggregateStat
     }, [records, scope, query, isOnline, refresh]),
   )
 
-  return { aggregate, hasError, refresh }
+  return { aggregate, resultCount, hasError, refresh }
 }

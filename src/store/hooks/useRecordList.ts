@@ -81,7 +81,14 @@ export function useRecordList<R extends StoredRecord>(
     if (isEnabled) await session.refreshList(query)
   }
 
-  const waitingStatus = isOnline ? 'loading' : 'offline'
-  const loadedStatus = isLoaded || !isEnabled ? 'ready' : waitingStatus
-  return { records, status: hasError ? 'error' : loadedStatus, hasMore, loadMore, refresh }
+  const status = getListStatus({ isLoaded: isLoaded || !isEnabled, hasError, isOnline })
+  return { records, status, hasMore, loadMore, refresh }
+}
+
+export function getListStatus(
+  flags: Record<'isLoaded' | 'hasError' | 'isOnline', boolean>,
+): ListStatus {
+  if (flags.hasError) return 'error'
+  if (flags.isLoaded) return 'ready'
+  return flags.isOnline ? 'loading' : 'offline'
 }

@@ -1,0 +1,19 @@
+import { orderCollection } from '../orders/records'
+import { defineQuery } from '../query/defineQuery'
+import { ticketCollection } from '../tickets/records'
+import { snoozeCollection } from './records'
+
+export const waitingTicketsQuery = defineQuery(ticketCollection, {
+  where: { status: '==', assigneeId: '==', priority: 'in' },
+  orderBy: ['lastCustomerReplyAt', 'asc'],
+})
+
+export const waitingOrdersQuery = defineQuery(orderCollection, {
+  where: { paymentStatus: '==', fulfilment: 'in' },
+  orderBy: ['placedAt', 'asc'],
+})
+
+export const snoozesQuery = defineQuery(snoozeCollection, {
+  where: { userId: '==' },
+  orderBy: ['expiresAt', 'desc'],
+})
