@@ -3,17 +3,50 @@ import { businessRecordSchema, defineCollection, type RecordOf } from '../record
 import { lineSchema } from '../values/lines'
 import { timestampSchema } from '../values/time'
 
+/** A `closed` cart was emptied, or checked out before it was abandoned. No list shows it. */
+const cartStatusSchema = z.enum(['active', 'contacted', 'recovered', 'expired', 'closed'])
+export type CartStatus = z.infer<typeof cartStatusSchema>
+
+const recoveryMailSchema = z.object({
+  from: z.string(),
+  subject: z.string(),
+  body: z.string(),
+  queuedAt: timestampSchema,
+  deliveryStatus: z.enum(['sending', 'sent', 'failed']),
+  deliveryError: z.string().nullable(),
+})
+export type RecoveryMail = z.infer<typeof recoveryMailSchema>
+
 export const cartCollection = defineCollection({
   name: 'carts',
   noun: 'cart',
   schema: businessRecordSchema.extend({
     memberId: z.string().nullable().default(null),
-    email: z.string(),
+    customerName: z.string().default(''),
+    /** Null if the customer left before entering an address. */
+    email: z.string().nullable(),
     lines: z.array(lineSchema),
     currency: z.string(),
     value: z.int(),
+    /** What the cart adds to the business's figures: `value`, or 0 in another currency. */
+    countedValue: z.int().default(0),
+    /** An hour after the last activity, so in the future while the customer is shopping. */
     abandonedAt: timestampSchema,
-    status: z.enum(['active', 'contacted', 'recovered', 'expired']),
+    /** Set if the customer came back to the cart after it had been abandoned. */
+    previouslyAbandonedAt: timestampSchema.nullable().default(null),
+    status: cartStatusSchema,
+    /** Always an http or https URL. */
+    recoveryUrl: z.string().nullable().default(null),
+    /** The latest recovery mail. */
+    recoveryMail: recoveryMailSchema.nullable().default(null),
+    /** When a recovery mail was last accepted by the mail server. */
+    contactedAt: timestampSchema.nullable().default(null),
+    isUnsubscribed: z.boolean().default(false),
+    /** The order that recovered or closed the cart. */
+    orderId: z.string().nullable().default(null),
+    /** The sort key of the latest storefront event. */
+    eventVersion: z.string().default(''),
   }),
+  getSearchFields: (cart) => [cart.customerName, cart.email],
 })
 export type Cart = RecordOf<typeof cartCollection>

@@ -1,3 +1,34 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { defineCommand, type Command } from '../commands/command'
+import { idSchema } from '../values/ids'
+import { createLineSchema } from '../values/text'
+import { fulfilmentSchema, orderCollection } from './records'
 
-export const orderCommands: Command[] = []
+export const MAX_TRACKING_NUMBER_LENGTH = 100
+
+export const trackingNumberSchema = createLineSchema(MAX_TRACKING_NUMBER_LENGTH)
+
+export const setOrderFulfilment = defineCommand({
+  type: 'setOrderFulfilment',
+  permission: 'editRecords',
+  payloadSchema: z.object({
+    orderId: idSchema,
+    fulfilment: fulfilmentSchema,
+    /** Undefined keeps the stored number, and an empty string removes it. */
+    trackingNumber: trackingNumberSchema.optional(),
+  }),
+  describe: ({ fulfilment, trackingNumber }) => ({
+    title: `Mark order as ${fulfilment}`,
+    text: trackingNumber || undefined,
+  }),
+  listTargets: ({ orderId }) => [[orderCollection, orderId]],
+  apply({ orderId, fulfilment, trackingNumber }, { records }) {
+    records.update(orderCollection, orderId, {
+      fulfilment,
+      isFulfilmentManual: true,
+      trackingNumber: trackingNumber === '' ? null : trackingNumber,
+    })
+  },
+})
+
+export const orderCommands: Command[] = [setOrderFulfilment]

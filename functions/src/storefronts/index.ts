@@ -1,3 +1,4 @@
 import type { ServerArea } from '../area'
+import { orderHandler } from './tilldesk/orderHandler'
 
-export const storefrontsArea: ServerArea = {}
+export const storefrontsArea: ServerArea = { storefrontEventHandlers: [orderHandler] }

@@ -1,0 +1,13 @@
+import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
+import { cartCollection } from './records'
+
+export const cartsQuery = defineQuery(cartCollection, {
+  where: { status: 'in', abandonedAt: 'between' },
+  orderBy: ['abandonedAt', 'desc'],
+  sum: 'countedValue',
+})
+
+export const cartsAbandonedBeforeQuery = defineGlobalQuery(cartCollection, {
+  where: { status: 'in', abandonedAt: '<=' },
+  orderBy: ['abandonedAt', 'asc'],
+})

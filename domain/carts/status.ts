@@ -1,0 +1,20 @@
+import { DAY_MS, HOUR_MS } from '../values/time'
+import type { Cart, CartStatus } from './records'
+
+export const CART_INACTIVITY_MS = HOUR_MS
+export const CART_LIFETIME_MS = 30 * DAY_MS
+
+export const OPEN_CART_STATUSES: CartStatus[] = ['active', 'contacted']
+
+/** `shopping` is never stored: it is an open cart whose last activity is less than an hour old. */
+export type DerivedCartStatus = CartStatus | 'shopping'
+
+/** The status at `now`, which is right before the expiry schedule has run. */
+export function getCartStatus(
+  { status, abandonedAt }: Pick<Cart, 'status' | 'abandonedAt'>,
+  now: number,
+): DerivedCartStatus {
+  if (!OPEN_CART_STATUSES.includes(status)) return status
+  if (now < abandonedAt) return 'shopping'
+  return now < abandonedAt + CART_LIFETIME_MS ? status : 'expired'
+}

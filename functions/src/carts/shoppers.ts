@@ -1,0 +1,50 @@
+import { z } from 'zod'
+import { cartCollection, type Cart } from '../../../domain/carts/records'
+import type { StorefrontKind } from '../../../domain/orders/records'
+import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { timestampSchema } from '../../../domain/values/time'
+import { deriveId } from '../database/deriveId'
+import type { Transaction } from '../database/Transaction'
+
+/** How many of its latest carts, and of its latest purchases, a shopper record holds. */
+export const MAX_SHOPPER_HISTORY_LENGTH = 50
+
+const purchaseSchema = z.object({ orderId: z.string().nullable(), placedAt: timestampSchema })
+export type Purchase = z.infer<typeof purchaseSchema>
+
+/**
+ * Joins the carts and orders of one person. Cart events and order events both write it, so of two
+ * that arrive concurrently, one runs again and sees the other.
+ */
+export const shopperCollection = defineCollection({
+  name: 'shoppers',
+  noun: 'customer',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({
+    cartIds: z.array(z.string()).default([]),
+    /** Oldest first. */
+    purchases: z.array(purchaseSchema).default([]),
+    isUnsubscribed: z.boolean().default(false),
+  }),
+})
+
+export function getCartId(businessId: string, source: StorefrontKind, sourceId: string): string {
+  return deriveId(businessId, 'cart', source, sourceId)
+}
+
+/** `key` is an email address or, for a cart without one, the cart's id. */
+export function getShopperId(businessId: string, key: string): string {
+  return deriveId(businessId, 'shopper', key)
+}
+
+/** Leaves out a cart whose email address has since changed. */
+export async function loadShopperCarts(
+  transaction: Transaction,
+  shopperId: string,
+): Promise<Cart[]> {
+  const cartIds = (await transaction.load(shopperCollection, shopperId))?.cartIds ?? []
+  await transaction.loadAll(cartIds.map((id) => [cartCollection, id]))
+  return cartIds
+    .flatMap((id) => transaction.find(cartCollection, id) ?? [])
+    .filter((cart) => getShopperId(cart.businessId, cart.email ?? cart.id) === shopperId)
+}

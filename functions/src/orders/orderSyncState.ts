@@ -1,0 +1,27 @@
+import { z } from 'zod'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '../../../domain/records/collection'
+
+const refundSchema = z.object({ id: z.string(), amount: z.int(), currency: z.string() })
+export type Refund = z.infer<typeof refundSchema>
+
+/**
+ * What ingestion remembers of an order, under the order's id. Order events and refund events both
+ * write it, which serialises them, and it holds a refund that arrives before its order.
+ */
+export const orderSyncStateCollection = defineCollection({
+  name: 'orderSyncStates',
+  noun: 'order',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({
+    eventVersion: z.string().default(''),
+    refundedAmount: z.int().default(0),
+    refunds: z.array(refundSchema).default([]),
+    presentmentTotal: z.int().default(0),
+    isPushQueued: z.boolean().default(false),
+  }),
+})
+export type OrderSyncState = RecordOf<typeof orderSyncStateCollection>

@@ -1,0 +1,59 @@
+import { randomInt } from 'node:crypto'
+import { FieldValue } from 'firebase-admin/firestore'
+import {
+  ORDER_TOTALS_SHARD_COUNT,
+  orderTotalsCollection,
+  type Order,
+  type Sales,
+} from '../../../domain/orders/records'
+import { getMonth } from '../../../domain/values/dayRange'
+import type { Transaction } from '../database/Transaction'
+
+/** Replaces the contribution of `previous` to the totals with that of `order`, in the same commit. */
+export function updateOrderTotals(
+  transaction: Transaction,
+  previous: Order | undefined,
+  order: Order,
+): void {
+  for (const day of new Set([previous?.countedDay, order.countedDay])) {
+    if (!day) continue
+    const removed = getContribution(previous, day)
+    const added = getContribution(order, day)
+    incrementTotals(transaction, day, {
+      orderCount: added.orderCount - removed.orderCount,
+      revenue: added.revenue - removed.revenue,
+    })
+  }
+}
+
+function getContribution(order: Order | undefined, day: string): Sales {
+  if (order?.countedDay !== day) return { orderCount: 0, revenue: 0 }
+  return { orderCount: 1, revenue: order.revenue }
+}
+
+function incrementTotals(
+  { firestore, batch, businessId }: Transaction,
+  day: string,
+  { orderCount, revenue }: Sales,
+): void {
+  if (orderCount === 0 && revenue === 0) return
+  const month = getMonth(day)
+  const id = `${businessId}_${month}_${randomInt(ORDER_TOTALS_SHARD_COUNT)}`
+  const increments = {
+    orderCount: FieldValue.increment(orderCount),
+    revenue: FieldValue.increment(revenue),
+  }
+  batch.set(
+    firestore.collection(orderTotalsCollection.name).doc(id),
+    {
+      id,
+      businessId,
+      month,
+      days: { [day]: increments },
+      // The shard is not read, so `createdAt` is a constant and Firestore sets `updatedAt`.
+      createdAt: new Date(month),
+      updatedAt: FieldValue.serverTimestamp(),
+    },
+    { merge: true },
+  )
+}
