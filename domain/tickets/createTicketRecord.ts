@@ -1,0 +1,23 @@
+import type { ChangeSet } from '../records/ChangeSet'
+import type { RecordFields } from '../records/collection'
+import { collapseWhitespace, MAX_SUBJECT_LENGTH, truncateText } from '../values/text'
+import { ticketCollection, type Ticket } from './records'
+
+export type NewTicketFields = Partial<RecordFields<Ticket>> & Pick<Ticket, 'subject'>
+
+/** Creates an open ticket. The server then gives it a number with `registerTicket`. */
+export function createTicketRecord(
+  records: ChangeSet,
+  ticketId: string,
+  fields: NewTicketFields,
+): Ticket {
+  return records.create(ticketCollection, ticketId, {
+    number: null,
+    status: 'open',
+    priority: 'normal',
+    lastMessageAt: records.now,
+    lastCustomerReplyAt: null,
+    ...fields,
+    subject: truncateText(collapseWhitespace(fields.subject), MAX_SUBJECT_LENGTH) || '(no subject)',
+  })
+}

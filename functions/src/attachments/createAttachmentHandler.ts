@@ -1,0 +1,93 @@
+import type { Request } from 'firebase-functions/https'
+import { z } from 'zod'
+import { MAX_ATTACHMENT_BYTES } from '../../../domain/attachments/limits'
+import {
+  attachmentCollection,
+  canReadAttachment,
+  type Attachment,
+} from '../../../domain/attachments/records'
+import { parseOrRefuse, Refusal } from '../../../domain/refusal'
+import { idSchema, newIdSchema } from '../../../domain/values/ids'
+import { readMembership, requirePermission } from '../commands/requirePermission'
+import { readRecord } from '../database/readRecords'
+import {
+  getClientAddress,
+  getRequestBody,
+  HttpError,
+  withErrorResponses,
+  type HttpHandler,
+} from '../http/httpHandler'
+import { createRateLimiter } from '../limits/rateLimiter'
+import type { ServerAdapters } from '../server'
+import { sendAttachment } from './sendAttachment'
+import { storeUpload } from './storeAttachment'
+
+/** For each client address. */
+const MAX_REQUESTS_PER_MINUTE = 1200
+/** For each user. */
+const MAX_UPLOADS_PER_MINUTE = 60
+const MAX_DOWNLOADS_PER_MINUTE = 300
+
+const pathSchema = z.object({ businessId: newIdSchema, id: idSchema })
+const uploadSchema = z.object({
+  id: newIdSchema,
+  fileName: z.string().max(255),
+  mime: z.string().max(255),
+})
+
+/** Handles `PUT` (upload) and `GET` (download) of `/attachments/<businessId>/<id>` for staff. */
+export function createAttachmentHandler(server: ServerAdapters): HttpHandler {
+  const addressLimiter = createRateLimiter(MAX_REQUESTS_PER_MINUTE)
+  const userLimitersByMethod = new Map([
+    ['PUT', createRateLimiter(MAX_UPLOADS_PER_MINUTE)],
+    ['GET', createRateLimiter(MAX_DOWNLOADS_PER_MINUTE)],
+  ])
+
+  return withErrorResponses(async (request, response) => {
+    const userLimiter = userLimitersByMethod.get(request.method)
+    if (!userLimiter) throw new HttpError(405, 'The method must be GET or PUT')
+    await addressLimiter.consume(getClientAddress(request))
+    const userId = await authenticateUser(server, request)
+    await userLimiter.consume(userId)
+    const { businessId, id } = parsePath(request.path)
+    requirePermission(await readMembership(server.firestore, businessId, userId), 'editRecords')
+
+    if (request.method === 'GET') {
+      await sendAttachment(server, response, await readAttachment(server, businessId, id, userId))
+      return
+    }
+    const metadata = parseOrRefuse(uploadSchema, { ...request.query, id })
+    const content = getRequestBody(request, MAX_ATTACHMENT_BYTES)
+    await storeUpload(server, businessId, userId, { ...metadata, content })
+    response.json({ id })
+  })
+}
+
+function parsePath(path: string): z.infer<typeof pathSchema> {
+  const [businessId, id] = path.split('/').slice(-2)
+  return parseOrRefuse(pathSchema, { businessId, id })
+}
+
+async function authenticateUser(server: ServerAdapters, request: Request): Promise<string> {
+  const idToken = request.get('Authorization')?.replace(/^Bearer /i, '') ?? ''
+  const auth = await server.loadAuth()
+  try {
+    return (await auth.verifyIdToken(idToken)).uid
+  } catch {
+    throw new HttpError(401, 'The Authorization header must hold a valid ID token')
+  }
+}
+
+async function readAttachment(
+  server: ServerAdapters,
+  businessId: string,
+  id: string,
+  userId: string,
+): Promise<Attachment> {
+  const attachment = await readRecord(server.firestore, businessId, attachmentCollection, id)
+  if (!attachment) throw new Refusal('not-found', 'This attachment no longer exists.')
+  if (!canReadAttachment(attachment, userId)) {
+    throw new Refusal('permission-denied', 'You do not have access to this attachment.')
+  }
+  return attachment
+}

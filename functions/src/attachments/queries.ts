@@ -1,0 +1,7 @@
+import { attachmentCollection } from '../../../domain/attachments/records'
+import { defineGlobalQuery } from '../../../domain/query/defineQuery'
+
+export const unusedUploadsQuery = defineGlobalQuery(attachmentCollection, {
+  where: { claimDueAt: '<=' },
+  orderBy: ['claimDueAt', 'asc'],
+})

@@ -1,0 +1,22 @@
+import type { Response } from 'express'
+import { BINARY_MIME, isImageMime } from '../../../domain/attachments/fileMetadata'
+import type { Attachment } from '../../../domain/attachments/records'
+import type { ServerAdapters } from '../server'
+
+/** Answers with the file as a download that a browser cannot run. The caller has checked access. */
+export async function sendAttachment(
+  server: ServerAdapters,
+  response: Response,
+  { fileName, mime, storagePath }: Attachment,
+): Promise<void> {
+  const content = await server.attachmentStore.read(storagePath)
+  response.attachment(fileName).set({
+    'Content-Type': isImageMime(mime) ? mime : BINARY_MIME,
+    // Without a length the response would be streamed, which Cloud Functions limits to 10 MB.
+    'Content-Length': content.length,
+    'Content-Security-Policy': "sandbox; default-src 'none'",
+    'X-Content-Type-Options': 'nosniff',
+    'Cache-Control': 'private, no-store',
+  })
+  response.end(content)
+}

@@ -1,0 +1,43 @@
+import type { z } from 'zod'
+import type { mailMessageSchema } from '../../../domain/mail/records'
+import type { Customer } from '../../../domain/members/customer'
+import type { RecordFields } from '../../../domain/records/collection'
+import {
+  createTicketRecord,
+  type NewTicketFields,
+} from '../../../domain/tickets/createTicketRecord'
+import { ticketMessageCollection, type Ticket } from '../../../domain/tickets/records'
+import { createPreview } from '../../../domain/values/text'
+import { deriveId } from '../database/deriveId'
+import type { Transaction } from '../database/Transaction'
+import { resolveMember } from '../members/resolveMember'
+import { registerTicket } from './registerTicket'
+
+/** A mail or contact form that the caller has found to be new. */
+export interface InboundTicketMessage {
+  id: string
+  /** Null if the sender has no usable address. */
+  customer: Customer | null
+  fields: RecordFields<z.input<typeof mailMessageSchema>>
+}
+
+/** Opens a ticket whose first message is `message`. */
+export async function openTicket(
+  transaction: Transaction,
+  { id, customer, fields }: InboundTicketMessage,
+  overrides: Partial<NewTicketFields> = {},
+): Promise<Ticket> {
+  const ticketId = deriveId(transaction.businessId, 'ticket', id)
+  const member = customer && (await resolveMember(transaction, customer, transaction.now))
+  const message = transaction.create(ticketMessageCollection, id, { ...fields, ticketId })
+  createTicketRecord(transaction, ticketId, {
+    memberId: member?.id,
+    customerName: member?.name ?? (message.fromName || message.from),
+    customerEmail: member?.email,
+    subject: message.subject,
+    preview: createPreview(message.replyText || message.body),
+    lastCustomerReplyAt: transaction.now,
+    ...overrides,
+  })
+  return registerTicket(transaction, ticketId, null)
+}

@@ -1,0 +1,15 @@
+import { formatTicketTitle } from '../../../domain/tickets/labels'
+import type { Ticket } from '../../../domain/tickets/records'
+import type { Transaction } from '../database/Transaction'
+import { saveActivity } from '../members/activities'
+
+export function saveTicketActivity(transaction: Transaction, ticket: Ticket): Promise<void> {
+  return saveActivity(transaction, {
+    memberId: ticket.memberId,
+    customerName: ticket.customerName,
+    kind: 'ticket',
+    refId: ticket.id,
+    summary: `${formatTicketTitle(ticket)}: ${ticket.subject}`,
+    at: ticket.lastCustomerReplyAt ?? ticket.createdAt,
+  })
+}
