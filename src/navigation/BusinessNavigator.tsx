@@ -15,7 +15,7 @@ const SCREENS = [
   { Tabs: TabNavigator },
   ...AREAS.map((area) => ({ ...area.screens, ...area.accountScreens })),
 ]
-const MODALS = AREAS.map((area) => area.modals ?? {})
+const MODALS = AREAS.map((area) => ({ ...area.modals, ...area.accountModals }))
 
 interface BusinessNavigatorProps {
   access: BusinessAccess

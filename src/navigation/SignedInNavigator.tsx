@@ -10,6 +10,7 @@ import { BusinessNavigator } from './BusinessNavigator'
 import { useNotificationTaps } from './notificationRouting'
 
 const ACCOUNT_SCREENS = AREAS.map((area) => area.accountScreens ?? {})
+const ACCOUNT_MODALS = AREAS.map((area) => area.accountModals ?? {})
 
 /** Shows the selected business, or the business picker while there is none. */
 export function SignedInNavigator(): ReactElement {
@@ -30,7 +31,11 @@ export function SignedInNavigator(): ReactElement {
       {access ? (
         <BusinessNavigator key={access.business.id} access={access} />
       ) : (
-        <AppStack initialRouteName="BusinessPicker" screens={ACCOUNT_SCREENS} />
+        <AppStack
+          initialRouteName="BusinessPicker"
+          screens={ACCOUNT_SCREENS}
+          modals={ACCOUNT_MODALS}
+        />
       )}
     </NeedsMeProvider>
   )

@@ -29,6 +29,7 @@ export interface AppArea {
   modals?: ScreenMap
   /** Reachable with or without an open business, so they cannot call `useBusiness`. */
   accountScreens?: ScreenMap
+  accountModals?: ScreenMap
   /** The first pages that are loaded in the background, so that they open at once and offline. */
   listPrefetchQueries?(access: BusinessAccess, now: number): Query[]
 }
