@@ -8,6 +8,7 @@ import { Refusal } from '../../../domain/refusal'
 import { normalizeEmail } from '../../../domain/values/email'
 import { SECOND_MS } from '../../../domain/values/time'
 import { createRateLimiter } from '../limits/rateLimiter'
+import { logError } from '../logError'
 import type { Caller } from './handlers'
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024
@@ -38,7 +39,10 @@ export function createCallable<Result>(
       }
       return await handle(caller, data)
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error
+      if (!(error instanceof Refusal)) {
+        logError('A callable request failed', error)
+        throw new HttpsError('internal', 'Internal server error')
+      }
       // The details tell a refusal from the same status sent by a proxy or by the platform.
       throw new HttpsError(error.code, error.message, { code: error.code, message: error.message })
     }

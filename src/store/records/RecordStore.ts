@@ -53,7 +53,8 @@ export class RecordStore {
       filters: query.filters,
       ids: records.map((record) => record.id),
       isFull: records.length >= query.limit,
-      isFirstPage: query.startAfter === undefined,
+      isPersistent:
+        !query.startAfter && query.filters.every(({ field }) => field !== 'searchTerms'),
     }
     this.update(getQueryScope(query), query.collection, (cached) => {
       const merged = mergeRecords(cached, query.collection, records)

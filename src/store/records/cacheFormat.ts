@@ -19,7 +19,7 @@ const listSchema = z.object({
   filters: z.array(filterSchema),
   ids: z.array(z.string()),
   isFull: z.boolean(),
-  isFirstPage: z.boolean(),
+  isPersistent: z.boolean(),
 })
 const entrySchema = z.object({
   savedAt: z.number(),
@@ -34,7 +34,9 @@ export function getByteLength(text: string): number {
 
 /** Serialises the most recently used part of `cached` as one AsyncStorage entry. */
 export function serializeCollection(cached: CachedCollection, savedAt: number): string {
-  const firstPages = [...cached.lists].filter(([, list]) => list.isFirstPage).slice(-MAX_LIST_COUNT)
+  const firstPages = [...cached.lists]
+    .filter(([, list]) => list.isPersistent)
+    .slice(-MAX_LIST_COUNT)
   const recentIds = [...cached.records.keys()].reverse()
   const records = takeRecords(cached, [
     ...recentIds.slice(0, RECENT_RECORD_COUNT),

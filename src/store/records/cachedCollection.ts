@@ -12,7 +12,8 @@ export interface CachedList {
   ids: string[]
   /** Whether the page reached its limit, so that more records may follow. */
   isFull: boolean
-  isFirstPage: boolean
+  /** Later pages and search results are not kept across a restart. */
+  isPersistent: boolean
 }
 
 /** One scope's part of one collection. Each map is ordered from least to most recently stored. */

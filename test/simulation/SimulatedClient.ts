@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto'
+import { Refusal } from '../../domain/refusal'
+import { UnreachableError } from '../../src/store/Backend'
+import { isPending } from '../../src/store/outbox/outboxEntry'
+import { selectPage } from '../../src/store/records/selectRecords'
+import { Session } from '../../src/store/session/Session'
+import { startSync } from '../../src/store/session/startSync'
+import { MemoryStorage } from '../support/MemoryStorage'
+import { TestNetwork } from '../support/TestNetwork'
+
+/** The real session, outbox and backend of one user, over a connection that loses messages. */
+export class SimulatedClient {
+  storage = new MemoryStorage()
+  network = new TestNetwork()
+  /** The ids of the commands that the user was told are saved. */
+  queuedIds = []
+  /** The ids of the commands that the user saw as refused. */
+  shownRefusalIds = new Set()
+  /** By command id: the request, and each answer of the server, also one that was then dropped. */
+  exchanges = new Map()
+  #requests = new Set()
+  #stopTasks = []
+
+  /** `faults` yields `dropRequest`, `dropResponse` or `none` for each request. */
+  constructor(user, backend, queries, faults) {
+    Object.assign(this, { user, backend, queries, faults })
+  }
+
+  async start() {
+    const backend = { ...this.backend, runCommand: (request) => this.#sendWithFaults(request) }
+    const createId = () => this.queuedIds[this.queuedIds.push(randomUUID()) - 1]
+    this.session = new Session({ userId: this.user.id, backend, storage: this.storage, createId })
+    await this.session.restore()
+    this.#stopTasks = [
+      startSync(this.session, { network: this.network, showNotice: () => undefined }),
+      ...this.queries.map((query) => this.session.watchList(query)),
+    ]
+  }
+
+  /** Ends the session as a crash does: storage closes before anything more is saved. */
+  async kill() {
+    const closed = this.session.storage.close()
+    for (const stop of this.#stopTasks) stop()
+    await closed
+  }
+
+  async restart() {
+    await this.kill()
+    await this.start()
+  }
+
+  listRecords(query) {
+    return selectPage(this.session.getView(query.businessId, query.collection), query).records
+  }
+
+  /** Reads and dismisses refusals as a user would, and returns how many commands are pending. */
+  countPending() {
+    for (const entry of this.session.outbox.listEntries()) {
+      if (isPending(entry)) continue
+      this.shownRefusalIds.add(entry.id)
+      this.session.outbox.remove(entry.id)
+    }
+    return this.session.outbox.listEntries().length
+  }
+
+  /** Works off the outbox. A reconnect ends each backoff, which would otherwise take seconds. */
+  async drainOutbox(maxPendingCount) {
+    while (this.countPending() > maxPendingCount) {
+      this.network.setConnected(false)
+      this.network.setConnected(true)
+      do await new Promise((resolve) => setTimeout(resolve, 5))
+      while (this.#requests.size > 0 && this.countPending() > maxPendingCount)
+    }
+  }
+
+  async waitForRequests() {
+    await Promise.all(this.#requests)
+  }
+
+  async #sendWithFaults(request) {
+    const fault = this.faults.next().value
+    if (fault === 'dropRequest') throw new UnreachableError()
+    const response = this.backend.runCommand(request).catch((error) => error)
+    this.#requests.add(response)
+    const answer = await response
+    this.#requests.delete(response)
+    if (answer instanceof Refusal || !(answer instanceof Error)) {
+      const answers = [...(this.exchanges.get(request.id)?.answers ?? []), answer]
+      this.exchanges.set(request.id, { request, answers })
+    }
+    if (fault === 'dropResponse') throw new UnreachableError()
+    if (answer instanceof Error) throw answer
+    return answer
+  }
+}

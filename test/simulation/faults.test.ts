@@ -1,0 +1,120 @@
+import isEqual from 'fast-deep-equal'
+import { setLogLevel } from 'firebase/firestore'
+import { listStoredRecords } from '../../dev/client/database'
+import { waitUntil } from '../../dev/waitUntil'
+import { evaluateQuery } from '../../domain/query/evaluateQuery'
+import { Refusal } from '../../domain/refusal'
+import { runSimulation } from './runSimulation'
+
+const seed = Number(process.env.SIMULATION_SEED ?? 1)
+const commandCount = Number(process.env.SIMULATION_COMMANDS ?? 200)
+
+let simulation
+let exchanges
+
+beforeAll(
+  async () => {
+    setLogLevel('silent')
+    simulation = await runSimulation({ seed, commandCount })
+    exchanges = simulation.clients.flatMap((client) => [...client.exchanges.values()])
+  },
+  120_000 + commandCount * 500,
+)
+
+afterAll(() => simulation.stop())
+
+function isRefused({ answers }) {
+  return answers.every((answer) => answer instanceof Refusal)
+}
+
+function listOutcomes({ answers }) {
+  return answers.filter((answer) => !(answer instanceof Refusal))
+}
+
+async function readServerRecords(query) {
+  return evaluateQuery(
+    query,
+    await listStoredRecords(query.collection, { businessId: query.businessId }),
+  )
+}
+
+/** Applies each accepted payload once, in the order in which the server first accepted them. */
+function replayAcceptedCommands() {
+  const accepted = exchanges
+    .filter((exchange) => !isRefused(exchange))
+    .map((exchange) => ({ ...exchange.request, ...listOutcomes(exchange)[0] }))
+  const writes = accepted
+    .flatMap(({ payload, records }) => records.map(({ record }) => ({ payload, record })))
+    .sort((first, second) => first.record.updatedAt - second.record.updatedAt)
+  const recordsById = new Map()
+  for (const { payload, record } of writes) {
+    const { savedReplyId, taskId, changes, ...fields } = payload
+    const id = savedReplyId ?? taskId
+    recordsById.set(id, {
+      ...recordsById.get(id),
+      ...fields,
+      ...changes,
+      updatedAt: record.updatedAt,
+    })
+  }
+  for (const { id } of accepted.flatMap(({ deleted }) => deleted)) recordsById.delete(id)
+  return recordsById
+}
+
+it('gets an answer to every queued command', () => {
+  const queuedIds = simulation.clients.flatMap((client) => client.queuedIds)
+
+  expect(queuedIds).toHaveLength(commandCount)
+  expect(exchanges.map(({ request }) => request.id).sort()).toEqual(queuedIds.sort())
+})
+
+it('answers every repeat of an accepted command with its first outcome', () => {
+  const repeats = exchanges.map(listOutcomes).filter((outcomes) => outcomes.length > 1)
+
+  expect(repeats.length).toBeGreaterThan(0)
+  expect(
+    repeats.filter(([first, ...others]) => others.some((other) => !isEqual(first, other))),
+  ).toEqual([])
+})
+
+it('applies every accepted command exactly once', async () => {
+  const expected = replayAcceptedCommands()
+
+  const stored = (await Promise.all(simulation.queries.map(readServerRecords))).flat()
+
+  expect(stored).toHaveLength(expected.size)
+  expect(stored).toMatchObject(stored.map(({ id }) => expected.get(id)))
+})
+
+it('shows every refused command, and no accepted one, as refused', () => {
+  const refusedIds = exchanges.filter(isRefused).map(({ request }) => request.id)
+  const shownIds = simulation.clients.flatMap((client) => [...client.shownRefusalIds])
+
+  expect(refusedIds.length).toBeGreaterThan(0)
+  expect(shownIds.sort()).toEqual(refusedIds.sort())
+})
+
+it('leaves the remaining client equal to the server', async () => {
+  const {
+    clients: [owner],
+    queries,
+  } = simulation
+  const expected = await Promise.all(queries.map(readServerRecords))
+  const listVisible = () => queries.map((query) => owner.listRecords(query))
+
+  await waitUntil(() => isEqual(listVisible(), expected)).catch(() => undefined)
+
+  expect(listVisible()).toEqual(expected)
+})
+
+it('leaves the removed client none of the business’s records', async () => {
+  const {
+    clients: [, agent],
+    queries,
+  } = simulation
+  const listVisible = () => queries.flatMap((query) => agent.listRecords(query))
+
+  await waitUntil(() => listVisible().length === 0).catch(() => undefined)
+
+  expect(listVisible()).toEqual([])
+})

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto'
+import { deleteApp } from 'firebase/app'
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth'
+import { createEmulatorClient } from '../../dev/createEmulatorClient'
+import { TEST_PASSWORD } from '../../dev/testLogins'
+import { createFirebaseBackend } from '../../src/services/firebaseBackend'
+
+/** The app's real `Backend` for `user`, without the app. */
+export async function connectBackend(user, ports = undefined) {
+  const client = createEmulatorClient({
+    appName: randomUUID(),
+    persistence: inMemoryPersistence,
+    ports,
+  })
+  await signInWithEmailAndPassword(client.auth, user.email, TEST_PASSWORD)
+  return {
+    client,
+    backend: createFirebaseBackend(client, user.id),
+    disconnect: () => deleteApp(client.auth.app),
+  }
+}
