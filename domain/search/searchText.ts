@@ -1,14 +1,38 @@
 import type { Collection, StoredRecord } from '../records/collection'
+import { listFieldTerms, listPhoneTerms, truncateTerm } from './indexTerms'
 
-const MAX_TERM_LENGTH = 16
-const MAX_INDEXED_WORD_COUNT = 40
-const COMBINING_MARKS = /[\u0300-\u036f]/g
-const WORD_SEPARATORS = /[\s!-/:-@[-`{-~\u2010-\u2027]+/
+const MAX_INDEXED_WORD_COUNT = 60
+/** Combining marks, apostrophes, and the invisible formatting characters of pasted text. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f'\u2019\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027\u3001\u3002]+/
+
+/** Lower-case letters that NFKD does not decompose. */
+const LETTER_FOLDINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ŧ: 't',
+  ŋ: 'n',
+  ı: 'i',
+  ς: 'σ',
+}
+const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join('')}]`, 'g')
 
 /** Splits `text` into words in lower case, without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {
-  const foldedText = text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase()
-  return foldedText.split(WORD_SEPARATORS).filter((word) => word !== '')
+  return text
+    .normalize('NFKD')
+    .replace(IGNORED_CHARACTERS, '')
+    .toLowerCase()
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDINGS[letter] ?? letter)
+    .split(WORD_SEPARATORS)
+    .filter((word) => word !== '')
 }
 
 const searchTextByRecord = new WeakMap<StoredRecord, string>()
@@ -26,22 +50,26 @@ export function getSearchText<R extends StoredRecord>(
   return searchText
 }
 
-/** Every prefix of each word. It is stored as `searchTerms` for the indexed prefix query. */
+/** The values that a document stores as `searchTerms`, by which the indexed query finds it. */
 export function createSearchTerms<R extends StoredRecord>(
   collection: Collection<R>,
   record: R,
 ): string[] {
-  const words = getSearchText(collection, record).split(' ', MAX_INDEXED_WORD_COUNT)
-  return [...new Set(words.flatMap(listPrefixes))]
+  const terms: string[] = []
+  let remainingWordCount = MAX_INDEXED_WORD_COUNT
+  for (const field of collection.getSearchFields?.(record) ?? []) {
+    if (!field || remainingWordCount === 0) continue
+    const words = splitSearchWords(field).slice(0, remainingWordCount)
+    remainingWordCount -= words.length
+    terms.push(...listFieldTerms(words), ...listPhoneTerms(field))
+  }
+  return [...new Set(terms)]
 }
 
-/** The `searchTerms` value to query for `words`. The longest word is taken as most selective. */
+/** The term of the most selective of `words`: one that holds a number, or else the longest. */
 export function selectSearchTerm(words: string[]): string | undefined {
-  const [longestWord = ''] = [...words].sort((first, second) => second.length - first.length)
-  return listPrefixes(longestWord).at(-1)
-}
-
-function listPrefixes(word: string): string[] {
-  const characters = [...word].slice(0, MAX_TERM_LENGTH)
-  return characters.map((_, index) => characters.slice(0, index + 1).join(''))
+  const numberedWords = words.filter((word) => /\d{3}/.test(word))
+  const candidates = numberedWords.length > 0 ? numberedWords : [...words]
+  const [longestWord] = candidates.sort((first, second) => second.length - first.length)
+  return longestWord && truncateTerm(longestWord)
 }
