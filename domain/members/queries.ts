@@ -1,3 +1,4 @@
+import { invoiceCollection } from '../invoices/records'
 import { defineQuery } from '../query/defineQuery'
 import { activityCollection, memberCollection } from './records'
 
@@ -6,4 +7,10 @@ export const membersQuery = defineQuery(memberCollection, { orderBy: ['lastActiv
 export const activitiesQuery = defineQuery(activityCollection, {
   optional: { memberId: '==' },
   orderBy: ['at', 'desc'],
+})
+
+export const memberInvoicesQuery = defineQuery(invoiceCollection, {
+  where: { memberId: '==', status: '==' },
+  orderBy: ['total', 'asc'],
+  sum: 'total',
 })

@@ -16,6 +16,8 @@ export const memberCollection = defineCollection({
   getSearchFields: (member) => [member.name, member.email, member.phone, ...member.tags],
 })
 export type Member = RecordOf<typeof memberCollection>
+/** The fields that staff edit and that an import sets. */
+export type MemberProfile = Pick<Member, 'name' | 'email' | 'phone' | 'tags' | 'notes'>
 
 export const activityCollection = defineCollection({
   name: 'activities',

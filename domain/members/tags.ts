@@ -26,3 +26,11 @@ export const tagsSchema = z
 export function formatTags(tags: string[]): string {
   return tags.join(', ')
 }
+
+export function listTagsByFrequency(members: { tags: string[] }[]): string[] {
+  const countsByTag = new Map<string, number>()
+  for (const tag of members.flatMap((member) => member.tags)) {
+    countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1)
+  }
+  return [...countsByTag].sort(([, first], [, second]) => second - first).map(([tag]) => tag)
+}

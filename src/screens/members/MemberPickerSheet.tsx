@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react'
-import { membersQuery } from '../../../domain/members/queries'
 import type { Member } from '../../../domain/members/records'
 import { Avatar } from '../../components/Avatar'
+import { IconButton } from '../../components/IconButton'
 import { ListItem } from '../../components/ListItem'
-import { NO_MATCHES } from '../../components/ListPlaceholder'
-import { RecordList } from '../../components/RecordList'
 import { SearchBar } from '../../components/SearchBar'
 import { Sheet, type SheetProps } from '../../components/Sheet'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useSearchableList } from '../../store/hooks/useRecordSearch'
+import { MemberResults } from './MemberResults'
+import { NewMemberForm } from './NewMemberForm'
 
 interface MemberPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   onSelect: (member: Member) => void
@@ -24,7 +22,13 @@ export function MemberPickerSheet(props: MemberPickerSheetProps): ReactElement {
 
 function MemberChoices({ onSelect, onClose }: MemberPickerSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('')
-  const list = useSearchableList(membersQuery({ businessId: useBusiness().id }), searchText)
+  const [isAdding, setIsAdding] = useState(false)
+  const openForm = (): void => setIsAdding(true)
+
+  function selectMember(member: Member): void {
+    onClose()
+    onSelect(member)
+  }
 
   function renderMember(member: Member): ReactElement {
     return (
@@ -33,18 +37,26 @@ function MemberChoices({ onSelect, onClose }: MemberPickerSheetProps): ReactElem
         subtitle={member.email}
         leading={<Avatar name={member.name} />}
         trailing={null}
-        onPress={() => {
-          onClose()
-          onSelect(member)
-        }}
+        onPress={() => selectMember(member)}
       />
     )
   }
 
+  if (isAdding) {
+    return (
+      <NewMemberForm
+        searchText={searchText}
+        onCreate={selectMember}
+        onBack={() => setIsAdding(false)}
+      />
+    )
+  }
   return (
     <>
-      <SearchBar label="Search members" value={searchText} onChange={setSearchText} />
-      <RecordList list={list} renderRow={renderMember} empty={NO_MATCHES} isFlush />
+      <SearchBar label="Search members" value={searchText} onChange={setSearchText}>
+        <IconButton label="New member" icon="add" isFilled onPress={openForm} />
+      </SearchBar>
+      <MemberResults searchText={searchText} renderRow={renderMember} onAdd={openForm} isFlush />
     </>
   )
 }

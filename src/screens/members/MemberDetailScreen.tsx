@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+import { deleteMember } from '../../../domain/members/commands'
+import { memberCollection } from '../../../domain/members/records'
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { IconButton } from '../../components/IconButton'
+import { Screen } from '../../components/Screen'
+import { ScrollContent } from '../../components/ScrollContent'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+import type { ScreenProps } from '../../navigation/routes'
+import { confirmAction } from '../../services/notices'
+import { usePermission } from '../../store/hooks/useBusiness'
+import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { useRecord } from '../../store/hooks/useRecord'
+import { MemberFigures } from './MemberFigures'
+import { MemberProfileCard } from './MemberProfileCard'
+import { MemberShortcuts } from './MemberShortcuts'
+import { MemberTimeline } from './MemberTimeline'
+
+export function MemberDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'MemberDetail'>): ReactElement {
+  const { id } = route.params
+  const queueCommand = useQueueCommand()
+  const canDelete = usePermission('deleteMembers')
+  const { record: member, status } = useRecord(memberCollection, id)
+  if (!member) return <AbsentRecordScreen title="Member" status={status} />
+
+  const openEditor = (): void => navigation.navigate('MemberEditor', { id })
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this member?',
+      message:
+        'Their profile, notes and activity are removed for good. Their orders, invoices and conversations stay.',
+      confirmLabel: 'Delete',
+    })
+    if (isConfirmed && (await queueCommand(deleteMember, { memberId: id }))) navigation.goBack()
+  }
+
+  return (
+    <Screen
+      title="Member"
+      actions={<IconButton label="Edit member" icon="create-outline" onPress={openEditor} />}
+    >
+      <ScrollContent>
+        <MemberProfileCard member={member} />
+        <MemberShortcuts member={member} />
+        <MemberFigures member={member} />
+        {member.notes !== '' && (
+          <Section title="Notes">
+            <Card>
+              <Text selectable>{member.notes}</Text>
+            </Card>
+          </Section>
+        )}
+        <Section title="Activity">
+          <MemberTimeline member={member} />
+        </Section>
+        {canDelete && (
+          <Button variant="destructive" label="Delete member" onPress={confirmDelete} />
+        )}
+      </ScrollContent>
+    </Screen>
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { memberInvoicesQuery } from '../../../domain/members/queries'
+import type { Member } from '../../../domain/members/records'
+import { memberOrdersQuery } from '../../../domain/orders/queries'
+import { formatMoney } from '../../../domain/values/money'
+import { formatAge, formatDate } from '../../../domain/values/timeFormat'
+import { Card } from '../../components/Card'
+import { DetailRow } from '../../components/DetailRow'
+import { useAggregate } from '../../store/hooks/useAggregate'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useNow } from '../../store/hooks/useNow'
+import { useIsOnline } from '../../store/hooks/useSession'
+
+interface MemberFiguresProps {
+  member: Member
+}
+
+export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
+  const { id: memberId, businessId } = member
+  const { currency, timeZone } = useBusiness()
+  const now = useNow()
+  const isOnline = useIsOnline()
+  const { aggregate: orders, hasError } = useAggregate(
+    `memberOrders/${memberId}`,
+    memberOrdersQuery({ businessId, memberId }),
+  )
+  const { aggregate: paidInvoices } = useAggregate(
+    `memberPaidInvoices/${memberId}`,
+    memberInvoicesQuery({ businessId, memberId, status: 'paid' }),
+  )
+  const absentText = isOnline && !hasError ? 'Loading…' : 'Not available'
+  return (
+    <Card>
+      <DetailRow
+        label="Total spent"
+        value={orders ? formatMoney(orders.sum, currency) : absentText}
+        isEmphasized
+      />
+      <DetailRow label="Orders" value={orders ? orders.count.toLocaleString() : absentText} />
+      {paidInvoices && paidInvoices.count > 0 && (
+        <DetailRow label="Paid by invoice" value={formatMoney(paidInvoices.sum, currency)} />
+      )}
+      <DetailRow label="Last active" value={formatAge(member.lastActiveAt, now)} />
+      <DetailRow label="Added" value={formatDate(member.createdAt, timeZone)} />
+    </Card>
+  )
+}

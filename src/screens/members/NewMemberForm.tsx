@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { createMember } from '../../../domain/members/commands'
+import { memberCollection, type Member } from '../../../domain/members/records'
+import { Button } from '../../components/Button'
+import { Row } from '../../components/Stack'
+import { createId } from '../../services/createId'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useSession } from '../../store/hooks/useSession'
+import { spacing } from '../../theme'
+import { MemberFormFields } from './MemberFormFields'
+import { useMemberForm } from './useMemberForm'
+
+interface NewMemberFormProps {
+  searchText: string
+  onCreate: (member: Member) => void
+  onBack: () => void
+}
+
+/** Adds a member inside the picker, so that the editor behind it stays open. */
+export function NewMemberForm({ searchText, onCreate, onBack }: NewMemberFormProps): ReactElement {
+  const session = useSession()
+  const businessId = useBusiness().id
+  const draft = useMemberForm(undefined, searchText)
+
+  const saveMember = draft.form.handleSubmit(async (profile) => {
+    const memberId = createId()
+    await draft.submitCommand(createMember, { memberId, ...profile })
+    const member = session.getView(businessId, memberCollection).find(memberId)
+    if (member) onCreate(member)
+  })
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <MemberFormFields form={draft.form} autoFocus />
+      </ScrollView>
+      <Row style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label="Back"
+          accessibilityLabel="Back to members"
+          onPress={onBack}
+        />
+        <Button label="Add member" onPress={saveMember} isFlexible />
+      </Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, padding: spacing.lg },
+  buttons: { alignItems: 'stretch', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+})

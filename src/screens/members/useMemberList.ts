@@ -1,0 +1,37 @@
+import { useMemo } from 'react'
+import { membersQuery } from '../../../domain/members/queries'
+import { memberCollection, type Member } from '../../../domain/members/records'
+import { filterBySearch } from '../../../domain/search/filterBySearch'
+import { findSimilarRecords } from '../../../domain/search/findSimilarRecords'
+import { splitSearchWords } from '../../../domain/search/searchText'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useCollectionView } from '../../store/hooks/useCollectionView'
+import { useDebouncedValue } from '../../store/hooks/useDebouncedValue'
+import type { ListState } from '../../store/hooks/useRecordList'
+import { SEARCH_DEBOUNCE_MS, useSearchableList } from '../../store/hooks/useRecordSearch'
+
+export interface MemberList extends ListState<Member> {
+  /** Whether `records` are only spelled like the search text. */
+  isApproximate: boolean
+}
+
+/** The members by recent activity, or those that match `searchText`. */
+export function useMemberList(searchText: string): MemberList {
+  const query = membersQuery({ businessId: useBusiness().id })
+  return useFuzzyFallback(useSearchableList(query, searchText), searchText)
+}
+
+/** Replaces an empty result with the cached members that are spelled like `searchText`. */
+export function useFuzzyFallback(list: ListState<Member>, searchText: string): MemberList {
+  const view = useCollectionView(useBusiness().id, memberCollection)
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS)
+  const similarMembers = useMemo(() => {
+    const members = view.list()
+    const words = splitSearchWords(debouncedText)
+    // Not taken from `list`, which would run fuse.js on a keystroke.
+    const hasMatch = filterBySearch(memberCollection, members, words).length > 0
+    return hasMatch ? [] : findSimilarRecords(memberCollection, members, words)
+  }, [view, debouncedText])
+  const isApproximate = list.records.length === 0 && similarMembers.length > 0
+  return { ...list, records: isApproximate ? similarMembers : list.records, isApproximate }
+}
