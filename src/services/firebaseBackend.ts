@@ -20,6 +20,7 @@ import type { StoredRecord } from '../../domain/records/collection'
 import { decodeRecord } from '../../domain/records/document'
 import { SECOND_MS } from '../../domain/values/time'
 import { UnreachableError, type Backend, type Observer } from '../store/Backend'
+import { uploadFile } from './attachments/uploadFile'
 import { translateBackendError } from './backendErrors'
 import type { FirebaseClient } from './firebaseClient'
 import { buildPageQuery, buildUnlimitedQuery } from './firestoreQuery'
@@ -29,7 +30,7 @@ import { writeOwnDocument } from './writeOwnDocument'
 const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
 export function createFirebaseBackend(client: FirebaseClient, userId: string): Backend {
-  const { auth, firestore, functions } = client
+  const { auth, firestore, functions, functionsOrigin } = client
   const callRunCommand = httpsCallable(functions, 'runCommand')
   const callRunAction = httpsCallable(functions, 'runAction', {
     timeout: ACTION_TIMEOUT_SECONDS * SECOND_MS,
@@ -87,6 +88,8 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
       ),
     runAction: (request) =>
       sendRequest(async () => (await callRunAction(omitUndefined(request))).data),
+    uploadAttachment: (request) =>
+      sendRequest((idToken) => uploadFile({ functionsOrigin, userId, idToken }, request)),
     getIdToken: () => sendRequest(async (idToken) => idToken),
     setNetworkEnabled: (isEnabled) => (isEnabled ? enableNetwork : disableNetwork)(firestore),
   }

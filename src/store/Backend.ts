@@ -1,3 +1,4 @@
+import type { LocalAttachment } from '../../domain/attachments/records'
 import type { ActionRequest } from '../../domain/commands/action'
 import type { CommandOutcome, CommandRequest } from '../../domain/commands/command'
 import type { Aggregate, Query } from '../../domain/query/query'
@@ -8,6 +9,14 @@ export type Unsubscribe = () => void
 export interface Observer<Value> {
   next: (value: Value) => void
   error: (error: unknown) => void
+}
+
+export interface UploadRequest {
+  businessId: string
+  attachment: LocalAttachment
+  signal: AbortSignal
+  /** Receives the uploaded part of the file, from 0 to 1. */
+  onProgress: (fraction: number) => void
 }
 
 /**
@@ -26,6 +35,8 @@ export interface Backend {
   fetchAggregate(query: Query): Promise<Aggregate>
   runCommand(request: CommandRequest): Promise<CommandOutcome>
   runAction(request: ActionRequest): Promise<unknown>
+  /** A repeat of the same attachment changes nothing. */
+  uploadAttachment(request: UploadRequest): Promise<void>
   /** For the `Authorization` header of a request to an HTTP function. */
   getIdToken(): Promise<string>
   setNetworkEnabled(isEnabled: boolean): Promise<void>

@@ -1,38 +1,31 @@
 import { z } from 'zod'
+import type { ChatMessage } from '../../../domain/chat/records'
+import { listMessageAttachmentIds, type MailMessage } from '../../../domain/mail/records'
 import type { Query } from '../../../domain/query/query'
-import type { StoredRecord } from '../../../domain/records/collection'
 import { runTransaction } from '../database/runTransaction'
 import type { Transaction } from '../database/Transaction'
 import { defineJob, type Job } from '../jobs/job'
 import { releaseAttachments } from './claimAttachments'
 
-type Message = StoredRecord & { attachmentIds: string[] }
+type Message = MailMessage | ChatMessage
 
-/** Deletes whatever else belongs to `message`, in the transaction that deletes it. */
-type MessageCleanup<M> = (transaction: Transaction, message: M) => Promise<void> | void
+const payloadSchema = z.object({
+  parentId: z.string(),
+  /** For a parent whose id can come back: later messages belong to its successor. */
+  lastMessageAt: z.number().optional(),
+})
 
-/** Defines the job that deletes the messages of a deleted ticket or thread, with their files. */
-export function defineMessageDeletionJob<M extends Message>(
+/** Defines the job that deletes the messages and files of a deleted ticket, thread or chat. */
+export function defineMessageDeletionJob(
   kind: string,
-  createQuery: (businessId: string, parentId: string) => Query<M>,
-  cleanUpMessage?: MessageCleanup<M>,
-): Job<{ parentId: string }> {
-  async function deletePage(transaction: Transaction, query: Query<M>): Promise<number> {
-    const messages = await transaction.loadQuery(query)
-    for (const message of messages) {
-      transaction.delete(query.collection, message.id)
-      await releaseAttachments(transaction, message.attachmentIds)
-      await cleanUpMessage?.(transaction, message)
-    }
-    return messages.length
-  }
-
+  createQuery: (businessId: string, parentId: string, lastMessageAt?: number) => Query<Message>,
+): Job<z.infer<typeof payloadSchema>> {
   return defineJob({
     kind,
-    payloadSchema: z.object({ parentId: z.string() }),
+    payloadSchema,
     isIdempotent: true,
-    async run({ parentId }, { server, businessId }) {
-      const query = createQuery(businessId, parentId)
+    async run({ parentId, lastMessageAt }, { server, businessId }) {
+      const query = createQuery(businessId, parentId, lastMessageAt)
       let deletedCount: number
       do {
         deletedCount = await runTransaction(server.firestore, businessId, (transaction) =>
@@ -41,4 +34,14 @@ export function defineMessageDeletionJob<M extends Message>(
       } while (deletedCount === query.limit)
     },
   })
+}
+
+async function deletePage(transaction: Transaction, query: Query<Message>): Promise<number> {
+  const messages = await transaction.loadQuery(query)
+  for (const message of messages) {
+    transaction.delete(query.collection, message.id)
+    const ids = 'direction' in message ? listMessageAttachmentIds(message) : message.attachmentIds
+    await releaseAttachments(transaction, ids)
+  }
+  return messages.length
 }

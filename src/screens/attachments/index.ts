@@ -1,7 +1,11 @@
+import type { LocalAttachment } from '../../../domain/attachments/records'
 import type { AppArea } from '../../navigation/area'
+import { AttachmentViewerScreen } from './AttachmentViewerScreen'
 
 export type AttachmentsRoutes = {
-  AttachmentViewer: { id: string }
+  AttachmentViewer: { id: string; localAttachment?: LocalAttachment }
 }
 
-export const attachmentsArea: AppArea = {}
+export const attachmentsArea: AppArea = {
+  modals: { AttachmentViewer: AttachmentViewerScreen },
+}

@@ -1,5 +1,6 @@
 import { userCollection } from '../../../domain/accounts/records'
 import type { NetworkMonitor } from '../../services/networkMonitor'
+import { AttachmentUploader } from '../attachments/AttachmentUploader'
 import type { Unsubscribe } from '../Backend'
 import { OutboxSender, type OutboxTransport } from '../outbox/OutboxSender'
 import { watchDeadlines } from '../outbox/watchDeadlines'
@@ -35,9 +36,13 @@ export function startSync(session: Session, options: SyncOptions): Unsubscribe {
 }
 
 function createTransport(session: Session, { showNotice }: SyncOptions): OutboxTransport {
+  const uploader = new AttachmentUploader(session.outbox, session.backend)
   return {
-    send: ({ id, businessId, type, payload }) =>
-      session.backend.runCommand({ id, businessId, type, payload }),
+    async send(entry) {
+      const { id, businessId, type, payload, uploads } = entry
+      if (uploads.length > 0) await uploader.uploadAll(entry)
+      return session.backend.runCommand({ id, businessId, type, payload })
+    },
     onAcknowledged(entry, outcome) {
       session.records.storeOutcome(entry.businessId, outcome)
       // The result reaches storage before the entry leaves it, so a restart shows one of the two.

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react'
+import { useStore } from 'zustand'
+import {
+  attachmentCollection,
+  type AttachmentMetadata,
+  type LocalAttachment,
+} from '../../../domain/attachments/records'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useIsOnline, useSession } from '../../store/hooks/useSession'
+
+export interface ResolvedAttachment {
+  attachment: AttachmentMetadata
+  /** Whether the file is on this phone and not yet part of a stored message. */
+  isLocal: boolean
+}
+
+export type AttachmentAbsence = 'loading' | 'offline' | 'missing'
+
+/** Finds an attachment in the cache, the outbox or on the server, where it never changes. */
+export function useAttachment(
+  id: string,
+  draftAttachment?: LocalAttachment,
+): ResolvedAttachment | AttachmentAbsence {
+  const session = useSession()
+  const isOnline = useIsOnline()
+  const businessId = useBusiness().id
+  const [answeredId, setAnsweredId] = useState<string>()
+  const stored = useStore(session.records.state, () =>
+    session.records.findRecord(businessId, attachmentCollection, id),
+  )
+  const queued = useStore(session.outbox.state, ({ entries }) =>
+    entries.flatMap((entry) => entry.uploads).find((upload) => upload.id === id),
+  )
+  const attachment = stored ?? queued ?? draftAttachment
+  const shouldLoad = attachment === undefined && answeredId !== id
+
+  useEffect(() => {
+    if (!shouldLoad) return undefined
+    const markAnswered = (): void => setAnsweredId(id)
+    const observer = { next: markAnswered, error: markAnswered }
+    return session.watchRecord(businessId, attachmentCollection, id, observer)
+  }, [session, businessId, id, shouldLoad])
+
+  if (attachment) return { attachment, isLocal: stored === undefined }
+  if (!shouldLoad) return 'missing'
+  return isOnline ? 'loading' : 'offline'
+}

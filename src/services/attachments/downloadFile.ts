@@ -1,0 +1,26 @@
+import { File } from 'expo-file-system'
+import type { AttachmentMetadata } from '../../../domain/attachments/records'
+import { Refusal } from '../../../domain/refusal'
+import { UnreachableError, type Backend } from '../../store/Backend'
+import { createSubdirectory, getSharedFilesDirectory } from './directories'
+
+/** Returns the attachment's file from the cache directory, and downloads it first if necessary. */
+export async function downloadFile(
+  backend: Backend,
+  url: string,
+  { id, fileName, sizeBytes }: AttachmentMetadata,
+): Promise<File> {
+  const file = new File(createSubdirectory(getSharedFilesDirectory(), id), fileName)
+  // On Android, an interrupted download leaves a partial file.
+  if (file.exists && file.size === sizeBytes) return file
+  const headers = { Authorization: `Bearer ${await backend.getIdToken()}` }
+  try {
+    return await File.downloadFileAsync(url, file, { headers, idempotent: true })
+  } catch (error) {
+    // The library reports an HTTP status only in the error's message.
+    const isRefused = /status:? 40[34]\b/.test(String(error))
+    throw isRefused
+      ? new Refusal('not-found', 'This attachment is no longer available.')
+      : new UnreachableError()
+  }
+}

@@ -1,0 +1,31 @@
+import { File } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { sanitizeFileName } from '../../domain/attachments/fileMetadata'
+import { createSubdirectory, getSharedFilesDirectory } from './attachments/directories'
+import { createId } from './createId'
+
+interface GeneratedFile {
+  fileName: string
+  mime: string
+  content: string
+  /** How `content` is encoded. `utf8` by default. */
+  encoding?: 'utf8' | 'base64'
+}
+
+/** Writes a file to the cache directory and opens the system's share sheet for it. */
+export async function shareFile({
+  fileName,
+  mime,
+  content,
+  encoding = 'utf8',
+}: GeneratedFile): Promise<void> {
+  const directory = createSubdirectory(getSharedFilesDirectory(), createId())
+  const file = new File(directory, sanitizeFileName(fileName))
+  file.create()
+  file.write(content, { encoding })
+  await openShareSheet(file, mime)
+}
+
+export function openShareSheet(file: File, mime: string): Promise<void> {
+  return shareAsync(file.uri, { mimeType: mime, dialogTitle: file.name })
+}
