@@ -5,7 +5,11 @@ const NOTATIONS = [
   /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/, // 1,234.50 and 1,23,456.50
   /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.234,50
 ]
-const IGNORED_CHARACTERS = /[\s'’$€£¥₹]/g
+const SURROUNDING_SYMBOLS = /^[\s$€£¥₹]+|[\s$€£¥₹]+$/g
+/** Only before a group of three digits, so that `12 50` is refused and not read as 1250. */
+const GROUPING_MARKS = /[\s'’](?=\d{3}(?!\d))/g
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g
+const ARABIC_DECIMAL_MARK = '\u066b'
 const MAX_INPUT_LENGTH = 40
 
 /** Converts an amount as a person types it, in either decimal notation, to minor units. */
@@ -22,9 +26,21 @@ export function createMoneyInputSchema(currency: string): z.ZodType<number, stri
     .pipe(amountSchema)
 }
 
+/** Converts the full-width, Arabic and Persian digits of a phone's number pad to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_DECIMAL_MARK, '.')
+}
+
 function parseAmount(text: string, currency: string): { amount: number } | { error: string } {
   const exponent = getCurrencyExponent(currency)
-  const numberText = text.toUpperCase().replace(currency, '').replace(IGNORED_CHARACTERS, '')
+  const numberText = normalizeDigits(text)
+    .toUpperCase()
+    .replace(currency, ' ')
+    .replace(SURROUNDING_SYMBOLS, '')
+    .replace(GROUPING_MARKS, '')
   if (/^[-−]/.test(numberText)) return { error: 'The amount cannot be negative' }
   if (!/\d/.test(numberText)) return { error: 'Enter an amount' }
 
