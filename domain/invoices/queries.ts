@@ -1,9 +1,25 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
 import { invoiceCollection } from './records'
+
+export const invoicesQuery = defineQuery(invoiceCollection, {
+  optional: { status: '==' },
+  orderBy: ['createdAt', 'desc'],
+})
 
 export const invoicesByDueDateQuery = defineQuery(invoiceCollection, {
   where: { status: 'in' },
   optional: { dueDate: '<' },
   orderBy: ['dueDate', 'asc'],
   sum: 'total',
+})
+
+export const invoicesDueFromQuery = defineQuery(invoiceCollection, {
+  where: { status: 'in', dueDate: '>=' },
+  orderBy: ['dueDate', 'asc'],
+  sum: 'total',
+})
+
+export const allInvoicesDueBeforeQuery = defineGlobalQuery(invoiceCollection, {
+  where: { status: '==', dueDate: '<' },
+  orderBy: ['dueDate', 'asc'],
 })
