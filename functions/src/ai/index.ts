@@ -1,3 +1,16 @@
 import type { ServerArea } from '../area'
+import { defineConnectionTest } from '../connections/connectionTest'
+import { requestCompletion } from './requestCompletion'
+import { runAiToolHandler } from './runAiToolHandler'
 
-export const aiArea: ServerArea = {}
+const TEST_PROMPT = { instructions: 'Answer with the word OK.', data: { isConnectionTest: true } }
+
+export const aiArea: ServerArea = {
+  actionHandlers: [runAiToolHandler],
+  connectionTests: [
+    defineConnectionTest('ai', async (settings, server) => {
+      await requestCompletion(settings, server.hostPolicy, TEST_PROMPT)
+      return `The model ${settings.model} answered.`
+    }),
+  ],
+}

@@ -1,0 +1,8 @@
+import { defineQuery } from '../query/defineQuery'
+import { aiRunCollection } from './records'
+
+/** The rules require the `userId` condition. */
+export const aiRunsQuery = defineQuery(aiRunCollection, {
+  where: { userId: '==' },
+  orderBy: ['at', 'desc'],
+})

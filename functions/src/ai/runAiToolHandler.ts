@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto'
+import { runAiTool } from '../../../domain/ai/commands'
+import { aiRunCollection } from '../../../domain/ai/records'
+import { Refusal } from '../../../domain/refusal'
+import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
+import { MINUTE_MS } from '../../../domain/values/time'
+import { handleAction, type ActionHandlerContext } from '../commands/handlers'
+import { readConnectionSettings } from '../connections/connectionSettings'
+import { recordConnectionStatus } from '../connections/recordConnectionStatus'
+import { runTransaction } from '../database/runTransaction'
+import { consumeQuota, type Quota } from '../limits/quota'
+import { getInstructions } from './instructions'
+import { parseToolOutput } from './parseToolOutput'
+import { readDigestInput } from './readDigestInput'
+import { readThreadInput } from './readThreadInput'
+import { requestCompletion } from './requestCompletion'
+import type { ToolContext } from './toolInput'
+
+const AI_RUN_QUOTA: Quota = {
+  name: 'aiRuns',
+  maxCount: 30,
+  windowMs: 10 * MINUTE_MS,
+  message: 'You have used the AI tools 30 times in 10 minutes. Try again in a few minutes.',
+}
+
+export const runAiToolHandler = handleAction(runAiTool, async ({ tool, link }, handlerContext) => {
+  const { server, businessId, caller } = handlerContext
+  const settings = await readConnectionSettings(server, businessId, 'ai')
+  if (!settings) {
+    throw new Refusal(
+      'failed-precondition',
+      'AI is not connected. The owner can set it up in Settings.',
+    )
+  }
+  const context = await startRun(handlerContext)
+  const { data, ...source } = link
+    ? await readThreadInput(context, tool, link)
+    : await readDigestInput(context)
+
+  const prompt = { instructions: getInstructions(tool), data }
+  const output = await requestCompletion(settings, server.hostPolicy, prompt)
+    .then((answer) => parseToolOutput(tool, answer))
+    .catch(async (error: unknown) => {
+      if (error instanceof Refusal) {
+        await recordConnectionStatus(server, businessId, 'ai', error.message)
+      }
+      throw error
+    })
+  await recordConnectionStatus(server, businessId, 'ai', null)
+
+  const fields = { tool, link, ...source, ...output, userId: caller.userId }
+  return runTransaction(server.firestore, businessId, (transaction) =>
+    transaction.create(aiRunCollection, randomUUID(), { ...fields, at: transaction.now }),
+  )
+})
+
+/** Counts the run against the caller's quota, and loads what every tool needs. */
+function startRun({
+  server: { firestore },
+  businessId,
+  caller,
+}: ActionHandlerContext): Promise<ToolContext> {
+  const membershipId = getMembershipId(businessId, caller.userId)
+  return runTransaction(firestore, businessId, async (transaction) => {
+    const [business] = await Promise.all([
+      transaction.loadBusiness(),
+      transaction.load(membershipCollection, membershipId),
+      consumeQuota(transaction, AI_RUN_QUOTA, caller.userId),
+    ])
+    return { firestore, business, membership: transaction.get(membershipCollection, membershipId) }
+  })
+}

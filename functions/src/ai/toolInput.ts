@@ -1,0 +1,17 @@
+import type { Firestore } from 'firebase-admin/firestore'
+import type { Business } from '../../../domain/businesses/records'
+import type { Membership } from '../../../domain/staff/records'
+
+export interface ToolContext {
+  firestore: Firestore
+  business: Business
+  /** The caller's membership. */
+  membership: Membership
+}
+
+/** What a tool has read: the `data` of its prompt, and how the stored run names its source. */
+export interface ToolInput {
+  inputRef: string
+  inputTitle: string
+  data: object
+}
