@@ -3,7 +3,11 @@ import { deleteApp } from 'firebase/app'
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth'
 import { createEmulatorClient } from '../../dev/createEmulatorClient'
 import { TEST_PASSWORD } from '../../dev/testLogins'
-import { createFirebaseBackend } from '../../src/services/firebaseBackend'
+
+// Only uploads use this native module, which plain Node cannot load.
+jest.doMock('expo-file-system', () => ({}))
+jest.doMock('expo-crypto', () => ({ randomUUID }))
+const { createFirebaseBackend } = require('../../src/services/firebaseBackend')
 
 /** The app's real `Backend` for `user`, without the app. */
 export async function connectBackend(user, ports = undefined) {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import type { AppDependencies } from '../../dependencies'
 import { accountSchema, signOut, watchAccount, type Account } from '../../services/accounts'
+import { eraseFiles, startFileCleanup } from '../../services/attachments/fileCleanup'
 import { createId } from '../../services/createId'
 import { createFirebaseBackend } from '../../services/firebaseBackend'
 import type { Unsubscribe } from '../Backend'
@@ -24,7 +25,7 @@ export class SessionManager {
   readonly state = createStore<AuthState>(() => ({ status: 'starting' }))
   private readonly dependencies: AppDependencies
   private readonly showNotice: (message: string) => void
-  private stopSync: Unsubscribe | undefined
+  private sessionSubscriptions: Unsubscribe[] = []
   private lastTransition: Promise<void> = Promise.resolve()
 
   constructor(dependencies: AppDependencies, showNotice: (message: string) => void) {
@@ -53,7 +54,7 @@ export class SessionManager {
       const session = this.getSession()
       await this.closeSession('signedOut')
       await this.dependencies.storage.removeItem(ACCOUNT_KEY)
-      await session?.storage.erase()
+      if (session) await Promise.all([session.storage.erase(), eraseFiles(session.userId)])
       await signOut(this.dependencies.firebase)
     })
   }
@@ -83,15 +84,14 @@ export class SessionManager {
     const backend = createFirebaseBackend(firebase, account.id)
     const session = new Session({ userId: account.id, backend, storage, createId })
     await session.restore()
-    this.stopSync = startSync(session, { network, showNotice: this.showNotice })
+    this.sessionSubscriptions = [startSync(session, { network, showNotice: this.showNotice }), startFileCleanup(session)]
     this.state.setState({ status: 'signedIn', account, session }, true)
   }
 
   private async closeSession(status: 'starting' | 'signedOut'): Promise<void> {
     const session = this.getSession()
     this.state.setState({ status }, true)
-    this.stopSync?.()
-    this.stopSync = undefined
+    for (const unsubscribe of this.sessionSubscriptions.splice(0)) unsubscribe()
     await session?.storage.close()
   }
 
