@@ -1,3 +1,138 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { listAttachmentReferences } from '../attachments/limits'
+import { defineCommand, type Command } from '../commands/command'
+import { createOutboundFields, createReplySubject, outgoingMailSchema } from '../mail/outgoingMail'
+import type { RecordReference } from '../records/collection'
+import { Refusal } from '../refusal'
+import { createTicketRecord } from '../tickets/createTicketRecord'
+import { ticketCollection } from '../tickets/records'
+import { idSchema, newIdSchema } from '../values/ids'
+import { createLineSchema, formatCount, MAX_SUBJECT_LENGTH } from '../values/text'
+import { appendMessage } from './appendMessage'
+import { emailMessageCollection, emailThreadCollection, mailFolderSchema } from './records'
 
-export const inboxCommands: Command[] = []
+export const MAX_SELECTED_THREAD_COUNT = 100
+
+const threadIdsSchema = z.array(idSchema).min(1).max(MAX_SELECTED_THREAD_COUNT)
+
+function listThreadTargets(threadIds: string[]): RecordReference[] {
+  return threadIds.map((id) => [emailThreadCollection, id])
+}
+
+function listMessageTargets(threadId: string, messageId: string): RecordReference[] {
+  return [
+    [emailThreadCollection, threadId],
+    [emailMessageCollection, messageId],
+  ]
+}
+
+/** Starts a thread in Sent. A forward is such a mail, with the files of another message. */
+export const sendEmail = defineCommand({
+  type: 'sendEmail',
+  permission: 'editRecords',
+  payloadSchema: outgoingMailSchema.extend({
+    threadId: newIdSchema,
+    subject: createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a subject'),
+  }),
+  describe: ({ subject, body }) => ({ title: `Send email “${subject}”`, text: body }),
+  listTargets: ({ threadId, messageId }) => listMessageTargets(threadId, messageId),
+  listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
+  apply({ threadId, subject, ...mail }, context) {
+    const fields = createOutboundFields(mail, subject, context)
+    context.records.create(emailThreadCollection, threadId, {
+      subject,
+      folder: 'sent',
+      unread: false,
+      participants: [],
+      contactEmail: mail.to[0],
+      lastMessageAt: context.records.now,
+    })
+    appendMessage(context.records, threadId, mail.messageId, fields)
+  },
+})
+
+export const replyToEmail = defineCommand({
+  type: 'replyToEmail',
+  permission: 'editRecords',
+  payloadSchema: outgoingMailSchema.extend({ threadId: idSchema }),
+  describe: ({ body }) => ({ title: 'Reply to email', text: body }),
+  listTargets: ({ threadId, messageId }) => listMessageTargets(threadId, messageId),
+  listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
+  apply({ threadId, ...mail }, context) {
+    const { subject } = context.records.get(emailThreadCollection, threadId)
+    const fields = createOutboundFields(mail, createReplySubject(subject), context)
+    appendMessage(context.records, threadId, mail.messageId, fields)
+  },
+})
+
+export const updateEmailThreads = defineCommand({
+  type: 'updateEmailThreads',
+  permission: 'editRecords',
+  payloadSchema: z.object({
+    threadIds: threadIdsSchema,
+    changes: z.object({ folder: mailFolderSchema, unread: z.boolean() }).partial(),
+  }),
+  describe: ({ threadIds, changes }) => ({
+    title: `${changes.folder ? 'Move' : 'Mark'} ${formatCount(threadIds.length, 'conversation')}`,
+  }),
+  listTargets: ({ threadIds }) => listThreadTargets(threadIds),
+  apply({ threadIds, changes }, { records }) {
+    // One thread that a colleague has deleted or converted does not hold up the others.
+    const existingIds = threadIds.filter((id) => records.find(emailThreadCollection, id))
+    for (const id of existingIds) records.update(emailThreadCollection, id, changes)
+  },
+})
+
+export const deleteEmailThreads = defineCommand({
+  type: 'deleteEmailThreads',
+  permission: 'editRecords',
+  payloadSchema: z.object({ threadIds: threadIdsSchema }),
+  describe: ({ threadIds }) => ({
+    title: `Delete ${formatCount(threadIds.length, 'conversation')}`,
+  }),
+  listTargets: ({ threadIds }) => listThreadTargets(threadIds),
+  apply({ threadIds }, { records }) {
+    for (const id of threadIds) {
+      const thread = records.find(emailThreadCollection, id)
+      if (thread && thread.folder !== 'trash') {
+        throw new Refusal(
+          'failed-precondition',
+          'Only conversations in Trash can be deleted for good.',
+        )
+      }
+      records.delete(emailThreadCollection, id)
+    }
+  },
+})
+
+/** Replaces the thread with a ticket. The server moves the messages. */
+export const convertEmailThread = defineCommand({
+  type: 'convertEmailThread',
+  permission: 'editRecords',
+  payloadSchema: z.object({ threadId: idSchema, ticketId: newIdSchema }),
+  describe: () => ({ title: 'Convert email to ticket' }),
+  listTargets: ({ threadId, ticketId }) => [
+    [emailThreadCollection, threadId],
+    [ticketCollection, ticketId],
+  ],
+  apply({ threadId, ticketId }, { records }) {
+    const thread = records.get(emailThreadCollection, threadId)
+    createTicketRecord(records, ticketId, {
+      memberId: thread.memberId,
+      customerName: thread.contactName,
+      customerEmail: thread.contactEmail,
+      subject: thread.subject,
+      preview: thread.preview,
+      lastCustomerReplyAt: thread.lastReceivedAt,
+    })
+    records.delete(emailThreadCollection, threadId)
+  },
+})
+
+export const inboxCommands: Command[] = [
+  sendEmail,
+  replyToEmail,
+  updateEmailThreads,
+  deleteEmailThreads,
+  convertEmailThread,
+]

@@ -13,12 +13,21 @@ export const emailThreadCollection = defineCollection({
     subject: z.string(),
     folder: mailFolderSchema,
     unread: z.boolean(),
+    /** The addresses of the other parties. Never one that was only on Bcc. */
     participants: z.array(z.string()),
+    /** The first sender, or the first recipient of a mail that the business started. */
+    contactName: z.string().default(''),
+    /** Null if that is no person's address, as for a bounce. */
+    contactEmail: z.string().nullable().default(null),
     memberId: z.string().nullable().default(null),
     preview: z.string().default(''),
+    messageCount: z.int().default(0),
+    hasAttachments: z.boolean().default(false),
+    lastMessageKind: mailMessageSchema.shape.kind,
     lastMessageAt: timestampSchema,
+    lastReceivedAt: timestampSchema.nullable().default(null),
   }),
-  getSearchFields: (thread) => [thread.subject, ...thread.participants],
+  getSearchFields: (thread) => [thread.contactName, thread.subject, ...thread.participants],
 })
 export type EmailThread = RecordOf<typeof emailThreadCollection>
 

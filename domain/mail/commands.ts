@@ -1,3 +1,5 @@
+import { z } from 'zod'
+import { defineAction } from '../commands/action'
 import { defineCommand, type Command } from '../commands/command'
 import { Refusal } from '../refusal'
 import { requireMailSender } from './outgoingMail'
@@ -18,6 +20,17 @@ export const retryMailDelivery = defineCommand({
     requireMailSender(records.getBusiness(), message.from)
     records.update(collection, messageId, { deliveryStatus: 'sending', deliveryError: null })
   },
+})
+
+const mailBodyRequestSchema = messageLinkSchema.extend({ format: z.enum(['html', 'text']) })
+export type MailBodyRequest = z.infer<typeof mailBodyRequestSchema>
+
+/** Returns a message's sanitised HTML with its embedded images, or its untruncated text. */
+export const readMailBody = defineAction({
+  type: 'readMailBody',
+  permission: 'editRecords',
+  payloadSchema: mailBodyRequestSchema,
+  resultSchema: z.object({ body: z.string() }),
 })
 
 export const mailCommands: Command[] = [retryMailDelivery]

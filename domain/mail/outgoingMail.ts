@@ -1,15 +1,15 @@
 import { z } from 'zod'
+import { attachmentIdsSchema } from '../attachments/limits'
 import type { Business } from '../businesses/records'
 import type { CommandContext } from '../commands/command'
 import type { RecordFields } from '../records/collection'
 import { Refusal } from '../refusal'
 import { emailSchema } from '../values/email'
-import { idSchema, newIdSchema } from '../values/ids'
+import { newIdSchema } from '../values/ids'
 import { createTextSchema, MAX_BODY_LENGTH } from '../values/text'
 import type { mailMessageSchema } from './records'
 
 export const MAX_RECIPIENT_COUNT = 50
-const MAX_ATTACHMENT_COUNT = 10
 
 export const recipientListSchema = z
   .array(emailSchema)
@@ -24,9 +24,7 @@ export const outgoingMailSchema = z.object({
   cc: recipientListSchema,
   bcc: recipientListSchema,
   body: createTextSchema(MAX_BODY_LENGTH),
-  attachmentIds: z
-    .array(idSchema)
-    .max(MAX_ATTACHMENT_COUNT, `Attach at most ${MAX_ATTACHMENT_COUNT} files`),
+  attachmentIds: attachmentIdsSchema,
 })
 export type OutgoingMail = z.infer<typeof outgoingMailSchema>
 

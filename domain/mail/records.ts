@@ -37,8 +37,13 @@ export const mailMessageSchema = businessRecordSchema.extend({
 })
 export type MailMessage = z.infer<typeof mailMessageSchema>
 
+/** The files that the sender attached or embedded. */
+export function listVisibleAttachmentIds(message: MailMessage): string[] {
+  return [...message.attachmentIds, ...message.inlineAttachmentIds]
+}
+
 /** Every file that belongs to the message, and is deleted with it. */
 export function listMessageAttachmentIds(message: MailMessage): string[] {
-  const { attachmentIds, inlineAttachmentIds, htmlAttachmentId } = message
-  return [...attachmentIds, ...inlineAttachmentIds, ...(htmlAttachmentId ? [htmlAttachmentId] : [])]
+  const { htmlAttachmentId } = message
+  return [...listVisibleAttachmentIds(message), ...(htmlAttachmentId ? [htmlAttachmentId] : [])]
 }

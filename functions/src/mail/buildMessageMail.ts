@@ -1,37 +1,41 @@
-import { attachmentCollection, type Attachment } from '../../../domain/attachments/records'
+import { formatFileSize } from '../../../domain/attachments/fileMetadata'
+import type { Attachment } from '../../../domain/attachments/records'
 import type { MailMessage } from '../../../domain/mail/records'
-import { readRecord } from '../database/readRecords'
-import { JobFailure } from '../jobs/job'
+import { formatDate } from '../../../domain/values/timeFormat'
+import { createDownloadLink } from '../attachments/downloadLinks'
 import type { ServerAdapters } from '../server'
 import { MESSAGE_ID_COPY_HEADER } from './ownHeaders'
+import { readAttachments } from './readAttachments'
 import type { Mail } from './sendMail'
 import { getBackupMessageId } from './threadKeys'
+
+/** In base64 this is 21.5 MB, below the 25 MB that the strictest large providers accept. */
+const MAX_ATTACHED_BYTES = 15 * 1024 * 1024
 
 /** The mail for a stored outbound message. It holds nothing from any other message's text. */
 export async function buildMessageMail(
   server: ServerAdapters,
   message: MailMessage,
 ): Promise<Mail> {
-  const { from, to, cc, bcc, subject, body, undeliveredRecipients } = message
-  const attachments = await Promise.all(
-    message.attachmentIds.map((id) => readAttachment(server, message.businessId, id)),
-  )
+  const { businessId, from, to, cc, bcc, subject, attachmentIds, undeliveredRecipients } = message
+  const files = await readAttachments(server, businessId, attachmentIds, MAX_ATTACHED_BYTES)
+  const links = files.omitted.map((attachment) => formatDownloadLink(server, attachment))
   return {
     from,
     to,
     cc,
     recipients: undeliveredRecipients.length > 0 ? undeliveredRecipients : [...to, ...cc, ...bcc],
     subject,
-    text: body,
+    text: [message.body, ...links].join('\n\n').trim(),
     headers: createThreadingHeaders(message),
-    attachments: await Promise.all(
-      attachments.map(async ({ fileName, mime, storagePath }) => ({
-        fileName,
-        mime,
-        content: await server.attachmentStore.read(storagePath),
-      })),
-    ),
+    attachments: files.loaded,
   }
+}
+
+function formatDownloadLink(server: ServerAdapters, attachment: Attachment): string {
+  const { url, expiresAt } = createDownloadLink(server, attachment)
+  const file = `${attachment.fileName} (${formatFileSize(attachment.sizeBytes)})`
+  return `Download ${file} before ${formatDate(expiresAt, 'UTC')}:\n${url}`
 }
 
 function createThreadingHeaders({ internetMessageId, references }: MailMessage): Mail['headers'] {
@@ -44,14 +48,4 @@ function createThreadingHeaders({ internetMessageId, references }: MailMessage):
     References: [getBackupMessageId(internetMessageId), ...references].join(' '),
     ...(parentId !== undefined && { 'In-Reply-To': parentId }),
   }
-}
-
-async function readAttachment(
-  server: ServerAdapters,
-  businessId: string,
-  id: string,
-): Promise<Attachment> {
-  const attachment = await readRecord(server.firestore, businessId, attachmentCollection, id)
-  if (attachment) return attachment
-  throw new JobFailure('An attached file no longer exists.', { isTemporary: false })
 }

@@ -3,6 +3,10 @@ import type { ServerArea } from '../area'
 import { handleCommand } from '../commands/handlers'
 import { queueJob } from '../jobs/job'
 import { deliverMessageJob } from './deliverMessageJob'
+import { imapConnectionTest } from './imap/imapConnection'
+import { pollSchedule } from './imap/pollSchedule'
+import { emailSource } from './inbound/emailSource'
+import { readMailBodyHandler } from './readMailBodyHandler'
 import { smtpConnectionTest } from './smtpConnection'
 
 export const mailArea: ServerArea = {
@@ -11,6 +15,9 @@ export const mailArea: ServerArea = {
       queueJob(transaction, deliverMessageJob, link),
     ),
   ],
+  actionHandlers: [readMailBodyHandler],
   jobs: [deliverMessageJob],
-  connectionTests: [smtpConnectionTest],
+  schedules: [pollSchedule],
+  webhookSources: [emailSource],
+  connectionTests: [smtpConnectionTest, imapConnectionTest],
 }

@@ -1,0 +1,45 @@
+import { appendMessage } from '../../../domain/inbox/appendMessage'
+import { emailThreadCollection, type EmailThread } from '../../../domain/inbox/records'
+import { deriveId } from '../database/deriveId'
+import type { Transaction } from '../database/Transaction'
+import { resolveMember } from '../members/resolveMember'
+import type { InboundTicketMessage } from '../tickets/openTicket'
+import { linkThreadMember } from './linkThreadMember'
+
+/** Stores an inbound message in the loaded thread `threadId`, or in a new thread. */
+export async function addInboxMessage(
+  transaction: Transaction,
+  message: InboundTicketMessage,
+  existingThreadId: string | undefined,
+): Promise<EmailThread> {
+  const { id, customer, fields } = message
+  const threadId = existingThreadId ?? createThread(transaction, message).id
+  appendMessage(transaction, threadId, id, fields)
+  if (fields.kind !== 'autoReply') {
+    transaction.update(emailThreadCollection, threadId, { folder: 'inbox', unread: true })
+  }
+  if (fields.kind === 'normal') {
+    transaction.update(emailThreadCollection, threadId, { lastReceivedAt: transaction.now })
+    const member = await linkThreadMember(transaction, threadId)
+    if (customer && customer.email === member?.email) {
+      await resolveMember(transaction, customer, transaction.now)
+    }
+  }
+  return transaction.get(emailThreadCollection, threadId)
+}
+
+function createThread(
+  transaction: Transaction,
+  { id, customer, fields }: InboundTicketMessage,
+): EmailThread {
+  const threadId = deriveId(transaction.businessId, 'emailThread', id)
+  return transaction.create(emailThreadCollection, threadId, {
+    subject: fields.subject ?? '',
+    folder: 'inbox',
+    unread: true,
+    participants: [],
+    contactName: customer?.name || fields.fromName,
+    contactEmail: customer?.email,
+    lastMessageAt: transaction.now,
+  })
+}

@@ -1,0 +1,23 @@
+import { deleteEmailThreads } from '../../../domain/inbox/commands'
+import { emailMessagesQuery } from '../../../domain/inbox/queries'
+import { emailThreadCollection } from '../../../domain/inbox/records'
+import { defineMessageDeletionJob } from '../attachments/deleteMessages'
+import { handleCommand } from '../commands/handlers'
+import { queueJob } from '../jobs/job'
+import { deleteActivity } from '../members/activities'
+
+export const deleteEmailMessagesJob = defineMessageDeletionJob(
+  'deleteEmailMessages',
+  (businessId, threadId) => emailMessagesQuery({ businessId, threadId }),
+)
+
+export const deleteThreadsHandler = handleCommand(
+  deleteEmailThreads,
+  async ({ threadIds }, { transaction, previous }) => {
+    const deletedIds = threadIds.filter((id) => previous.find(emailThreadCollection, id))
+    for (const parentId of deletedIds) queueJob(transaction, deleteEmailMessagesJob, { parentId })
+    await Promise.all(
+      deletedIds.map((refId) => deleteActivity(transaction, { kind: 'email', refId })),
+    )
+  },
+)
