@@ -22,7 +22,7 @@ export async function registerTicket(
     refId: ticketId,
     title: `New ticket from ${formatTicketCustomer(ticket)}`,
     body: ticket.subject,
-    recipientIds: null,
+    recipientIds: ticket.assigneeId === null ? null : [ticket.assigneeId],
     actorId,
   })
   return ticket

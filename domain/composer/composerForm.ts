@@ -1,0 +1,53 @@
+import { z } from 'zod'
+import { ATTACHMENT_COUNT_MESSAGE, MAX_ATTACHMENT_COUNT } from '../attachments/limits'
+import { localAttachmentSchema } from '../attachments/records'
+import {
+  createLineSchema,
+  createTextSchema,
+  MAX_BODY_LENGTH,
+  MAX_SUBJECT_LENGTH,
+} from '../values/text'
+import { addressListSchema } from './addressList'
+
+const fieldsSchema = z.object({
+  from: z.string().min(1, 'Choose a sender address'),
+  to: addressListSchema.refine((addresses) => addresses.length > 0, 'Add at least one recipient'),
+  cc: addressListSchema,
+  bcc: addressListSchema,
+  subject: z.string(),
+  body: createTextSchema(MAX_BODY_LENGTH),
+  attachments: z.array(localAttachmentSchema),
+  forwardedAttachmentIds: z.array(z.string()),
+})
+
+export type ComposerValues = z.input<typeof fieldsSchema>
+export type ComposerOutput = z.output<typeof fieldsSchema>
+
+export interface ComposerRules {
+  hasSubject?: boolean
+  /** For a forward, which has content without any typed text. */
+  isBodyOptional?: boolean
+}
+
+export function createComposerSchema({
+  hasSubject,
+  isBodyOptional,
+}: ComposerRules): z.ZodType<ComposerOutput, ComposerValues> {
+  const subject = hasSubject ? createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a subject') : z.string()
+  return fieldsSchema
+    .extend({ subject })
+    .refine((values) => isBodyOptional || values.body !== '' || countAttachments(values) > 0, {
+      path: ['body'],
+      error: 'Write a message or attach a file',
+    })
+    .refine((values) => countAttachments(values) <= MAX_ATTACHMENT_COUNT, {
+      path: ['attachments'],
+      error: ATTACHMENT_COUNT_MESSAGE,
+    })
+}
+
+function countAttachments(
+  values: Pick<ComposerValues, 'attachments' | 'forwardedAttachmentIds'>,
+): number {
+  return values.attachments.length + values.forwardedAttachmentIds.length
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
+import type { ComposerOutput, ComposerValues } from '../../../domain/composer/composerForm'
+import { Button } from '../../components/Button'
+import { SelectField } from '../../components/form/SelectField'
+import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
+import { useBusiness } from '../../store/hooks/useBusiness'
+
+interface AddressFieldsProps {
+  control: Control<ComposerValues, unknown, ComposerOutput>
+}
+
+/** From and To. Cc and Bcc appear on request, and whenever one of them holds an address. */
+export function AddressFields({ control }: AddressFieldsProps): ReactElement {
+  const { senderAddresses } = useBusiness()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const hasCopies = useWatch({ control, compute: ({ cc, bcc }) => cc !== '' || bcc !== '' })
+  if (hasCopies && !isExpanded) setIsExpanded(true)
+
+  const fieldProps = { control, ...INPUT_PRESETS.email }
+  const expandButton = (
+    <Button
+      variant="plain"
+      label="Cc/Bcc"
+      accessibilityLabel="Add Cc or Bcc"
+      onPress={() => setIsExpanded(true)}
+    />
+  )
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="from"
+        label="From"
+        hint={senderAddresses.length === 0 ? 'The owner adds addresses in Settings.' : undefined}
+        options={senderAddresses.map((address) => ({ value: address, label: address }))}
+      />
+      <TextField {...fieldProps} name="to" label="To" trailing={!isExpanded && expandButton} />
+      {isExpanded && <TextField {...fieldProps} name="cc" label="Cc" />}
+      {isExpanded && <TextField {...fieldProps} name="bcc" label="Bcc" />}
+    </>
+  )
+}

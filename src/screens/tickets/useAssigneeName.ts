@@ -1,0 +1,6 @@
+import { useStaff } from '../../store/hooks/useBusiness'
+
+export function useAssigneeName(assigneeId: string | null): string {
+  const assignee = useStaff().find(({ userId }) => userId === assigneeId)
+  return assignee?.displayName ?? 'Unassigned'
+}
