@@ -26,6 +26,17 @@ export async function findMemberByEmail(
   return entry && transaction.load(memberCollection, entry.memberId)
 }
 
+/** Loads in two round trips everything that `findMemberByEmail` reads for each of `emails`. */
+export async function preloadMembersByEmail(
+  transaction: Transaction,
+  emails: string[],
+): Promise<void> {
+  const entryIds = emails.map((email) => getMemberEmailId(transaction.businessId, email))
+  await transaction.loadAll(entryIds.map((id) => [memberEmailCollection, id]))
+  const entries = entryIds.map((id) => transaction.find(memberEmailCollection, id))
+  await transaction.loadAll(entries.map((entry) => [memberCollection, entry?.memberId]))
+}
+
 /**
  * Writes the index entry of `member.email`, or refuses if another member has that address.
  * Concurrent claims conflict on the entry, so only one of them commits.

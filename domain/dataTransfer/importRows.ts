@@ -1,0 +1,63 @@
+import { z } from 'zod'
+import { emailSchema } from '../values/email'
+
+export const MAX_IMPORT_ROW_COUNT = 50_000
+export const MAX_IMPORT_MEGABYTES = 25
+export const MAX_CELL_LENGTH = 70_000
+export const MAX_BATCH_ROW_COUNT = 200
+/** Bounds the search terms, and so the index entries, that one commit writes. */
+const MAX_BATCH_TEXT_LENGTH = 24_000
+
+const cellSchema = z.string().max(MAX_CELL_LENGTH).default('')
+
+/** The recognised cells of one row, as they are written in the file. */
+export const importRowSchema = z.object({
+  lineNumber: z.int().min(1),
+  email: emailSchema,
+  name: cellSchema,
+  phone: cellSchema,
+  country: cellSchema,
+  tags: cellSchema,
+  notes: cellSchema,
+  /** Whether the row has another number of cells than the header. */
+  isRagged: z.boolean().default(false),
+})
+export type ImportRow = z.infer<typeof importRowSchema>
+
+export const rowResultSchema = z.object({
+  lineNumber: z.int(),
+  name: z.string(),
+  email: z.string(),
+  outcome: z.enum(['added', 'updated', 'unchanged', 'skipped']),
+  /** Why the row is skipped, or which fields it updates. */
+  reason: z.string(),
+  /** What to check about a row that is not skipped. */
+  warnings: z.array(z.string()),
+})
+export type RowResult = z.infer<typeof rowResultSchema>
+export type RowOutcome = RowResult['outcome']
+
+export function createSkippedResult(
+  { lineNumber, name, email }: Pick<ImportRow, 'lineNumber' | 'name' | 'email'>,
+  reason: string,
+): RowResult {
+  return { lineNumber, name, email, outcome: 'skipped', reason, warnings: [] }
+}
+
+export function splitIntoBatches(rows: ImportRow[]): ImportRow[][] {
+  const batches: ImportRow[][] = []
+  let textLength = 0
+  for (const row of rows) {
+    const { email, name, phone, country, tags, notes } = row
+    const rowLength = (email + name + phone + country + tags + notes).length
+    const batch = batches.at(-1)
+    textLength += rowLength
+    if (batch && batch.length < MAX_BATCH_ROW_COUNT && textLength <= MAX_BATCH_TEXT_LENGTH) {
+      batch.push(row)
+    } else {
+      batches.push([row])
+      textLength = rowLength
+    }
+  }
+  return batches
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto'
+import type { ImportRow, RowResult } from '../../../domain/dataTransfer/importRows'
+import { planRowImport } from '../../../domain/dataTransfer/planRowImport'
+import { memberCollection } from '../../../domain/members/records'
+import type { Transaction } from '../database/Transaction'
+import { claimMemberEmail, findMemberByEmail, preloadMembersByEmail } from '../members/memberEmails'
+
+export async function importMemberRows(
+  transaction: Transaction,
+  rows: ImportRow[],
+  isPreview: boolean,
+): Promise<RowResult[]> {
+  const emails = rows.map((row) => row.email)
+  const [business] = await Promise.all([
+    transaction.loadBusiness(),
+    preloadMembersByEmail(transaction, emails),
+  ])
+  const results: RowResult[] = []
+  for (const row of rows) {
+    const member = await findMemberByEmail(transaction, row.email)
+    const { result, profile } = planRowImport(row, member, business.country)
+    results.push(result)
+    if (isPreview || !profile) continue
+    if (member) {
+      transaction.update(memberCollection, member.id, profile)
+    } else {
+      const fields = { ...profile, lastActiveAt: transaction.now }
+      await claimMemberEmail(
+        transaction,
+        transaction.create(memberCollection, randomUUID(), fields),
+      )
+    }
+  }
+  return results
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../../domain/dataTransfer/importRows'
+import { formatCount } from '../../../domain/values/text'
+import { Card } from '../../components/Card'
+import { IconTile } from '../../components/IconTile'
+import { ListGroup } from '../../components/ListGroup'
+import { ListItem } from '../../components/ListItem'
+import { ScrollContent } from '../../components/ScrollContent'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+
+export function ImportInstructions(): ReactElement {
+  return (
+    <ScrollContent>
+      <Card>
+        <Text variant="subheading">Bring in your customer list</Text>
+        <Text color="secondary">
+          You see a preview before anything is saved. Members are matched by email address, so
+          nobody is added twice, and their tags and notes are kept.
+        </Text>
+      </Card>
+      <Section title="Files that work">
+        <ListGroup>
+          <ListItem
+            title="Shopify"
+            subtitle="The file from Customers › Export"
+            leading={<IconTile icon="bag-handle" tone="green" />}
+          />
+          <ListItem
+            title="WooCommerce"
+            subtitle="The file from Customers › Download"
+            leading={<IconTile icon="cart" tone="purple" />}
+          />
+          <ListItem
+            title="Your own spreadsheet"
+            subtitle="An Email column, and any of Name, Phone, Tags and Notes"
+            leading={<IconTile icon="grid" tone="blue" />}
+          />
+        </ListGroup>
+        <Text variant="caption" color="secondary">
+          Save a spreadsheet as “CSV UTF-8”. A file can have up to{' '}
+          {formatCount(MAX_IMPORT_ROW_COUNT, 'row')} and {MAX_IMPORT_MEGABYTES} MB.
+        </Text>
+      </Section>
+    </ScrollContent>
+  )
+}

@@ -1,0 +1,47 @@
+import { importMembers } from '../../../domain/dataTransfer/actions'
+import {
+  splitIntoBatches,
+  type ImportRow,
+  type RowResult,
+} from '../../../domain/dataTransfer/importRows'
+import type { Transfer } from './transfer'
+
+const CONCURRENT_REQUEST_COUNT = 3
+
+interface SendOutcome {
+  /** In no fixed order. After an error or an abort, some rows have none. */
+  results: RowResult[]
+  error?: unknown
+}
+
+/** Sends `rows` in batches, and stops at the first failure. It never rejects. */
+export async function sendImportRows(
+  { session, businessId, signal, onProgress }: Transfer,
+  rows: ImportRow[],
+  { isPreview }: { isPreview: boolean },
+): Promise<SendOutcome> {
+  const batches = splitIntoBatches(rows)
+  const outcome: SendOutcome = { results: [] }
+
+  function reportProgress(): void {
+    onProgress({ completedCount: outcome.results.length, totalCount: rows.length })
+  }
+
+  async function sendBatches(): Promise<void> {
+    while (!signal.aborted && outcome.error === undefined) {
+      const batch = batches.shift()
+      if (!batch) return
+      try {
+        const payload = { rows: batch, isPreview }
+        outcome.results.push(...(await session.runAction(businessId, importMembers, payload)))
+        reportProgress()
+      } catch (error) {
+        outcome.error = error
+      }
+    }
+  }
+
+  reportProgress()
+  await Promise.all(Array.from({ length: CONCURRENT_REQUEST_COUNT }, sendBatches))
+  return outcome
+}

@@ -1,0 +1,29 @@
+import { runAction } from '../../dev/client/callables'
+import { readMemberFile } from '../../domain/dataTransfer/readMemberFile'
+import { fetchExport } from '../../src/services/dataTransfer/fetchExport'
+import { sendImportRows } from '../../src/services/dataTransfer/sendImportRows'
+
+function createTransfer(business) {
+  return {
+    session: {
+      runAction: (businessId, action, payload) =>
+        runAction(business.owner, businessId, action.type, payload),
+    },
+    businessId: business.id,
+    signal: new AbortController().signal,
+    onProgress() {},
+  }
+}
+
+/** Imports `csv` as the app does, and returns the outcome of each row that reaches the server. */
+export async function importCsv(business, csv, { isPreview = false } = {}) {
+  const { rows } = await readMemberFile(Buffer.from(csv))
+  const { results, error } = await sendImportRows(createTransfer(business), rows, { isPreview })
+  if (error) throw error
+  return results.map(({ outcome }) => outcome)
+}
+
+export async function exportCsv(business, kind, range = null) {
+  const { csv } = await fetchExport(createTransfer(business), { kind, range })
+  return csv
+}
