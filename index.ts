@@ -7,6 +7,7 @@ import { createElement, type ReactElement } from 'react'
 import { App } from './App'
 import { getFunctionsOrigin } from './domain/functionsOrigin'
 import { FatalErrorScreen } from './src/components/FatalErrorScreen'
+import { expoDeviceCalendar } from './src/services/expoDeviceCalendar'
 import { createExpoPushGateway } from './src/services/expoPushGateway'
 import { createFirebaseClient } from './src/services/firebaseClient'
 import { readFirebaseSettings } from './src/services/firebaseSettings'
@@ -32,6 +33,7 @@ function createRootElement(): ReactElement {
       storage: AsyncStorage,
       network: deviceNetworkMonitor,
       pushGateway: createExpoPushGateway(),
+      deviceCalendar: expoDeviceCalendar,
     },
   })
 }

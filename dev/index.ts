@@ -8,6 +8,7 @@ import type { AppDependencies } from '../src/dependencies'
 import { deviceNetworkMonitor } from '../src/services/networkMonitor'
 import { browserNetworkMonitor, setUpBrowserPreview } from './browserPreview'
 import { createEmulatorClient } from './createEmulatorClient'
+import { FakeDeviceCalendar } from './FakeDeviceCalendar'
 import { FakePushGateway } from './FakePushGateway'
 import { relayPushes } from './relayPushes'
 
@@ -20,6 +21,7 @@ relayPushes(pushGateway, host)
 
 const dependencies: AppDependencies = {
   pushGateway,
+  deviceCalendar: new FakeDeviceCalendar(),
   firebase: createEmulatorClient({
     host,
     persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),

@@ -1,4 +1,5 @@
 import { createContext } from 'react'
+import type { DeviceCalendar } from './services/DeviceCalendar'
 import type { FirebaseClient } from './services/firebaseClient'
 import type { NetworkMonitor } from './services/networkMonitor'
 import type { PushGateway } from './services/PushGateway'
@@ -11,6 +12,7 @@ export interface AppDependencies {
   storage: KeyValueStorage
   network: NetworkMonitor
   pushGateway: PushGateway
+  deviceCalendar: DeviceCalendar
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null)

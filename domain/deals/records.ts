@@ -5,6 +5,8 @@ import { businessRecordSchema, defineCollection, type RecordOf } from '../record
 export const dealStageSchema = z.enum(['lead', 'qualified', 'proposal', 'won', 'lost'])
 export type DealStage = z.infer<typeof dealStageSchema>
 
+export const OPEN_DEAL_STAGES: DealStage[] = ['lead', 'qualified', 'proposal']
+
 export const dealCollection = defineCollection({
   name: 'deals',
   noun: 'deal',

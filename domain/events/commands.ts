@@ -1,3 +1,83 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { defineCommand, type Command } from '../commands/command'
+import { Refusal } from '../refusal'
+import { MAX_MEMBERSHIP_COUNT } from '../staff/queries'
+import { listStaffReferences, requireStaff } from '../staff/staffReferences'
+import { idSchema, newIdSchema } from '../values/ids'
+import { createLineSchema, MAX_NAME_LENGTH, MAX_SUBJECT_LENGTH } from '../values/text'
+import { findPeriodError, type EventPeriod } from './eventPeriod'
+import { eventCollection } from './records'
 
-export const eventCommands: Command[] = []
+const YEAR_RANGE_MESSAGE = 'Choose a date between 2000 and 2199'
+
+const eventTimeSchema = z
+  .int()
+  .gte(Date.UTC(2000, 0), YEAR_RANGE_MESSAGE)
+  .lt(Date.UTC(2200, 0), YEAR_RANGE_MESSAGE)
+
+export const eventFieldsSchema = z.object({
+  title: createLineSchema(MAX_NAME_LENGTH, 'Enter a title'),
+  start: eventTimeSchema,
+  end: eventTimeSchema,
+  attendeeIds: z
+    .array(idSchema)
+    .max(MAX_MEMBERSHIP_COUNT, `Choose at most ${MAX_MEMBERSHIP_COUNT} attendees`)
+    .overwrite((userIds) => [...new Set(userIds)]),
+  location: createLineSchema(MAX_SUBJECT_LENGTH)
+    .transform((location) => location || null)
+    .nullish(),
+})
+
+function requireValidPeriod(period: EventPeriod): void {
+  const message = findPeriodError(period)
+  if (message) throw new Refusal('invalid-argument', message)
+}
+
+export const createEvent = defineCommand({
+  type: 'createEvent',
+  permission: 'editRecords',
+  payloadSchema: eventFieldsSchema.extend({ eventId: newIdSchema }),
+  describe: ({ title }) => ({ title: 'Add event', text: title }),
+  listTargets: ({ eventId }) => [[eventCollection, eventId]],
+  listReads: ({ attendeeIds }, businessId) => listStaffReferences(businessId, attendeeIds),
+  apply({ eventId, ...fields }, { records }) {
+    requireValidPeriod(fields)
+    requireStaff(records, fields.attendeeIds)
+    records.create(eventCollection, eventId, fields)
+  },
+})
+
+export const updateEvent = defineCommand({
+  type: 'updateEvent',
+  permission: 'editRecords',
+  payloadSchema: z.object({ eventId: idSchema, changes: eventFieldsSchema.partial() }),
+  describe: ({ changes }) => ({
+    title: 'Edit event',
+    text: changes.title ?? changes.location ?? undefined,
+  }),
+  listTargets: ({ eventId }) => [[eventCollection, eventId]],
+  listReads: ({ changes }, businessId) =>
+    listStaffReferences(businessId, changes.attendeeIds ?? []),
+  apply({ eventId, changes }, { records }) {
+    const event = records.get(eventCollection, eventId)
+    const { start = event.start, end = event.end, attendeeIds = [] } = changes
+    requireValidPeriod({ start, end })
+    // An attendee who has since left the team may stay on the event.
+    const addedAttendeeIds = attendeeIds.filter((userId) => !event.attendeeIds.includes(userId))
+    requireStaff(records, addedAttendeeIds)
+    records.update(eventCollection, eventId, changes)
+  },
+})
+
+export const deleteEvent = defineCommand({
+  type: 'deleteEvent',
+  permission: 'editRecords',
+  payloadSchema: z.object({ eventId: idSchema }),
+  describe: () => ({ title: 'Delete event' }),
+  listTargets: ({ eventId }) => [[eventCollection, eventId]],
+  apply({ eventId }, { records }) {
+    records.delete(eventCollection, eventId)
+  },
+})
+
+export const eventCommands: Command[] = [createEvent, updateEvent, deleteEvent]

@@ -1,3 +1,67 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { defineCommand, type Command } from '../commands/command'
+import type { RecordReference } from '../records/collection'
+import { recordLinkSchema, type RecordLink } from '../records/recordLink'
+import { listStaffReferences, requireStaff } from '../staff/staffReferences'
+import { idSchema, newIdSchema } from '../values/ids'
+import { createLineSchema, MAX_SUBJECT_LENGTH } from '../values/text'
+import { daySchema } from '../values/time'
+import { LINK_TARGETS } from './linkTargets'
+import { taskCollection, taskStatusSchema } from './records'
 
-export const taskCommands: Command[] = []
+export const taskFieldsSchema = z.object({
+  title: createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a title'),
+  assigneeId: idSchema.nullish(),
+  dueDate: daySchema.nullish(),
+  status: taskStatusSchema,
+})
+
+function listLinkReferences(link: RecordLink | null | undefined): RecordReference[] {
+  return link ? [[LINK_TARGETS[link.kind].collection, link.id]] : []
+}
+
+export const createTask = defineCommand({
+  type: 'createTask',
+  permission: 'editRecords',
+  payloadSchema: taskFieldsSchema.extend({ taskId: newIdSchema, link: recordLinkSchema.nullish() }),
+  describe: ({ title }) => ({ title: 'Add task', text: title }),
+  listTargets: ({ taskId }) => [[taskCollection, taskId]],
+  listReads: ({ assigneeId, link }, businessId) => [
+    ...listStaffReferences(businessId, [assigneeId]),
+    ...listLinkReferences(link),
+  ],
+  // The linked record need not exist: a task that was written offline outlives its deletion.
+  apply({ taskId, ...fields }, { records }) {
+    requireStaff(records, [fields.assigneeId])
+    records.create(taskCollection, taskId, fields)
+  },
+})
+
+export const updateTask = defineCommand({
+  type: 'updateTask',
+  permission: 'editRecords',
+  payloadSchema: z.object({ taskId: idSchema, changes: taskFieldsSchema.partial() }),
+  describe: ({ changes }) => ({
+    title: changes.status === 'done' ? 'Complete task' : 'Edit task',
+    text: changes.title,
+  }),
+  listTargets: ({ taskId }) => [[taskCollection, taskId]],
+  listReads: ({ changes }, businessId) => listStaffReferences(businessId, [changes.assigneeId]),
+  apply({ taskId, changes }, { records }) {
+    requireStaff(records, [changes.assigneeId])
+    records.update(taskCollection, taskId, changes)
+  },
+})
+
+export const deleteTask = defineCommand({
+  type: 'deleteTask',
+  permission: 'editRecords',
+  payloadSchema: z.object({ taskId: idSchema }),
+  describe: () => ({ title: 'Delete task' }),
+  listTargets: ({ taskId }) => [[taskCollection, taskId]],
+  apply({ taskId }, { records }) {
+    records.delete(taskCollection, taskId)
+  },
+})
+
+export const taskCommands: Command[] = [createTask, updateTask, deleteTask]

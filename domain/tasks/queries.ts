@@ -7,3 +7,22 @@ export const tasksDueBeforeQuery = defineQuery(taskCollection, {
   optional: { assigneeId: '==' },
   orderBy: ['dueDate', 'asc'],
 })
+
+/** Tasks that are due after the given `dueDate`. An empty string matches every task with a date. */
+export const tasksDueAfterQuery = defineQuery(taskCollection, {
+  where: { status: 'in', dueDate: '>' },
+  optional: { assigneeId: '==' },
+  orderBy: ['dueDate', 'asc'],
+})
+
+/** Tasks with exactly the given `dueDate`, which may be null. */
+export const tasksDueOnQuery = defineQuery(taskCollection, {
+  where: { status: 'in', dueDate: '==' },
+  optional: { assigneeId: '==' },
+  orderBy: ['createdAt', 'desc'],
+})
+
+export const tasksByStatusQuery = defineQuery(taskCollection, {
+  where: { status: '==' },
+  orderBy: ['updatedAt', 'desc'],
+})

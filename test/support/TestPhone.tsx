@@ -4,6 +4,7 @@ import { deleteApp } from 'firebase/app'
 import { signInWithEmailAndPassword } from 'firebase/auth'
 import { App } from '../../App'
 import { createEmulatorClient } from '../../dev/createEmulatorClient'
+import { FakeDeviceCalendar } from '../../dev/FakeDeviceCalendar'
 import { FakePushGateway } from '../../dev/FakePushGateway'
 import { TEST_PASSWORD } from '../../dev/testLogins'
 import { createAuthPersistence } from './authPersistence'
@@ -17,6 +18,7 @@ export class TestPhone {
   storage = new MemoryStorage()
   network = new TestNetwork()
   pushGateway = new FakePushGateway(randomUUID())
+  deviceCalendar = new FakeDeviceCalendar()
   #appName = randomUUID()
   #firebase
   #view
@@ -41,6 +43,7 @@ export class TestPhone {
       storage: this.storage,
       network: this.network,
       pushGateway: this.pushGateway,
+      deviceCalendar: this.deviceCalendar,
     }
     this.#view = render(<App dependencies={dependencies} />)
   }

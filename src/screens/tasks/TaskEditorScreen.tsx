@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react'
+import { pickChanges } from '../../../domain/records/pickChanges'
+import type { RecordLink } from '../../../domain/records/recordLink'
+import {
+  createTask,
+  deleteTask,
+  taskFieldsSchema,
+  updateTask,
+} from '../../../domain/tasks/commands'
+import { taskCollection, type Task } from '../../../domain/tasks/records'
+import { MAX_SUBJECT_LENGTH, truncateText } from '../../../domain/values/text'
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { DeleteRecordButton } from '../../components/DeleteRecordButton'
+import { EditorScreen } from '../../components/EditorScreen'
+import { ChipsField } from '../../components/form/ChipsField'
+import { DayField, type DayPreset } from '../../components/form/DayField'
+import { SelectField } from '../../components/form/SelectField'
+import { TextField } from '../../components/form/TextField'
+import { useDraftForm } from '../../components/form/useDraftForm'
+import { WRAPPING_LINE } from '../../components/form/wrappingLine'
+import { ListGroup } from '../../components/ListGroup'
+import { useAssigneeOptions } from '../../components/useAssigneeOptions'
+import { FORMER_STAFF_NAME } from '../../components/useStaffNames'
+import type { ScreenProps } from '../../navigation/routes'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { createId } from '../../services/createId'
+import { showSuccess } from '../../services/notices'
+import { useRecord } from '../../store/hooks/useRecord'
+import { useSession } from '../../store/hooks/useSession'
+import { LinkedRecordItem } from './LinkedRecordItem'
+import { TASK_STATUS_OPTIONS } from './taskLabels'
+
+const DUE_DATE_PRESETS: DayPreset[] = [
+  { label: 'Today', daysFromToday: 0 },
+  { label: 'Tomorrow', daysFromToday: 1 },
+  { label: 'In a week', daysFromToday: 7 },
+]
+
+/** A new task has one draft for each record from which it can be made. */
+function getDraftKey(taskId: string | undefined, link: RecordLink | undefined): string {
+  if (taskId) return `task/${taskId}`
+  return link ? `task/new/${link.kind}/${link.id}` : 'task/new'
+}
+
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
+  const { id, title = '', link } = route.params
+  const { record, status } = useRecord(taskCollection, id)
+  if (id && !record) return <AbsentRecordScreen title="Task" status={status} />
+  const draftKey = getDraftKey(id, link)
+  return (
+    <TaskForm
+      key={draftKey}
+      draftKey={draftKey}
+      task={record}
+      suggestedTitle={truncateText(title, MAX_SUBJECT_LENGTH)}
+      link={record?.link ?? link}
+    />
+  )
+}
+
+interface TaskFormProps {
+  draftKey: string
+  task: Task | undefined
+  suggestedTitle: string
+  link: RecordLink | undefined
+}
+
+function TaskForm({ draftKey, task, suggestedTitle, link }: TaskFormProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { userId } = useSession()
+  const assigneeOptions = useAssigneeOptions()
+  const draft = useDraftForm(draftKey, taskFieldsSchema, {
+    title: task?.title ?? suggestedTitle,
+    assigneeId: task ? task.assigneeId : userId,
+    dueDate: task?.dueDate ?? null,
+    status: task?.status ?? 'todo',
+  })
+  const { control, handleSubmit } = draft.form
+
+  const saveTask = handleSubmit(async (fields) => {
+    const changes = pickChanges(draft.initialValues, fields)
+    if (!task) {
+      await draft.submitCommand(createTask, { taskId: createId(), ...fields, link })
+      showSuccess('Task added')
+    } else if (Object.keys(changes).length > 0) {
+      await draft.submitCommand(updateTask, { taskId: task.id, changes })
+    }
+    navigation.goBack()
+  })
+
+  return (
+    <EditorScreen title={task ? 'Edit task' : 'New task'} draft={draft} onSubmit={saveTask}>
+      {link && (
+        <ListGroup>
+          <LinkedRecordItem link={link} />
+        </ListGroup>
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What needs doing?"
+        autoFocus={draft.initialValues.title === ''}
+        {...WRAPPING_LINE}
+      />
+      <SelectField
+        control={control}
+        name="assigneeId"
+        label="Assignee"
+        options={assigneeOptions}
+        placeholder={FORMER_STAFF_NAME}
+      />
+      <DayField
+        control={control}
+        name="dueDate"
+        label="Due date"
+        presets={DUE_DATE_PRESETS}
+        isOptional
+      />
+      <ChipsField control={control} name="status" label="Status" options={TASK_STATUS_OPTIONS} />
+      {task && (
+        <DeleteRecordButton
+          noun={taskCollection.noun}
+          onDelete={() => draft.submitCommand(deleteTask, { taskId: task.id })}
+        />
+      )}
+    </EditorScreen>
+  )
+}

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { State } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { insertStoredRecords, readStoredRecord } from '../../dev/client/database'
+import { waitUntil } from '../../dev/waitUntil'
+import { dealCollection } from '../../domain/deals/records'
+import { createTestBusiness } from '../support/builders'
+import { createTestDeal } from '../support/deals'
+import { openSection, pressControl } from '../support/interactions'
+import { launchIntoBusiness } from '../support/TestPhone'
+
+// Jest has no layout, so the library's `measure` returns null.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({ pageX: 0, pageY: 0, width: 280 }),
+}))
+
+/** The centres of the first two columns in the test window, which is 750 px wide. */
+const LEAD_X = 176
+const QUALIFIED_X = 504
+
+let business
+let dealId
+
+async function openPipeline() {
+  const phone = await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Pipeline')
+  await screen.findByLabelText('Hotel order')
+  return phone
+}
+
+function dragToQualified(finalState = State.END) {
+  const dropEvent = { absoluteX: QUALIFIED_X, translationX: QUALIFIED_X - LEAD_X }
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`drag/${dealId}`), [
+      { state: State.BEGAN, absoluteX: LEAD_X },
+      { state: State.ACTIVE, absoluteX: LEAD_X },
+      { state: State.ACTIVE, ...dropEvent },
+      { state: finalState, ...dropEvent },
+    ]),
+  )
+}
+
+function findCardInStage(stageLabel) {
+  const value = { text: new RegExp(`^${stageLabel},`) }
+  return screen.findByRole('button', { name: 'Hotel order', value })
+}
+
+function waitForStoredStage(stage) {
+  return waitUntil(async () => (await readStoredRecord(dealCollection, dealId)).stage === stage)
+}
+
+/** Holds the app's next command. The returned function answers it with a refusal. */
+function holdNextCommand() {
+  const realFetch = globalThis.fetch
+  let resolveResponse
+  const response = new Promise((resolve) => (resolveResponse = resolve))
+  const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
+    if (!String(url).endsWith('/runCommand')) return realFetch(url, options)
+    spy.mockRestore()
+    return response
+  })
+  return (message) => {
+    const error = { status: 'FAILED_PRECONDITION', message }
+    resolveResponse(new Response(JSON.stringify({ error }), { status: 400 }))
+  }
+}
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+  dealId = await createTestDeal(business)
+})
+
+it('moves a deal by drag', async () => {
+  await openPipeline()
+
+  await dragToQualified()
+
+  expect(await screen.findByLabelText('Qualified, 1 deal, $250.00')).toBeOnTheScreen()
+  await waitForStoredStage('qualified')
+})
+
+it('does not move a deal if the system cancels the drag', async () => {
+  await openPipeline()
+
+  await dragToQualified(State.CANCELLED)
+
+  expect(screen.getByLabelText('Hotel order')).toHaveAccessibilityValue({ text: 'Lead, $250.00' })
+})
+
+it('puts the card back if the server refuses the move', async () => {
+  await openPipeline()
+  const refuseCommand = holdNextCommand()
+  await dragToQualified()
+  await findCardInStage('Qualified')
+
+  refuseCommand('This deal cannot be moved.')
+
+  expect(await findCardInStage('Lead')).toBeOnTheScreen()
+  expect(await screen.findByText('1 change not saved')).toBeOnTheScreen()
+})
+
+it('moves a deal through the accessibility action', async () => {
+  await openPipeline()
+
+  const event = { nativeEvent: { actionName: 'moveTo' } }
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Hotel order'), 'accessibilityAction', event),
+  )
+  await pressControl('Won')
+
+  await waitForStoredStage('won')
+})
+
+it('counts deals that are not loaded, and moves that are still in the outbox', async () => {
+  const fields = { businessId: business.id, title: 'Old', value: 100, stage: 'lead', updatedAt: 1 }
+  const deals = Array.from({ length: 40 }, () => ({ id: randomUUID(), ...fields }))
+  await insertStoredRecords(dealCollection, deals)
+  const phone = await openPipeline()
+  await screen.findByLabelText('Lead, 41 deals, $290.00')
+
+  await phone.goOffline()
+  await pressControl('Move Hotel order')
+  await pressControl('Won')
+  await screen.findByLabelText('Lead, 40 deals, $40.00')
+  await phone.goOnline()
+  await waitUntil(async () => !(await phone.storage.getAllKeys()).join().includes('/outbox/'))
+
+  expect(screen.getByLabelText('Lead, 40 deals, $40.00')).toBeOnTheScreen()
+})
