@@ -20,13 +20,14 @@ export function buildUnlimitedQuery(firestore: Firestore, query: Query): Firesto
     ...query.filters.map(({ field, operator, value }) =>
       where(field, operator, encodeField(field, value)),
     ),
-    ...[...getSortFields(query), documentId()].map((field) => orderBy(field, query.direction)),
+    ...getSortFields(query).map((field) => orderBy(field, query.direction)),
   )
 }
 
 export function buildPageQuery(firestore: Firestore, query: Query): FirestoreQuery {
   return createQuery(
     buildUnlimitedQuery(firestore, query),
+    orderBy(documentId(), query.direction),
     ...(query.startAfter ? [startAfter(...encodeCursor(query, query.startAfter))] : []),
     ...(query.endAt ? [endAt(...encodeCursor(query, query.endAt))] : []),
     limit(query.limit),

@@ -13,14 +13,16 @@ function buildUnlimitedQuery(firestore: Firestore, query: Query): FirestoreQuery
   for (const { field, operator, value } of query.filters) {
     result = result.where(field, operator, encodeField(field, value))
   }
-  for (const field of [...getSortFields(query), FieldPath.documentId()]) {
+  for (const field of getSortFields(query)) {
     result = result.orderBy(field, query.direction)
   }
   return result
 }
 
 export function buildFirestoreQuery(firestore: Firestore, query: Query): FirestoreQuery {
-  const result = buildUnlimitedQuery(firestore, query).limit(query.limit)
+  const result = buildUnlimitedQuery(firestore, query)
+    .orderBy(FieldPath.documentId(), query.direction)
+    .limit(query.limit)
   return query.startAfter ? result.startAfter(...encodeCursor(query, query.startAfter)) : result
 }
 
