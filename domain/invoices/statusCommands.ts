@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { businessCollection } from '../businesses/records'
 import { defineCommand, type Command } from '../commands/command'
 import type { Permission } from '../permissions'
 import type { ChangeSet } from '../records/ChangeSet'
@@ -29,6 +30,7 @@ function defineStatusCommand(definition: StatusCommandDefinition): StatusCommand
     payloadSchema: invoiceIdPayloadSchema,
     describe: () => ({ title }),
     listTargets: ({ invoiceId }) => [[invoiceCollection, invoiceId]],
+    listReads: (_, businessId) => [[businessCollection, businessId]],
     apply: ({ invoiceId }, { records }) => apply(records, invoiceId),
   })
 }
