@@ -1,0 +1,42 @@
+import type { Page } from 'playwright-core'
+import { fillField, openSection, pressControl, type Scene } from '../scene'
+
+function openInvoices(page: Page): Promise<void> {
+  return openSection(page, 'Sales', 'Invoices')
+}
+
+/** A scene that presses the controls `labels` in turn, starting from the list. */
+function createScene(name: string, labels: string[], finish?: Scene['open']): Scene {
+  return {
+    name,
+    needsRecords: labels.some((label) => label.includes('INV-')),
+    async open(page) {
+      await openInvoices(page)
+      for (const label of labels) await pressControl(page, label)
+      await finish?.(page)
+    },
+  }
+}
+
+function scrollTo(label: string): Scene['open'] {
+  return (page) => page.getByLabel(label, { exact: true }).scrollIntoViewIfNeeded()
+}
+
+export const scenes: Scene[] = [
+  createScene('invoices', []),
+  createScene('invoices-unpaid', ['Unpaid']),
+  createScene('invoice-void', ['Invoice INV-0001']),
+  createScene('invoice-overdue', ['Invoice INV-0002']),
+  createScene('invoice-paid', ['Invoice INV-0003']),
+  createScene('invoice-sent', ['Invoice INV-0004']),
+  createScene('invoice-draft', ['Invoice INV-0005']),
+  createScene('invoice-draft-end', ['Invoice INV-0005'], scrollTo('Delete invoice')),
+  createScene('invoice-editor', ['Invoice INV-0005', 'Edit invoice']),
+  createScene('invoice-editor-end', ['Invoice INV-0004', 'Duplicate'], scrollTo('Tax (%)')),
+  createScene('invoice-editor-errors', ['New invoice'], async (page) => {
+    await fillField(page, 'Line 1 quantity', '0')
+    await fillField(page, 'Line 1 unit price', '1.234')
+    await pressControl(page, 'Save')
+  }),
+  createScene('invoice-seller-details', ['Settings', 'Invoice details']),
+]

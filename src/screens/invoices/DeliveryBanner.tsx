@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+import type { InvoiceDelivery } from '../../../domain/invoices/records'
+import { retryInvoiceDelivery } from '../../../domain/invoices/statusCommands'
+import { formatDay } from '../../../domain/values/timeFormat'
+import { Banner } from '../../components/Banner'
+import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+
+const KIND_LABELS = { invoice: 'Invoice', reminder: 'Reminder' }
+
+interface DeliveryBannerProps {
+  invoiceId: string
+  delivery: InvoiceDelivery
+}
+
+/** The state of the latest mail to the customer. */
+export function DeliveryBanner({ invoiceId, delivery }: DeliveryBannerProps): ReactElement {
+  const queueCommand = useQueueCommand()
+  const { kind, status, recipient, error, date } = delivery
+  const label = KIND_LABELS[kind]
+  switch (status) {
+    case 'sending':
+      return <Banner tone="blue" icon="paper-plane" message={`Sending to ${recipient}…`} />
+    case 'sent':
+      return (
+        <Banner
+          tone="neutral"
+          icon="checkmark-circle"
+          message={`${label} sent to ${recipient} on ${formatDay(date)}`}
+        />
+      )
+    case 'failed':
+      return (
+        <Banner
+          tone="red"
+          message={`${label} not sent to ${recipient}. ${error}`}
+          action={{
+            label: 'Retry',
+            onPress: () => queueCommand(retryInvoiceDelivery, { invoiceId }),
+          }}
+        />
+      )
+  }
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import { createInvoice, updateInvoice } from '../../../domain/invoices/draftCommands'
+import {
+  getInvoiceFormSchema,
+  type InvoiceFormOutput,
+  type InvoiceFormValues,
+} from '../../../domain/invoices/form'
+import { calculateInvoiceTotals, findTotalError } from '../../../domain/invoices/totals'
+import { pickChanges } from '../../../domain/records/pickChanges'
+import { EditorScreen } from '../../components/EditorScreen'
+import { DayField, type DayPreset } from '../../components/form/DayField'
+import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
+import { useDraftForm } from '../../components/form/useDraftForm'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { createId } from '../../services/createId'
+import { showWarning } from '../../services/notices'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { MemberField } from '../members/MemberField'
+import { InvoiceLinesField } from './InvoiceLinesField'
+import { LiveTotalsCard } from './LiveTotalsCard'
+
+const DUE_DATE_PRESETS: DayPreset[] = [
+  { label: 'Today', daysFromToday: 0 },
+  ...[7, 14, 30, 60].map((daysFromToday) => ({ label: `${daysFromToday} days`, daysFromToday })),
+]
+
+interface InvoiceFormProps {
+  draftKey: string
+  /** Undefined for a new invoice. */
+  invoiceId?: string
+  values: InvoiceFormValues
+}
+
+export function InvoiceForm({ draftKey, invoiceId, values }: InvoiceFormProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { currency } = useBusiness()
+  const schema = getInvoiceFormSchema(currency)
+  const draft = useDraftForm(draftKey, schema, values)
+  const { control, handleSubmit } = draft.form
+
+  async function saveInvoice(fields: InvoiceFormOutput): Promise<void> {
+    const totals = calculateInvoiceTotals(fields.lines, fields.taxPercent)
+    const totalError = findTotalError(totals, currency)
+    if (totalError !== undefined) return showWarning(totalError)
+    if (invoiceId) {
+      const changes = pickChanges(schema.parse(draft.initialValues), fields)
+      await draft.submitCommand(updateInvoice, { invoiceId, changes })
+      navigation.goBack()
+    } else {
+      const id = createId()
+      await draft.submitCommand(createInvoice, { invoiceId: id, ...fields })
+      navigation.replace('InvoiceDetail', { id })
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={invoiceId ? 'Edit invoice' : 'New invoice'}
+      draft={draft}
+      onSubmit={handleSubmit(saveInvoice, () => showWarning('Check the marked fields.'))}
+    >
+      <MemberField control={control} name="memberId" label="Member" />
+      <DayField control={control} name="dueDate" label="Due date" presets={DUE_DATE_PRESETS} />
+      <InvoiceLinesField control={control} />
+      <TextField
+        control={control}
+        name="taxPercent"
+        label="Tax (%)"
+        placeholder="0"
+        {...INPUT_PRESETS.decimal}
+      />
+      <LiveTotalsCard control={control} />
+      <TextField
+        control={control}
+        name="billingAddress"
+        label="Billing address"
+        hint="Optional. The member’s company, address and tax ID."
+        multiline
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        hint="Optional. Printed on the invoice."
+        multiline
+      />
+    </EditorScreen>
+  )
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { useFieldArray } from 'react-hook-form'
+import { MAX_LINE_COUNT } from '../../../domain/invoices/fields'
+import { EMPTY_LINE_VALUES } from '../../../domain/invoices/form'
+import { Button } from '../../components/Button'
+import { Stack } from '../../components/Stack'
+import { Text } from '../../components/Text'
+import type { InvoiceControlProps } from './formControl'
+import { InvoiceLineCard } from './InvoiceLineCard'
+
+export function InvoiceLinesField({ control }: InvoiceControlProps): ReactElement {
+  const { fields, append, remove } = useFieldArray({ control, name: 'lines' })
+  return (
+    <Stack>
+      {fields.map(({ id }, index) => (
+        <InvoiceLineCard
+          key={id}
+          control={control}
+          index={index}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {fields.length < MAX_LINE_COUNT ? (
+        <Button
+          variant="secondary"
+          label="Add line"
+          icon="add"
+          onPress={() => append(EMPTY_LINE_VALUES)}
+        />
+      ) : (
+        <Text variant="caption" color="secondary">
+          An invoice can have at most {MAX_LINE_COUNT} lines.
+        </Text>
+      )}
+    </Stack>
+  )
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import type { Invoice } from '../../../domain/invoices/records'
+import { getInvoiceStatus } from '../../../domain/invoices/status'
+import { formatMoney } from '../../../domain/values/money'
+import { Badge, type BadgeProps } from '../../components/Badge'
+import { TouchableCard } from '../../components/Card'
+import { Row, Stack } from '../../components/Stack'
+import { Text } from '../../components/Text'
+import { openRecord } from '../../navigation/links'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { describeInvoiceDate, getInvoiceTitle, INVOICE_BADGES } from './invoiceLabels'
+
+const FAILED_BADGE: BadgeProps = { label: 'Email failed', tone: 'amber' }
+
+interface InvoiceRowProps {
+  invoice: Invoice
+  today: string
+}
+
+export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
+  const navigation = useAppNavigation()
+  const total = formatMoney(invoice.total, useBusiness().currency)
+  const status = getInvoiceStatus(invoice, today)
+  const badges = [
+    ...(invoice.delivery?.status === 'failed' ? [FAILED_BADGE] : []),
+    INVOICE_BADGES[status],
+  ]
+  const dateText = describeInvoiceDate(invoice, today)
+  const badgeLabels = badges.map(({ label }) => label)
+  return (
+    <TouchableCard
+      label={`Invoice ${getInvoiceTitle(invoice)}`}
+      aria-valuetext={[invoice.customerName, total, ...badgeLabels, dateText].join(', ')}
+      onPress={() => openRecord(navigation, { kind: 'invoice', id: invoice.id })}
+    >
+      <Row gap="xs">
+        <Text variant="subheading" isFlexible>
+          {getInvoiceTitle(invoice)}
+        </Text>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+      <Stack gap="none">
+        <Row gap="md">
+          <Text isFlexible numberOfLines={1}>
+            {invoice.customerName}
+          </Text>
+          <Text variant="subheading" color={status === 'void' ? 'secondary' : 'primary'}>
+            {total}
+          </Text>
+        </Row>
+        <Text variant="caption" color={status === 'overdue' ? 'red' : 'secondary'}>
+          {dateText}
+        </Text>
+      </Stack>
+    </TouchableCard>
+  )
+}
