@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { copyText } from '../../services/clipboard'
 import { confirmAction } from '../../services/notices'
 import { AiInputCard } from './AiInputCard'
+import { PrioritySuggestionCard } from './PrioritySuggestionCard'
 import { TOOL_DETAILS } from './toolDetails'
 
 const outputFormSchema = z.object({ output: createTextSchema(MAX_BODY_LENGTH, 'Write some text') })
@@ -30,7 +31,7 @@ export function AiOutputEditor({ run, isRunning, onRunAgain }: AiOutputEditorPro
   const navigation = useAppNavigation()
   const draft = useDraftForm(getOutputDraftKey(run.id), outputFormSchema, { output: run.output })
   const { control, handleSubmit } = draft.form
-  const { link } = run
+  const { link, suggestedPriority } = run
 
   const openComposer = handleSubmit(({ output }) => {
     if (link?.kind === 'ticket') {
@@ -57,6 +58,9 @@ export function AiOutputEditor({ run, isRunning, onRunAgain }: AiOutputEditorPro
   return (
     <>
       <AiInputCard run={run} />
+      {link && suggestedPriority && (
+        <PrioritySuggestionCard ticketId={link.id} suggestedPriority={suggestedPriority} />
+      )}
       <TextField
         control={control}
         name="output"
