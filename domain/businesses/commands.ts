@@ -1,35 +1,18 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '../commands/command'
-import { emailSchema } from '../values/email'
-import { currencySchema } from '../values/money'
-import { createLineSchema, MAX_NAME_LENGTH } from '../values/text'
-import { timeZoneSchema } from '../values/time'
+import { Refusal } from '../refusal'
+import {
+  businessDetailsSchema,
+  isSameName,
+  NAME_MISMATCH_MESSAGE,
+  senderAddressesSchema,
+} from './fields'
 import { businessCollection } from './records'
-
-const MAX_SENDER_ADDRESS_COUNT = 20
-
-const addressListSchema = z
-  .array(emailSchema)
-  .max(MAX_SENDER_ADDRESS_COUNT, `Use at most ${MAX_SENDER_ADDRESS_COUNT} addresses`)
-  .overwrite((addresses) => [...new Set(addresses)])
 
 export const createBusiness = defineCommand({
   type: 'createBusiness',
   permission: null,
-  payloadSchema: z
-    .object({
-      name: createLineSchema(MAX_NAME_LENGTH, 'Enter the name of the business'),
-      currency: currencySchema,
-      timeZone: timeZoneSchema,
-      country: z.string().length(2).toUpperCase().nullish(),
-      senderAddresses: addressListSchema,
-      ticketAddresses: addressListSchema,
-    })
-    .refine(
-      ({ senderAddresses, ticketAddresses }) =>
-        ticketAddresses.every((address) => senderAddresses.includes(address)),
-      { path: ['ticketAddresses'], error: 'Each ticket address must be a sender address' },
-    ),
+  payloadSchema: senderAddressesSchema.safeExtend(businessDetailsSchema.shape),
   describe: ({ name }) => ({ title: `Create ${name}` }),
   listTargets: (_, businessId) => [[businessCollection, businessId]],
   apply(details, { records, userId }) {
@@ -37,4 +20,56 @@ export const createBusiness = defineCommand({
   },
 })
 
-export const businessCommands: Command[] = [createBusiness]
+export const updateBusiness = defineCommand({
+  type: 'updateBusiness',
+  permission: 'manageBusiness',
+  payloadSchema: z.object({ changes: businessDetailsSchema.partial() }),
+  describe: ({ changes }) => ({ title: 'Edit business details', text: changes.name }),
+  listTargets: (_, businessId) => [[businessCollection, businessId]],
+  apply({ changes }, { records }) {
+    const { currency, isCurrencyLocked } = records.getBusiness()
+    if (isCurrencyLocked && (changes.currency ?? currency) !== currency) {
+      throw new Refusal(
+        'failed-precondition',
+        `The currency cannot be changed, because there are already amounts in ${currency}.`,
+      )
+    }
+    records.update(businessCollection, records.businessId, changes)
+  },
+})
+
+export const setSenderAddresses = defineCommand({
+  type: 'setSenderAddresses',
+  permission: 'manageBusiness',
+  payloadSchema: senderAddressesSchema,
+  describe: ({ senderAddresses }) => ({
+    title: 'Edit sender addresses',
+    text: senderAddresses.join(', '),
+  }),
+  listTargets: (_, businessId) => [[businessCollection, businessId]],
+  apply(addresses, { records }) {
+    records.update(businessCollection, records.businessId, addresses)
+  },
+})
+
+/** `name` repeats the name of the business as a confirmation. */
+export const deleteBusiness = defineCommand({
+  type: 'deleteBusiness',
+  permission: 'manageBusiness',
+  payloadSchema: businessDetailsSchema.pick({ name: true }),
+  describe: ({ name }) => ({ title: `Delete ${name}` }),
+  listTargets: (_, businessId) => [[businessCollection, businessId]],
+  apply({ name }, { records }) {
+    if (!isSameName(name, records.getBusiness().name)) {
+      throw new Refusal('invalid-argument', NAME_MISMATCH_MESSAGE)
+    }
+    records.delete(businessCollection, records.businessId)
+  },
+})
+
+export const businessCommands: Command[] = [
+  createBusiness,
+  updateBusiness,
+  setSenderAddresses,
+  deleteBusiness,
+]

@@ -1,33 +1,78 @@
 import { z } from 'zod'
+import { businessCollection } from '../businesses/records'
 import { defineCommand, type Command } from '../commands/command'
-import { emailSchema } from '../values/email'
-import { idSchema, newIdSchema } from '../values/ids'
-import { DAY_MS } from '../values/time'
-import { inviteCollection } from './records'
+import type { ChangeSet } from '../records/ChangeSet'
+import { Refusal } from '../refusal'
+import { idSchema } from '../values/ids'
+import {
+  acceptInvite,
+  declineInvite,
+  inviteStaff,
+  renewInvite,
+  revokeInvite,
+} from './inviteCommands'
+import { getMembershipId, membershipCollection } from './records'
+import { listStaffReferences, requireStaff } from './staffReferences'
 
-const INVITE_LIFETIME_MS = 14 * DAY_MS
+const userReferenceSchema = z.object({ userId: idSchema })
 
-export const inviteStaff = defineCommand({
-  type: 'inviteStaff',
+export function deleteAgentMembership(records: ChangeSet, userId: string): void {
+  const membership = records.get(membershipCollection, getMembershipId(records.businessId, userId))
+  if (membership.role === 'owner') {
+    throw new Refusal(
+      'failed-precondition',
+      'A business needs its owner. Make someone else the owner first, or delete the business.',
+    )
+  }
+  records.delete(membershipCollection, membership.id)
+}
+
+export const removeStaff = defineCommand({
+  type: 'removeStaff',
   permission: 'manageStaff',
-  payloadSchema: z.object({ inviteId: newIdSchema, email: emailSchema }),
-  describe: ({ email }) => ({ title: `Invite ${email}` }),
-  listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
-  apply({ inviteId, email }, { records }) {
-    records.create(inviteCollection, inviteId, {
-      email,
-      businessName: records.getBusiness().name,
-      expiresAt: records.now + INVITE_LIFETIME_MS,
-    })
+  payloadSchema: userReferenceSchema,
+  describe: () => ({ title: 'Remove from the team' }),
+  listTargets: ({ userId }, businessId) => listStaffReferences(businessId, [userId]),
+  apply: ({ userId }, { records }) => deleteAgentMembership(records, userId),
+})
+
+export const leaveBusiness = defineCommand({
+  type: 'leaveBusiness',
+  permission: 'editRecords',
+  payloadSchema: z.object({}),
+  describe: () => ({ title: 'Leave business' }),
+  // Its only target is the caller's membership, which every command loads.
+  listTargets: () => [],
+  apply: (_, { records, userId }) => deleteAgentMembership(records, userId),
+})
+
+/** Makes `userId` the owner, and the caller an agent. */
+export const transferOwnership = defineCommand({
+  type: 'transferOwnership',
+  permission: 'manageBusiness',
+  payloadSchema: userReferenceSchema,
+  describe: () => ({ title: 'Transfer ownership' }),
+  listTargets: ({ userId }, businessId) => [
+    [businessCollection, businessId],
+    ...listStaffReferences(businessId, [userId]),
+  ],
+  apply({ userId: ownerId }, { records, userId: callerId }) {
+    if (ownerId === callerId) throw new Refusal('failed-precondition', 'You are already the owner.')
+    requireStaff(records, [ownerId])
+    const { businessId } = records
+    records.update(membershipCollection, getMembershipId(businessId, ownerId), { role: 'owner' })
+    records.update(membershipCollection, getMembershipId(businessId, callerId), { role: 'agent' })
+    records.update(businessCollection, businessId, { ownerId })
   },
 })
 
-export const acceptInvite = defineCommand({
-  type: 'acceptInvite',
-  permission: null,
-  payloadSchema: z.object({ inviteId: idSchema }),
-  describe: () => ({ title: 'Accept invite' }),
-  listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
-})
-
-export const staffCommands: Command[] = [inviteStaff, acceptInvite]
+export const staffCommands: Command[] = [
+  inviteStaff,
+  renewInvite,
+  revokeInvite,
+  acceptInvite,
+  declineInvite,
+  removeStaff,
+  leaveBusiness,
+  transferOwnership,
+]

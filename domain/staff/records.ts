@@ -25,6 +25,7 @@ export const inviteCollection = defineCollection({
   schema: businessRecordSchema.extend({
     email: z.string(),
     businessName: z.string(),
+    inviterName: z.string().default(''),
     expiresAt: timestampSchema,
   }),
 })

@@ -1,3 +1,19 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore'
+import { userCollection } from '../../../domain/accounts/records'
 import type { ServerArea } from '../area'
+import { copyDisplayName } from './copyDisplayName'
+import { deleteAccountHandler } from './deleteAccount'
 
-export const accountsArea: ServerArea = {}
+export const accountsArea: ServerArea = {
+  actionHandlers: [deleteAccountHandler],
+  createFunctions: ({ firestore }) => ({
+    // A profile exists before its first membership, so its creation needs no trigger.
+    copyDisplayName: onDocumentUpdated(
+      { document: `${userCollection.name}/{userId}`, retry: true },
+      async ({ data, params }) => {
+        if (data?.before.get('displayName') === data?.after.get('displayName')) return
+        await copyDisplayName(firestore, params.userId)
+      },
+    ),
+  }),
+}

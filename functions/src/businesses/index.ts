@@ -1,16 +1,13 @@
-import { createBusiness } from '../../../domain/businesses/commands'
 import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
-import { storeConnection } from '../connections/connectionSettings'
-import { addMembership } from '../staff/addMembership'
+import {
+  createBusinessHandler,
+  deleteBusinessHandler,
+  updateBusinessHandler,
+} from './commandHandlers'
+import { finalPurgeSchedule, purgeBusinessJob } from './purgeBusiness'
 
 export const businessesArea: ServerArea = {
-  commandHandlers: [
-    handleCommand(createBusiness, async (_, { transaction, caller, server }) => {
-      await addMembership(transaction, caller, 'owner')
-      for (const settings of server.defaultConnections) {
-        await storeConnection(transaction, server.getMasterKey(), settings)
-      }
-    }),
-  ],
+  commandHandlers: [createBusinessHandler, updateBusinessHandler, deleteBusinessHandler],
+  jobs: [purgeBusinessJob],
+  schedules: [finalPurgeSchedule],
 }

@@ -74,11 +74,19 @@ export async function deleteConnection(
   transaction: Transaction,
   kind: ConnectionKind,
 ): Promise<void> {
+  await deleteConnectionRecords(transaction, kind)
+  const connectedKinds = transaction.getBusiness().connectedKinds.filter((other) => other !== kind)
+  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
+}
+
+/** Deletes the connection and its secrets, without updating the business. */
+export async function deleteConnectionRecords(
+  transaction: Transaction,
+  kind: ConnectionKind,
+): Promise<void> {
   const id = await loadConnection(transaction, kind)
   transaction.delete(connectionCollection, id)
   transaction.delete(connectionSecretCollection, id)
-  const connectedKinds = transaction.getBusiness().connectedKinds.filter((other) => other !== kind)
-  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
 }
 
 /** Loads both documents of the connection, and returns their common id. */

@@ -2,15 +2,28 @@ import { testConnection } from '../../../domain/connections/commands'
 import type { ConnectionKind } from '../../../domain/connections/records'
 import type { ConnectionSettings } from '../../../domain/connections/settings'
 import { Refusal } from '../../../domain/refusal'
+import { HOUR_MS } from '../../../domain/values/time'
 import { handleAction, type ActionHandler } from '../commands/handlers'
+import { runTransaction } from '../database/runTransaction'
 import { JobFailure } from '../jobs/job'
+import { consumeQuota, type Quota } from '../limits/quota'
 import type { ServerAdapters } from '../server'
 import { readConnectionSettings } from './connectionSettings'
 import { recordConnectionStatus } from './recordConnectionStatus'
 
+/** Keeps the Test button from serving to guess passwords on, or to scan, other servers. */
+const TEST_QUOTA: Quota = {
+  name: 'connectionTests',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+  message: 'Too many connection tests. Try again in an hour.',
+}
+
 /** What the Test button of one kind of connection does. */
 export interface ConnectionTest<Settings extends ConnectionSettings = ConnectionSettings> {
   kind: ConnectionKind
+  /** Whether the outcome becomes the connection's last success or last error. */
+  updatesStatus: boolean
   /** Resolves with a sentence for the owner, or throws a `Refusal` or a `JobFailure`. */
   run(settings: Settings, server: ServerAdapters, businessId: string): Promise<string>
 }
@@ -19,7 +32,7 @@ export function defineConnectionTest<Kind extends ConnectionKind>(
   kind: Kind,
   run: ConnectionTest<ConnectionSettings<Kind>>['run'],
 ): ConnectionTest {
-  return { kind, run }
+  return { kind, updatesStatus: true, run }
 }
 
 export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHandler {
@@ -28,13 +41,16 @@ export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHand
     if (!test) throw new Error(`No connection test is registered for kind: ${kind}`)
     const settings = await readConnectionSettings(server, businessId, kind)
     if (!settings) throw new Refusal('failed-precondition', 'Save this connection first.')
+    await runTransaction(server.firestore, businessId, (transaction) =>
+      consumeQuota(transaction, TEST_QUOTA, businessId),
+    )
     try {
       const message = await test.run(settings, server, businessId)
-      await recordConnectionStatus(server, businessId, kind, null)
+      if (test.updatesStatus) await recordConnectionStatus(server, businessId, kind, null)
       return { message }
     } catch (error) {
       if (!(error instanceof Refusal || error instanceof JobFailure)) throw error
-      await recordConnectionStatus(server, businessId, kind, error.message)
+      if (test.updatesStatus) await recordConnectionStatus(server, businessId, kind, error.message)
       throw new Refusal('failed-precondition', error.message)
     }
   })

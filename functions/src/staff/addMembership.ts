@@ -11,7 +11,7 @@ export async function addMembership(
   { userId, email }: Caller,
   role: Role,
 ): Promise<void> {
-  const { businessId } = transaction
+  const businessId = transaction.getBusiness().id
   const profile = await transaction.load(userCollection, userId)
   const displayName = profile?.displayName ?? email
   const businessIds = [...(profile?.businessIds ?? []), businessId]

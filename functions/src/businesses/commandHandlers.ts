@@ -1,0 +1,48 @@
+import { createBusiness, deleteBusiness, updateBusiness } from '../../../domain/businesses/commands'
+import { connectionKindSchema } from '../../../domain/connections/records'
+import { Refusal } from '../../../domain/refusal'
+import { inviteCollection, membershipCollection } from '../../../domain/staff/records'
+import { handleCommand } from '../commands/handlers'
+import { deleteConnectionRecords, storeConnection } from '../connections/connectionSettings'
+import { queueJob } from '../jobs/job'
+import { addMembership } from '../staff/addMembership'
+import { removeBusinessFromProfile } from '../staff/completeRemoval'
+import { loadInvites, loadTeam } from '../staff/loadTeam'
+import { purgeBusinessJob } from './purgeBusiness'
+import { tombstoneCollection } from './tombstones'
+
+export const createBusinessHandler = handleCommand(
+  createBusiness,
+  async (_, { transaction, caller, server }) => {
+    if (await transaction.load(tombstoneCollection, transaction.businessId)) {
+      throw new Refusal('already-exists', 'The id of a deleted business cannot be used again.')
+    }
+    await addMembership(transaction, caller, 'owner')
+    for (const settings of server.defaultConnections) {
+      await storeConnection(transaction, server.getMasterKey(), settings)
+    }
+  },
+)
+
+export const updateBusinessHandler = handleCommand(
+  updateBusiness,
+  async ({ changes }, { transaction }) => {
+    if (changes.name === undefined) return
+    for (const { id } of await loadInvites(transaction)) {
+      transaction.update(inviteCollection, id, { businessName: changes.name })
+    }
+  },
+)
+
+/** Everything that grants access goes in this commit: memberships, invites and webhook secrets. */
+export const deleteBusinessHandler = handleCommand(deleteBusiness, async (_, { transaction }) => {
+  const { staff, invites } = await loadTeam(transaction)
+  for (const { id } of staff) transaction.delete(membershipCollection, id)
+  for (const { id } of invites) transaction.delete(inviteCollection, id)
+  await Promise.all([
+    ...staff.map(({ userId }) => removeBusinessFromProfile(transaction, userId)),
+    ...connectionKindSchema.options.map((kind) => deleteConnectionRecords(transaction, kind)),
+  ])
+  transaction.create(tombstoneCollection, transaction.businessId, { isPurged: false })
+  queueJob(transaction, purgeBusinessJob, {})
+})

@@ -1,0 +1,7 @@
+import { defineGlobalQuery } from '../../../domain/query/defineQuery'
+import { tombstoneCollection } from './tombstones'
+
+export const tombstonesQuery = defineGlobalQuery(tombstoneCollection, {
+  where: { isPurged: '==', createdAt: '<=' },
+  orderBy: ['createdAt', 'asc'],
+})
