@@ -1,13 +1,19 @@
-import { FirebaseError } from 'firebase/app'
 import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onIdTokenChanged,
+  reauthenticateWithCredential,
+  sendEmailVerification,
+  sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut as signOutOfFirebase,
+  updatePassword,
+  type User,
 } from 'firebase/auth'
 import { z } from 'zod'
 import { Refusal } from '../../domain/refusal'
 import { normalizeEmail } from '../../domain/values/email'
-import { translateBackendError } from './backendErrors'
+import { isBadCredentialError, throwAuthError } from './authErrors'
 import type { FirebaseClient } from './firebaseClient'
 
 export const accountSchema = z.object({
@@ -16,21 +22,6 @@ export const accountSchema = z.object({
   isEmailVerified: z.boolean(),
 })
 export type Account = z.infer<typeof accountSchema>
-
-const BAD_CREDENTIALS_MESSAGE = 'The email or password is wrong.'
-const MESSAGES_BY_ERROR_CODE = new Map([
-  ['auth/invalid-credential', BAD_CREDENTIALS_MESSAGE],
-  ['auth/invalid-email', BAD_CREDENTIALS_MESSAGE],
-  ['auth/user-not-found', BAD_CREDENTIALS_MESSAGE],
-  ['auth/wrong-password', BAD_CREDENTIALS_MESSAGE],
-  ['auth/user-disabled', 'This account has been disabled.'],
-  ['auth/too-many-requests', 'Too many attempts. Wait a few minutes, or reset your password.'],
-])
-
-function throwAuthError(error: unknown): never {
-  const message = error instanceof FirebaseError && MESSAGES_BY_ERROR_CODE.get(error.code)
-  throw message ? new Refusal('invalid-argument', message) : translateBackendError(error)
-}
 
 export function watchAccount(
   { auth }: FirebaseClient,
@@ -48,13 +39,69 @@ export function watchAccount(
 }
 
 export async function signIn(
-  client: FirebaseClient,
+  { auth }: FirebaseClient,
   email: string,
   password: string,
 ): Promise<void> {
-  await signInWithEmailAndPassword(client.auth, email, password).catch(throwAuthError)
+  await signInWithEmailAndPassword(auth, email, password).catch(throwAuthError)
+}
+
+/** Creates the account, which also signs it in. */
+export async function signUp(
+  { auth }: FirebaseClient,
+  email: string,
+  password: string,
+): Promise<void> {
+  await createUserWithEmailAndPassword(auth, email, password).catch(throwAuthError)
 }
 
 export function signOut({ auth }: FirebaseClient): Promise<void> {
   return signOutOfFirebase(auth)
+}
+
+/** Resolves whether or not `email` has an account. */
+export async function sendPasswordReset({ auth }: FirebaseClient, email: string): Promise<void> {
+  await sendPasswordResetEmail(auth, email).catch((error: unknown) => {
+    if (!isBadCredentialError(error)) throwAuthError(error)
+  })
+}
+
+export async function sendVerificationLink(client: FirebaseClient): Promise<void> {
+  await sendEmailVerification(await getCurrentUser(client)).catch(throwAuthError)
+}
+
+/** Resolves with whether the address is verified, and makes the ID token say so if it is. */
+export async function refreshVerification(client: FirebaseClient): Promise<boolean> {
+  const user = await getCurrentUser(client)
+  if (!user.emailVerified) await user.reload().catch(throwAuthError)
+  if (!user.emailVerified) return false
+  // Rules and functions read the claim, which stays false until the token is replaced.
+  const { claims } = await user.getIdTokenResult().catch(throwAuthError)
+  if (claims.email_verified !== true) await user.getIdToken(true).catch(throwAuthError)
+  return true
+}
+
+/** Proves that the account's owner holds the phone, before a sensitive change. */
+export async function confirmPassword(client: FirebaseClient, password: string): Promise<void> {
+  const user = await getCurrentUser(client)
+  const credential = EmailAuthProvider.credential(user.email ?? '', password)
+  await reauthenticateWithCredential(user, credential).catch((error: unknown) => {
+    if (!isBadCredentialError(error)) throwAuthError(error)
+    throw new Refusal('invalid-argument', 'That is not your current password.')
+  })
+}
+
+export async function changePassword(
+  client: FirebaseClient,
+  currentPassword: string,
+  newPassword: string,
+): Promise<void> {
+  await confirmPassword(client, currentPassword)
+  await updatePassword(await getCurrentUser(client), newPassword).catch(throwAuthError)
+}
+
+async function getCurrentUser({ auth }: FirebaseClient): Promise<User> {
+  await auth.authStateReady()
+  if (auth.currentUser) return auth.currentUser
+  throw new Refusal('permission-denied', 'Sign in again to continue.')
 }

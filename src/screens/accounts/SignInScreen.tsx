@@ -1,67 +1,73 @@
 import { Image } from 'expo-image'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { z } from 'zod'
+import { currentPasswordSchema } from '../../../domain/accounts/fields'
 import { emailSchema } from '../../../domain/values/email'
-import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { PasswordField } from '../../components/form/PasswordField'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
+import { SubmitButton } from '../../components/form/SubmitButton'
+import { TextField } from '../../components/form/TextField'
+import { useAwaitedSubmit } from '../../components/form/useAwaitedSubmit'
 import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { ScrollContent } from '../../components/ScrollContent'
 import { Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { useDependencies } from '../../dependencies'
+import type { ScreenProps } from '../../navigation/routes'
 import { signIn } from '../../services/accounts'
-import { getErrorMessage } from '../../services/notices'
 import { sizes, spacing } from '../../theme'
+import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps'
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'Enter your password'),
-})
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema })
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { firebase } = useDependencies()
-  const { control, handleSubmit } = useValidatedForm(signInSchema, { email: '', password: '' })
-  const [errorMessage, setErrorMessage] = useState<string>()
-
-  const submit = handleSubmit(async ({ email, password }) => {
-    setErrorMessage(undefined)
-    await signIn(firebase, email, password).catch((error) =>
-      setErrorMessage(getErrorMessage(error)),
-    )
-  })
+  const form = useValidatedForm(signInSchema, { email: '', password: '' })
+  const submission = useAwaitedSubmit(form, ({ email, password }) =>
+    signIn(firebase, email, password),
+  )
 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollContent>
-        <Stack gap="sm" style={styles.brand}>
-          <Image source={require('../../../assets/logo.png')} style={styles.logo} />
-          <Text role="heading" variant="largeTitle">
-            Tilldesk
-          </Text>
-          <Text color="secondary" isCentered>
-            Support, sales and team work for all your shops
-          </Text>
+        <Stack gap="lg" style={styles.form}>
+          <Stack gap="sm" style={styles.brand}>
+            <Image source={require('../../../assets/logo.png')} style={styles.logo} />
+            <Text role="heading" variant="largeTitle">
+              Tilldesk
+            </Text>
+            <Text color="secondary" isCentered>
+              Support, sales and team work for all your shops
+            </Text>
+          </Stack>
+          <TextField
+            {...EMAIL_FIELD_PROPS}
+            {...NEXT_KEY_PROPS}
+            control={form.control}
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={submission.submit}
+          />
+          <SubmitButton label="Sign in" submission={submission} />
+          <Button
+            variant="plain"
+            label="Forgot your password?"
+            onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+          />
         </Stack>
-        <TextField
-          control={control}
-          name="email"
-          label="Email"
-          icon="mail-outline"
-          autoComplete="email"
-          {...INPUT_PRESETS.email}
+        <Button
+          variant="secondary"
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
         />
-        <PasswordField
-          control={control}
-          name="password"
-          label="Password"
-          autoComplete="current-password"
-        />
-        {errorMessage !== undefined && <Banner tone="red" message={errorMessage} />}
-        <Button label="Sign in" onPress={submit} />
       </ScrollContent>
     </SafeAreaView>
   )
@@ -69,6 +75,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  brand: { alignItems: 'center', paddingVertical: spacing.xxxl },
+  form: { flexGrow: 1, justifyContent: 'center' },
+  brand: { alignItems: 'center', paddingVertical: spacing.lg },
   logo: { width: sizes.logo, height: sizes.logo },
 })

@@ -1,32 +1,99 @@
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
+import { FlatList, StyleSheet } from 'react-native'
 import { Avatar } from '../../components/Avatar'
-import { TouchableCard } from '../../components/Card'
+import { Button, type ButtonProps } from '../../components/Button'
+import { ListPlaceholder } from '../../components/ListPlaceholder'
 import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
+import { Stack } from '../../components/Stack'
+import { Touchable } from '../../components/Touchable'
+import { useRefreshControl } from '../../components/useRefreshControl'
+import type { ScreenProps } from '../../navigation/routes'
+import { BusinessContext } from '../../store/hooks/useBusiness'
 import { useBusinesses } from '../../store/hooks/useBusinesses'
-import { useSession } from '../../store/hooks/useSession'
+import { useIsOnline, useSignedInUser } from '../../store/hooks/useSession'
+import { createMembershipsQuery } from '../../store/session/watchMemberships'
+import { spacing } from '../../theme'
+import { usePendingProfile } from '../accounts/pendingProfile'
+import { useDisplayName } from '../accounts/useDisplayName'
+import { useEmailVerification } from '../accounts/useEmailVerification'
+import { VerificationCard } from '../accounts/VerificationCard'
+import { ReceivedInviteCard } from '../staff/ReceivedInviteCard'
+import { useReceivedInvites } from '../staff/useInvites'
+import { BusinessCard } from './BusinessCard'
 
-export function BusinessPickerScreen(): ReactElement {
-  const session = useSession()
-  const { businesses } = useBusinesses()
+/** In screen heights. Each mounted card listens for its business's unread messages. */
+const RENDER_WINDOW_SIZE = 3
+
+export function BusinessPickerScreen({ navigation }: ScreenProps<'BusinessPicker'>): ReactElement {
+  const { account, session } = useSignedInUser()
+  const { businesses, isLoaded } = useBusinesses()
+  const openBusinessId = useContext(BusinessContext)?.business.id
+  const displayName = useDisplayName()
+  const waitingStatus = useIsOnline() ? 'loading' : 'offline'
+  const { hasVerifiedToken, checkVerification } = useEmailVerification()
+  const invites = useReceivedInvites(hasVerifiedToken)
+  usePendingProfile()
+
+  async function refresh(): Promise<void> {
+    await session.refreshList(createMembershipsQuery(account.id))
+    await checkVerification()
+  }
+  const refreshControl = useRefreshControl(refresh)
+
+  function openBusiness(businessId: string): void {
+    if (businessId === openBusinessId) navigation.goBack()
+    else session.selectBusiness(businessId)
+  }
+
+  const createAction: ButtonProps = {
+    label: 'Create a business',
+    icon: 'add',
+    onPress: () => navigation.navigate('NewBusiness'),
+  }
+  const notices = account.isEmailVerified
+    ? invites.map((invite) => <ReceivedInviteCard key={invite.id} invite={invite} />)
+    : [<VerificationCard key="verification" checkVerification={checkVerification} />]
+  const accountButton = (
+    <Touchable label="Your account" onPress={() => navigation.navigate('Settings')}>
+      <Avatar name={displayName ?? account.email} />
+    </Touchable>
+  )
+
   return (
-    <Screen title="Your businesses">
-      <ScrollContent>
-        {businesses.map(({ business }) => (
-          <TouchableCard
-            key={business.id}
-            label={business.name}
-            onPress={() => session.selectBusiness(business.id)}
-          >
-            <Row gap="md">
-              <Avatar name={business.name} isLarge />
-              <Text variant="subheading">{business.name}</Text>
-            </Row>
-          </TouchableCard>
-        ))}
-      </ScrollContent>
+    <Screen title="Your businesses" actions={openBusinessId === undefined && accountButton}>
+      <FlatList
+        data={businesses}
+        keyExtractor={({ business }) => business.id}
+        renderItem={({ item }) => (
+          <BusinessCard
+            access={item}
+            isOpen={item.business.id === openBusinessId}
+            onPress={() => openBusiness(item.business.id)}
+          />
+        )}
+        ListHeaderComponent={notices.length > 0 ? <Stack>{notices}</Stack> : null}
+        ListEmptyComponent={
+          <ListPlaceholder
+            list={{ status: isLoaded ? 'ready' : waitingStatus, refresh }}
+            empty={{
+              icon: 'storefront-outline',
+              title: 'No business yet',
+              explanation: `Create your own, or ask an owner to invite ${account.email}.`,
+              action: createAction,
+            }}
+          />
+        }
+        ListFooterComponent={
+          businesses.length > 0 ? <Button variant="secondary" {...createAction} /> : null
+        }
+        windowSize={RENDER_WINDOW_SIZE}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+})

@@ -1,27 +1,51 @@
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
+import { formatCount } from '../../../domain/values/text'
 import { ListGroup } from '../../components/ListGroup'
-import { ListItem } from '../../components/ListItem'
 import { Screen } from '../../components/Screen'
 import { ScrollContent } from '../../components/ScrollContent'
+import { Section } from '../../components/Section'
 import type { ScreenProps } from '../../navigation/routes'
-import { useSignedInUser } from '../../store/hooks/useSession'
+import { BusinessContext } from '../../store/hooks/useBusiness'
+import { useOutboxEntries } from '../../store/hooks/useSession'
+import { useConfirmedSignOut } from '../accounts/useConfirmedSignOut'
+import { BusinessExitItem } from './BusinessExitItem'
+import { BusinessSettings } from './BusinessSettings'
+import { ProfileCard } from './ProfileCard'
+import { SettingsItem } from './SettingsItem'
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { signOut } = useSignedInUser()
+  const hasOpenBusiness = useContext(BusinessContext) !== null
+  const unsentCount = useOutboxEntries().length
+  const signOut = useConfirmedSignOut()
   return (
     <Screen title="Settings">
       <ScrollContent>
+        <ProfileCard />
+        {hasOpenBusiness && <BusinessSettings />}
+        <Section title="Account">
+          <ListGroup>
+            <SettingsItem
+              title="Change password"
+              icon="lock-closed-outline"
+              onPress={() => navigation.navigate('PasswordChange')}
+            />
+            <SettingsItem
+              title="Unsent changes"
+              subtitle={unsentCount > 0 ? formatCount(unsentCount, 'change') : undefined}
+              icon="sync-outline"
+              onPress={() => navigation.navigate('UnsentChanges')}
+            />
+            <SettingsItem title="Sign out" icon="log-out-outline" onPress={signOut} />
+          </ListGroup>
+        </Section>
         <ListGroup>
-          <ListItem title="Saved replies" onPress={() => navigation.navigate('SavedReplies')} />
-          <ListItem
-            title="Notifications"
-            onPress={() => navigation.navigate('NotificationSettings')}
+          {hasOpenBusiness && <BusinessExitItem />}
+          <SettingsItem
+            title="Delete account"
+            icon="person-remove-outline"
+            isDestructive
+            onPress={() => navigation.navigate('AccountDeletion')}
           />
-          <ListItem title="Invoice details" onPress={() => navigation.navigate('SellerDetails')} />
-          <ListItem title="Import members" onPress={() => navigation.navigate('MemberImport')} />
-          <ListItem title="Export data" onPress={() => navigation.navigate('DataExport')} />
-          <ListItem title="Unsent changes" onPress={() => navigation.navigate('UnsentChanges')} />
-          <ListItem title="Sign out" onPress={signOut} />
         </ListGroup>
       </ScrollContent>
     </Screen>

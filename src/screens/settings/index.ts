@@ -5,4 +5,4 @@ export type SettingsRoutes = {
   Settings: undefined
 }
 
-export const settingsArea: AppArea = { screens: { Settings: SettingsScreen } }
+export const settingsArea: AppArea = { accountScreens: { Settings: SettingsScreen } }

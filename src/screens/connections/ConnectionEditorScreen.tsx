@@ -1,0 +1,99 @@
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState, type ReactElement } from 'react'
+import { saveConnection } from '../../../domain/connections/commands'
+import type { Connection, ConnectionKind } from '../../../domain/connections/records'
+import { Banner } from '../../components/Banner'
+import { Button } from '../../components/Button'
+import { useValidatedForm } from '../../components/form/useValidatedForm'
+import { Screen } from '../../components/Screen'
+import { ScrollContent } from '../../components/ScrollContent'
+import type { ScreenProps } from '../../navigation/routes'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { copyText } from '../../services/clipboard'
+import { confirmAction } from '../../services/notices'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useSession } from '../../store/hooks/useSession'
+import { createConnectionFormSchema, createConnectionFormValues } from './connectionForm'
+import { CONNECTION_KINDS } from './connectionKinds'
+import { ConnectionsLoader } from './ConnectionsLoader'
+import { SETTING_FIELDS } from './settingFields'
+import { SettingInput } from './SettingInput'
+import { SetupSection } from './SetupSection'
+import { WebhookAddressSection } from './WebhookAddressSection'
+
+export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactElement {
+  const { kind } = route.params
+  return (
+    <ConnectionsLoader title={CONNECTION_KINDS[kind].label}>
+      {(connections) => <ConnectionForm kind={kind} connection={connections.get(kind)} />}
+    </ConnectionsLoader>
+  )
+}
+
+interface ConnectionFormProps {
+  kind: ConnectionKind
+  connection: Connection | undefined
+}
+
+/** It holds secrets, so it keeps no draft and its command bypasses the outbox. */
+function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
+  const navigation = useAppNavigation()
+  const session = useSession()
+  const businessId = useBusiness().id
+  const { label, hasAddress } = CONNECTION_KINDS[kind]
+  const [connection] = useState(props.connection)
+  const [initialValues] = useState(() => createConnectionFormValues(kind, connection))
+  const form = useValidatedForm(createConnectionFormSchema(kind, connection), initialValues)
+  const { isDirty } = form.formState
+  const [hasCopiedSecret, setHasCopiedSecret] = useState(false)
+  const [isSaved, setIsSaved] = useState(false)
+
+  usePreventRemove((isDirty || hasCopiedSecret) && !isSaved, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: 'Leave without saving?',
+      message: 'These settings are not in use until you save them.',
+      confirmLabel: 'Discard',
+    })
+    if (isConfirmed) navigation.dispatch(data.action)
+  })
+
+  // An effect, so that it runs after the guard above has been lifted.
+  useEffect(() => {
+    if (isSaved) navigation.popTo('ConnectionDetail', { kind })
+  }, [isSaved, navigation, kind])
+
+  const saveSettings = form.handleSubmit(async (settings) => {
+    await session.executeCommand(businessId, saveConnection, settings)
+    setIsSaved(true)
+  })
+
+  async function copySecret(): Promise<void> {
+    await copyText(form.getValues('secret'))
+    setHasCopiedSecret(true)
+  }
+
+  return (
+    <Screen
+      title={label}
+      leading={<Button variant="plain" label="Cancel" onPress={() => navigation.goBack()} />}
+      actions={<Button variant="plain" label="Save" onPress={saveSettings} />}
+    >
+      <ScrollContent>
+        {hasAddress && connection && (
+          <Banner tone="amber" message="The current secret stops working when you save." />
+        )}
+        {!connection && <SetupSection kind={kind} />}
+        {hasAddress && <WebhookAddressSection kind={kind} />}
+        {SETTING_FIELDS[kind].map((field) => (
+          <SettingInput
+            key={field.name}
+            control={form.control}
+            field={field}
+            hasStoredSecret={connection !== undefined && !hasAddress}
+            onCopySecret={copySecret}
+          />
+        ))}
+      </ScrollContent>
+    </Screen>
+  )
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import type { Connection, ConnectionKind } from '../../../domain/connections/records'
+import { Badge } from '../../components/Badge'
+import { IconTile } from '../../components/IconTile'
+import { ListItem } from '../../components/ListItem'
+import { Text } from '../../components/Text'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { CONNECTION_KINDS } from './connectionKinds'
+import { getStatusBadge } from './getStatusBadge'
+
+interface ConnectionItemProps {
+  kind: ConnectionKind
+  connection: Connection | undefined
+}
+
+export function ConnectionItem({ kind, connection }: ConnectionItemProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { label, summary, icon, tone } = CONNECTION_KINDS[kind]
+  const badge = connection && getStatusBadge(connection)
+  return (
+    <ListItem
+      title={label}
+      subtitle={summary}
+      label={`${label}, ${badge?.label ?? 'Set up'}`}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        badge ? (
+          <Badge {...badge} />
+        ) : (
+          <Text variant="label" color="blue">
+            Set up
+          </Text>
+        )
+      }
+      onPress={() => navigation.navigate(badge ? 'ConnectionDetail' : 'ConnectionEditor', { kind })}
+    />
+  )
+}

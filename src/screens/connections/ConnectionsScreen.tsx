@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import type { ConnectionKind } from '../../../domain/connections/records'
+import { ListGroup } from '../../components/ListGroup'
+import { Screen } from '../../components/Screen'
+import { ScrollContent } from '../../components/ScrollContent'
+import { Section } from '../../components/Section'
+import { ConnectionItem } from './ConnectionItem'
+import { ConnectionsLoader } from './ConnectionsLoader'
+
+const GROUPS: { title: string; kinds: ConnectionKind[] }[] = [
+  { title: 'Storefront', kinds: ['shopify', 'woocommerce', 'storefront'] },
+  { title: 'Mail', kinds: ['smtp', 'imap', 'email'] },
+  { title: 'More', kinds: ['sms', 'ai'] },
+]
+
+export function ConnectionsScreen(): ReactElement {
+  return (
+    <ConnectionsLoader title="Connections">
+      {(connections) => (
+        <Screen title="Connections">
+          <ScrollContent>
+            {GROUPS.map(({ title, kinds }) => (
+              <Section key={title} title={title}>
+                <ListGroup>
+                  {kinds.map((kind) => (
+                    <ConnectionItem key={kind} kind={kind} connection={connections.get(kind)} />
+                  ))}
+                </ListGroup>
+              </Section>
+            ))}
+          </ScrollContent>
+        </Screen>
+      )}
+    </ConnectionsLoader>
+  )
+}
