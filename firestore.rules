@@ -16,12 +16,18 @@ service cloud.firestore {
       return /databases/$(database)/documents/memberships/$(businessId + '_' + request.auth.uid);
     }
 
+    // Both ids may contain an underscore, so the document id alone does not identify the business.
     function isStaff(businessId) {
-      return isSignedIn() && exists(getMembershipPath(businessId));
+      return isSignedIn() && exists(getMembershipPath(businessId))
+        && get(getMembershipPath(businessId)).data.businessId == businessId;
     }
 
     function isOwner(businessId) {
       return isStaff(businessId) && get(getMembershipPath(businessId)).data.role == 'owner';
+    }
+
+    function getUserIdSuffix(documentId) {
+      return documentId.replace('^.*_', '');
     }
 
     function canReadConversation(conversation) {
@@ -50,8 +56,8 @@ service cloud.firestore {
       function isBusinessRecord() {
         return collection in [
           'activities', 'businesses', 'carts', 'deals', 'emailMessages', 'emailThreads', 'events',
-          'invoices', 'members', 'memberships', 'orders', 'orderTotals', 'savedReplies', 'tasks',
-          'ticketMessages', 'tickets'
+          'invoices', 'members', 'orders', 'orderTotals', 'savedReplies', 'tasks', 'ticketMessages',
+          'tickets'
         ];
       }
 
@@ -60,21 +66,22 @@ service cloud.firestore {
       }
 
       function isRestrictedRecord() {
-        return collection in [
-          'aiRuns', 'attachments', 'connections', 'conversations', 'invites', 'messages'
-        ];
+        return collection in ['aiRuns', 'attachments', 'conversations', 'invites', 'messages'];
       }
 
       allow read: if isBusinessRecord() && isStaff(resource.data.businessId);
       allow read, delete: if isOwnDocument() && isUser(resource.data.userId);
 
       // Lets the app tell a deleted record from a forbidden one.
-      allow get: if isSignedIn() && resource == null
-        && (isBusinessRecord() || isOwnDocument() || isRestrictedRecord());
+      allow get: if isSignedIn() && resource == null && (isBusinessRecord() || isRestrictedRecord());
+      // These ids can be guessed, so only their user learns that the document is missing.
+      allow get: if isOwnDocument() && resource == null && isUser(getUserIdSuffix(documentId));
     }
 
     match /memberships/{membershipId} {
-      allow read: if isUser(resource.data.userId);
+      allow read: if isUser(resource.data.userId) || isStaff(resource.data.businessId);
+      allow get: if resource == null
+        && (isUser(getUserIdSuffix(membershipId)) || isStaff(membershipId.replace('_[^_]*$', '')));
     }
 
     match /invites/{inviteId} {
@@ -102,8 +109,9 @@ service cloud.firestore {
       }
     }
 
+    // No `list`: for a query, `get('readerIds', null)` gives its default whatever is stored.
     match /attachments/{attachmentId} {
-      allow read: if isStaff(resource.data.businessId)
+      allow get: if isStaff(resource.data.businessId)
         && (resource.data.get('readerIds', null) == null || request.auth.uid in resource.data.readerIds);
     }
 
