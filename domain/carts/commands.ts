@@ -1,3 +1,74 @@
-import type { Command } from '../commands/command'
+import { z } from 'zod'
+import { defineCommand, type Command } from '../commands/command'
+import { requireMailSender } from '../mail/outgoingMail'
+import { Refusal } from '../refusal'
+import { emailSchema } from '../values/email'
+import { idSchema } from '../values/ids'
+import {
+  createLineSchema,
+  createTextSchema,
+  MAX_NOTES_LENGTH,
+  MAX_SUBJECT_LENGTH,
+} from '../values/text'
+import { cartCollection } from './records'
+import { findRecoveryRefusal } from './recoveryMail'
 
-export const cartCommands: Command[] = []
+export const recoveryMailFieldsSchema = z.object({
+  from: emailSchema,
+  subject: createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a subject'),
+  body: createTextSchema(MAX_NOTES_LENGTH, 'Write a message'),
+})
+
+export const sendCartRecovery = defineCommand({
+  type: 'sendCartRecovery',
+  permission: 'editRecords',
+  payloadSchema: recoveryMailFieldsSchema.extend({ cartId: idSchema }),
+  describe: ({ subject, body }) => ({ title: `Send recovery email “${subject}”`, text: body }),
+  listTargets: ({ cartId }) => [[cartCollection, cartId]],
+  apply({ cartId, ...mail }, { records }) {
+    const refusalMessage = findRecoveryRefusal(records.get(cartCollection, cartId), records.now)
+    if (refusalMessage) throw new Refusal('failed-precondition', refusalMessage)
+    requireMailSender(records.getBusiness(), mail.from)
+    records.update(cartCollection, cartId, {
+      status: 'contacted',
+      recoveryMail: {
+        ...mail,
+        queuedAt: records.now,
+        deliveryStatus: 'sending',
+        deliveryError: null,
+      },
+    })
+  },
+})
+
+export const markCartRecovered = defineCommand({
+  type: 'markCartRecovered',
+  permission: 'editRecords',
+  payloadSchema: z.object({ cartId: idSchema }),
+  describe: () => ({ title: 'Mark cart as recovered' }),
+  listTargets: ({ cartId }) => [[cartCollection, cartId]],
+  apply({ cartId }, { records }) {
+    if (records.get(cartCollection, cartId).status === 'closed') {
+      throw new Refusal('failed-precondition', 'This cart is no longer abandoned.')
+    }
+    records.update(cartCollection, cartId, { status: 'recovered' })
+  },
+})
+
+/** Undoes `markCartRecovered`. */
+export const reopenCart = defineCommand({
+  type: 'reopenCart',
+  permission: 'editRecords',
+  payloadSchema: z.object({ cartId: idSchema }),
+  describe: () => ({ title: 'Mark cart as not recovered' }),
+  listTargets: ({ cartId }) => [[cartCollection, cartId]],
+  apply({ cartId }, { records }) {
+    const { status, orderId, contactedAt, recoveryMail } = records.get(cartCollection, cartId)
+    if (status !== 'recovered') return
+    if (orderId !== null) throw new Refusal('failed-precondition', 'An order recovered this cart.')
+    const isContacted = contactedAt !== null || recoveryMail?.deliveryStatus === 'sending'
+    records.update(cartCollection, cartId, { status: isContacted ? 'contacted' : 'active' })
+  },
+})
+
+export const cartCommands: Command[] = [sendCartRecovery, markCartRecovered, reopenCart]

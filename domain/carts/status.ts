@@ -9,6 +9,10 @@ export const OPEN_CART_STATUSES: CartStatus[] = ['active', 'contacted']
 /** `shopping` is never stored: it is an open cart whose last activity is less than an hour old. */
 export type DerivedCartStatus = CartStatus | 'shopping'
 
+export function getLastActivity({ abandonedAt }: Pick<Cart, 'abandonedAt'>): number {
+  return abandonedAt - CART_INACTIVITY_MS
+}
+
 /** The status at `now`, which is right before the expiry schedule has run. */
 export function getCartStatus(
   { status, abandonedAt }: Pick<Cart, 'status' | 'abandonedAt'>,

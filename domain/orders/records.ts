@@ -10,8 +10,12 @@ export type PaymentStatus = z.infer<typeof paymentStatusSchema>
 export const fulfilmentSchema = z.enum(['new', 'processing', 'shipped', 'cancelled'])
 export type Fulfilment = z.infer<typeof fulfilmentSchema>
 
+export const UNFULFILLED_STATUSES: Fulfilment[] = ['new', 'processing']
+
 export const storefrontKindSchema = z.enum(['storefront', 'shopify', 'woocommerce'])
 export type StorefrontKind = z.infer<typeof storefrontKindSchema>
+
+export const refundedLineSchema = lineSchema.pick({ name: true, qty: true })
 
 export const orderCollection = defineCollection({
   name: 'orders',
@@ -37,6 +41,8 @@ export const orderCollection = defineCollection({
     isTaxIncluded: z.boolean().default(false),
     total: z.int(),
     refundedAmount: z.int().default(0),
+    /** The items that the refunds name, if the storefront says. */
+    refundedLines: z.array(refundedLineSchema).default([]),
     /** What the order adds to the business's revenue: 0 if unpaid or in another currency. */
     revenue: z.int().default(0),
     paymentStatus: paymentStatusSchema,

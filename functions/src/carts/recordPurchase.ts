@@ -1,5 +1,5 @@
 import { cartCollection, type Cart } from '../../../domain/carts/records'
-import { CART_INACTIVITY_MS, CART_LIFETIME_MS } from '../../../domain/carts/status'
+import { CART_LIFETIME_MS, getLastActivity } from '../../../domain/carts/status'
 import type { Transaction } from '../database/Transaction'
 import {
   loadShopperCarts,
@@ -9,8 +9,8 @@ import {
 } from './shoppers'
 
 /** Whether the purchase was made between the cart's last activity and its expiry. */
-export function isPurchaseOfCart({ placedAt }: Purchase, { abandonedAt }: Cart): boolean {
-  return placedAt >= abandonedAt - CART_INACTIVITY_MS && placedAt < abandonedAt + CART_LIFETIME_MS
+export function isPurchaseOfCart({ placedAt }: Purchase, cart: Cart): boolean {
+  return placedAt >= getLastActivity(cart) && placedAt < cart.abandonedAt + CART_LIFETIME_MS
 }
 
 /** Recovers the cart if it had been abandoned before the purchase, and closes it otherwise. */

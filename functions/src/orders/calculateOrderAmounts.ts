@@ -6,7 +6,7 @@ export function calculateOrderAmounts(
   { currency, total, paymentStatus }: Pick<Order, 'currency' | 'total' | 'paymentStatus'>,
   state: Pick<OrderSyncState, 'refundedAmount' | 'refunds' | 'presentmentTotal'>,
   businessCurrency: string,
-): Pick<Order, 'refundedAmount' | 'revenue'> {
+): Pick<Order, 'refundedAmount' | 'refundedLines' | 'revenue'> {
   /** A refund in the customer's currency is converted at the order's own exchange rate. */
   function convertRefund(refund: Refund): number {
     if (refund.currency === currency) return refund.amount
@@ -20,5 +20,9 @@ export function calculateOrderAmounts(
   )
   const refundedAmount = paymentStatus === 'refunded' && statedAmount === 0 ? total : statedAmount
   const isRevenue = paymentStatus === 'paid' && currency === businessCurrency
-  return { refundedAmount, revenue: isRevenue ? Math.max(0, total - refundedAmount) : 0 }
+  return {
+    refundedAmount,
+    refundedLines: state.refunds.flatMap(({ lines }) => lines),
+    revenue: isRevenue ? Math.max(0, total - refundedAmount) : 0,
+  }
 }

@@ -67,7 +67,7 @@ function listShopperIds(businessId: string, event: OrderEvent): string[] {
 
 async function saveOrder(
   transaction: Transaction,
-  { source, customer, details }: OrderEvent,
+  { source, customer, guestName = '', details }: OrderEvent,
   state: OrderSyncState,
 ): Promise<Order> {
   const { currency, timeZone } = transaction.getBusiness()
@@ -82,7 +82,7 @@ async function saveOrder(
     }),
     source,
     memberId: member?.id ?? null,
-    customerName: getCustomerName(customer),
+    customerName: getCustomerName(customer) || guestName,
     customerEmail: customer?.email ?? null,
     // An order stays on its day when the business's time zone changes.
     countedDay:

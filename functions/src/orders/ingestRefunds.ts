@@ -13,7 +13,9 @@ import { updateOrderTotals } from './updateOrderTotals'
 export function mergeRefunds(stored: Refund[], reported: Refund[]): Refund[] {
   return reported.reduce((refunds, refund) => {
     const isKnown = refunds.some(({ id, amount }) => id === refund.id && amount >= refund.amount)
-    return isKnown ? refunds : [...refunds.filter(({ id }) => id !== refund.id), refund]
+    if (isKnown) return refunds
+    const otherRefunds = refunds.filter(({ id }) => id !== refund.id)
+    return [...otherRefunds, refund].sort((first, second) => first.id.localeCompare(second.id))
   }, stored)
 }
 

@@ -10,7 +10,7 @@ import { createEventVersion } from '../storefronts/eventVersion'
 import type { Refund } from './orderSyncState'
 
 /** The fields of an order that are stored as the storefront states them. */
-export type OrderDetails = Pick<
+type OrderDetails = Pick<
   Order,
   | 'number'
   | 'reference'
@@ -35,6 +35,8 @@ export interface OrderEvent {
   sourceId: string
   updatedAt: number
   customer: Customer | null
+  /** The name to show if there is no `customer`, which needs an email address. */
+  guestName?: string
   details: OrderDetails
   /** The storefront's id of the cart from which the order was placed. */
   cartSourceId: string | null

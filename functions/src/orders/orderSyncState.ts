@@ -1,11 +1,17 @@
 import { z } from 'zod'
+import { refundedLineSchema } from '../../../domain/orders/records'
 import {
   businessRecordSchema,
   defineCollection,
   type RecordOf,
 } from '../../../domain/records/collection'
 
-const refundSchema = z.object({ id: z.string(), amount: z.int(), currency: z.string() })
+const refundSchema = z.object({
+  id: z.string(),
+  amount: z.int(),
+  currency: z.string(),
+  lines: z.array(refundedLineSchema),
+})
 export type Refund = z.infer<typeof refundSchema>
 
 /**

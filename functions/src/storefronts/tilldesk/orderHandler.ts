@@ -33,7 +33,7 @@ const orderEventSchema = z
     cartId: sourceIdSchema.nullable().default(null),
   })
   .superRefine(({ refundedAmount, total }, context) => {
-    if ((refundedAmount ?? 0) <= total) return
+    if (!refundedAmount || refundedAmount <= total) return
     const message = `Expected at most the total of ${total}`
     context.addIssue({ code: 'custom', path: ['refundedAmount'], input: refundedAmount, message })
   })

@@ -1,0 +1,62 @@
+import { businessCollection } from '../../../domain/businesses/records'
+import { cartCollection } from '../../../domain/carts/records'
+import { readRecord } from '../database/readRecords'
+import { runTransaction } from '../database/runTransaction'
+import {
+  getClientAddress,
+  HttpError,
+  withErrorResponses,
+  type HttpHandler,
+} from '../http/httpHandler'
+import { createRateLimiter } from '../limits/rateLimiter'
+import type { ServerAdapters } from '../server'
+import { getShopperId, loadShopperCarts, shopperCollection } from './shoppers'
+import { readUnsubscribeToken, type Subscriber } from './unsubscribeLinks'
+import { sendUnsubscribePage } from './unsubscribePage'
+
+const MAX_REQUESTS_PER_MINUTE = 120
+
+function storeOptOut(server: ServerAdapters, { businessId, email }: Subscriber): Promise<void> {
+  return runTransaction(server.firestore, businessId, async (transaction) => {
+    const shopperId = getShopperId(businessId, email)
+    for (const cart of await loadShopperCarts(transaction, shopperId)) {
+      transaction.update(cartCollection, cart.id, { isUnsubscribed: true })
+    }
+    transaction.upsert(shopperCollection, shopperId, { isUnsubscribed: true })
+  })
+}
+
+/** Serves `/unsubscribe/<token>`. Link scanners issue GET, so only POST unsubscribes (RFC 8058). */
+export function createUnsubscribeHandler(server: ServerAdapters): HttpHandler {
+  const limiter = createRateLimiter(MAX_REQUESTS_PER_MINUTE)
+
+  return withErrorResponses(async (request, response) => {
+    if (!['GET', 'HEAD', 'POST'].includes(request.method)) {
+      throw new HttpError(405, 'The method must be GET or POST')
+    }
+    await limiter.consume(getClientAddress(request))
+    const subscriber = readUnsubscribeToken(server, request.path.split('/').at(-1) ?? '')
+    const businessId = subscriber?.businessId
+    const business =
+      businessId && (await readRecord(server.firestore, businessId, businessCollection, businessId))
+
+    if (!subscriber || !business) {
+      sendUnsubscribePage(response.status(404), {
+        title: 'This link does not work',
+        message: 'Check that you opened the whole link from the email.',
+      })
+    } else if (request.method === 'POST') {
+      await storeOptOut(server, subscriber)
+      sendUnsubscribePage(response, {
+        title: 'You are unsubscribed',
+        message: `${business.name} will send no more cart reminders to ${subscriber.email}.`,
+      })
+    } else {
+      sendUnsubscribePage(response, {
+        title: 'Stop cart reminders?',
+        message: `${business.name} will stop emailing ${subscriber.email} about items left in a cart.`,
+        hasButton: true,
+      })
+    }
+  })
+}

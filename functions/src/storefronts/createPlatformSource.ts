@@ -1,0 +1,55 @@
+import type { z } from 'zod'
+import type { StorefrontKind } from '../../../domain/orders/records'
+import { parseOrRefuse, Refusal } from '../../../domain/refusal'
+import { runTransaction } from '../database/runTransaction'
+import type { Transaction } from '../database/Transaction'
+import { verifySignature } from '../security/signature'
+import type { WebhookResult, WebhookSource } from '../webhooks/webhookSource'
+import { parsePlatformJson } from './platformFields'
+
+/** A Shopify order repeats each line in its fulfilments and refunds, at about 2 KB a copy. */
+const MAX_BODY_BYTES = 4 * 1024 * 1024
+
+interface TopicHandler<Event = unknown> {
+  topics: string[]
+  /** Converts the platform's body to an event, or to null if there is nothing to store. */
+  schema: z.ZodType<Event | null>
+  ingest(transaction: Transaction, event: Event): Promise<WebhookResult>
+}
+
+export function handleTopics<Event>(
+  topics: string[],
+  schema: z.ZodType<Event | null>,
+  ingest: (transaction: Transaction, event: Event) => Promise<WebhookResult>,
+): TopicHandler<Event> {
+  return { topics, schema, ingest }
+}
+
+interface Platform extends Pick<WebhookSource, 'isPing'> {
+  kind: StorefrontKind
+  signatureHeader: string
+  topicHeader: string
+  handlers: TopicHandler[]
+}
+
+/** The webhook of a commerce platform that names each body's topic in a header. */
+export function createPlatformSource(platform: Platform): WebhookSource {
+  const { kind, isPing, signatureHeader, topicHeader, handlers } = platform
+  return {
+    kind,
+    isPing,
+    maxBodyBytes: MAX_BODY_BYTES,
+    verify: (request, secret) =>
+      verifySignature(secret, request.body, request.getHeader(signatureHeader)),
+    async ingest(request, server, businessId) {
+      const topic = request.getHeader(topicHeader)
+      if (!topic) throw new Refusal('invalid-argument', `The ${topicHeader} header is missing`)
+      const handler = handlers.find(({ topics }) => topics.includes(topic))
+      const event = handler && parseOrRefuse(handler.schema, parsePlatformJson(request.body))
+      if (!handler || event === null) return { ignored: true }
+      return runTransaction(server.firestore, businessId, (transaction) =>
+        handler.ingest(transaction, event),
+      )
+    },
+  }
+}

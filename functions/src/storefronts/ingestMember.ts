@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import { businessCollection } from '../../../domain/businesses/records'
+import type { Customer } from '../../../domain/members/customer'
+import { memberCollection, type Member } from '../../../domain/members/records'
+import type { StorefrontKind } from '../../../domain/orders/records'
+import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { pickChanges } from '../../../domain/records/pickChanges'
+import { parsePhone } from '../../../domain/values/phone'
+import { deriveId } from '../database/deriveId'
+import type { Transaction } from '../database/Transaction'
+import { claimMemberEmail, findMemberByEmail, releaseMemberEmail } from '../members/memberEmails'
+import { resolveMember } from '../members/resolveMember'
+import type { WebhookResult } from '../webhooks/webhookSource'
+import { normalizeLabel } from './eventFields'
+import { createEventVersion } from './eventVersion'
+
+/** One version of a storefront's customer account. */
+export interface MemberEvent {
+  source: StorefrontKind
+  sourceId: string
+  updatedAt: number
+  customer: Customer
+}
+
+/** Links a customer account to its member, and holds the profile that the storefront last sent. */
+const customerAccountCollection = defineCollection({
+  name: 'customerAccounts',
+  noun: 'customer',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({
+    memberId: z.string(),
+    eventVersion: z.string(),
+    profile: z.object({ email: z.string(), name: z.string(), phone: z.string().nullable() }),
+  }),
+})
+
+/** Applies only what changed in the storefront since its last event, so edits in the app survive. */
+export async function ingestMember(
+  transaction: Transaction,
+  event: MemberEvent,
+): Promise<WebhookResult> {
+  const { customer } = event
+  const accountId = deriveId(transaction.businessId, 'customer', event.source, event.sourceId)
+  await transaction.loadAll([
+    [businessCollection, transaction.businessId],
+    [customerAccountCollection, accountId],
+  ])
+  const account = transaction.find(customerAccountCollection, accountId)
+  const eventVersion = createEventVersion(event)
+  if (account && eventVersion <= account.eventVersion) {
+    return { collection: memberCollection.name, id: account.memberId }
+  }
+
+  const profile = {
+    email: customer.email,
+    name: normalizeLabel(customer.name ?? ''),
+    phone: parsePhone(customer.phone ?? '', transaction.getBusiness().country),
+  }
+  const { email, name, phone } = account ? pickChanges(account.profile, profile) : profile
+  let member = account && (await transaction.load(memberCollection, account.memberId))
+  if (member && email) member = await changeEmail(transaction, member, email)
+  member ??= await resolveMember(transaction, customer, event.updatedAt)
+  if (name) transaction.update(memberCollection, member.id, { name })
+  if (phone) transaction.update(memberCollection, member.id, { phone })
+
+  transaction.upsert(customerAccountCollection, accountId, {
+    memberId: member.id,
+    eventVersion,
+    profile,
+  })
+  return { collection: memberCollection.name, id: member.id }
+}
+
+/** Returns the member that has `email` afterwards, which is another one if it was taken. */
+async function changeEmail(
+  transaction: Transaction,
+  member: Member,
+  email: string,
+): Promise<Member> {
+  const holder = await findMemberByEmail(transaction, email)
+  if (holder) return holder
+  const changedMember = transaction.update(memberCollection, member.id, { email })
+  await claimMemberEmail(transaction, changedMember)
+  await releaseMemberEmail(transaction, member)
+  return changedMember
+}

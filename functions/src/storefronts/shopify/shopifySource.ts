@@ -1,0 +1,35 @@
+import { ingestCart } from '../../carts/ingestCart'
+import { ingestOrder } from '../../orders/ingestOrder'
+import { ingestRefunds } from '../../orders/ingestRefunds'
+import { getOrderId } from '../../orders/orderEvent'
+import { createPlatformSource, handleTopics } from '../createPlatformSource'
+import { ingestMember } from '../ingestMember'
+import { shopifyCheckoutSchema } from './checkout'
+import { shopifyCustomerSchema } from './customer'
+import { shopifyOrderSchema } from './order'
+import { convertRefund, shopifyRefundSchema } from './refund'
+
+const ORDER_TOPICS = [
+  'orders/create',
+  'orders/updated',
+  'orders/paid',
+  'orders/cancelled',
+  'orders/fulfilled',
+  'orders/partially_fulfilled',
+]
+
+export const shopifySource = createPlatformSource({
+  kind: 'shopify',
+  signatureHeader: 'X-Shopify-Hmac-SHA256',
+  topicHeader: 'X-Shopify-Topic',
+  handlers: [
+    handleTopics(ORDER_TOPICS, shopifyOrderSchema, ingestOrder),
+    handleTopics(['refunds/create'], shopifyRefundSchema, async (transaction, refund) => {
+      const { id: businessId, currency } = await transaction.loadBusiness()
+      const orderId = getOrderId(businessId, 'shopify', refund.order_id)
+      return ingestRefunds(transaction, orderId, convertRefund(refund, currency))
+    }),
+    handleTopics(['checkouts/create', 'checkouts/update'], shopifyCheckoutSchema, ingestCart),
+    handleTopics(['customers/create', 'customers/update'], shopifyCustomerSchema, ingestMember),
+  ],
+})
