@@ -1,0 +1,58 @@
+import { useMemo } from 'react'
+import { createDashboardQueries } from '../../../domain/dashboard/dashboardQueries'
+import { summarizeSales, type SalesSummary } from '../../../domain/dashboard/sales'
+import { activitiesQuery } from '../../../domain/members/queries'
+import type { Activity } from '../../../domain/members/records'
+import type { Aggregate } from '../../../domain/query/query'
+import { useAggregate } from '../../store/hooks/useAggregate'
+import { useBusiness, useToday } from '../../store/hooks/useBusiness'
+import { useNow } from '../../store/hooks/useNow'
+import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
+
+const RECENT_ACTIVITY_COUNT = 8
+
+/** A figure is undefined until the server has answered once on this phone. */
+export interface Dashboard {
+  sales: SalesSummary | undefined
+  unpaidInvoices: Aggregate | undefined
+  openTickets: Aggregate | undefined
+  overdueTasks: Aggregate | undefined
+  activeCarts: Aggregate | undefined
+  activities: ListState<Activity>
+  hasError: boolean
+  refresh: () => Promise<unknown>
+}
+
+export function useDashboard(): Dashboard {
+  const business = useBusiness()
+  const today = useToday()
+  const queries = createDashboardQueries(business, useNow())
+  const orderTotals = useRecordList(queries.orderTotals)
+  const activities = useRecordList(
+    activitiesQuery({ businessId: business.id, limit: RECENT_ACTIVITY_COUNT }),
+  )
+  const unpaidInvoices = useAggregate('dashboard', queries.unpaidInvoices)
+  const openTickets = useAggregate('dashboard', queries.openTickets)
+  const overdueTasks = useAggregate('dashboard', queries.overdueTasks)
+  const activeCarts = useAggregate('active', queries.activeCarts)
+
+  const shards = orderTotals.records
+  const hasTotals = orderTotals.status === 'ready' || shards.length > 0
+  const sales = useMemo(
+    () => (hasTotals ? summarizeSales(shards, today) : undefined),
+    [hasTotals, shards, today],
+  )
+  const lists = [orderTotals, activities]
+  const aggregates = [unpaidInvoices, openTickets, overdueTasks, activeCarts]
+  return {
+    sales,
+    unpaidInvoices: unpaidInvoices.aggregate,
+    openTickets: openTickets.aggregate,
+    overdueTasks: overdueTasks.aggregate,
+    activeCarts: activeCarts.aggregate,
+    activities,
+    hasError:
+      lists.some(({ status }) => status === 'error') || aggregates.some(({ hasError }) => hasError),
+    refresh: () => Promise.all([...lists, ...aggregates].map(({ refresh }) => refresh())),
+  }
+}

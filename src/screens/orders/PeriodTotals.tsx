@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { periodRevenueQuery } from '../../../domain/orders/queries'
+import { formatMoney } from '../../../domain/values/money'
+import { formatCount } from '../../../domain/values/text'
+import { Text } from '../../components/Text'
+import { useAggregate } from '../../store/hooks/useAggregate'
+import { useBusiness, useToday } from '../../store/hooks/useBusiness'
+import { getPeriodRange, type OrderPeriod } from './orderFilter'
+
+interface PeriodTotalsProps {
+  period: OrderPeriod
+}
+
+/** The count and revenue of all of the period's orders, of which the list may hold one page. */
+export function PeriodTotals({ period }: PeriodTotalsProps): ReactElement | null {
+  const { id: businessId, currency, timeZone } = useBusiness()
+  const placedAt = getPeriodRange(period, useToday(), timeZone)
+  const query = periodRevenueQuery({ businessId, placedAt })
+  const { aggregate } = useAggregate(`placed ${placedAt.join(' ')}`, query)
+  if (!aggregate) return null
+  return (
+    <Text variant="caption" color="secondary">
+      {formatCount(aggregate.count, 'order')} · {formatMoney(aggregate.sum, currency)} revenue
+    </Text>
+  )
+}
