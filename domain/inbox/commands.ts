@@ -11,9 +11,9 @@ import { createLineSchema, formatCount, MAX_SUBJECT_LENGTH } from '../values/tex
 import { appendMessage } from './appendMessage'
 import { emailMessageCollection, emailThreadCollection, mailFolderSchema } from './records'
 
-export const MAX_SELECTED_THREAD_COUNT = 100
+export const MAX_THREADS_PER_COMMAND = 100
 
-const threadIdsSchema = z.array(idSchema).min(1).max(MAX_SELECTED_THREAD_COUNT)
+const threadIdsSchema = z.array(idSchema).min(1).max(MAX_THREADS_PER_COMMAND)
 
 function listThreadTargets(threadIds: string[]): RecordReference[] {
   return threadIds.map((id) => [emailThreadCollection, id])

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { listVisibleAttachmentIds } from '../../../domain/mail/records'
 import type { ThreadMessage } from '../../../domain/mail/threadMessage'
 import { Card } from '../../components/Card'
 import { tones, type Tone } from '../../theme'
+import { AttachmentList } from '../attachments/AttachmentList'
 import { DeliveryState } from './DeliveryState'
 import { MessageBody } from './MessageBody'
 import { MessageHeader } from './MessageHeader'
@@ -25,6 +27,7 @@ export function MailMessageCard({ message, action }: MailMessageCardProps): Reac
     <Card edge={EDGE_TONES[message.direction]} style={message.direction === 'note' && styles.note}>
       <MessageHeader message={message} action={action} />
       <MessageBody message={message} />
+      <AttachmentList attachmentIds={listVisibleAttachmentIds(message)} />
       {message.direction !== 'in' && <DeliveryState message={message} />}
     </Card>
   )

@@ -1,16 +1,32 @@
 import { useState, type ReactElement } from 'react'
-import type { ThreadMessage } from '../../../domain/mail/threadMessage'
+import type { MailBodyRequest } from '../../../domain/mail/commands'
+import { getMessageLink, type ThreadMessage } from '../../../domain/mail/threadMessage'
+import { collapseWhitespace, truncateText } from '../../../domain/values/text'
 import { Chip, ChipGroup } from '../../components/Chip'
 import { Text } from '../../components/Text'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+
+const MAX_COLLAPSED_LENGTH = 2000
 
 interface MessageBodyProps {
   message: ThreadMessage
 }
 
 export function MessageBody({ message }: MessageBodyProps): ReactElement {
+  const navigation = useAppNavigation()
   const [isExpanded, setIsExpanded] = useState(false)
   const replyText = message.replyText || message.body
-  const text = isExpanded ? message.body : replyText
+  const isLong = replyText.length > MAX_COLLAPSED_LENGTH
+  const canExpand = isLong || collapseWhitespace(replyText) !== collapseWhitespace(message.body)
+  const expandLabel = isLong ? 'Show more' : 'Show quoted text'
+  const text = isExpanded ? message.body : truncateText(replyText, MAX_COLLAPSED_LENGTH)
+  const hasHtml = message.htmlAttachmentId !== null
+  const isTruncated = message.fullBodyAttachmentId !== null
+
+  function openBody(format: MailBodyRequest['format']): void {
+    navigation.navigate('MailBody', { ...getMessageLink(message), format })
+  }
+
   return (
     <>
       {text !== '' && (
@@ -18,13 +34,19 @@ export function MessageBody({ message }: MessageBodyProps): ReactElement {
           {text}
         </Text>
       )}
-      {replyText !== message.body && (
+      {(canExpand || hasHtml) && (
         <ChipGroup>
-          <Chip
-            label={isExpanded ? 'Hide quoted text' : 'Show quoted text'}
-            icon="ellipsis-horizontal"
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
+          {isTruncated && (
+            <Chip label="Show whole message" icon="expand-outline" onPress={() => openBody('text')} />
+          )}
+          {canExpand && !isTruncated && (
+            <Chip
+              label={isExpanded ? 'Show less' : expandLabel}
+              icon={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          {hasHtml && <Chip label="View original" icon="newspaper-outline" onPress={() => openBody('html')} />}
         </ChipGroup>
       )}
     </>

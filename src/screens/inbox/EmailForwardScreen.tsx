@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { sendEmail } from '../../../domain/inbox/commands'
+import { createForward } from '../../../domain/inbox/forward'
+import { getReplyAddresses } from '../../../domain/mail/replyAddresses'
+import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import type { ScreenProps } from '../../navigation/routes'
+import { createId } from '../../services/createId'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { ReplyComposer } from '../composer/ReplyComposer'
+import { useSourceMessage } from './useSourceMessage'
+
+export function EmailForwardScreen({ route }: ScreenProps<'EmailForward'>): ReactElement {
+  const business = useBusiness()
+  const { record: message, status } = useSourceMessage(route.params.messageId)
+  if (!message) return <AbsentRecordScreen title="Forward" status={status} />
+
+  const { from } = getReplyAddresses(message, business)
+  return (
+    <ReplyComposer
+      title="Forward"
+      draftKey={`emailForward/${message.id}`}
+      initialValues={{ from, ...createForward(message, business.timeZone) }}
+      hasSubject
+      customerName=""
+      onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
+    />
+  )
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react'
+import { sendEmail } from '../../../domain/inbox/commands'
+import { memberCollection } from '../../../domain/members/records'
+import type { ScreenProps } from '../../navigation/routes'
+import { createId } from '../../services/createId'
+import { useBusiness } from '../../store/hooks/useBusiness'
+import { useCollectionView } from '../../store/hooks/useCollectionView'
+import { ReplyComposer } from '../composer/ReplyComposer'
+
+export function NewEmailScreen({ route }: ScreenProps<'NewEmail'>): ReactElement {
+  const { to } = route.params
+  const members = useCollectionView(useBusiness().id, memberCollection)
+  const recipient = members.list().find(({ email }) => email === to)
+  return (
+    <ReplyComposer
+      title="New email"
+      draftKey={`newEmail/${to ?? ''}`}
+      initialValues={{ to: to === undefined ? [] : [to] }}
+      hasSubject
+      customerName={recipient?.name ?? ''}
+      onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
+    />
+  )
+}

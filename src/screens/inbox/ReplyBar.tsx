@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import type { EmailMessage } from '../../../domain/inbox/records'
+import { Button } from '../../components/Button'
+import { Row } from '../../components/Stack'
+import { colors, spacing } from '../../theme'
+import { useHasDraft } from '../composer/useHasDraft'
+import { getReplyDraftKey, useReplyActions } from './useReplyActions'
+
+interface ReplyBarProps {
+  message: EmailMessage
+}
+
+export function ReplyBar({ message }: ReplyBarProps): ReactElement {
+  const { reply, replyAll, forward } = useReplyActions(message)
+  const hasDraft = useHasDraft(getReplyDraftKey(message.threadId))
+  // Three buttons fit a narrow phone only without their icons.
+  const layout = { isFlexible: true, ...(replyAll && { icon: undefined }) }
+  return (
+    <Row isWrapping style={styles.bar}>
+      <Button variant="secondary" {...forward} {...layout} />
+      {replyAll && <Button variant="secondary" {...replyAll} {...layout} />}
+      <Button {...reply} {...layout} label={hasDraft ? 'Finish reply' : reply.label} />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'stretch',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+})

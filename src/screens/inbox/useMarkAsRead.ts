@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
+import { updateEmailThreads } from '../../../domain/inbox/commands'
+import type { EmailMessage, EmailThread } from '../../../domain/inbox/records'
+import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+
+/**
+ * Marks the thread as read when its newest message is on screen. It does so once for each message,
+ * so that it does not undo a "Mark as unread".
+ */
+export function useMarkAsRead(
+  thread: EmailThread | undefined,
+  newestMessage: EmailMessage | undefined,
+): void {
+  const queueCommand = useQueueCommand()
+  const isFocused = useIsFocused()
+  const seenMessageAt = useRef<number>(undefined)
+
+  useEffect(() => {
+    if (!isFocused || !thread || !newestMessage) return
+    const { id, unread, lastMessageAt } = thread
+    if (newestMessage.createdAt < lastMessageAt || seenMessageAt.current === lastMessageAt) return
+    seenMessageAt.current = lastMessageAt
+    if (unread) void queueCommand(updateEmailThreads, { threadIds: [id], changes: { unread: false } })
+  }, [isFocused, thread, newestMessage, queueCommand])
+}
