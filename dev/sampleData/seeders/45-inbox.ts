@@ -58,7 +58,11 @@ export const seed: Seeder = async ({ id, owner, inboxAddress, products: [product
     attachments: [{ filename: 'Box prices.csv', content: 'Size,Price\nS,0.62\nM,0.84\nL,1.10\n' }],
   })
   const question = 'Thanks, Ingrid. Could you deliver 1,000 medium boxes by the end of the month?'
-  await sendMail('replyToEmail', { threadId: quoteThreadId, to: [SUPPLIER.address], body: question })
+  await sendMail('replyToEmail', {
+    threadId: quoteThreadId,
+    to: [SUPPLIER.address],
+    body: question,
+  })
   await receiveMail({
     ...quote,
     references: quoteMessageId,

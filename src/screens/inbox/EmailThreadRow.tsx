@@ -21,7 +21,11 @@ interface EmailThreadRowProps {
   onToggle: (threadId: string) => void
 }
 
-export function EmailThreadRow({ thread, isSelected, onToggle }: EmailThreadRowProps): ReactElement {
+export function EmailThreadRow({
+  thread,
+  isSelected,
+  onToggle,
+}: EmailThreadRowProps): ReactElement {
   const navigation = useAppNavigation()
   const { id, unread, preview, messageCount } = thread
   const age = formatAge(thread.lastMessageAt, useNow())
@@ -33,7 +37,9 @@ export function EmailThreadRow({ thread, isSelected, onToggle }: EmailThreadRowP
       role={isSelecting ? 'checkbox' : 'button'}
       label={formatThreadSubject(thread)}
       aria-checked={isSelected}
-      aria-valuetext={[unread && 'Unread', contact, age, badge?.label, preview].filter(Boolean).join(', ')}
+      aria-valuetext={[unread && 'Unread', contact, age, badge?.label, preview]
+        .filter(Boolean)
+        .join(', ')}
       edge={unread ? 'blue' : undefined}
       style={[styles.card, isSelected && styles.selected]}
       onPress={() => (isSelecting ? onToggle(id) : openRecord(navigation, { kind: 'email', id }))}

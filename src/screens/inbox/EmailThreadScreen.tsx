@@ -40,7 +40,10 @@ export function EmailThreadScreen({ route }: ScreenProps<'EmailThread'>): ReactE
 
   const replyTarget = messages.records.find(({ kind }) => kind === 'normal') ?? messages.records[0]
   return (
-    <Screen title={INBOX_FILTERS[thread.folder].label} actions={<ThreadHeaderActions thread={thread} />}>
+    <Screen
+      title={INBOX_FILTERS[thread.folder].label}
+      actions={<ThreadHeaderActions thread={thread} />}
+    >
       <Text role="heading" variant="title" numberOfLines={3} selectable style={styles.subject}>
         {formatThreadSubject(thread)}
       </Text>
@@ -57,5 +60,10 @@ export function EmailThreadScreen({ route }: ScreenProps<'EmailThread'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  subject: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  subject: {
+    flexShrink: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 })

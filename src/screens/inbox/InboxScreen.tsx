@@ -39,7 +39,10 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
     [selectedIds, toggleThread],
   )
 
-  const composeAction = { label: 'Write an email', onPress: () => navigation.navigate('NewEmail', {}) }
+  const composeAction = {
+    label: 'Write an email',
+    onPress: () => navigation.navigate('NewEmail', {}),
+  }
   const connectAction = {
     label: 'Connect your mailbox',
     onPress: () => navigation.navigate('ConnectionEditor', { kind: 'imap' }),

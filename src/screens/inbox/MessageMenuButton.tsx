@@ -14,8 +14,17 @@ export function MessageMenuButton({ message }: MessageMenuButtonProps): ReactEle
   const { reply, replyAll, forward } = useReplyActions(message)
   return (
     <>
-      <IconButton label="Message actions" icon="ellipsis-vertical" color="secondary" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title="Message" actions={replyAll ? [reply, replyAll, forward] : [reply, forward]} />
+      <IconButton
+        label="Message actions"
+        icon="ellipsis-vertical"
+        color="secondary"
+        onPress={menu.onOpen}
+      />
+      <ActionSheet
+        {...menu}
+        title="Message"
+        actions={replyAll ? [reply, replyAll, forward] : [reply, forward]}
+      />
     </>
   )
 }

@@ -45,13 +45,17 @@ export function SwipeActions({ thread, isEnabled, children }: SwipeActionsProps)
       enabled={isEnabled}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() => <Row style={styles.leftActions}>{renderAction(mark, 'blue')}</Row>}
-      renderRightActions={() => (
-        <Row style={styles.rightActions}>
-          {renderAction(move, 'green')}
-          {renderAction(remove, 'red')}
-        </Row>
-      )}
+      renderLeftActions={() =>
+        isEnabled && <Row style={styles.leftActions}>{renderAction(mark, 'blue')}</Row>
+      }
+      renderRightActions={() =>
+        isEnabled && (
+          <Row style={styles.rightActions}>
+            {renderAction(move, 'green')}
+            {renderAction(remove, 'red')}
+          </Row>
+        )
+      }
     >
       {children}
     </Swipeable>

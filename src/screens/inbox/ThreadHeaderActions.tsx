@@ -51,7 +51,8 @@ export function ThreadHeaderActions({ thread }: ThreadHeaderActionsProps): React
     {
       label: 'Create task',
       icon: 'checkbox-outline',
-      onPress: () => navigation.navigate('TaskEditor', { title: formatThreadSubject(thread), link }),
+      onPress: () =>
+        navigation.navigate('TaskEditor', { title: formatThreadSubject(thread), link }),
     },
   ]
   if (memberId !== null) {

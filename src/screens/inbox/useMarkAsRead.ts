@@ -21,6 +21,7 @@ export function useMarkAsRead(
     const { id, unread, lastMessageAt } = thread
     if (newestMessage.createdAt < lastMessageAt || seenMessageAt.current === lastMessageAt) return
     seenMessageAt.current = lastMessageAt
-    if (unread) void queueCommand(updateEmailThreads, { threadIds: [id], changes: { unread: false } })
+    if (unread)
+      void queueCommand(updateEmailThreads, { threadIds: [id], changes: { unread: false } })
   }, [isFocused, thread, newestMessage, queueCommand])
 }

@@ -27,7 +27,9 @@ export function useReplyActions(message: EmailMessage): ReplyActions {
   return {
     reply: { label: 'Reply', icon: 'arrow-undo', onPress: () => openReply(false) },
     replyAll:
-      cc.length > 0 ? { label: 'Reply all', icon: 'people', onPress: () => openReply(true) } : undefined,
+      cc.length > 0
+        ? { label: 'Reply all', icon: 'people', onPress: () => openReply(true) }
+        : undefined,
     forward: {
       label: 'Forward',
       icon: 'arrow-redo',

@@ -57,7 +57,9 @@ export function useThreadActions(threads: EmailThread[]): ThreadActions {
       message: 'The messages and their files are deleted for everyone. This cannot be undone.',
       confirmLabel: 'Delete',
     })
-    return isConfirmed && queueInBatches((threadIds) => queueCommand(deleteEmailThreads, { threadIds }))
+    return (
+      isConfirmed && queueInBatches((threadIds) => queueCommand(deleteEmailThreads, { threadIds }))
+    )
   }
 
   const hasUnread = threads.some(({ unread }) => unread)

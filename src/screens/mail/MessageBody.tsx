@@ -37,7 +37,11 @@ export function MessageBody({ message }: MessageBodyProps): ReactElement {
       {(canExpand || hasHtml) && (
         <ChipGroup>
           {isTruncated && (
-            <Chip label="Show whole message" icon="expand-outline" onPress={() => openBody('text')} />
+            <Chip
+              label="Show whole message"
+              icon="expand-outline"
+              onPress={() => openBody('text')}
+            />
           )}
           {canExpand && !isTruncated && (
             <Chip
@@ -46,7 +50,9 @@ export function MessageBody({ message }: MessageBodyProps): ReactElement {
               onPress={() => setIsExpanded(!isExpanded)}
             />
           )}
-          {hasHtml && <Chip label="View original" icon="newspaper-outline" onPress={() => openBody('html')} />}
+          {hasHtml && (
+            <Chip label="View original" icon="newspaper-outline" onPress={() => openBody('html')} />
+          )}
         </ChipGroup>
       )}
     </>

@@ -5,11 +5,11 @@ import { useBusiness } from '../../store/hooks/useBusiness'
 import { useSession } from '../../store/hooks/useSession'
 
 type MailBodyState =
-  | { status: 'loading' }
-  | { status: 'ready'; body: string }
-  | { status: 'error'; message: string }
+  { status: 'loading' } | { status: 'ready'; body: string } | { status: 'error'; message: string }
 
-export function useMailBody(request: MailBodyRequest): MailBodyState & { reload: () => Promise<void> } {
+export function useMailBody(
+  request: MailBodyRequest,
+): MailBodyState & { reload: () => Promise<void> } {
   const session = useSession()
   const businessId = useBusiness().id
   const [state, setState] = useState<MailBodyState>({ status: 'loading' })
