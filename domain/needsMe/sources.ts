@@ -2,7 +2,7 @@ import { createUnreadQueries, type UnreadQueries } from '../chat/unread'
 import { invoicesByDueDateQuery } from '../invoices/queries'
 import type { Invoice } from '../invoices/records'
 import { UNPAID_STATUSES } from '../invoices/status'
-import type { Order } from '../orders/records'
+import { UNFULFILLED_STATUSES, type Order } from '../orders/records'
 import { PAGE_SIZE, type Query } from '../query/query'
 import { tasksDueBeforeQuery } from '../tasks/queries'
 import { OPEN_TASK_STATUSES, type Task } from '../tasks/records'
@@ -49,7 +49,7 @@ export function createNeedsMeSources(
     orders: waitingOrdersQuery({
       businessId,
       paymentStatus: 'paid',
-      fulfilment: ['new', 'processing'],
+      fulfilment: UNFULFILLED_STATUSES,
     }),
     invoices: invoicesByDueDateQuery({ businessId, status: UNPAID_STATUSES, dueDate: today }),
     snoozes: snoozesQuery({ businessId, userId, limit: MAX_SNOOZE_COUNT }),
