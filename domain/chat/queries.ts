@@ -15,6 +15,7 @@ export const unreadConversationsQuery = defineQuery(conversationCollection, {
 
 export const chatMessagesQuery = defineQuery(chatMessageCollection, {
   where: { conversationId: '==' },
+  optional: { sentAt: '<=' },
   orderBy: ['sentAt', 'desc'],
 })
 

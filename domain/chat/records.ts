@@ -37,6 +37,7 @@ export const conversationCollection = defineCollection({
     sentCounts: z.record(z.string(), z.int()).default({}),
     /** When the member was last mailed a link to the chat page. */
     linkMailedAt: timestampSchema.nullable().default(null),
+    linkRecipient: z.string().nullable().default(null),
     linkFailureReason: z.string().nullable().default(null),
   }),
 })

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Query } from '../query/query'
 import { conversationsQuery, readMarkersQuery, unreadConversationsQuery } from './queries'
-import type { Conversation, ReadMarker } from './records'
+import type { Conversation, ConversationKind, ReadMarker } from './records'
 
 export interface UnreadQueries {
   /** The unread member chats and SMS threads. */
@@ -8,6 +8,19 @@ export interface UnreadQueries {
   /** The user's most recent team chats, read or not. */
   teamChats: Query<Conversation>
   readMarkers: Query<ReadMarker>
+}
+
+/** The conversations of one kind that `userId` may read, most recent first. */
+export function createConversationsQuery(
+  businessId: string,
+  kind: ConversationKind,
+  userId: string,
+): Query<Conversation> {
+  return conversationsQuery({
+    businessId,
+    kind,
+    participantIds: kind === 'team' ? userId : undefined,
+  })
 }
 
 /** The queries whose records `getUnreadCount` needs to find a user's unread conversations. */
@@ -18,7 +31,7 @@ export function createUnreadQueries(businessId: string, userId: string): UnreadQ
       kind: ['member', 'sms'],
       unreadCount: 0,
     }),
-    teamChats: conversationsQuery({ businessId, kind: 'team', participantIds: userId }),
+    teamChats: createConversationsQuery(businessId, 'team', userId),
     readMarkers: readMarkersQuery({ businessId, userId, limit: 2 * PAGE_SIZE }),
   }
 }

@@ -1,3 +1,28 @@
+import { getSmsThreadId } from '../../../domain/chat/conversationIds'
+import { retrySms } from '../../../domain/chat/messageCommands'
+import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
+import { getMemberDetails, startSmsThread } from '../../../domain/chat/startCommands'
 import type { ServerArea } from '../area'
+import { handleCommand } from '../commands/handlers'
+import { findMemberByPhone } from './findMemberByPhone'
+import { queueSms, sendSmsJob } from './sendSmsJob'
+import { smsConnectionTest } from './smsConnectionTest'
+import { smsSource } from './smsSource'
 
-export const smsArea: ServerArea = {}
+export const smsArea: ServerArea = {
+  commandHandlers: [
+    handleCommand(startSmsThread, async ({ phone }, { transaction }) => {
+      const threadId = getSmsThreadId(transaction.businessId, phone)
+      if (transaction.get(conversationCollection, threadId).memberId !== null) return
+      const member = await findMemberByPhone(transaction, phone)
+      if (member) transaction.update(conversationCollection, threadId, getMemberDetails(member))
+    }),
+    handleCommand(retrySms, ({ messageId }, { transaction, previous }) => {
+      if (previous.get(chatMessageCollection, messageId).status !== 'failed') return
+      queueSms(transaction, messageId)
+    }),
+  ],
+  jobs: [sendSmsJob],
+  webhookSources: [smsSource],
+  connectionTests: [smsConnectionTest],
+}

@@ -1,0 +1,93 @@
+import { z } from 'zod'
+import { attachmentIdsSchema, listAttachmentReferences } from '../attachments/limits'
+import { defineCommand } from '../commands/command'
+import { memberCollection } from '../members/records'
+import { Refusal } from '../refusal'
+import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '../sms/segments'
+import { getMembershipId, membershipCollection } from '../staff/records'
+import { idSchema, newIdSchema } from '../values/ids'
+import { createTextSchema } from '../values/text'
+import { SECOND_MS } from '../values/time'
+import { getAccessibleConversation, requireSendable } from './access'
+import { appendMessage, MAX_CHAT_TEXT_LENGTH } from './appendMessage'
+import { parseMemberId } from './conversationIds'
+import { chatMessageCollection, conversationCollection } from './records'
+
+export const SEND_TIMEOUT_MS = 30 * SECOND_MS
+
+function requireSmsContent(text: string, attachmentIds: string[]): void {
+  if (attachmentIds.length > 0) {
+    throw new Refusal('invalid-argument', 'A text message cannot have attachments.')
+  }
+  if (!isWithinSmsLimit(text)) throw new Refusal('invalid-argument', `${SMS_LENGTH_MESSAGE}.`)
+}
+
+export const sendChatMessage = defineCommand({
+  type: 'sendChatMessage',
+  permission: 'editRecords',
+  payloadSchema: z
+    .object({
+      conversationId: idSchema,
+      messageId: newIdSchema,
+      text: createTextSchema(MAX_CHAT_TEXT_LENGTH),
+      attachmentIds: attachmentIdsSchema.default([]),
+    })
+    .refine(({ text, attachmentIds }) => text !== '' || attachmentIds.length > 0, {
+      path: ['text'],
+      error: 'Write a message',
+    }),
+  describe: ({ text }) => ({ title: 'Send a message', text }),
+  listTargets: ({ conversationId, messageId }) => [
+    [conversationCollection, conversationId],
+    [chatMessageCollection, messageId],
+  ],
+  listReads: ({ conversationId, attachmentIds }) => [
+    // The server may mail the message to the member's current address.
+    [memberCollection, parseMemberId(conversationId)],
+    ...listAttachmentReferences(attachmentIds),
+  ],
+  apply({ messageId, ...content }, { records, userId }) {
+    const conversation = getAccessibleConversation(records, content.conversationId, userId)
+    requireSendable(conversation, records.getBusiness())
+    if (conversation.kind === 'sms') requireSmsContent(content.text, content.attachmentIds)
+
+    // The phone's cache may lack the membership. The server always has it.
+    const sender = records.find(membershipCollection, getMembershipId(records.businessId, userId))
+    if (sender && conversation.kind === 'team') {
+      const participantNames = { ...conversation.participantNames, [userId]: sender.displayName }
+      records.update(conversationCollection, conversation.id, { participantNames })
+    }
+    appendMessage(records, {
+      ...content,
+      id: messageId,
+      senderId: userId,
+      senderName: sender?.displayName ?? '',
+      isFromCustomer: false,
+    })
+  },
+  deadline: {
+    timeoutMs: SEND_TIMEOUT_MS,
+    isApplied: ({ messageId }, findRecord) =>
+      findRecord(chatMessageCollection, messageId) !== undefined,
+  },
+})
+
+/** Hands a stored text message whose delivery failed to the gateway again. */
+export const retrySms = defineCommand({
+  type: 'retrySms',
+  permission: 'editRecords',
+  payloadSchema: z.object({ conversationId: idSchema, messageId: idSchema }),
+  describe: () => ({ title: 'Send a text message again' }),
+  listTargets: ({ messageId }) => [[chatMessageCollection, messageId]],
+  listReads: ({ conversationId }) => [[conversationCollection, conversationId]],
+  apply({ conversationId, messageId }, { records, userId }) {
+    const conversation = getAccessibleConversation(records, conversationId, userId)
+    const message = records.find(chatMessageCollection, messageId)
+    if (message?.conversationId !== conversationId) {
+      throw new Refusal('not-found', 'This message no longer exists.')
+    }
+    if (message.status !== 'failed') return
+    requireSendable(conversation, records.getBusiness())
+    records.update(chatMessageCollection, messageId, { status: 'sending', failureReason: null })
+  },
+})

@@ -1,0 +1,8 @@
+import type { Business } from '../businesses/records'
+import { hasSmtpConnection } from '../mail/outgoingMail'
+
+/** The address from which replies in member chats are mailed. Undefined if none can be. */
+export function getReplyMailSender(business: Business): string | undefined {
+  if (!hasSmtpConnection(business)) return undefined
+  return business.ticketAddresses[0] ?? business.senderAddresses[0]
+}

@@ -1,0 +1,132 @@
+import { z } from 'zod'
+import { defineCommand, type CommandContext } from '../commands/command'
+import { memberCollection, type Member } from '../members/records'
+import type { ChangeSet } from '../records/ChangeSet'
+import { getMembershipId, membershipCollection } from '../staff/records'
+import { listStaffReferences, requireStaff } from '../staff/staffReferences'
+import { idSchema, newIdSchema } from '../values/ids'
+import { formatPhone, parsePhone } from '../values/phone'
+import { createLineSchema } from '../values/text'
+import { requireParticipant } from './access'
+import { getDirectChatId, getMemberChatId, getSmsThreadId } from './conversationIds'
+import { conversationCollection, type Conversation } from './records'
+
+export const MAX_PARTICIPANT_COUNT = 50
+const MAX_TITLE_LENGTH = 80
+
+export const groupTitleSchema = createLineSchema(MAX_TITLE_LENGTH)
+
+const participantIdsSchema = z
+  .array(newIdSchema)
+  .refine((ids) => new Set(ids).size === ids.length, 'Name each participant once')
+
+/** What describes the other party of a conversation. */
+export type ConversationDetails = Pick<Conversation, 'kind'> &
+  Partial<Omit<Conversation, 'id' | 'businessId' | 'createdAt' | 'updatedAt'>>
+
+/** Creates the conversation without messages, or updates the details of the one that exists. */
+export function saveConversation(
+  records: ChangeSet,
+  id: string,
+  details: ConversationDetails,
+): Conversation {
+  if (records.find(conversationCollection, id)) {
+    return records.update(conversationCollection, id, details)
+  }
+  const emptyFields = { participantIds: [], lastMessageAt: records.now, unreadCount: 0 }
+  return records.create(conversationCollection, id, { ...emptyFields, ...details })
+}
+
+export function getMemberDetails(
+  member: Member,
+): Pick<Conversation, 'memberId' | 'customerName' | 'customerEmail'> {
+  return { memberId: member.id, customerName: member.name, customerEmail: member.email }
+}
+
+function getTeamDetails(
+  participantIds: string[],
+  { records, userId }: CommandContext,
+): ConversationDetails {
+  requireParticipant(participantIds, userId)
+  requireStaff(records, participantIds)
+  const names = participantIds.map((id) => [
+    id,
+    records.get(membershipCollection, getMembershipId(records.businessId, id)).displayName,
+  ])
+  return { kind: 'team', participantIds, participantNames: Object.fromEntries(names) }
+}
+
+export const startMemberChat = defineCommand({
+  type: 'startMemberChat',
+  permission: 'editRecords',
+  payloadSchema: z.object({ memberId: idSchema }),
+  describe: () => ({ title: 'Start a member chat' }),
+  listTargets: ({ memberId }) => [[conversationCollection, getMemberChatId(memberId)]],
+  listReads: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId }, { records }) {
+    const details = getMemberDetails(records.get(memberCollection, memberId))
+    saveConversation(records, getMemberChatId(memberId), { kind: 'member', ...details })
+  },
+})
+
+export const startSmsThread = defineCommand({
+  type: 'startSmsThread',
+  permission: 'editRecords',
+  payloadSchema: z.object({
+    phone: z
+      .string()
+      .max(16)
+      .refine((phone) => parsePhone(phone, null) === phone, 'Expected a phone number in E.164'),
+    memberId: idSchema.nullish(),
+  }),
+  describe: ({ phone }) => ({ title: `Start texting ${formatPhone(phone)}` }),
+  listTargets: ({ phone }, businessId) => [
+    [conversationCollection, getSmsThreadId(businessId, phone)],
+  ],
+  listReads: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ phone, memberId }, { records }) {
+    saveConversation(records, getSmsThreadId(records.businessId, phone), {
+      kind: 'sms',
+      phone,
+      ...(memberId && getMemberDetails(records.get(memberCollection, memberId))),
+    })
+  },
+})
+
+export const startDirectChat = defineCommand({
+  type: 'startDirectChat',
+  permission: 'editRecords',
+  payloadSchema: z.object({ participantIds: participantIdsSchema.length(2) }),
+  describe: () => ({ title: 'Start a team chat' }),
+  listTargets: ({ participantIds }, businessId) => [
+    [conversationCollection, getDirectChatId(businessId, participantIds)],
+  ],
+  listReads: ({ participantIds }, businessId) => listStaffReferences(businessId, participantIds),
+  apply({ participantIds }, context) {
+    const id = getDirectChatId(context.records.businessId, participantIds)
+    saveConversation(context.records, id, getTeamDetails(participantIds, context))
+  },
+})
+
+export const startGroupChat = defineCommand({
+  type: 'startGroupChat',
+  permission: 'editRecords',
+  payloadSchema: z.object({
+    conversationId: newIdSchema,
+    participantIds: participantIdsSchema.min(2).max(MAX_PARTICIPANT_COUNT),
+    title: groupTitleSchema.default(''),
+  }),
+  describe: ({ title }) => ({ title: 'Start a team chat', text: title || undefined }),
+  listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
+  listReads: ({ participantIds }, businessId) => listStaffReferences(businessId, participantIds),
+  apply({ conversationId, participantIds, title }, context) {
+    // `create` refuses an id that is taken, so nobody can join an existing group this way.
+    context.records.create(conversationCollection, conversationId, {
+      ...getTeamDetails(participantIds, context),
+      participantIds,
+      title,
+      lastMessageAt: context.records.now,
+      unreadCount: 0,
+    })
+  },
+})

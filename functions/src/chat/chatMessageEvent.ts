@@ -1,0 +1,37 @@
+import { z } from 'zod'
+import { MAX_CHAT_TEXT_LENGTH } from '../../../domain/chat/appendMessage'
+import { getMemberChatId } from '../../../domain/chat/conversationIds'
+import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
+import { getMemberDetails } from '../../../domain/chat/startCommands'
+import { customerSchema } from '../../../domain/members/customer'
+import { createTextSchema } from '../../../domain/values/text'
+import { deriveId } from '../database/deriveId'
+import { resolveMember } from '../members/resolveMember'
+import { sourceIdSchema } from '../storefronts/eventFields'
+import { defineStorefrontEventHandler } from '../webhooks/storefrontSource'
+import { receiveCustomerMessage } from './receiveCustomerMessage'
+
+export const chatMessageEventHandler = defineStorefrontEventHandler({
+  type: 'chatMessage',
+  schema: z.object({
+    id: sourceIdSchema,
+    customer: customerSchema,
+    text: createTextSchema(MAX_CHAT_TEXT_LENGTH, 'Expected a text that is not empty'),
+  }),
+  async ingest({ id: eventId, customer, text }, transaction) {
+    const id = deriveId(transaction.businessId, 'chatMessage', eventId)
+    const result = { collection: chatMessageCollection.name, id }
+    if (await transaction.load(chatMessageCollection, id)) return result
+
+    const member = await resolveMember(transaction, customer, transaction.now)
+    const conversationId = getMemberChatId(member.id)
+    await transaction.load(conversationCollection, conversationId)
+    await receiveCustomerMessage(
+      transaction,
+      { id, conversationId, text, attachmentIds: [] },
+      // The customer did not write from the chat page, so the next reply is mailed.
+      { kind: 'member', ...getMemberDetails(member), linkMailedAt: null },
+    )
+    return result
+  },
+})

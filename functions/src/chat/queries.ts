@@ -1,0 +1,7 @@
+import { chatMessageCollection } from '../../../domain/chat/records'
+import { defineQuery } from '../../../domain/query/defineQuery'
+
+export const newerMessagesQuery = defineQuery(chatMessageCollection, {
+  where: { conversationId: '==', sentAt: '>' },
+  orderBy: ['sentAt', 'asc'],
+})

@@ -1,0 +1,37 @@
+import { attachmentCollection, type Attachment } from '../../../domain/attachments/records'
+import type { ChatMessage } from '../../../domain/chat/records'
+import { getFirstName } from '../../../domain/values/text'
+import { readRecord } from '../database/readRecords'
+import type { ServerAdapters } from '../server'
+
+/** What the chat page may know of a message. It holds no user id. */
+export interface VisitorMessage extends Pick<ChatMessage, 'id' | 'text' | 'sentAt'> {
+  /** Null for the visitor's own message. */
+  staffName: string | null
+  attachments: Pick<Attachment, 'id' | 'fileName' | 'mime'>[]
+}
+
+/** Customers see a first name only. A user without a name is listed under their address. */
+export function getPublicName(senderName: string): string {
+  return senderName.includes('@') ? 'Support' : getFirstName(senderName)
+}
+
+export async function readVisitorMessage(
+  server: ServerAdapters,
+  message: ChatMessage,
+): Promise<VisitorMessage> {
+  const attachments = await Promise.all(
+    message.attachmentIds.map((id) =>
+      readRecord(server.firestore, message.businessId, attachmentCollection, id),
+    ),
+  )
+  return {
+    id: message.id,
+    text: message.text,
+    sentAt: message.sentAt,
+    staffName: message.isFromCustomer ? null : getPublicName(message.senderName),
+    attachments: attachments
+      .filter((attachment) => attachment !== undefined)
+      .map(({ id, fileName, mime }) => ({ id, fileName, mime })),
+  }
+}

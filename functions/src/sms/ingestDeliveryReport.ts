@@ -1,0 +1,33 @@
+import { chatMessageCollection } from '../../../domain/chat/records'
+import { createPreview } from '../../../domain/values/text'
+import type { Transaction } from '../database/Transaction'
+import type { WebhookResult } from '../webhooks/webhookSource'
+import { gatewayMessageQuery } from './queries'
+import type { ReportEvent } from './smsEvents'
+
+/** Stores what became of a text message after the gateway accepted it. */
+export async function ingestDeliveryReport(
+  transaction: Transaction,
+  { event, payload }: ReportEvent,
+): Promise<WebhookResult> {
+  const { businessId, now } = transaction
+  const [message] = await transaction.loadQuery(
+    gatewayMessageQuery({ businessId, gatewayMessageId: payload.messageId, limit: 1 }),
+  )
+  if (!message) return { ignored: true }
+
+  if (event === 'sms:failed') {
+    const detail = createPreview(payload.reason ?? '') || 'no reason was given'
+    transaction.update(chatMessageCollection, message.id, {
+      status: 'failed',
+      failureReason: `The gateway’s phone could not deliver this: ${detail}`,
+      deliveredAt: null,
+      // The gateway would take a retry under the same id for a duplicate.
+      gatewayMessageId: null,
+    })
+  } else if (message.deliveredAt === null) {
+    const changes = { status: 'sent', failureReason: null, deliveredAt: now } as const
+    transaction.update(chatMessageCollection, message.id, changes)
+  }
+  return { collection: chatMessageCollection.name, id: message.id }
+}

@@ -1,0 +1,23 @@
+import { Refusal } from '../../../domain/refusal'
+import { formatCount } from '../../../domain/values/text'
+import { defineConnectionTest } from '../connections/connectionTest'
+import { deriveId } from '../database/deriveId'
+import { SmsGateway } from './gateway'
+import { SMS_EVENT_NAMES } from './smsEvents'
+
+/** It also registers the webhooks, for which the gateway's app has no screen. */
+export const smsConnectionTest = defineConnectionTest(
+  'sms',
+  async (settings, server, businessId) => {
+    const gateway = new SmsGateway(settings, server.hostPolicy)
+    const deviceCount = await gateway.countDevices()
+    if (deviceCount === 0) {
+      throw new Refusal('failed-precondition', 'No phone is registered with the SMS gateway.')
+    }
+    const url = `${server.getFunctionsOrigin()}/webhooks/${businessId}/sms`
+    for (const event of SMS_EVENT_NAMES) {
+      await gateway.registerWebhook({ id: deriveId(businessId, 'smsWebhook', event), url, event })
+    }
+    return `The gateway has ${formatCount(deviceCount, 'phone')}, and forwards incoming texts to Tilldesk.`
+  },
+)

@@ -1,0 +1,173 @@
+import { getEmulatedFunctionsOrigin, STAND_IN_ORIGIN } from '../../dev/addresses'
+import { runAction, runCommand } from '../../dev/client/callables'
+import {
+  insertStoredRecords,
+  readStoredRecord,
+  updateStoredRecord,
+} from '../../dev/client/database'
+import { fetchLocal } from '../../dev/client/fetchLocal'
+import { sendSmsEvent, UNDELIVERABLE_PHONE } from '../../dev/client/sms'
+import { DEFAULT_CONNECTIONS } from '../../dev/defaultConnections'
+import { chatMessageCollection } from '../../domain/chat/records'
+import { createTestBusiness } from '../support/builders'
+import {
+  buildHistory,
+  createTestPhone,
+  listGatewayMessages,
+  listGatewayTexts,
+  readConversation,
+  sendStaffMessage,
+  startConversation,
+  waitForMessageStatus,
+} from '../support/chat'
+import { createTestMember } from '../support/members'
+
+let business
+let phone
+let conversationId
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+  phone = createTestPhone()
+  conversationId = await startConversation(business, 'startSmsThread', { phone })
+})
+
+function saveGateway(changes = {}) {
+  const settings = DEFAULT_CONNECTIONS.find(({ kind }) => kind === 'sms')
+  return runCommand(business.owner, business.id, 'saveConnection', { ...settings, ...changes })
+}
+
+async function sendAndWait(text, expectedStatus = 'sent') {
+  return waitForMessageStatus(
+    await sendStaffMessage(business, conversationId, text),
+    expectedStatus,
+  )
+}
+
+async function retryAndWait(messageId) {
+  await runCommand(business.owner, business.id, 'retrySms', { conversationId, messageId })
+  await waitForMessageStatus(messageId, 'sent')
+}
+
+function reportDelivery(event, { gatewayMessageId }, details = {}) {
+  return sendSmsEvent(business.id, { event, payload: { messageId: gatewayMessageId, ...details } })
+}
+
+it('hands a text to the gateway', async () => {
+  const message = await sendAndWait('Your order is ready')
+
+  expect(await listGatewayMessages(phone)).toEqual([
+    {
+      id: message.gatewayMessageId,
+      textMessage: { text: 'Your order is ready' },
+      phoneNumbers: [phone],
+    },
+  ])
+})
+
+it('matches a new thread to the member with that number', async () => {
+  const member = await createTestMember(business, { phone: '(415) 555-0178' })
+  const threadId = await startConversation(business, 'startSmsThread', { phone: '+14155550178' })
+
+  expect(await readConversation(threadId)).toMatchObject({ memberId: member.id })
+})
+
+it('first hands over an earlier text whose job has not run', async () => {
+  const [earlierMessage] = buildHistory(business, conversationId, 1)
+  const unsentFields = { status: 'sending', gatewayMessageId: earlierMessage.id }
+  await insertStoredRecords(chatMessageCollection, [{ ...earlierMessage, ...unsentFields }])
+  await sendAndWait('Message 2')
+
+  expect(await listGatewayTexts(phone)).toEqual(['Message 1', 'Message 2'])
+})
+
+it('shows why the gateway refused a text', async () => {
+  const payload = { phone: UNDELIVERABLE_PHONE }
+  conversationId = await startConversation(business, 'startSmsThread', payload)
+
+  expect(await sendAndWait('Hello', 'failed')).toMatchObject({
+    failureReason: 'The SMS gateway refused this: invalid phone number',
+  })
+})
+
+it('sends a failed text on Retry once the connection is fixed', async () => {
+  await saveGateway({ password: 'wrong' })
+  const message = await sendAndWait('Hello', 'failed')
+  await saveGateway()
+  await retryAndWait(message.id)
+
+  expect(await listGatewayTexts(phone)).toEqual(['Hello'])
+})
+
+it('makes no duplicate if the failed attempt had reached the gateway', async () => {
+  const message = await sendAndWait('Hello')
+  await updateStoredRecord(chatMessageCollection, message.id, { status: 'failed' })
+  await retryAndWait(message.id)
+
+  expect(await listGatewayTexts(phone)).toEqual(['Hello'])
+})
+
+it('sends again on Retry after the gateway’s phone reported a failure', async () => {
+  const message = await sendAndWait('Hello')
+  await reportDelivery('sms:failed', message, { reason: 'No service' })
+  await retryAndWait(message.id)
+
+  expect(await listGatewayTexts(phone)).toEqual(['Hello', 'Hello'])
+})
+
+it('stores a delivery report', async () => {
+  const message = await sendAndWait('Hello')
+  await reportDelivery('sms:delivered', message)
+
+  expect(await readStoredRecord(chatMessageCollection, message.id)).toMatchObject({
+    deliveredAt: expect.any(Number),
+  })
+})
+
+it('refuses a text of more than ten segments', async () => {
+  await expect(sendStaffMessage(business, conversationId, 'a'.repeat(1531))).rejects.toThrow(
+    'Shorten this to at most 10 segments.',
+  )
+})
+
+it('refuses an attachment', async () => {
+  await expect(
+    sendStaffMessage(business, conversationId, 'Look', { attachmentIds: ['photo'] }),
+  ).rejects.toThrow('A text message cannot have attachments.')
+})
+
+it('refuses a text while no gateway is connected', async () => {
+  await runCommand(business.owner, business.id, 'removeConnection', { kind: 'sms' })
+
+  await expect(sendStaffMessage(business, conversationId, 'Hello')).rejects.toThrow(
+    'Text messages need an SMS gateway, and none is connected.',
+  )
+})
+
+describe('the connection test', () => {
+  function testConnection() {
+    return runAction(business.owner, business.id, 'testConnection', { kind: 'sms' })
+  }
+
+  it('registers each webhook once', async () => {
+    await testConnection()
+    await testConnection()
+    const webhooks = await (await fetchLocal(`${STAND_IN_ORIGIN}/sms/webhooks`)).json()
+    const expectedUrl = `${getEmulatedFunctionsOrigin()}/webhooks/${business.id}/sms`
+
+    expect(webhooks.filter(({ url }) => url === expectedUrl).map(({ event }) => event)).toEqual([
+      'sms:received',
+      'sms:delivered',
+      'sms:failed',
+    ])
+  })
+
+  it.each([
+    [{ password: 'wrong' }, 'The SMS gateway refused the username or password.'],
+    [{ baseUrl: `${STAND_IN_ORIGIN}/elsewhere` }, 'No SMS gateway answers at this address.'],
+  ])('explains the settings %j', async (changes, expectedMessage) => {
+    await saveGateway(changes)
+
+    await expect(testConnection()).rejects.toThrow(expectedMessage)
+  })
+})

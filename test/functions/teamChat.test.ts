@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto'
+import { runCommand } from '../../dev/client/callables'
+import { listStoredRecords } from '../../dev/client/database'
+import { conversationCollection } from '../../domain/chat/records'
+import { activityCollection } from '../../domain/members/records'
+import { createTestAgent, createTestBusiness, createTestUser } from '../support/builders'
+import { sendStaffMessage, startTestGroup } from '../support/chat'
+import { listSettledPushes, registerTestDevice } from '../support/push'
+
+let business
+let agent
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+  agent = await createTestAgent(business)
+})
+
+it('gives two people one direct chat, whoever starts it', async () => {
+  const { owner, id: businessId } = business
+  await Promise.all([
+    runCommand(owner, businessId, 'startDirectChat', { participantIds: [owner.id, agent.id] }),
+    runCommand(agent, businessId, 'startDirectChat', { participantIds: [agent.id, owner.id] }),
+  ])
+
+  expect(await listStoredRecords(conversationCollection, { businessId })).toHaveLength(1)
+})
+
+it('refuses every command of a colleague who is not a participant', async () => {
+  const conversationId = await startTestGroup(business, [agent])
+  const outsider = await createTestAgent(business)
+  const payload = {
+    conversationId,
+    messageId: randomUUID(),
+    text: 'Hello',
+    title: 'Mine',
+    readCount: 0,
+    participantIds: [business.owner.id, agent.id],
+  }
+
+  for (const type of [
+    'sendChatMessage',
+    'retrySms',
+    'markConversationRead',
+    'markConversationUnread',
+    'renameGroupChat',
+    'leaveGroupChat',
+    'deleteConversation',
+    'startDirectChat',
+  ]) {
+    await expect(runCommand(outsider, business.id, type, payload)).rejects.toMatchObject({
+      code: 'permission-denied',
+      message: 'You are not in this team chat.',
+    })
+  }
+})
+
+it('does not let a colleague join a group by starting it again', async () => {
+  const conversationId = await startTestGroup(business, [agent])
+  const outsider = await createTestAgent(business)
+  const payload = { conversationId, participantIds: [outsider.id, agent.id] }
+
+  await expect(runCommand(outsider, business.id, 'startGroupChat', payload)).rejects.toMatchObject({
+    code: 'already-exists',
+  })
+})
+
+it('refuses a participant who is not on the staff', async () => {
+  await expect(startTestGroup(business, [await createTestUser()])).rejects.toThrow(
+    'That person is no longer on the team.',
+  )
+})
+
+it('refuses a message from someone who has left the group', async () => {
+  const conversationId = await startTestGroup(business, [agent])
+  await runCommand(agent, business.id, 'leaveGroupChat', { conversationId })
+
+  await expect(sendStaffMessage(business, conversationId, 'Hi', { sender: agent })).rejects.toThrow(
+    'You are not in this team chat.',
+  )
+})
+
+it('pushes to the other participants only', async () => {
+  const users = [business.owner, agent, await createTestAgent(business)]
+  const tokens = await Promise.all(users.map((user) => registerTestDevice(user)))
+  await sendStaffMessage(business, await startTestGroup(business, [agent]), 'Tape is out')
+
+  expect(
+    await Promise.all(tokens.map((token) => listSettledPushes(business.id, token))),
+  ).toMatchObject([[], [{ title: 'Olive Owner in Packing · Test Shop', body: 'Tape is out' }], []])
+})
+
+it('writes no activity', async () => {
+  await sendStaffMessage(business, await startTestGroup(business, [agent]), 'Tape is out')
+
+  expect(await listStoredRecords(activityCollection, { businessId: business.id })).toEqual([])
+})
