@@ -1,0 +1,55 @@
+import { useCallback, useMemo, type ReactElement } from 'react'
+import { insertDaySeparators, type DaySeparator } from '../../../domain/chat/daySeparators'
+import type { ChatMessage, Conversation, ConversationKind } from '../../../domain/chat/records'
+import { addDays, getDay, getDeviceTimeZone } from '../../../domain/values/time'
+import { formatDay } from '../../../domain/values/timeFormat'
+import { RecordList } from '../../components/RecordList'
+import { Text } from '../../components/Text'
+import { useNow } from '../../store/hooks/useNow'
+import type { ListState } from '../../store/hooks/useRecordList'
+import { MessageBubble } from './MessageBubble'
+
+const EMPTY_EXPLANATIONS: Record<ConversationKind, string> = {
+  member: 'The member gets your message by email, with a link to answer in this chat.',
+  team: 'Only the people in this chat can read it.',
+  sms: 'Your text is sent from your shop’s phone number, and the answer appears here.',
+}
+
+interface MessageListProps {
+  conversation: Conversation
+  messages: ListState<ChatMessage>
+}
+
+export function MessageList({ conversation: { kind }, messages }: MessageListProps): ReactElement {
+  const rows = useMemo(
+    () => insertDaySeparators(messages.records, getDeviceTimeZone()),
+    [messages.records],
+  )
+  const renderRow = useCallback(
+    (row: ChatMessage | DaySeparator) =>
+      'day' in row ? <DayHeading day={row.day} /> : <MessageBubble message={row} kind={kind} />,
+    [kind],
+  )
+  return (
+    <RecordList
+      list={{ ...messages, records: rows }}
+      renderRow={renderRow}
+      empty={{
+        icon: 'chatbubble-ellipses-outline',
+        title: 'No messages yet',
+        explanation: EMPTY_EXPLANATIONS[kind],
+      }}
+      isInverted
+    />
+  )
+}
+
+function DayHeading({ day }: { day: string }): ReactElement {
+  const today = getDay(useNow(), getDeviceTimeZone())
+  const relativeNames = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }
+  return (
+    <Text role="heading" variant="overline" color="secondary" isCentered>
+      {relativeNames[day] ?? formatDay(day)}
+    </Text>
+  )
+}

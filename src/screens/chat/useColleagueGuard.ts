@@ -1,0 +1,29 @@
+import type { ChatMessage, Conversation } from '../../../domain/chat/records'
+import type { ListState } from '../../store/hooks/useRecordList'
+import { useSession } from '../../store/hooks/useSession'
+import { useDoubleAnswerGuard, type DoubleAnswerGuard } from '../composer/useDoubleAnswerGuard'
+
+/**
+ * Guards a customer conversation against a second answer. Only colleagues' messages count: a
+ * customer often writes several lines in a row, and each appears right above the composer.
+ */
+export function useColleagueGuard(
+  draftKey: string,
+  { kind }: Conversation,
+  { records, status }: ListState<ChatMessage>,
+): DoubleAnswerGuard {
+  const { userId } = useSession()
+  const answers = records
+    .filter(({ isFromCustomer, senderId }) => !isFromCustomer && senderId !== userId)
+    .map(({ id, senderName, text, sentAt }) => ({
+      id,
+      text,
+      authorName: senderName,
+      createdAt: sentAt,
+    }))
+  return useDoubleAnswerGuard({
+    draftKey,
+    messages: kind !== 'team' && status === 'ready' ? answers : undefined,
+    isThreadVisible: true,
+  })
+}
