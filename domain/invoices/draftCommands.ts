@@ -7,22 +7,28 @@ import { Refusal } from '../refusal'
 import { idSchema, newIdSchema } from '../values/ids'
 import type { Line } from '../values/lines'
 import { invoiceFieldsSchema } from './fields'
-import { invoiceCollection, type Invoice } from './records'
+import { getCustomerDetails } from './parties'
+import { invoiceCollection } from './records'
 import { getInvoiceForOperation } from './status'
 import { calculateInvoiceTotals, findTotalError, type InvoiceTotals } from './totals'
 
 export const createInvoice = defineCommand({
   type: 'createInvoice',
   permission: 'editRecords',
-  payloadSchema: invoiceFieldsSchema.extend({ invoiceId: newIdSchema }),
+  payloadSchema: invoiceFieldsSchema.extend({
+    invoiceId: newIdSchema,
+    /** Stands in for the member on a phone that has not cached it, as when duplicating offline. */
+    customerName: z.string().optional(),
+  }),
   describe: ({ lines }) => ({ title: 'Create invoice', text: describeLines(lines) }),
   listTargets: ({ invoiceId }) => [[invoiceCollection, invoiceId]],
   listReads: ({ memberId }) => [[memberCollection, memberId]],
   apply({ invoiceId, ...fields }, { records }) {
+    const member = records.find(memberCollection, fields.memberId)
     records.create(invoiceCollection, invoiceId, {
       ...fields,
       ...calculateAllowedTotals(records, fields.lines, fields.taxPercent),
-      ...getCustomerFields(records, fields.memberId),
+      ...(member && getCustomerDetails(member)),
       number: null,
       status: 'draft',
     })
@@ -46,7 +52,7 @@ export const updateInvoice = defineCommand({
     records.update(invoiceCollection, invoiceId, {
       ...changes,
       ...calculateAllowedTotals(records, lines, taxPercent),
-      ...(memberId && getCustomerFields(records, memberId)),
+      ...(memberId && getCustomerDetails(records.get(memberCollection, memberId))),
     })
   },
 })
@@ -60,14 +66,6 @@ function calculateAllowedTotals(
   const error = findTotalError(totals, records.getBusiness().currency)
   if (error !== undefined) throw new Refusal('invalid-argument', error)
   return totals
-}
-
-function getCustomerFields(
-  records: ChangeSet,
-  memberId: string,
-): Pick<Invoice, 'customerName' | 'customerEmail'> {
-  const { name, email } = records.get(memberCollection, memberId)
-  return { customerName: name, customerEmail: email }
 }
 
 function describeLines(lines: Line[]): string {

@@ -49,6 +49,12 @@ describe('createInvoice', () => {
     })
   })
 
+  it('refuses a member that does not exist', async () => {
+    const fields = { memberId: 'unknown-member', customerName: 'Maria Member' }
+
+    await expect(createTestInvoice(business, fields)).rejects.toMatchObject({ code: 'not-found' })
+  })
+
   it('gives concurrent invoices consecutive numbers', async () => {
     const { id: memberId } = await createTestMember(business)
 

@@ -1,4 +1,5 @@
 import { createInvoice, updateInvoice } from '../../../domain/invoices/draftCommands'
+import { getCustomerDetails } from '../../../domain/invoices/parties'
 import { invoiceCollection, type InvoiceStatus } from '../../../domain/invoices/records'
 import {
   deleteInvoice,
@@ -10,6 +11,7 @@ import {
   voidInvoice,
 } from '../../../domain/invoices/statusCommands'
 import { memberCollection, type Member } from '../../../domain/members/records'
+import { Refusal } from '../../../domain/refusal'
 import { formatMoney } from '../../../domain/values/money'
 import { handleCommand, type CommandHandler } from '../commands/handlers'
 import { allocateNumber } from '../database/allocateNumber'
@@ -27,7 +29,10 @@ const ACTIVITY_VERBS: Record<InvoiceStatus, string> = {
 }
 
 export const invoiceCommandHandlers: CommandHandler[] = [
-  handleCommand(createInvoice, async ({ invoiceId }, { transaction }) => {
+  handleCommand(createInvoice, async ({ invoiceId, memberId }, { transaction }) => {
+    if (!transaction.find(memberCollection, memberId)) {
+      throw new Refusal('not-found', 'This member no longer exists.')
+    }
     await assignNumber(transaction, invoiceId)
     await saveInvoiceActivity(transaction, invoiceId)
   }),
@@ -75,11 +80,7 @@ async function loadMember(
 
 async function copyMemberDetails(transaction: Transaction, invoiceId: string): Promise<void> {
   const member = await loadMember(transaction, invoiceId)
-  if (!member) return
-  transaction.update(invoiceCollection, invoiceId, {
-    customerName: member.name,
-    customerEmail: member.email,
-  })
+  if (member) transaction.update(invoiceCollection, invoiceId, getCustomerDetails(member))
 }
 
 /** Mails the member's current address, so that a mistyped one can be corrected before a retry. */

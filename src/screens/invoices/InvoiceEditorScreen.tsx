@@ -26,6 +26,7 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
     <InvoiceForm
       draftKey={`invoice/new/${duplicateOfId ?? memberId ?? ''}`}
       values={{ ...values, dueDate }}
+      customerName={source?.customerName}
     />
   )
 }

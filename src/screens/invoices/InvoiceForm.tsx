@@ -29,9 +29,16 @@ interface InvoiceFormProps {
   /** Undefined for a new invoice. */
   invoiceId?: string
   values: InvoiceFormValues
+  /** The name of the member in `values`, if a duplicated invoice tells it. */
+  customerName?: string
 }
 
-export function InvoiceForm({ draftKey, invoiceId, values }: InvoiceFormProps): ReactElement {
+export function InvoiceForm({
+  draftKey,
+  invoiceId,
+  values,
+  customerName,
+}: InvoiceFormProps): ReactElement {
   const navigation = useAppNavigation()
   const { currency } = useBusiness()
   const schema = getInvoiceFormSchema(currency)
@@ -48,7 +55,7 @@ export function InvoiceForm({ draftKey, invoiceId, values }: InvoiceFormProps): 
       navigation.goBack()
     } else {
       const id = createId()
-      await draft.submitCommand(createInvoice, { invoiceId: id, ...fields })
+      await draft.submitCommand(createInvoice, { invoiceId: id, customerName, ...fields })
       navigation.replace('InvoiceDetail', { id })
     }
   }
