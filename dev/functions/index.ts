@@ -7,6 +7,7 @@ import type { ServerAdapters } from '../../functions/src/server'
 import { getEmulatedFunctionsOrigin, LOOPBACK_HOST } from '../addresses'
 import { DEFAULT_CONNECTIONS } from '../defaultConnections'
 import { createDiskAttachmentStore } from './diskAttachmentStore'
+import { createIngestionBaselines } from './ingestionBaselines'
 import { standInPushSender } from './standInPushSender'
 
 // Inlined by `buildFunctions`.
@@ -32,6 +33,7 @@ const server: ServerAdapters = {
 
 export = {
   ...createFunctions(server),
+  ...createIngestionBaselines(server.firestore),
   /** `POST /runSchedule/<name>` runs one schedule, and `/runSchedule` all. The emulator runs none. */
   runSchedule: onRequest({ timeoutSeconds: 540 }, async (request, response) => {
     const name = request.path.slice(1)

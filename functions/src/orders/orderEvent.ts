@@ -39,7 +39,7 @@ export interface OrderEvent {
   guestName?: string
   details: OrderDetails
   /** The storefront's id of the cart from which the order was placed. */
-  cartSourceId: string | null
+  cartSourceId?: string
   /** The sum of all refunds, from a source that has no refund events. */
   refundedAmount?: number
   /** From a source that also sends each refund as an event of its own. */

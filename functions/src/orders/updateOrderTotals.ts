@@ -50,9 +50,10 @@ function incrementTotals(
       businessId,
       month,
       days: { [day]: increments },
-      // The shard is not read, so `createdAt` is a constant and Firestore sets `updatedAt`.
+      // Constant, because concurrent commits could move a real time backwards, and the phone
+      // ignores a record whose `updatedAt` is older than that of its cached copy.
       createdAt: new Date(month),
-      updatedAt: FieldValue.serverTimestamp(),
+      updatedAt: new Date(month),
     },
     { merge: true },
   )

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { createCartsQuery, type CartFilter } from '../../../domain/carts/cartFilters'
 import { MetricCard, MetricGrid } from '../../components/MetricCard'
+import { createMoneyFigure, getFigurePlaceholder } from '../../components/metricFigures'
 import { useAggregate } from '../../store/hooks/useAggregate'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useNow } from '../../store/hooks/useNow'
 import { useIsOnline } from '../../store/hooks/useSession'
-import { createMoneyFigure, getFigurePlaceholder } from '../dashboard/figures'
 
 interface CartTotalsProps {
   onSelect: (filter: CartFilter) => void

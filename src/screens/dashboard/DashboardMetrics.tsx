@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react'
 import { MetricCard, MetricGrid, type Figure } from '../../components/MetricCard'
+import {
+  createCountFigure,
+  createMoneyFigure,
+  getFigurePlaceholder,
+} from '../../components/metricFigures'
 import { openSection } from '../../navigation/links'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useIsOnline } from '../../store/hooks/useSession'
 import type { OrderPeriod } from '../orders/orderFilter'
-import { createCountFigure, createMoneyFigure, getFigurePlaceholder } from './figures'
 import type { Dashboard } from './useDashboard'
 
-const TICKET_CAPTIONS = { zero: 'All answered', other: 'Waiting for you' }
-const TASK_CAPTIONS = { zero: 'All on time', other: 'Across the team' }
+const TICKET_CAPTIONS = { zero: 'Nobody is waiting', other: 'Awaiting a reply' }
+const TASK_CAPTIONS = { zero: 'Nothing is late', other: 'Across the team' }
 
 interface DashboardMetricsProps {
   dashboard: Dashboard

@@ -1,10 +1,5 @@
-import { useState, type ReactElement } from 'react'
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-} from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import {
   formatAxisAmount,
   formatAxisDay,
@@ -19,8 +14,8 @@ import { Row, Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { spacing, typography } from '../../theme'
 import { PLOT_HEIGHT, RevenueBars } from './RevenueBars'
+import { useBarSelection } from './useBarSelection'
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 const MAX_AXIS_FONT_SCALE = 1.3
 
 interface RevenueChartProps {
@@ -28,30 +23,16 @@ interface RevenueChartProps {
   currency: string
 }
 
-/** Shows the total of `days`, or the day that was last touched. Touching it again clears it. */
+/** Shows the total of `days`, or the figures of the selected day. */
 export function RevenueChart({ days, currency }: RevenueChartProps): ReactElement {
-  const [selectedIndex, setSelectedIndex] = useState<number>()
-  const [plotWidth, setPlotWidth] = useState(1)
+  const { selectedIndex, plotProps } = useBarSelection(days.length)
   const selectedDay = selectedIndex === undefined ? undefined : days[selectedIndex]
   const { revenue, orderCount } = selectedDay ?? sumSales(days)
   const period = selectedDay ? formatDay(selectedDay.day) : `Last ${days.length} days`
-  const figures = [formatMoney(revenue, currency), formatCount(orderCount, 'order')]
+  const revenueText = formatMoney(revenue, currency)
+  const ordersText = formatCount(orderCount, 'order')
   const axisMaximum = getAxisMaximum(Math.max(...days.map((day) => day.revenue)), currency)
   const labelledDays = [0, days.length / 2, -1].flatMap((index) => days.at(index)?.day ?? [])
-
-  const clampIndex = (index: number): number => Math.max(0, Math.min(days.length - 1, index))
-  const getTouchedIndex = ({ nativeEvent }: GestureResponderEvent): number =>
-    clampIndex(Math.floor((nativeEvent.locationX / plotWidth) * days.length))
-
-  function toggleTouchedDay(event: GestureResponderEvent): void {
-    const index = getTouchedIndex(event)
-    setSelectedIndex(index === selectedIndex ? undefined : index)
-  }
-
-  function adjustSelection({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1
-    setSelectedIndex(clampIndex((selectedIndex ?? days.length) + step))
-  }
 
   return (
     <Card>
@@ -60,8 +41,8 @@ export function RevenueChart({ days, currency }: RevenueChartProps): ReactElemen
           Revenue · {period}
         </Text>
         <Row isWrapping style={styles.figures}>
-          <Text variant="largeTitle">{figures[0]}</Text>
-          <Text color="secondary">{figures[1]}</Text>
+          <Text variant="largeTitle">{revenueText}</Text>
+          <Text color="secondary">{ordersText}</Text>
         </Row>
       </Stack>
       <Row style={styles.chart}>
@@ -75,14 +56,8 @@ export function RevenueChart({ days, currency }: RevenueChartProps): ReactElemen
             accessible
             role="slider"
             aria-label="Daily revenue"
-            aria-valuetext={[period, ...figures].join(', ')}
-            accessibilityActions={ADJUST_ACTIONS}
-            onAccessibilityAction={adjustSelection}
-            onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={toggleTouchedDay}
-            onResponderMove={(event) => setSelectedIndex(getTouchedIndex(event))}
-            onResponderTerminate={() => setSelectedIndex(undefined)}
+            aria-valuetext={[period, revenueText, ordersText].join(', ')}
+            {...plotProps}
             style={styles.plot}
           >
             <RevenueBars days={days} axisMaximum={axisMaximum} selectedIndex={selectedIndex} />

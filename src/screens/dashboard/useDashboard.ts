@@ -9,7 +9,7 @@ import { useBusiness, useToday } from '../../store/hooks/useBusiness'
 import { useNow } from '../../store/hooks/useNow'
 import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
 
-const RECENT_ACTIVITY_COUNT = 8
+const RECENT_ACTIVITY_COUNT = 6
 
 /** A figure is undefined until the server has answered once on this phone. */
 export interface Dashboard {

@@ -3,9 +3,13 @@ import { z } from 'zod'
 import { setOrderFulfilment, trackingNumberSchema } from '../../../domain/orders/commands'
 import { orderCollection, type Order } from '../../../domain/orders/records'
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { Card } from '../../components/Card'
 import { EditorScreen } from '../../components/EditorScreen'
 import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
 import { useDraftForm } from '../../components/form/useDraftForm'
+import { LineItems } from '../../components/LineItems'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
 import type { ScreenProps } from '../../navigation/routes'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { useRecord } from '../../store/hooks/useRecord'
@@ -44,6 +48,18 @@ function ShipmentForm({ order }: { order: Order }): ReactElement {
         autoCapitalize="characters"
         autoFocus
       />
+      {order.shippingAddress.length > 0 && (
+        <Section title="Ship to">
+          <Card>
+            <Text selectable>{order.shippingAddress.join('\n')}</Text>
+          </Card>
+        </Section>
+      )}
+      <Section title="Items">
+        <Card>
+          <LineItems lines={order.lines} currency={order.currency} />
+        </Card>
+      </Section>
     </EditorScreen>
   )
 }

@@ -69,7 +69,7 @@ export const shopifyOrderSchema = orderSchema.transform((order): OrderEvent => {
     updatedAt: order.updated_at,
     customer: convertBuyer(order),
     guestName: getBuyerName(order),
-    cartSourceId: order.checkout_token || null,
+    cartSourceId: order.checkout_token,
     refunds: order.refunds?.flatMap((refund) => convertRefund(refund, currency)),
     presentmentTotal: presentment
       ? convertToMinorUnits(presentment.amount, presentment.currency_code)

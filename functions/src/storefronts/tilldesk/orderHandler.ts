@@ -30,7 +30,6 @@ const orderEventSchema = z
     fulfilment: fulfilmentSchema.default('new'),
     trackingNumber: trackingNumberSchema.nullable().default(null),
     shippingAddress: z.array(labelSchema).max(MAX_ADDRESS_LINE_COUNT).default([]),
-    cartId: sourceIdSchema.nullable().default(null),
   })
   .superRefine(({ refundedAmount, total }, context) => {
     if (!refundedAmount || refundedAmount <= total) return
@@ -42,13 +41,12 @@ export const orderHandler = defineStorefrontEventHandler({
   type: 'order',
   schema: orderEventSchema,
   ingest(event, transaction) {
-    const { id, createdAt, updatedAt, customer, refundedAmount, cartId, ...details } = event
+    const { id, createdAt, updatedAt, customer, refundedAmount, ...details } = event
     return ingestOrder(transaction, {
       source: 'storefront',
       sourceId: id,
       updatedAt,
       customer,
-      cartSourceId: cartId,
       refundedAmount: refundedAmount ?? 0,
       details: {
         ...details,

@@ -89,7 +89,6 @@ export const wooOrderSchema = orderSchema.transform((order): OrderEvent | null =
     updatedAt: order.date_modified_gmt ?? order.date_created_gmt,
     customer: createCustomer(billing?.email, getFullName(billing), billing?.phone),
     guestName: getFullName(billing),
-    cartSourceId: null,
     refundedAmount: Math.abs(sumDecimals(order.refunds, currency)),
     details: {
       number: parseOrderNumber(order.number),

@@ -1,7 +1,7 @@
-import type { Aggregate } from '../../../domain/query/query'
-import { formatMoney } from '../../../domain/values/money'
-import { formatCount } from '../../../domain/values/text'
-import type { Figure } from '../../components/MetricCard'
+import type { Aggregate } from '../../domain/query/query'
+import { formatMoney } from '../../domain/values/money'
+import { formatCount } from '../../domain/values/text'
+import type { Figure } from './MetricCard'
 
 /** The sum as the value, over a caption such as "3 invoices". */
 export function createMoneyFigure(

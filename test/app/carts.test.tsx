@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native'
+import { updateStoredRecord } from '../../dev/client/database'
+import { waitUntil } from '../../dev/waitUntil'
+import { cartCollection } from '../../domain/carts/records'
+import { DAY_MS } from '../../domain/values/time'
+import { createTestBusiness } from '../support/builders'
+import { createTestCart, getPastTime, readCart } from '../support/carts'
+import { listRowLabels, waitForValue } from '../support/dashboard'
+import { openSection, pressControl } from '../support/interactions'
+import { createTestOrder } from '../support/orders'
+import { launchIntoBusiness } from '../support/TestPhone'
+
+let business
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+})
+
+function buildCustomer(name) {
+  return { name, email: `${name}@example.com` }
+}
+
+it('lists and counts only the carts that were left for an hour', async () => {
+  const buyer = buildCustomer('Buyer')
+  await createTestCart(business, { customer: buildCustomer('Gone'), updatedAt: getPastTime(2.5) })
+  await createTestCart(business, { customer: buildCustomer('Here'), updatedAt: getPastTime(0.9) })
+  await createTestCart(business, { customer: buyer, updatedAt: getPastTime(3) })
+  await createTestOrder(business, { customer: buyer, createdAt: getPastTime(2.5) })
+  await launchIntoBusiness(business.owner)
+
+  await waitForValue('Active carts', '$64.00, 1 cart')
+  await openSection('Sales', 'Carts')
+
+  await waitForValue('Cart of Gone', '$64.00, Left 2h ago, Active')
+  expect(listRowLabels(/^Cart of/)).toEqual(['Cart of Gone'])
+})
+
+it('shows an old cart as expired before the schedule has run', async () => {
+  const cartId = await createTestCart(business)
+  await updateStoredRecord(cartCollection, cartId, { abandonedAt: Date.now() - 31 * DAY_MS })
+  await launchIntoBusiness(business.owner)
+
+  await waitForValue('Active carts', '$0.00, 0 carts')
+  await pressControl('Active carts')
+  await screen.findByText('No active carts')
+  await pressControl('Expired', 'radio')
+
+  await waitForValue('Cart of Casey Customer', '$64.00, Left 31d ago, Expired')
+})
+
+it('marks a cart recovered and takes that back', async () => {
+  const cartId = await createTestCart(business)
+  await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Carts')
+  await pressControl('Cart of Casey Customer')
+
+  await pressControl('Mark recovered')
+  await waitUntil(async () => (await readCart(cartId)).status === 'recovered')
+  await pressControl('Mark not recovered')
+
+  await waitUntil(async () => (await readCart(cartId)).status === 'active')
+  expect(await screen.findByText('Active')).toBeOnTheScreen()
+})

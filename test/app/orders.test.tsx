@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native'
+import { runCommand } from '../../dev/client/callables'
+import { waitUntil } from '../../dev/waitUntil'
+import { createTestBusiness } from '../support/builders'
+import { listRowLabels, waitForValue } from '../support/dashboard'
+import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { createTestOrder, readOrder } from '../support/orders'
+import { launchIntoBusiness } from '../support/TestPhone'
+
+let business
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+})
+
+async function openOrder() {
+  const phone = await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Orders')
+  await pressControl('Order #1001')
+  return phone
+}
+
+it('filters by payment and fulfilment status together', async () => {
+  await createTestOrder(business, { number: 1, paymentStatus: 'unpaid' })
+  await createTestOrder(business, { number: 2, fulfilment: 'shipped' })
+  await createTestOrder(business, { number: 3 })
+  await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Orders')
+  await screen.findByRole('button', { name: 'Order #1' })
+
+  await pressControl('New', 'radio')
+  await pressControl('Filter orders')
+  await pressControl('Paid', 'radio')
+  await pressControl('Show orders')
+
+  expect(listRowLabels(/^Order #\d$/)).toEqual(['Order #3'])
+})
+
+it('shows each amount of an order, and keeps the storefront’s total', async () => {
+  const amounts = { shipping: 500, discount: 250, tax: 180, total: 3000, refundedAmount: 1000 }
+  await createTestOrder(business, amounts)
+
+  await openOrder()
+
+  const rows = await screen.findAllByLabelText(/: -?\$/)
+  expect(rows.map((row) => row.props['aria-label'])).toEqual([
+    'Subtotal: $25.00',
+    'Discount: -$2.50',
+    'Shipping: $5.00',
+    'Tax: $1.80',
+    'Other adjustments: $0.70',
+    'Total: $30.00',
+    'Refunded: -$10.00',
+    'After refunds: $20.00',
+  ])
+})
+
+it('shows an order in another currency in that currency', async () => {
+  await createTestOrder(business, { currency: 'JPY' })
+
+  await openOrder()
+
+  expect(await screen.findByLabelText('Total: ¥2,500')).toBeOnTheScreen()
+  expect(screen.getByText(/not part of your USD revenue/)).toBeOnTheScreen()
+})
+
+it('ships an order with a tracking number offline, and sends it on reconnect', async () => {
+  const orderId = await createTestOrder(business)
+  const phone = await openOrder()
+  await phone.goOffline()
+
+  await pressControl('Mark shipped')
+  await fillField('Tracking number', ' 1Z999 ')
+  await pressControl('Save')
+  await waitForValue('Edit tracking number', '1Z999')
+  await phone.goOnline()
+
+  await waitUntil(async () => (await readOrder(orderId)).fulfilment === 'shipped')
+  expect((await readOrder(orderId)).trackingNumber).toBe('1Z999')
+})
+
+it('cancels an order after a confirmation', async () => {
+  const orderId = await createTestOrder(business)
+  await openOrder()
+
+  await pressControl('Cancel order')
+  await answerAlert('Mark cancelled')
+
+  await waitForValue('Fulfilment status', 'Cancelled')
+  await waitUntil(async () => (await readOrder(orderId)).fulfilment === 'cancelled')
+})
+
+it('still names the customer after the member is deleted', async () => {
+  const { memberId } = await readOrder(await createTestOrder(business))
+  await runCommand(business.owner, business.id, 'deleteMember', { memberId })
+
+  await openOrder()
+
+  await screen.findByText('Deleted')
+  expect(screen.getByText('Casey Customer')).toBeOnTheScreen()
+})
+
+it('starts a task from an order', async () => {
+  await createTestOrder(business)
+  await openOrder()
+
+  await pressControl('Add a task')
+
+  expect(await screen.findByDisplayValue('Follow up on order #1001')).toBeOnTheScreen()
+})

@@ -1,0 +1,23 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+/** Waits until the card or row `label` announces `expectedText` as its value. */
+export function waitForValue(label, expectedText, role = 'button') {
+  return waitFor(() =>
+    expect(screen.getByRole(role, { name: label })).toHaveAccessibilityValue({
+      text: expectedText,
+    }),
+  )
+}
+
+/** The labels of the rows that match `pattern`, from the top. */
+export function listRowLabels(pattern) {
+  return screen
+    .queryAllByRole('button', { name: pattern })
+    .map((row) => row.props.accessibilityLabel)
+}
+
+/** A time zone in which it is now midday, so that no test runs across midnight. */
+export function getMiddayTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12 || 1
+  return `Etc/GMT${hoursBehindUtc > 0 ? '+' : ''}${hoursBehindUtc}`
+}
