@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react'
+import type { StoredRecord } from '../../../domain/records/collection'
+import type { RecordKind } from '../../../domain/records/recordLink'
+import { Avatar } from '../../components/Avatar'
+import { Badge } from '../../components/Badge'
+import { IconTile } from '../../components/IconTile'
+import { ListItem } from '../../components/ListItem'
+import { openRecord, RECORD_KINDS } from '../../navigation/links'
+import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { useBusiness, useToday } from '../../store/hooks/useBusiness'
+import type { ResultContext, ResultDescription } from './describeResults'
+
+interface SearchResultItemProps {
+  kind: RecordKind
+  record: StoredRecord
+  describe(record: StoredRecord, context: ResultContext): ResultDescription
+}
+
+export const SearchResultItem = memo(function SearchResultItem({
+  kind,
+  record,
+  describe,
+}: SearchResultItemProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { currency } = useBusiness()
+  const { title, subtitle, badge } = describe(record, { currency, today: useToday() })
+  const { icon, tone } = RECORD_KINDS[kind]
+  return (
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      leading={kind === 'member' ? <Avatar name={title} /> : <IconTile icon={icon} tone={tone} />}
+      trailing={badge && <Badge {...badge} />}
+      onPress={() => openRecord(navigation, { kind, id: record.id })}
+    />
+  )
+})

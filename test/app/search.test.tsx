@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto'
+import { screen } from '@testing-library/react-native'
+import { insertStoredRecords } from '../../dev/client/database'
+import { dealCollection } from '../../domain/deals/records'
+import { emailThreadCollection } from '../../domain/inbox/records'
+import { invoiceCollection } from '../../domain/invoices/records'
+import { memberCollection } from '../../domain/members/records'
+import { taskCollection } from '../../domain/tasks/records'
+import { ticketCollection } from '../../domain/tickets/records'
+import { createTestBusiness } from '../support/builders'
+import { fillField, openSection, pressControl } from '../support/interactions'
+import { buildMembers } from '../support/memberRecords'
+import { createTestMember } from '../support/members'
+import { createTestOrder } from '../support/orders'
+import { launchIntoBusiness } from '../support/TestPhone'
+
+let business
+
+beforeEach(async () => {
+  business = await createTestBusiness({ country: 'DE' })
+})
+
+function insertRecord(collection, fields) {
+  return insertStoredRecords(collection, [{ id: randomUUID(), businessId: business.id, ...fields }])
+}
+
+async function searchEverything(text) {
+  await launchIntoBusiness(business.owner)
+  await pressControl('Search')
+  await fillField('Search everything', text)
+}
+
+it('finds a cached member offline despite a typo and missing accents', async () => {
+  await createTestMember(business, { name: 'Søren Lefèvre' })
+  const phone = await launchIntoBusiness(business.owner)
+  await openSection('Members')
+  await screen.findByRole('button', { name: 'Søren Lefèvre' })
+  await phone.goOffline()
+
+  await fillField('Search members', 'soren lefevbre')
+
+  expect(await screen.findByText('Similar spellings')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Søren Lefèvre' })).toBeOnTheScreen()
+})
+
+it('shows a cached match offline on the keystroke, and no group without matches', async () => {
+  await createTestOrder(business, { number: 1042, customer: { email: 'ann@example.com' } })
+  const phone = await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Orders')
+  await screen.findByRole('button', { name: /#1042/ })
+  await phone.goOffline()
+
+  await pressControl('Search')
+  await fillField('Search everything', '#1042')
+
+  expect(screen.getByRole('button', { name: 'Order #1042' })).toBeOnTheScreen()
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Search',
+    'Orders',
+  ])
+})
+
+it.each(['John Smith', 'john.smith@gmail.com', '0151 / 234 567 89'])(
+  'opens an old member by %s when each of the words is common',
+  async (text) => {
+    const namesakes = buildMembers(business, 40).map((member, index) => ({
+      ...member,
+      name: 'Johnny Smithson',
+      email: `johnny${index}@gmail.com`,
+    }))
+    const oldMember = {
+      ...namesakes[0],
+      name: 'John Smith',
+      email: 'john.smith@gmail.com',
+      phone: '+4915123456789',
+    }
+    await insertStoredRecords(memberCollection, [oldMember, ...namesakes.slice(1)])
+
+    await searchEverything(text)
+    await pressControl('John Smith')
+
+    expect(await screen.findByText('+49 1512 3456789')).toBeOnTheScreen()
+  },
+)
+
+it('groups the matches of every kind', async () => {
+  const customer = { name: 'Ann Orchid', email: 'ann@example.com' }
+  await Promise.all([
+    createTestOrder(business, { customer }),
+    insertRecord(ticketCollection, {
+      number: 1,
+      subject: 'Orchid care',
+      status: 'closed',
+      priority: 'low',
+      lastMessageAt: 0,
+      lastCustomerReplyAt: null,
+    }),
+    insertRecord(emailThreadCollection, {
+      subject: 'Orchid prices',
+      folder: 'archive',
+      unread: false,
+      participants: [],
+      lastMessageAt: 0,
+    }),
+    insertRecord(invoiceCollection, {
+      number: 'INV-0001',
+      customerName: customer.name,
+      lines: [],
+      taxPercent: 0,
+      subtotal: 0,
+      tax: 0,
+      total: 0,
+      dueDate: '2025-01-01',
+      status: 'paid',
+    }),
+    insertRecord(taskCollection, { title: 'Water the orchids', status: 'done' }),
+    insertRecord(dealCollection, { title: 'Orchid show', value: 100, stage: 'won' }),
+  ])
+
+  await searchEverything('orchid')
+
+  for (const name of ['Members', 'Tickets', 'Emails', 'Orders', 'Invoices', 'Tasks', 'Deals']) {
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen()
+  }
+})
+
+it('lists all matches of one kind', async () => {
+  await insertStoredRecords(memberCollection, buildMembers(business, 5))
+  await searchEverything('@example')
+
+  await pressControl('Show all members')
+
+  expect(screen.getAllByText(/^customer-\d@example.com/)).toHaveLength(5)
+})
