@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react'
+import { memo, useEffect, useRef, type ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import type { ListState } from '../store/hooks/useRecordList'
-import { spacing } from '../theme'
+import { sizes, spacing } from '../theme'
 import { Banner } from './Banner'
 import { Button } from './Button'
 import type { EmptyStateProps } from './EmptyState'
@@ -9,6 +9,8 @@ import { ListPlaceholder } from './ListPlaceholder'
 import { useRefreshControl } from './useRefreshControl'
 
 const INITIAL_ROW_COUNT = 8
+/** An arriving message does not move the history, unless the reader is at the newest one. */
+const THREAD_SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: sizes.logo }
 
 interface RowSlotProps {
   record: { id: string }
@@ -30,6 +32,8 @@ interface RecordListProps<R> {
   isInverted?: boolean
   /** For `ListItem` rows in a sheet: no padding and no gaps. */
   isFlush?: boolean
+  /** When it changes, the list scrolls back to its first record. */
+  scrollResetKey?: string
 }
 
 /** The frame of every list: virtualised, with paging, pull to refresh and the four states. */
@@ -40,15 +44,24 @@ export function RecordList<R extends { id: string }>({
   header,
   isInverted = false,
   isFlush = false,
+  scrollResetKey,
 }: RecordListProps<R>): ReactElement {
+  const listRef = useRef<FlatList<R>>(null)
   const refreshControl = useRefreshControl(list.refresh)
   const hasRecords = list.records.length > 0
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0 })
+  }, [scrollResetKey])
+
   return (
     <FlatList
+      ref={listRef}
       data={list.records}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <RowSlot record={item} renderRow={renderRow} />}
       inverted={isInverted && hasRecords}
+      maintainVisibleContentPosition={isInverted ? THREAD_SCROLL_ANCHOR : undefined}
       initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}

@@ -1,7 +1,6 @@
 import { configure } from '@testing-library/react-native'
 import { setLogLevel } from 'firebase/firestore'
 import { Alert } from 'react-native'
-import { disposePhones } from './TestPhone'
 
 configure({ asyncUtilTimeout: 30_000 })
 // Firestore logs each connection that a test cuts on purpose.
@@ -13,4 +12,5 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
 })
 
-afterEach(disposePhones)
+// An import would load the app before a test file's own `jest.mock` calls.
+afterEach(() => require('./TestPhone').disposePhones())
