@@ -61,6 +61,7 @@ function DealForm({ deal }: { deal: Deal | undefined }): ReactElement {
       const changes = pickChanges(formSchema.parse(draft.initialValues), fields)
       const hasChanges = Object.keys(changes).length > 0
       if (hasChanges) await draft.submitCommand(updateDeal, { dealId: deal.id, changes })
+      else draft.discardDraft()
     } else {
       await draft.submitCommand(createDeal, { dealId: createId(), ...fields })
       showSuccess(`Deal added to ${STAGE_LABELS[fields.stage].label}`)

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatDate, formatTime } from '../../../domain/values/timeFormat'
 import { DateTimeSheet } from '../../components/DateTimeSheet'
 import { PickerButton } from '../../components/form/PickerButton'
@@ -7,6 +7,8 @@ import { Row } from '../../components/Stack'
 import { useDisclosure } from '../../components/useDisclosure'
 
 const FORMATTERS = { date: formatDate, time: formatTime }
+/** At a font scale of 1. With larger text, the two pickers wrap onto separate lines. */
+const MIN_WIDTHS = { date: 150, time: 120 }
 
 interface DateTimeRowProps {
   /** Such as "Start", which gives the controls "Start date" and "Start time". */
@@ -20,7 +22,7 @@ interface DateTimeRowProps {
 /** Edits a timestamp, as seen in `timeZone`, with a date picker and a time picker. */
 export function DateTimeRow(props: DateTimeRowProps): ReactElement {
   return (
-    <Row style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <PartPicker {...props} mode="date" />
       <PartPicker {...props} mode="time" error={undefined} />
     </Row>
@@ -36,9 +38,10 @@ function PartPicker({
   onChange,
 }: DateTimeRowProps & { mode: 'date' | 'time' }): ReactElement {
   const sheet = useDisclosure()
+  const { fontScale } = useWindowDimensions()
   const title = `${label} ${mode}`
   return (
-    <View style={styles[mode]}>
+    <View style={[styles.picker, { flexBasis: MIN_WIDTHS[mode] * fontScale }]}>
       <PickerButton
         label={title}
         valueText={FORMATTERS[mode](value, timeZone)}
@@ -59,6 +62,5 @@ function PartPicker({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  date: { flex: 5 },
-  time: { flex: 4 },
+  picker: { flexGrow: 1, flexShrink: 1 },
 })

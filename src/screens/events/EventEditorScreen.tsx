@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { createEvent, deleteEvent, updateEvent } from '../../../domain/events/commands'
 import { eventCollection, type CalendarEvent } from '../../../domain/events/records'
 import { getDay } from '../../../domain/values/time'
+import { formatDateTime } from '../../../domain/values/timeFormat'
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
 import { DeleteRecordButton } from '../../components/DeleteRecordButton'
 import { EditorScreen } from '../../components/EditorScreen'
@@ -11,6 +12,7 @@ import { WRAPPING_LINE } from '../../components/form/wrappingLine'
 import type { ScreenProps } from '../../navigation/routes'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { createId } from '../../services/createId'
+import { showSuccess } from '../../services/notices'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useRecord } from '../../store/hooks/useRecord'
 import { useSession } from '../../store/hooks/useSession'
@@ -61,6 +63,7 @@ function EventForm({ event, day }: EventFormProps): ReactElement {
       const changes = pickEventChanges(draft.initialValues, values)
       const hasChanges = Object.keys(changes).length > 0
       if (hasChanges) await draft.submitCommand(updateEvent, { eventId, changes })
+      else draft.discardDraft()
       // Includes what a colleague has changed since the form opened.
       fields = { ...event, ...changes }
     } else {
@@ -68,6 +71,8 @@ function EventForm({ event, day }: EventFormProps): ReactElement {
     }
     navigation.goBack()
     const { title, start, end, location = null } = fields
+    // The event may have left the day that the agenda shows.
+    showSuccess(`Event saved for ${formatDateTime(start, timeZone)}`)
     await calendarEntry.syncEntry({ title, start, end, location, timeZone })
   })
 

@@ -84,6 +84,8 @@ function TaskForm({ draftKey, task, suggestedTitle, link }: TaskFormProps): Reac
       showSuccess('Task added')
     } else if (Object.keys(changes).length > 0) {
       await draft.submitCommand(updateTask, { taskId: task.id, changes })
+    } else {
+      draft.discardDraft()
     }
     navigation.goBack()
   })

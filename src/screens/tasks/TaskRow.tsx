@@ -17,7 +17,8 @@ import { formatDueDate, TASK_GROUP_LABELS, TASK_STATUS_BADGES } from './taskLabe
 interface TaskRowProps {
   task: Task
   today: string
-  assigneeName: string
+  /** Undefined in a list of one person's tasks. */
+  assigneeName: string | undefined
 }
 
 export function TaskRow({ task, today, assigneeName }: TaskRowProps): ReactElement {
@@ -26,6 +27,7 @@ export function TaskRow({ task, today, assigneeName }: TaskRowProps): ReactEleme
   const statusBadge = TASK_STATUS_BADGES[task.status]
   const dueText = task.dueDate && formatDueDate(task.dueDate, today)
   const dueColor = TASK_GROUP_LABELS[getTaskGroup(task, today)].color
+  const hasDetails = task.status === 'doing' || Boolean(dueText ?? assigneeName ?? task.link)
   return (
     <Card style={styles.card}>
       <TaskCheckbox task={task} />
@@ -43,12 +45,14 @@ export function TaskRow({ task, today, assigneeName }: TaskRowProps): ReactEleme
         >
           {task.title}
         </Text>
-        <Row gap="md" isWrapping style={styles.details}>
-          {task.status === 'doing' && <Badge {...statusBadge} />}
-          {dueText && <IconCaption icon="calendar-outline" text={dueText} color={dueColor} />}
-          <IconCaption icon="person-outline" text={assigneeName} />
-          {task.link && <IconCaption icon="link" text={RECORD_KINDS[task.link.kind].label} />}
-        </Row>
+        {hasDetails && (
+          <Row gap="md" isWrapping style={styles.details}>
+            {task.status === 'doing' && <Badge {...statusBadge} />}
+            {dueText && <IconCaption icon="calendar-outline" text={dueText} color={dueColor} />}
+            {assigneeName && <IconCaption icon="person-outline" text={assigneeName} />}
+            {task.link && <IconCaption icon="link" text={RECORD_KINDS[task.link.kind].label} />}
+          </Row>
+        )}
       </Touchable>
     </Card>
   )

@@ -55,9 +55,10 @@ export function TasksSection({ initialFilter }: SectionProps): ReactElement {
   const renderRow = useCallback(
     (item: Task | GroupHeading) => {
       if ('group' in item) return renderGroupHeading(item)
-      return <TaskRow task={item} today={today} assigneeName={getStaffName(item.assigneeId)} />
+      const assigneeName = filter === 'mine' ? undefined : getStaffName(item.assigneeId)
+      return <TaskRow task={item} today={today} assigneeName={assigneeName} />
     },
-    [today, getStaffName],
+    [filter, today, getStaffName],
   )
 
   const openEditor = (): void => navigation.navigate('TaskEditor', {})
