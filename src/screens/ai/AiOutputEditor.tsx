@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Share } from 'react-native'
+import { Share, StyleSheet } from 'react-native'
 import { z } from 'zod'
 import type { AiRun } from '../../../domain/ai/records'
 import { createTextSchema, MAX_BODY_LENGTH } from '../../../domain/values/text'
@@ -10,6 +10,7 @@ import { Row } from '../../components/Stack'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { copyText } from '../../services/clipboard'
 import { confirmAction } from '../../services/notices'
+import { sizes } from '../../theme'
 import { AiInputCard } from './AiInputCard'
 import { PrioritySuggestionCard } from './PrioritySuggestionCard'
 import { TOOL_DETAILS } from './toolDetails'
@@ -69,6 +70,7 @@ export function AiOutputEditor({ run, isRunning, onRunAgain }: AiOutputEditorPro
         multiline
         scrollEnabled={false}
         readOnly={isRunning}
+        style={!suggestedPriority && styles.longOutput}
       />
       {run.tool === 'draftReply' && (
         <Button label="Use in reply" icon="arrow-undo" onPress={openComposer} />
@@ -100,3 +102,7 @@ export function AiOutputEditor({ run, isRunning, onRunAgain }: AiOutputEditorPro
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  longOutput: { minHeight: 5 * sizes.control },
+})

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react'
 import { createEmptyFormValues, createFormValues } from '../../../domain/invoices/form'
+import { invoicesQuery } from '../../../domain/invoices/queries'
 import { invoiceCollection } from '../../../domain/invoices/records'
 import { addDays } from '../../../domain/values/time'
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
 import type { ScreenProps } from '../../navigation/routes'
 import { useBusiness, useToday } from '../../store/hooks/useBusiness'
+import { useCollectionView } from '../../store/hooks/useCollectionView'
 import { useRecord } from '../../store/hooks/useRecord'
+import { selectPage } from '../../store/records/selectRecords'
 import { InvoiceForm } from './InvoiceForm'
 
 const DEFAULT_TERM_DAY_COUNT = 30
@@ -14,13 +17,14 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
   const { id, memberId = null, duplicateOfId } = route.params
   const { currency } = useBusiness()
   const dueDate = addDays(useToday(), DEFAULT_TERM_DAY_COUNT)
+  const taxPercent = useLatestTaxPercent()
   const sourceId = id ?? duplicateOfId
   const { record: source, status } = useRecord(invoiceCollection, sourceId)
   if (sourceId && !source) return <AbsentRecordScreen title="Invoice" status={status} />
 
   const values = source
     ? createFormValues(source, currency)
-    : createEmptyFormValues(memberId, dueDate)
+    : { ...createEmptyFormValues(memberId, dueDate), taxPercent }
   if (id) return <InvoiceForm draftKey={`invoice/${id}`} invoiceId={id} values={values} />
   return (
     <InvoiceForm
@@ -29,4 +33,12 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
       customerName={source?.customerName}
     />
   )
+}
+
+/** The tax percent of the newest cached invoice, as the text of its field. */
+function useLatestTaxPercent(): string {
+  const businessId = useBusiness().id
+  const view = useCollectionView(businessId, invoiceCollection)
+  const [latestInvoice] = selectPage(view, invoicesQuery({ businessId })).records
+  return latestInvoice?.taxPercent ? String(latestInvoice.taxPercent) : ''
 }

@@ -21,7 +21,7 @@ import { LiveTotalsCard } from './LiveTotalsCard'
 
 const DUE_DATE_PRESETS: DayPreset[] = [
   { label: 'Today', daysFromToday: 0 },
-  ...[7, 14, 30, 60].map((daysFromToday) => ({ label: `${daysFromToday} days`, daysFromToday })),
+  ...[7, 14, 30].map((daysFromToday) => ({ label: `${daysFromToday} days`, daysFromToday })),
 ]
 
 interface InvoiceFormProps {

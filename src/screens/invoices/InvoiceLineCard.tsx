@@ -6,6 +6,7 @@ import { sumLines } from '../../../domain/values/lines'
 import { formatDecimalAmount, formatMoney } from '../../../domain/values/money'
 import { Card } from '../../components/Card'
 import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
+import { WRAPPING_LINE } from '../../components/form/wrappingLine'
 import { IconButton } from '../../components/IconButton'
 import { Row, Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
@@ -46,6 +47,7 @@ export function InvoiceLineCard({ control, index, onRemove }: InvoiceLineCardPro
         name={`lines.${index}.name`}
         label="Description"
         aria-label={`${title} description`}
+        {...WRAPPING_LINE}
       />
       <Row gap="md" style={styles.amounts}>
         <Stack style={styles.quantity}>

@@ -1,5 +1,4 @@
 import type { Invoice, InvoiceStatus } from '../../../domain/invoices/records'
-import { UNPAID_STATUSES } from '../../../domain/invoices/status'
 import { formatCount } from '../../../domain/values/text'
 import { DAY_MS } from '../../../domain/values/time'
 import { formatDay } from '../../../domain/values/timeFormat'
@@ -20,8 +19,9 @@ export function getInvoiceTitle({ number }: Invoice): string {
 /** When the invoice was paid, or else how it stands to its due date. */
 export function describeInvoiceDate({ status, dueDate, paidDate }: Invoice, today: string): string {
   if (paidDate !== null) return `Paid ${formatDay(paidDate)}`
-  if (status === 'void') return 'Nothing is due'
+  if (status === 'void' || status === 'paid') return 'Nothing is due'
+  if (status === 'draft') return `Due ${formatDay(dueDate)}`
   if (dueDate === today) return 'Due today'
-  if (dueDate > today || !UNPAID_STATUSES.includes(status)) return `Due ${formatDay(dueDate)}`
-  return `${formatCount((Date.parse(today) - Date.parse(dueDate)) / DAY_MS, 'day')} overdue`
+  const days = formatCount(Math.abs(Date.parse(dueDate) - Date.parse(today)) / DAY_MS, 'day')
+  return dueDate > today ? `Due in ${days}` : `${days} overdue`
 }
