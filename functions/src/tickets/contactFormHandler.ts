@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { customerSchema } from '../../../domain/members/customer'
-import { ticketCollection, ticketMessageCollection } from '../../../domain/tickets/records'
+import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { ticketCollection } from '../../../domain/tickets/records'
 import {
   createTextSchema,
   MAX_BODY_LENGTH,
@@ -12,6 +13,14 @@ import { normalizeLabel, sourceIdSchema } from '../storefronts/eventFields'
 import { defineStorefrontEventHandler } from '../webhooks/storefrontSource'
 import { openTicket } from './openTicket'
 
+/** It outlives the ticket, so that a redelivered event does not bring a deleted one back. */
+const contactFormReceiptCollection = defineCollection({
+  name: 'contactFormReceipts',
+  noun: 'ticket',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({ ticketId: z.string() }),
+})
+
 export const contactFormHandler = defineStorefrontEventHandler({
   type: 'ticket',
   schema: z.object({
@@ -22,8 +31,8 @@ export const contactFormHandler = defineStorefrontEventHandler({
   }),
   async ingest({ id: sourceId, customer, subject, body }, transaction) {
     const id = deriveId(transaction.businessId, 'contactForm', sourceId)
-    const storedMessage = await transaction.load(ticketMessageCollection, id)
-    if (storedMessage) return { collection: ticketCollection.name, id: storedMessage.ticketId }
+    const receipt = await transaction.load(contactFormReceiptCollection, id)
+    if (receipt) return { collection: ticketCollection.name, id: receipt.ticketId }
 
     const ticket = await openTicket(transaction, {
       id,
@@ -41,6 +50,7 @@ export const contactFormHandler = defineStorefrontEventHandler({
         attachmentIds: [],
       },
     })
+    transaction.create(contactFormReceiptCollection, id, { ticketId: ticket.id })
     return { collection: ticketCollection.name, id: ticket.id }
   },
 })
