@@ -20,6 +20,7 @@ import { confirmPassword } from '../../services/accounts'
 import { showSuccess } from '../../services/notices'
 import { useBusinesses } from '../../store/hooks/useBusinesses'
 import { useSignedInUser } from '../../store/hooks/useSession'
+import { useOpenBusiness } from '../businesses/useOpenBusiness'
 
 const confirmationSchema = z.object({ password: currentPasswordSchema })
 
@@ -41,13 +42,19 @@ export function AccountDeletionScreen(): ReactElement {
 }
 
 function OwnedBusinesses({ businesses }: { businesses: Business[] }): ReactElement {
+  const { openBusiness } = useOpenBusiness()
   return (
     <>
       <Banner tone="amber" message="You cannot delete your account while you own a business." />
       <Section title="You own">
         <ListGroup>
           {businesses.map(({ id, name }) => (
-            <ListItem key={id} title={name} leading={<Avatar name={name} />} />
+            <ListItem
+              key={id}
+              title={name}
+              leading={<Avatar name={name} />}
+              onPress={() => openBusiness(id)}
+            />
           ))}
         </ListGroup>
       </Section>

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { Avatar } from '../../components/Avatar'
 import { Button, type ButtonProps } from '../../components/Button'
@@ -8,7 +8,6 @@ import { Stack } from '../../components/Stack'
 import { Touchable } from '../../components/Touchable'
 import { useRefreshControl } from '../../components/useRefreshControl'
 import type { ScreenProps } from '../../navigation/routes'
-import { BusinessContext } from '../../store/hooks/useBusiness'
 import { useBusinesses } from '../../store/hooks/useBusinesses'
 import { useIsOnline, useSignedInUser } from '../../store/hooks/useSession'
 import { createMembershipsQuery } from '../../store/session/watchMemberships'
@@ -20,6 +19,7 @@ import { VerificationCard } from '../accounts/VerificationCard'
 import { ReceivedInviteCard } from '../staff/ReceivedInviteCard'
 import { useReceivedInvites } from '../staff/useInvites'
 import { BusinessCard } from './BusinessCard'
+import { useOpenBusiness } from './useOpenBusiness'
 
 /** In screen heights. Each mounted card listens for its business's unread messages. */
 const RENDER_WINDOW_SIZE = 3
@@ -27,7 +27,7 @@ const RENDER_WINDOW_SIZE = 3
 export function BusinessPickerScreen({ navigation }: ScreenProps<'BusinessPicker'>): ReactElement {
   const { account, session } = useSignedInUser()
   const { businesses, isLoaded } = useBusinesses()
-  const openBusinessId = useContext(BusinessContext)?.business.id
+  const { openBusinessId, openBusiness } = useOpenBusiness()
   const displayName = useDisplayName()
   const waitingStatus = useIsOnline() ? 'loading' : 'offline'
   const { hasVerifiedToken, checkVerification } = useEmailVerification()
@@ -40,11 +40,7 @@ export function BusinessPickerScreen({ navigation }: ScreenProps<'BusinessPicker
   }
   const refreshControl = useRefreshControl(refresh)
 
-  function openBusiness(businessId: string): void {
-    if (businessId === openBusinessId) navigation.goBack()
-    else session.selectBusiness(businessId)
-  }
-
+  const isEmpty = businesses.length === 0 && invites.length === 0
   const createAction: ButtonProps = {
     label: 'Create a business',
     icon: 'add',
@@ -73,19 +69,19 @@ export function BusinessPickerScreen({ navigation }: ScreenProps<'BusinessPicker
         )}
         ListHeaderComponent={notices.length > 0 ? <Stack>{notices}</Stack> : null}
         ListEmptyComponent={
-          <ListPlaceholder
-            list={{ status: isLoaded ? 'ready' : waitingStatus, refresh }}
-            empty={{
-              icon: 'storefront-outline',
-              title: 'No business yet',
-              explanation: `Create your own, or ask an owner to invite ${account.email}.`,
-              action: createAction,
-            }}
-          />
+          isEmpty ? (
+            <ListPlaceholder
+              list={{ status: isLoaded ? 'ready' : waitingStatus, refresh }}
+              empty={{
+                icon: 'storefront-outline',
+                title: 'No business yet',
+                explanation: `Create your own, or ask an owner to invite ${account.email}.`,
+                action: createAction,
+              }}
+            />
+          ) : null
         }
-        ListFooterComponent={
-          businesses.length > 0 ? <Button variant="secondary" {...createAction} /> : null
-        }
+        ListFooterComponent={isEmpty ? null : <Button variant="secondary" {...createAction} />}
         windowSize={RENDER_WINDOW_SIZE}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { removeConnection } from '../../../domain/connections/commands'
 import type { Connection } from '../../../domain/connections/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { DetailRow } from '../../components/DetailRow'
+import { EmptyState } from '../../components/EmptyState'
 import { Screen } from '../../components/Screen'
 import { ScrollContent } from '../../components/ScrollContent'
 import { Section } from '../../components/Section'
@@ -19,15 +19,30 @@ import { formatSetting, SETTING_FIELDS } from './settingFields'
 import { SetupSection } from './SetupSection'
 import { WebhookAddressSection } from './WebhookAddressSection'
 
-export function ConnectionDetailScreen({ route }: ScreenProps<'ConnectionDetail'>): ReactElement {
+export function ConnectionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ConnectionDetail'>): ReactElement {
   const { kind } = route.params
   const { label } = CONNECTION_KINDS[kind]
   return (
     <ConnectionsLoader title={label}>
       {(connections) => {
         const connection = connections.get(kind)
-        if (!connection) return <AbsentRecordScreen title={label} status="missing" />
-        return <ConnectionDetail connection={connection} />
+        if (connection) return <ConnectionDetail connection={connection} />
+        return (
+          <Screen title={label}>
+            <EmptyState
+              icon="link-outline"
+              title="Not connected"
+              explanation="This connection has been removed."
+              action={{
+                label: 'Set up again',
+                onPress: () => navigation.navigate('ConnectionEditor', { kind }),
+              }}
+            />
+          </Screen>
+        )
       }}
     </ConnectionsLoader>
   )
@@ -37,7 +52,7 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
   const navigation = useAppNavigation()
   const session = useSession()
   const { businessId, kind } = connection
-  const { label, hasAddress } = CONNECTION_KINDS[kind]
+  const { label, isWebhook } = CONNECTION_KINDS[kind]
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -55,7 +70,7 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
     <Screen title={label}>
       <ScrollContent>
         <ConnectionStatusCard connection={connection} />
-        {hasAddress && <WebhookAddressSection kind={kind} />}
+        {(isWebhook || kind === 'sms') && <WebhookAddressSection kind={kind} />}
         <Section title="Settings">
           <Card>
             {SETTING_FIELDS[kind].map((field) => (
@@ -67,7 +82,7 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
             ))}
             <Button
               variant="secondary"
-              label={hasAddress ? 'Replace secret' : 'Edit settings'}
+              label={isWebhook ? 'Replace secret' : 'Edit settings'}
               onPress={() => navigation.navigate('ConnectionEditor', { kind })}
             />
           </Card>

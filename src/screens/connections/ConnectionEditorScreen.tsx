@@ -40,7 +40,7 @@ function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
   const navigation = useAppNavigation()
   const session = useSession()
   const businessId = useBusiness().id
-  const { label, hasAddress } = CONNECTION_KINDS[kind]
+  const { label, isWebhook } = CONNECTION_KINDS[kind]
   const [connection] = useState(props.connection)
   const [initialValues] = useState(() => createConnectionFormValues(kind, connection))
   const form = useValidatedForm(createConnectionFormSchema(kind, connection), initialValues)
@@ -79,17 +79,17 @@ function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
       actions={<Button variant="plain" label="Save" onPress={saveSettings} />}
     >
       <ScrollContent>
-        {hasAddress && connection && (
+        {isWebhook && connection && (
           <Banner tone="amber" message="The current secret stops working when you save." />
         )}
         {!connection && <SetupSection kind={kind} />}
-        {hasAddress && <WebhookAddressSection kind={kind} />}
+        {isWebhook && <WebhookAddressSection kind={kind} />}
         {SETTING_FIELDS[kind].map((field) => (
           <SettingInput
             key={field.name}
             control={form.control}
             field={field}
-            hasStoredSecret={connection !== undefined && !hasAddress}
+            hasStoredSecret={connection !== undefined && !isWebhook}
             onCopySecret={copySecret}
           />
         ))}

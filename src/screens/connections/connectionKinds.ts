@@ -7,65 +7,65 @@ interface ConnectionKindDetails {
   summary: string
   icon: IconName
   tone: Tone
-  /** Whether the owner enters Tilldesk's webhook address in the other system. */
-  hasAddress: boolean
+  /** Whether it only receives, so that its one setting is the secret of its webhook. */
+  isWebhook: boolean
 }
 
 export const CONNECTION_KINDS: Record<ConnectionKind, ConnectionKindDetails> = {
   shopify: {
     label: 'Shopify',
-    summary: 'Orders, refunds, customers and checkouts',
+    summary: 'Orders, carts and customers',
     icon: 'bag-handle',
     tone: 'green',
-    hasAddress: true,
+    isWebhook: true,
   },
   woocommerce: {
     label: 'WooCommerce',
-    summary: 'Orders, refunds and customers',
+    summary: 'Orders and customers',
     icon: 'cart',
     tone: 'purple',
-    hasAddress: true,
+    isWebhook: true,
   },
   storefront: {
     label: 'Custom storefront',
-    summary: 'Orders, carts and messages from your own site',
+    summary: 'Events from your own site',
     icon: 'code-slash',
     tone: 'amber',
-    hasAddress: true,
+    isWebhook: true,
   },
   smtp: {
     label: 'Outgoing mail',
-    summary: 'Send replies, invoices and invites by SMTP',
+    summary: 'Send through SMTP',
     icon: 'paper-plane',
     tone: 'blue',
-    hasAddress: false,
+    isWebhook: false,
   },
   imap: {
     label: 'Incoming mail',
-    summary: 'Fetch mail from your mailbox by IMAP',
+    summary: 'Fetch through IMAP',
     icon: 'mail',
     tone: 'blue',
-    hasAddress: false,
+    isWebhook: false,
   },
   email: {
     label: 'Mail webhook',
-    summary: 'Receive mail that your server posts, instead of IMAP',
+    summary: 'Receive without IMAP',
     icon: 'git-network',
     tone: 'blue',
-    hasAddress: true,
+    isWebhook: true,
   },
   sms: {
     label: 'SMS gateway',
-    summary: 'Send and receive texts through your Android phone',
+    summary: 'Text from your own number',
     icon: 'chatbox-ellipses',
     tone: 'green',
-    hasAddress: false,
+    isWebhook: false,
   },
   ai: {
     label: 'AI model',
-    summary: 'Drafts, summaries and the daily digest',
+    summary: 'Drafts and summaries',
     icon: 'sparkles',
     tone: 'purple',
-    hasAddress: false,
+    isWebhook: false,
   },
 }

@@ -8,5 +8,5 @@ export function getStatusBadge({ kind, lastSuccessAt, lastErrorAt }: Connection)
     return { label: 'Error', tone: 'red' }
   }
   if (lastSuccessAt !== null) return { label: 'Working', tone: 'green' }
-  return { label: CONNECTION_KINDS[kind].hasAddress ? 'No data yet' : 'Not tested', tone: 'amber' }
+  return { label: CONNECTION_KINDS[kind].isWebhook ? 'No data yet' : 'Not tested', tone: 'amber' }
 }

@@ -20,7 +20,7 @@ export const SECURITY_OPTIONS: Option<string>[] = [
 const GENERATED_SECRET: SettingField = { name: 'secret', label: 'Secret', isGenerated: true }
 const HOST: SettingField = { name: 'host', label: 'Server', inputMode: 'url' }
 const PORT: SettingField = { name: 'port', label: 'Port', inputMode: 'numeric' }
-const SECURITY: SettingField = { name: 'security', label: 'Encryption' }
+const SECURITY: SettingField = { name: 'security', label: 'Security' }
 const BASE_URL: SettingField = { name: 'baseUrl', label: 'Server address', inputMode: 'url' }
 const LOGIN: SettingField[] = [
   { name: 'username', label: 'Username', inputMode: 'email' },

@@ -18,7 +18,7 @@ export const SETUP_STEPS: Record<ConnectionKind, string[]> = {
     'It signs each request: the X-Tilldesk-Signature header holds the base64 HMAC-SHA256 of the body, keyed with the secret.',
   ],
   smtp: [
-    'Look up the SMTP server, port and encryption in your mail provider’s help pages.',
+    'Look up the SMTP server, port and security setting in your mail provider’s help pages.',
     'Use a login that may send from your sender addresses. With two-step verification, create an app password for it.',
     'Save, then tap Test connection.',
   ],

@@ -31,6 +31,7 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Sender addresses', 'at-outline', 'SenderAddresses', 'manageBusiness'],
   ['Invoice details', 'document-text-outline', 'SellerDetails', 'manageBusiness'],
   ['Connections', 'link-outline', 'Connections', 'manageConnections'],
+  ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],
   ['Import members', 'cloud-upload-outline', 'MemberImport', 'transferData'],
   ['Export data', 'download-outline', 'DataExport', 'transferData'],
 ]

@@ -42,7 +42,7 @@ export function InviteEditorScreen({ navigation }: ScreenProps<'InviteEditor'>):
         control={control}
         name="email"
         label="Email"
-        hint={`They sign in to Tilldesk with this address and accept within ${INVITE_LIFETIME_DAYS} days.`}
+        hint={`They sign in with this address and accept within ${INVITE_LIFETIME_DAYS} days.`}
         icon="mail-outline"
         autoFocus
       />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { ActivityIndicator } from 'react-native'
 import { removeStaff, transferOwnership } from '../../../domain/staff/commands'
 import type { Membership } from '../../../domain/staff/records'
 import { ActionSheet } from '../../components/ActionSheet'
@@ -7,10 +8,12 @@ import { Badge } from '../../components/Badge'
 import { Icon } from '../../components/Icon'
 import { ListItem } from '../../components/ListItem'
 import { Row } from '../../components/Stack'
+import { useAsyncPress } from '../../components/useAsyncPress'
 import { useDisclosure } from '../../components/useDisclosure'
 import { confirmAction, showSuccess } from '../../services/notices'
 import { usePermission } from '../../store/hooks/useBusiness'
 import { useSession } from '../../store/hooks/useSession'
+import { colors } from '../../theme'
 import { ROLE_BADGES } from './roleBadges'
 
 interface StaffItemProps {
@@ -47,6 +50,10 @@ export function StaffItem({ membership }: StaffItemProps): ReactElement {
     showSuccess(`${displayName} has been removed`)
   }
 
+  const transfer = useAsyncPress(confirmTransfer)
+  const removal = useAsyncPress(confirmRemoval)
+  const isBusy = transfer.isBusy || removal.isBusy
+
   return (
     <>
       <ListItem
@@ -56,7 +63,8 @@ export function StaffItem({ membership }: StaffItemProps): ReactElement {
         trailing={
           <Row>
             <Badge {...ROLE_BADGES[role]} />
-            {hasMenu && <Icon name="ellipsis-horizontal" />}
+            {isBusy && <ActivityIndicator color={colors.secondaryText} />}
+            {hasMenu && !isBusy && <Icon name="ellipsis-horizontal" />}
           </Row>
         }
         onPress={hasMenu ? menu.onOpen : undefined}
@@ -65,12 +73,12 @@ export function StaffItem({ membership }: StaffItemProps): ReactElement {
         {...menu}
         title={displayName}
         actions={[
-          { label: 'Make owner', icon: 'key-outline', onPress: confirmTransfer },
+          { label: 'Make owner', icon: 'key-outline', onPress: transfer.handlePress },
           {
             label: 'Remove from the team',
             icon: 'person-remove-outline',
             isDestructive: true,
-            onPress: confirmRemoval,
+            onPress: removal.handlePress,
           },
         ]}
       />
