@@ -138,6 +138,15 @@ it('keeps the whole of a body past Firestore’s limit', async () => {
   expect(await readBody(message, 'text')).toHaveLength(540_003)
 })
 
+it('keeps HTML that is too long to show as a file', async () => {
+  const message = await receiveMail(business, { html: 'A line of text.\n'.repeat(200_000) })
+
+  expect(await readStoredRecord(attachmentCollection, message.attachmentIds[0])).toMatchObject({
+    fileName: 'Whole message.html',
+    sizeBytes: 3_200_000,
+  })
+})
+
 it('stores a mail once when it is delivered five times at once', async () => {
   const source = await buildTestMail({ to: SUPPORT_ADDRESS })
 
@@ -163,6 +172,7 @@ it.each([
   ['a wrong signature', 401, 'Subject: Hi\n\nHi', { secret: 'wrong-secret' }],
   ['an empty body', 400, '', {}],
   ['a body that is not a mail', 400, '{"from":"ana@example.com"}', {}],
+  ['lines that end in CR alone', 400, 'From: ana@example.com\r\rHi', {}],
   ['a body over 30 MiB', 413, Buffer.alloc(30 * 1024 * 1024 + 1), {}],
 ])('answers %s with %i', async (_, expectedStatus, source, options) => {
   expect((await sendWebhook(business.id, 'email', source, options)).status).toBe(expectedStatus)

@@ -100,7 +100,7 @@ describe('the outgoing mail', () => {
   })
 })
 
-describe('a fault', () => {
+describe('delivery', () => {
   it('delays the mail while the server is down, and sends it once when it is back', async () => {
     await smtp.stop()
     const message = await sendTestMail(business, 'sendEmail', {})
@@ -139,7 +139,7 @@ describe('a fault', () => {
     })
   })
 
-  it('is retried only for the recipient that was refused', async () => {
+  it('retries only for the recipient that was refused', async () => {
     smtp.refusedRecipients = ['bob@example.com']
     const message = await deliverEmail({ cc: ['bob@example.com'] })
     smtp.refusedRecipients = []
@@ -151,7 +151,7 @@ describe('a fault', () => {
     ])
   })
 
-  it('after the server received the mail is not retried automatically', async () => {
+  it('does not retry a mail that the server received but did not confirm', async () => {
     smtp.dropsConfirmation = true
 
     expect(await deliverEmail()).toMatchObject({
@@ -161,7 +161,7 @@ describe('a fault', () => {
     })
   })
 
-  it('is required for a retry', async () => {
+  it('refuses to retry a mail that was sent', async () => {
     await expect(retryDelivery(await deliverEmail())).rejects.toMatchObject({
       code: 'failed-precondition',
     })

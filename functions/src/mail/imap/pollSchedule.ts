@@ -12,8 +12,8 @@ import { openImapCursor } from './imapCursor'
 import { connectionsOfKindQuery } from './queries'
 import { syncMailbox } from './syncMailbox'
 
-/** A slow server occupies one of these slots, and the other mailboxes go on. */
-const CONCURRENT_MAILBOX_COUNT = 8
+/** A slow server occupies only one of these slots. That many of the largest mails fit in 1 GiB. */
+const CONCURRENT_MAILBOX_COUNT = 6
 
 export const pollSchedule: Schedule = {
   name: 'pollMailboxes',

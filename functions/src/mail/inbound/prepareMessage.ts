@@ -2,7 +2,7 @@ import { isImageMime } from '../../../../domain/attachments/fileMetadata'
 import type { MailMessageFields } from '../../../../domain/mail/outgoingMail'
 import { truncateText } from '../../../../domain/values/text'
 import type { IncomingFile } from '../../attachments/storeAttachment'
-import { extractReplyText } from '../parsing/mailText'
+import { extractReplyText, MAX_HTML_LENGTH } from '../parsing/mailText'
 import type { InboundMail } from '../parsing/parseMail'
 import { sanitizeMailHtml } from '../parsing/sanitizeMailHtml'
 
@@ -37,7 +37,12 @@ export async function prepareMessage(
     else attachmentIds.push(id)
   }
 
-  const html = mail.html && (await sanitizeMailHtml(mail.html, inlineIdsByContentId))
+  const shownHtml = mail.html.slice(0, MAX_HTML_LENGTH)
+  const html = shownHtml && (await sanitizeMailHtml(shownHtml, inlineIdsByContentId))
+  if (shownHtml !== mail.html) {
+    attachmentIds.push(addFile('Whole message.html', 'text/html', Buffer.from(mail.html)))
+  }
+
   const body = truncateText(mail.text, MAX_STORED_BODY_LENGTH)
   const fullBodyAttachmentId =
     body === mail.text ? null : addFile('Whole message.txt', 'text/plain', Buffer.from(mail.text))

@@ -1,20 +1,29 @@
 import { runInNewContext } from 'node:vm'
 import type { ParsedMail } from 'mailparser'
+import { getHeader } from './headers'
 
+/** Only this much HTML is converted and sanitised, which bounds their time and memory. */
+export const MAX_HTML_LENGTH = 3_000_000
 const MAX_HTML_DEPTH = 200
+const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6']
 const REPLY_PARSER_TIMEOUT_MS = 2000
 
 /** The whole text of the mail, converted from its HTML if it has no text part. */
-export async function extractText({ text = '', html }: ParsedMail): Promise<string> {
-  if (text.trim() !== '' || !html) return text.trim()
+export async function extractText(mail: ParsedMail): Promise<string> {
+  const text = (mail.text ?? '').trim()
+  // mailparser converts such a mail itself, but wraps its lines and prints each image's URL.
+  const isOnlyHtml = /^text\/html/i.test(getHeader(mail, 'Content-Type') ?? '')
+  if (!mail.html || (text !== '' && !isOnlyHtml)) return text
   const { convert } = await import('html-to-text')
-  return convert(html, {
+  return convert(mail.html.slice(0, MAX_HTML_LENGTH), {
     wordwrap: false,
-    limits: { maxDepth: MAX_HTML_DEPTH, maxInputLength: html.length },
+    limits: { maxDepth: MAX_HTML_DEPTH },
     selectors: [
       { selector: 'img', format: 'skip' },
-      { selector: 'tr', format: 'block' },
+      { selector: 'td', format: 'block' },
+      { selector: 'th', format: 'block' },
       { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+      ...HEADING_TAGS.map((selector) => ({ selector, options: { uppercase: false } })),
     ],
   }).trim()
 }

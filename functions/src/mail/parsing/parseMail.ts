@@ -12,7 +12,7 @@ import { ORIGIN_HEADER } from '../ownHeaders'
 import { limitReferences } from '../threadKeys'
 import { classifyMail } from './classifyMail'
 import { getHeader, listAddresses, listMailboxes, listMessageIds, type Mailbox } from './headers'
-import { extractText } from './mailText'
+import { extractText, MAX_HTML_LENGTH } from './mailText'
 import { parseBounce, type Bounce } from './parseBounce'
 
 const IDENTIFYING_HEADERS = ['from', 'to', 'subject', 'date', 'message-id']
@@ -65,10 +65,15 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
 }
 
 async function parseMime(source: Buffer): Promise<ParsedMail> {
+  // mailparser would take all of such a mail for one header.
+  if (!source.includes('\n') && source.includes('\r')) {
+    throw new Refusal('invalid-argument', 'body: Expected lines that end in CRLF or LF (received CR)')
+  }
   const { simpleParser } = await import('mailparser')
   const mail = await simpleParser(source, {
     keepCidLinks: true,
     skipTextToHtml: true,
+    maxHtmlLengthToParse: MAX_HTML_LENGTH,
     checksumAlgo: 'sha256',
   }).catch(() => {
     throw new Refusal('invalid-argument', 'body: The MIME structure could not be parsed')
@@ -90,7 +95,7 @@ function createFingerprint(mail: ParsedMail, text: string): string {
     mail.attachments.map(getContentKey),
   ]
   const hash = createHash('sha256').update(JSON.stringify(identity))
-  return hash.update(text.replaceAll('\r', '')).digest('hex')
+  return hash.update((text || mail.html || '').replaceAll('\r', '')).digest('hex')
 }
 
 /** A route may change the line endings of a part that is not in base64. */
