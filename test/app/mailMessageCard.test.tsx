@@ -65,6 +65,15 @@ it('opens a link of an HTML mail outside the app', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com')
 })
 
+it('opens a web address in the text', async () => {
+  Linking.openURL.mockResolvedValue(true)
+  await openMail({ text: 'See https://example.com/photo.' })
+
+  await pressControl('https://example.com/photo', 'link')
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/photo')
+})
+
 it('shows the end of an oversized body on request', async () => {
   await openMail({ text: `${'A line of a log.\n'.repeat(10_000)}The <last> line` })
 

@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
       await row.hover({ position: { x: 270, y: 40 } })
       const { y = 0 } = (await row.boundingBox()) ?? {}
       await page.mouse.down()
-      await page.mouse.move(40, y + 40, { steps: 10 })
+      await page.mouse.move(40, y + 40, { steps: 4 })
       await page.mouse.up()
     },
   },

@@ -28,7 +28,7 @@ export function EmailReplyScreen({ route }: ScreenProps<'EmailReply'>): ReactEle
   return (
     <ReplyComposer
       title={title}
-      draftKey={getReplyDraftKey(threadId)}
+      draftKey={getReplyDraftKey(threadId, isToAll)}
       initialValues={{ from, to, cc: isToAll ? cc : [] }}
       customerName={isToContact ? thread.contactName : message.fromName}
       thread={messages}

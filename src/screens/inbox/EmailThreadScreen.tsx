@@ -4,6 +4,7 @@ import { formatThreadSubject } from '../../../domain/inbox/labels'
 import { emailMessagesQuery } from '../../../domain/inbox/queries'
 import { emailThreadCollection, type EmailMessage } from '../../../domain/inbox/records'
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
+import { Divider } from '../../components/Divider'
 import type { EmptyStateProps } from '../../components/EmptyState'
 import { RecordList } from '../../components/RecordList'
 import { Screen } from '../../components/Screen'
@@ -44,9 +45,10 @@ export function EmailThreadScreen({ route }: ScreenProps<'EmailThread'>): ReactE
       title={INBOX_FILTERS[thread.folder].label}
       actions={<ThreadHeaderActions thread={thread} />}
     >
-      <Text role="heading" variant="title" numberOfLines={3} selectable style={styles.subject}>
+      <Text role="heading" variant="subheading" numberOfLines={3} selectable style={styles.subject}>
         {formatThreadSubject(thread)}
       </Text>
+      <Divider />
       <RecordList
         list={messages}
         renderRow={renderMessage}
@@ -60,10 +62,5 @@ export function EmailThreadScreen({ route }: ScreenProps<'EmailThread'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  subject: {
-    flexShrink: 0,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
+  subject: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 })

@@ -13,13 +13,21 @@ interface ReplyBarProps {
 
 export function ReplyBar({ message }: ReplyBarProps): ReactElement {
   const { reply, replyAll, forward } = useReplyActions(message)
-  const hasDraft = useHasDraft(getReplyDraftKey(message.threadId))
+  const hasDraft = useHasDraft(getReplyDraftKey(message.threadId, false))
+  const hasDraftToAll = useHasDraft(getReplyDraftKey(message.threadId, true))
   // Three buttons fit a narrow phone only without their icons.
   const layout = { isFlexible: true, ...(replyAll && { icon: undefined }) }
   return (
     <Row isWrapping style={styles.bar}>
       <Button variant="secondary" {...forward} {...layout} />
-      {replyAll && <Button variant="secondary" {...replyAll} {...layout} />}
+      {replyAll && (
+        <Button
+          variant="secondary"
+          {...replyAll}
+          {...layout}
+          label={hasDraftToAll ? 'Finish reply all' : replyAll.label}
+        />
+      )}
       <Button {...reply} {...layout} label={hasDraft ? 'Finish reply' : reply.label} />
     </Row>
   )

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { formatThreadSubject } from '../../../domain/inbox/labels'
@@ -20,6 +20,10 @@ interface SwipeActionsProps {
 export function SwipeActions({ thread, isEnabled, children }: SwipeActionsProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null)
   const { mark, move, remove } = useThreadActions([thread])
+
+  useEffect(() => {
+    if (!isEnabled) swipeable.current?.close()
+  }, [isEnabled])
 
   function renderAction({ label, icon, onPress }: ThreadAction, tone: Tone): ReactElement {
     return (

@@ -11,8 +11,8 @@ interface ReplyActions {
   forward: SheetAction
 }
 
-export function getReplyDraftKey(threadId: string): string {
-  return `emailReply/${threadId}`
+export function getReplyDraftKey(threadId: string, isToAll: boolean): string {
+  return `emailReply/${threadId}/${isToAll ? 'all' : 'sender'}`
 }
 
 export function useReplyActions(message: EmailMessage): ReplyActions {

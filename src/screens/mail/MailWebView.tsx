@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react'
-import { Linking, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { WebView } from 'react-native-webview'
 import type { MailBodyRequest } from '../../../domain/mail/commands'
 import { Banner } from '../../components/Banner'
-import { showWarning } from '../../services/notices'
 import { colors, spacing } from '../../theme'
 import { createMailDocument, hasRemoteImages } from './mailDocument'
+import { openLink } from './openLink'
 
 interface MailWebViewProps {
   body: string
@@ -48,9 +48,7 @@ export function MailWebView({ body, format }: MailWebViewProps): ReactElement {
 
 /** Opens a link in another app, and returns whether the WebView may load `url` itself. */
 function handleNavigation({ url }: { url: string }): boolean {
-  if (/^(https?|mailto|tel):/i.test(url)) {
-    Linking.openURL(url).catch(() => showWarning('No app on this phone can open that link.'))
-  }
+  openLink(url)
   return url === 'about:blank'
 }
 

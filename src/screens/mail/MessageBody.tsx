@@ -3,8 +3,8 @@ import type { MailBodyRequest } from '../../../domain/mail/commands'
 import { getMessageLink, type ThreadMessage } from '../../../domain/mail/threadMessage'
 import { collapseWhitespace, truncateText } from '../../../domain/values/text'
 import { Chip, ChipGroup } from '../../components/Chip'
-import { Text } from '../../components/Text'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { LinkedText } from './LinkedText'
 
 const MAX_COLLAPSED_LENGTH = 2000
 
@@ -29,11 +29,7 @@ export function MessageBody({ message }: MessageBodyProps): ReactElement {
 
   return (
     <>
-      {text !== '' && (
-        <Text variant="paragraph" selectable>
-          {text}
-        </Text>
-      )}
+      {text !== '' && <LinkedText text={text} />}
       {(canExpand || hasHtml) && (
         <ChipGroup>
           {isTruncated && (

@@ -5,7 +5,7 @@ import { Avatar } from '../../components/Avatar'
 import { Badge, type BadgeProps } from '../../components/Badge'
 import { Row, Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
-import { useStaff } from '../../store/hooks/useBusiness'
+import { useStaffNames } from '../../components/useStaffNames'
 import { KIND_BADGES } from './kindBadges'
 import { MessageAddresses } from './MessageAddresses'
 
@@ -17,11 +17,11 @@ interface MessageHeaderProps {
 }
 
 export function MessageHeader({ message, action }: MessageHeaderProps): ReactElement {
-  const author = useStaff().find(({ userId }) => userId === message.authorId)
+  const getStaffName = useStaffNames()
   const senderName =
-    message.direction === 'in'
+    message.authorId === null
       ? message.fromName || message.from || 'Unknown sender'
-      : (author?.displayName ?? 'Former colleague')
+      : getStaffName(message.authorId)
   const badge = message.direction === 'note' ? NOTE_BADGE : KIND_BADGES[message.kind]
   return (
     <Stack gap="sm">

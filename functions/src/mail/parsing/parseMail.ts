@@ -67,7 +67,10 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
 async function parseMime(source: Buffer): Promise<ParsedMail> {
   // mailparser would take all of such a mail for one header.
   if (!source.includes('\n') && source.includes('\r')) {
-    throw new Refusal('invalid-argument', 'body: Expected lines that end in CRLF or LF (received CR)')
+    throw new Refusal(
+      'invalid-argument',
+      'body: Expected lines that end in CRLF or LF (received CR)',
+    )
   }
   const { simpleParser } = await import('mailparser')
   const mail = await simpleParser(source, {
