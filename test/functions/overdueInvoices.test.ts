@@ -3,12 +3,7 @@ import { insertStoredRecords, listStoredRecords } from '../../dev/client/databas
 import { invoiceCollection } from '../../domain/invoices/records'
 import { createTestBusiness } from '../support/builders'
 import { buildInvoice, getRelativeDay } from '../support/invoices'
-
-/** A time zone in which it is about noon, so that no day ends during a test. */
-function getMiddayTimeZone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`
-}
+import { getMiddayTimeZone } from '../support/middayTimeZone'
 
 async function createBusinessWithInvoices(timeZone, invoiceFields) {
   const { id: businessId } = await createTestBusiness({ timeZone })

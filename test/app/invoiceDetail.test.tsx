@@ -1,0 +1,105 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { updateStoredRecord } from '../../dev/client/database'
+import { waitUntil } from '../../dev/waitUntil'
+import { invoiceCollection } from '../../domain/invoices/records'
+import { shareFile } from '../../src/services/shareFile'
+import { createTestAgent, createTestBusiness } from '../support/builders'
+import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { createTestInvoice, readInvoice, waitForInvoice } from '../support/invoices'
+import { launchIntoInvoice } from '../support/invoiceScreens'
+
+jest.mock('../../src/services/shareFile', () => ({ shareFile: jest.fn() }))
+
+let business
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+})
+
+it('shows an invoice that was sent offline as sending, and then as sent', async () => {
+  await createTestInvoice(business)
+  const phone = await launchIntoInvoice(business.owner)
+  await phone.goOffline()
+
+  await pressControl('Send invoice')
+  await answerAlert('Send')
+  await screen.findByText(/^Sending to customer-/)
+  await phone.goOnline()
+
+  expect(await screen.findByText(/^Invoice sent to customer-/)).toBeOnTheScreen()
+})
+
+it('shows why a mail failed, and sends it on Retry', async () => {
+  const invoiceId = await createTestInvoice(business, { status: 'sent' })
+  const failure = { status: 'failed', recipient: 'typo@example.com', error: 'No such mailbox.' }
+  await updateStoredRecord(invoiceCollection, invoiceId, {
+    delivery: { kind: 'invoice', date: '2027-01-01', ...failure },
+  })
+  await launchIntoInvoice(business.owner)
+  await screen.findByText('Invoice not sent to typo@example.com. No such mailbox.')
+
+  await pressControl('Retry')
+
+  expect(await screen.findByText(/^Invoice sent to customer-/)).toBeOnTheScreen()
+})
+
+it('offers no edit, void or delete once an overdue invoice is marked as paid', async () => {
+  const invoiceId = await createTestInvoice(business, { status: 'sent', dueDate: '2020-01-01' })
+  await launchIntoInvoice(business.owner)
+
+  await pressControl('Mark as paid')
+  await answerAlert('Mark as paid')
+
+  await waitForInvoice(invoiceId, ({ status }) => status === 'paid')
+  expect(screen.queryAllByRole('button', { name: /^(Edit|Void|Delete) invoice$/ })).toEqual([])
+})
+
+it('lets an agent void an invoice, but not delete it', async () => {
+  const invoiceId = await createTestInvoice(business)
+  await launchIntoInvoice(await createTestAgent(business))
+
+  await pressControl('Void invoice')
+  await answerAlert('Void')
+
+  await waitForInvoice(invoiceId, ({ status }) => status === 'void')
+  expect(screen.queryByRole('button', { name: 'Delete invoice' })).toBeNull()
+})
+
+it('lets the owner delete an invoice', async () => {
+  const invoiceId = await createTestInvoice(business)
+  await launchIntoInvoice(business.owner)
+
+  await pressControl('Delete invoice')
+  await answerAlert('Delete')
+
+  expect(await screen.findByText('No invoices yet')).toBeOnTheScreen()
+  await waitUntil(async () => !(await readInvoice(invoiceId)))
+})
+
+it('shares the PDF from the server', async () => {
+  await createTestInvoice(business, { status: 'sent' })
+  await launchIntoInvoice(business.owner)
+
+  await pressControl('Share PDF')
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalled())
+  const [{ fileName, content, encoding }] = shareFile.mock.lastCall
+  expect(fileName).toBe('INV-0001.pdf')
+  expect(Buffer.from(content, encoding).toString('latin1', 0, 5)).toBe('%PDF-')
+})
+
+it('issues an invoice with the seller details that were saved just before, offline', async () => {
+  const invoiceId = await createTestInvoice(business)
+  const phone = await launchIntoInvoice(business.owner)
+  await phone.goOffline()
+
+  await pressControl('Edit your details')
+  await fillField('Tax ID', 'DE123456789')
+  await pressControl('Save')
+  await pressControl('Mark as sent')
+  await answerAlert('Mark as sent')
+  await phone.goOnline()
+
+  const { seller } = await waitForInvoice(invoiceId, ({ status }) => status === 'sent')
+  expect(seller).toMatchObject({ legalName: 'Test Shop', taxId: 'DE123456789' })
+})
