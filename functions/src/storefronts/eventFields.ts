@@ -15,10 +15,13 @@ export const sourceIdSchema = z
   .union([z.string().min(1).max(MAX_SOURCE_ID_LENGTH), z.int()], 'Expected a string or an integer')
   .transform(String)
 
-/** An ISO 8601 time with a UTC offset, as epoch milliseconds. PHP writes the offset as `+0100`. */
+/**
+ * An ISO 8601 time with a UTC offset, as epoch milliseconds. It accepts Python's space for the `T`,
+ * and PHP's `+0100` for the offset.
+ */
 export const isoTimeSchema = z
   .string()
-  .overwrite((text) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(
     z.iso
       .datetime({ offset: true, abort: true, error: 'Expected a time like 2027-01-31T09:30:00Z' })
@@ -31,7 +34,7 @@ export const isoTimeSchema = z
 
 /** Shortens a name instead of refusing it, because a refused event is a lost order. */
 export function normalizeLabel(text: string): string {
-  return truncateText(collapseWhitespace(text), MAX_NAME_LENGTH)
+  return truncateText(collapseWhitespace(text.replace(/\p{Cc}/gu, ' ')), MAX_NAME_LENGTH)
 }
 
 export const labelSchema = z.string().overwrite(normalizeLabel)

@@ -8,12 +8,13 @@ import { MAX_QUANTITY, normalizeLabel } from './eventFields'
 
 /** Keeps each JSON number as its text, because ids exceed 2^53 and amounts must stay exact. */
 export function parsePlatformJson(body: Buffer): unknown {
-  return parseJsonBody(body, (text) => parseLosslessJson(text, null, (numberText) => numberText))
+  const trimZeroFraction = (numberText: string): string => numberText.replace(/\.0+$/, '')
+  return parseJsonBody(body, (text) => parseLosslessJson(text, null, trimZeroFraction))
 }
 
 export const decimalSchema = z
-  .string()
-  .regex(/^-?\d{1,12}(\.\d+)?$/, 'Expected a decimal amount like 12.50')
+  .string('Expected a decimal number like 12.50')
+  .regex(/^-?\d{1,12}(\.\d+)?$/)
 
 export const quantitySchema = decimalSchema
   .transform(Number)

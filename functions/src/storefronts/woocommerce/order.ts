@@ -18,6 +18,17 @@ import { addressSchema, gmtTimeSchema, htmlTextSchema } from './fields'
 /** An order in one of these has not been placed. */
 const DRAFT_STATUSES = ['auto-draft', 'draft', 'checkout-draft']
 
+const PAYMENT_STATUSES = new Map<string, PaymentStatus>([
+  ['pending', 'unpaid'],
+  ['on-hold', 'unpaid'],
+  ['failed', 'unpaid'],
+  ['cancelled', 'unpaid'],
+  ['trash', 'unpaid'],
+  ['processing', 'paid'],
+  ['completed', 'paid'],
+  ['refunded', 'refunded'],
+])
+
 const totalsSchema = z
   .array(z.object({ total: decimalSchema }))
   .nullish()
@@ -34,10 +45,11 @@ const lineItemSchema = z.object({
 const orderSchema = z.object({
   id: sourceIdSchema,
   number: labelSchema,
-  status: z.string(),
+  status: z.string().trim().toLowerCase(),
   currency: currencySchema,
   date_created_gmt: gmtTimeSchema,
   date_modified_gmt: gmtTimeSchema.nullish(),
+  date_paid_gmt: z.string().nullish(),
   date_completed_gmt: z.string().nullish(),
   billing: addressSchema.nullish(),
   shipping: addressSchema.nullish(),
@@ -52,9 +64,9 @@ const orderSchema = z.object({
 })
 type WooOrder = z.infer<typeof orderSchema>
 
-function getPaymentStatus({ status }: WooOrder): PaymentStatus {
-  if (status === 'refunded') return 'refunded'
-  return status === 'processing' || status === 'completed' ? 'paid' : 'unpaid'
+/** For a status that a plugin adds, such as `delivered`, the payment date decides. */
+function getPaymentStatus({ status, date_paid_gmt }: WooOrder): PaymentStatus {
+  return PAYMENT_STATUSES.get(status) ?? (date_paid_gmt ? 'paid' : 'unpaid')
 }
 
 /** WooCommerce's `processing` only means paid, so such an order is still new to the shop. */
