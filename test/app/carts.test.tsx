@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native'
+import { runCommand } from '../../dev/client/callables'
 import { updateStoredRecord } from '../../dev/client/database'
 import { waitUntil } from '../../dev/waitUntil'
 import { cartCollection } from '../../domain/carts/records'
 import { DAY_MS } from '../../domain/values/time'
 import { createTestBusiness } from '../support/builders'
-import { createTestCart, getPastTime, readCart } from '../support/carts'
+import { createTestCart, getPastTime, readCart, sendTestRecovery } from '../support/carts'
 import { listRowLabels, waitForValue } from '../support/dashboard'
 import { openSection, pressControl } from '../support/interactions'
 import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
+import { TestSmtpServer } from '../support/TestSmtpServer'
 
 let business
 
@@ -60,4 +62,28 @@ it('marks a cart recovered and takes that back', async () => {
 
   await waitUntil(async () => (await readCart(cartId)).status === 'active')
   expect(await screen.findByText('Active')).toBeOnTheScreen()
+})
+
+describe('a recovery email that the mail server refuses', () => {
+  const smtpServer = new TestSmtpServer()
+
+  beforeAll(() => smtpServer.start())
+  afterAll(() => smtpServer.stop())
+
+  it('leaves the cart active until Retry delivers it', async () => {
+    smtpServer.refusedRecipients = ['casey@example.com']
+    await runCommand(business.owner, business.id, 'saveConnection', smtpServer.settings)
+    await sendTestRecovery(business, await createTestCart(business))
+    await launchIntoBusiness(business.owner)
+    await openSection('Sales', 'Carts')
+    await pressControl('Cart of Casey Customer')
+    await screen.findByText(/No such user/)
+    expect(screen.getByText('Active')).toBeOnTheScreen()
+
+    smtpServer.refusedRecipients = []
+    await pressControl('Retry')
+
+    await screen.findByText('Sent')
+    expect(smtpServer.deliveries).toHaveLength(1)
+  })
 })

@@ -44,6 +44,7 @@ export function CartsScreen({ initialFilter }: SectionProps): ReactElement {
       <RecordList
         list={list}
         renderRow={renderRow}
+        scrollResetKey={filter}
         header={hasTotals ? <CartTotals onSelect={setFilter} /> : undefined}
         empty={searchText === '' ? empty : NO_MATCHES}
       />

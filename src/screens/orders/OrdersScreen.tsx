@@ -75,6 +75,7 @@ export function OrdersScreen({ initialFilter }: SectionProps): ReactElement {
       <RecordList
         list={list}
         renderRow={renderRow}
+        scrollResetKey={JSON.stringify(filter)}
         header={hasSheetFilter ? summary : undefined}
         empty={searchText === '' ? empty : NO_MATCHES}
       />
