@@ -3,6 +3,7 @@ import { runCommand } from '../../dev/client/callables'
 import { listStoredRecords } from '../../dev/client/database'
 import { conversationCollection } from '../../domain/chat/records'
 import { activityCollection } from '../../domain/members/records'
+import { requestAttachment, uploadTestFile } from '../support/attachments'
 import { createTestAgent, createTestBusiness, createTestUser } from '../support/builders'
 import { sendStaffMessage, startTestGroup } from '../support/chat'
 import { listSettledPushes, registerTestDevice } from '../support/push'
@@ -87,6 +88,16 @@ it('pushes to the other participants only', async () => {
   expect(
     await Promise.all(tokens.map((token) => listSettledPushes(business.id, token))),
   ).toMatchObject([[], [{ title: 'Olive Owner in Packing · Test Shop', body: 'Tape is out' }], []])
+})
+
+it('serves an attachment to participants only', async () => {
+  const outsider = await createTestAgent(business)
+  const { id } = await uploadTestFile(business.owner, business.id)
+  const conversationId = await startTestGroup(business, [agent])
+  await sendStaffMessage(business, conversationId, '', { attachmentIds: [id] })
+
+  expect((await requestAttachment(agent, business.id, id)).ok).toBe(true)
+  expect((await requestAttachment(outsider, business.id, id)).ok).toBe(false)
 })
 
 it('writes no activity', async () => {

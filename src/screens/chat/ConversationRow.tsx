@@ -14,6 +14,8 @@ import { Text } from '../../components/Text'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { useNow } from '../../store/hooks/useNow'
 import { useSession } from '../../store/hooks/useSession'
+import { useHasDraft } from '../composer/useHasDraft'
+import { getMessageDraftKey } from './useMessageDraft'
 import { useUnreadMessageCount } from './useUnreadMessageCount'
 
 interface ConversationRowProps {
@@ -27,12 +29,12 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
   const age = formatAge(conversation.lastMessageAt, useNow())
   const title = getConversationTitle(conversation, userId)
   const preview = formatPreview(conversation, userId)
-  const badge = getBadge(conversation)
+  const badges = listBadges(conversation, useHasDraft(getMessageDraftKey(conversation.id)))
   const isUnread = unreadCount > 0
   return (
     <TouchableCard
       label={isUnread ? `${title}, ${unreadCount} unread` : title}
-      aria-valuetext={[badge?.label, preview, age].filter(Boolean).join(', ')}
+      aria-valuetext={[...badges.map(({ label }) => label), preview, age].join(', ')}
       edge={isUnread ? 'blue' : undefined}
       onPress={() => navigation.navigate('Conversation', { id: conversation.id })}
     >
@@ -53,9 +55,9 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
             </Text>
             <CountBadge count={unreadCount} />
           </Row>
-          {badge && (
-            <Row>
-              <Badge {...badge} />
+          {badges.length > 0 && (
+            <Row isWrapping>
+              {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
             </Row>
           )}
         </Stack>
@@ -82,7 +84,11 @@ function formatPreview(conversation: Conversation, userId: string): string {
   return isGroupChat(conversation) ? `${senderName}: ${preview}` : preview
 }
 
-function getBadge({ isUnverified, isOptedOut }: Conversation): BadgeProps | undefined {
-  if (isUnverified) return { label: 'Unverified visitor', tone: 'amber' }
-  return isOptedOut ? { label: 'Opted out', tone: 'red' } : undefined
+function listBadges({ isUnverified, isOptedOut }: Conversation, hasDraft: boolean): BadgeProps[] {
+  const badges: (BadgeProps | false)[] = [
+    isUnverified && { label: 'Unverified visitor', tone: 'amber' },
+    isOptedOut && { label: 'Opted out', tone: 'red' },
+    hasDraft && { label: 'Draft', tone: 'purple' },
+  ]
+  return badges.filter((badge) => badge !== false)
 }

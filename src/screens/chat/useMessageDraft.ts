@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { useEffect } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 import { localAttachmentSchema } from '../../../domain/attachments/records'
@@ -11,7 +10,7 @@ import { createTextSchema } from '../../../domain/values/text'
 import { useDraftForm } from '../../components/form/useDraftForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { createId } from '../../services/createId'
-import { confirmAction } from '../../services/notices'
+import { useSuggestedText } from '../composer/useSuggestedText'
 
 const chatDraftSchema = z.object({
   text: createTextSchema(MAX_CHAT_TEXT_LENGTH),
@@ -22,20 +21,29 @@ const smsDraftSchema = chatDraftSchema.extend({
 })
 
 type MessageFields = z.infer<typeof chatDraftSchema>
-type MessageForm = UseFormReturn<MessageFields, unknown, MessageFields>
 
 interface MessageDraft {
   draftKey: string
-  form: MessageForm
+  form: UseFormReturn<MessageFields, unknown, MessageFields>
   sendMessage: () => Promise<void>
+}
+
+export function getMessageDraftKey(conversationId: string): string {
+  return `chat/${conversationId}`
 }
 
 /** The composer's form. It is saved as it is typed, and takes the route's `suggestedText`. */
 export function useMessageDraft({ id: conversationId, kind }: Conversation): MessageDraft {
-  const draftKey = `chat/${conversationId}`
+  const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>()
+  const { suggestedText } = useRoute<ScreenProps<'Conversation'>['route']>().params
+  const draftKey = getMessageDraftKey(conversationId)
   const schema = kind === 'sms' ? smsDraftSchema : chatDraftSchema
   const { form, submitCommand } = useDraftForm(draftKey, schema, { text: '', attachments: [] })
-  useSuggestedText(form)
+  useSuggestedText(
+    { text: suggestedText, onHandled: () => navigation.setParams({ suggestedText: undefined }) },
+    () => form.getValues('text'),
+    (text) => form.setValue('text', text),
+  )
 
   const sendMessage = form.handleSubmit(async ({ text, attachments }) => {
     const submittedLength = form.getValues('text').length
@@ -47,26 +55,4 @@ export function useMessageDraft({ id: conversationId, kind }: Conversation): Mes
   })
 
   return { draftKey, form, sendMessage }
-}
-
-function useSuggestedText({ getValues, setValue }: MessageForm): void {
-  const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>()
-  const { suggestedText } = useRoute<ScreenProps<'Conversation'>['route']>().params
-
-  useEffect(() => {
-    async function applySuggestion(text: string): Promise<void> {
-      const canReplace =
-        getValues('text').trim() === '' ||
-        (await confirmAction({
-          title: 'Replace what you have typed?',
-          message: 'The suggested reply will take the place of your text.',
-          confirmLabel: 'Replace',
-        }))
-      if (canReplace) setValue('text', text)
-    }
-
-    if (suggestedText === undefined) return
-    navigation.setParams({ suggestedText: undefined })
-    void applySuggestion(suggestedText)
-  }, [navigation, suggestedText, getValues, setValue])
 }

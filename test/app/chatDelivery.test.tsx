@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { runCommand } from '../../dev/client/callables'
+import { waitUntil } from '../../dev/waitUntil'
+import { SEND_TIMEOUT_MS } from '../../domain/chat/messageCommands'
+import { DAY_MS } from '../../domain/values/time'
+import { createTestBusiness } from '../support/builders'
+import { listMessageTexts, receiveChatMessage } from '../support/chat'
+import { openConversation, typeAndSend } from '../support/chatScreens'
+import { answerAlert, pressControl } from '../support/interactions'
+import { launchIntoBusiness } from '../support/TestPhone'
+
+const readRealTime = Date.now
+
+let business
+let conversationId
+let phone
+
+beforeEach(async () => {
+  business = await createTestBusiness()
+  conversationId = await receiveChatMessage(business, 'Question')
+  phone = await launchIntoBusiness(business.owner)
+  await openConversation('Maria Member')
+  await phone.goOffline()
+})
+
+afterEach(() => {
+  Date.now = readRealTime
+})
+
+function setClockOffset(offsetMs) {
+  Date.now = () => readRealTime() + offsetMs
+}
+
+async function restartAfterTimeout() {
+  await phone.quit()
+  setClockOffset(SEND_TIMEOUT_MS)
+  await phone.launch()
+  await openConversation('Maria Member')
+}
+
+async function readQueuedMessage() {
+  const keys = (await phone.storage.getAllKeys()).filter((key) => key.includes('/outbox/'))
+  const texts = await Promise.all(keys.map((key) => phone.storage.getItem(key)))
+  return texts.map((text) => JSON.parse(text)).find(({ type }) => type === 'sendChatMessage')
+}
+
+function waitForSentCount(expectedCount) {
+  return waitFor(() => expect(screen.getAllByText('Sent')).toHaveLength(expectedCount))
+}
+
+it('sends failed messages in order when the newest is retried after a restart', async () => {
+  await typeAndSend('First')
+  await typeAndSend('Second')
+  await restartAfterTimeout()
+  await phone.goOnline()
+  const [newestRetryButton] = screen.getAllByRole('button', { name: 'Retry' })
+  await act(async () => fireEvent.press(newestRetryButton))
+  await waitForSentCount(2)
+
+  expect(await listMessageTexts(conversationId)).toEqual(['Question', 'First', 'Second'])
+})
+
+it('holds a new message until the failed one before it is discarded', async () => {
+  await typeAndSend('Outdated')
+  await restartAfterTimeout()
+  await phone.goOnline()
+  await typeAndSend('Current')
+  await screen.findByText('Waiting for the failed message')
+  await pressControl('Discard')
+  await answerAlert('Discard')
+  await waitForSentCount(1)
+
+  expect(await listMessageTexts(conversationId)).toEqual(['Question', 'Current'])
+})
+
+it('turns a failed message to sent if it did reach the server', async () => {
+  await typeAndSend('Answer')
+  const { id, type, payload } = await readQueuedMessage()
+  await runCommand(business.owner, business.id, type, payload, id)
+  await restartAfterTimeout()
+  await screen.findByText('Failed')
+  await phone.goOnline()
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen()
+  await waitUntil(async () => (await readQueuedMessage()) === undefined)
+})
+
+it('shows new messages last when the phone’s clock is a day behind', async () => {
+  setClockOffset(-DAY_MS)
+  await typeAndSend('First')
+  await typeAndSend('Second')
+
+  const newestFirst = screen.getAllByLabelText(/^(You|Maria Member): /)
+  expect(newestFirst.map(({ props }) => props.children)).toEqual(['Second', 'First', 'Question'])
+})
