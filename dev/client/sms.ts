@@ -5,8 +5,6 @@ import { DEV_WEBHOOK_SECRET } from '../defaultConnections'
 import { fetchLocal } from './fetchLocal'
 import type { WebhookResponse } from './webhooks'
 
-/** `username:password`, as in the default connection. */
-export const SMS_STAND_IN_LOGIN = 'dev:dev'
 /** The stand-in gateway refuses every message to this number. */
 export const UNDELIVERABLE_PHONE = '+12025550199'
 

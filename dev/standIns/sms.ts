@@ -1,6 +1,9 @@
 import { Router } from 'express'
 import { z } from 'zod'
-import { SMS_STAND_IN_LOGIN, UNDELIVERABLE_PHONE } from '../client/sms'
+import { UNDELIVERABLE_PHONE } from '../client/sms'
+
+/** The username and password of the default connection. */
+const AUTHORIZATION = `Basic ${btoa('dev:dev')}`
 
 const idSchema = z.string().max(36)
 const messageSchema = z.object({
@@ -16,7 +19,7 @@ const webhooksById = new Map<string, z.infer<typeof webhookSchema>>()
 /** The part of the android-sms-gateway server's API that Tilldesk calls. */
 const gatewayApi = Router()
   .use((request, response, next) => {
-    if (request.get('Authorization') === `Basic ${btoa(SMS_STAND_IN_LOGIN)}`) next()
+    if (request.get('Authorization') === AUTHORIZATION) next()
     else response.status(401).json({ message: 'Unauthorized' })
   })
   .get('/devices', (_request, response) => {

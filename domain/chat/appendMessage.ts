@@ -25,6 +25,7 @@ export function appendMessage(records: ChangeSet, { id, ...fields }: NewChatMess
       }
     : {
         lastSenderId: senderId,
+        hasFailedMessage: false,
         sentCounts: { ...sentCounts, [senderId]: (sentCounts[senderId] ?? 0) + 1 },
       }
   records.update(conversationCollection, conversationId, {

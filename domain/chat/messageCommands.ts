@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { attachmentIdsSchema, listAttachmentReferences } from '../attachments/limits'
 import { defineCommand } from '../commands/command'
 import { memberCollection } from '../members/records'
+import type { RecordReference } from '../records/collection'
 import { Refusal } from '../refusal'
 import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '../sms/segments'
 import { getMembershipId, membershipCollection } from '../staff/records'
@@ -14,6 +15,13 @@ import { parseMemberId } from './conversationIds'
 import { chatMessageCollection, conversationCollection } from './records'
 
 export const SEND_TIMEOUT_MS = 30 * SECOND_MS
+
+function listMessageTargets(ids: { conversationId: string; messageId: string }): RecordReference[] {
+  return [
+    [conversationCollection, ids.conversationId],
+    [chatMessageCollection, ids.messageId],
+  ]
+}
 
 function requireSmsContent(text: string, attachmentIds: string[]): void {
   if (attachmentIds.length > 0) {
@@ -37,10 +45,7 @@ export const sendChatMessage = defineCommand({
       error: 'Write a message',
     }),
   describe: ({ text }) => ({ title: 'Send a message', text }),
-  listTargets: ({ conversationId, messageId }) => [
-    [conversationCollection, conversationId],
-    [chatMessageCollection, messageId],
-  ],
+  listTargets: listMessageTargets,
   listReads: ({ conversationId, attachmentIds }) => [
     // The server may mail the message to the member's current address.
     [memberCollection, parseMemberId(conversationId)],
@@ -78,8 +83,7 @@ export const retrySms = defineCommand({
   permission: 'editRecords',
   payloadSchema: z.object({ conversationId: idSchema, messageId: idSchema }),
   describe: () => ({ title: 'Send a text message again' }),
-  listTargets: ({ messageId }) => [[chatMessageCollection, messageId]],
-  listReads: ({ conversationId }) => [[conversationCollection, conversationId]],
+  listTargets: listMessageTargets,
   apply({ conversationId, messageId }, { records, userId }) {
     const conversation = getAccessibleConversation(records, conversationId, userId)
     const message = records.find(chatMessageCollection, messageId)
@@ -89,5 +93,6 @@ export const retrySms = defineCommand({
     if (message.status !== 'failed') return
     requireSendable(conversation, records.getBusiness())
     records.update(chatMessageCollection, messageId, { status: 'sending', failureReason: null })
+    records.update(conversationCollection, conversationId, { hasFailedMessage: false })
   },
 })

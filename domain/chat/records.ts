@@ -24,6 +24,8 @@ export const conversationCollection = defineCollection({
     phone: z.string().nullable().default(null),
     /** True from the customer's STOP until their START. */
     isOptedOut: z.boolean().default(false),
+    /** True from a failed SMS delivery until staff retry or write again. */
+    hasFailedMessage: z.boolean().default(false),
     /** Empty until the first message. */
     preview: z.string().default(''),
     /** The user who wrote the last message. Null if the customer did. */

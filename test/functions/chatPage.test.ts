@@ -129,18 +129,38 @@ it('sends a file and downloads it again', async () => {
   expect(await readFile(await download.path(), 'utf8')).toBe('Order 1042')
 })
 
-it('sends a message on Retry after the connection returns', async () => {
+it('links a web address and nothing else', async () => {
   await openChatPage()
-  const conversationId = await startChat(page, 'First')
-  await page.context().setOffline(true)
-  await page.getByRole('textbox', { name: 'Message' }).fill('Second')
-  await page.keyboard.press('Enter')
-  await page.getByText('Not sent. No connection.').waitFor()
-  await page.context().setOffline(false)
-  await page.getByRole('button', { name: 'Retry' }).click()
-  await waitForTexts(page, 2)
+  await startChat(page, 'See https://shop.example/mug. Not javascript:alert(1)')
 
-  expect(await listMessageTexts(conversationId)).toEqual(['First', 'Second'])
+  expect(await page.getByRole('link').allTextContents()).toEqual(['https://shop.example/mug'])
+})
+
+describe('a message that failed offline', () => {
+  let conversationId
+
+  beforeEach(async () => {
+    await openChatPage()
+    conversationId = await startChat(page, 'First')
+    await page.context().setOffline(true)
+    await page.getByRole('textbox', { name: 'Message' }).fill('Second')
+    await page.keyboard.press('Enter')
+    await page.getByText('Not sent. No connection.').waitFor()
+    await page.context().setOffline(false)
+  })
+
+  it('is sent on Retry', async () => {
+    await page.getByRole('button', { name: 'Retry' }).click()
+    await waitForTexts(page, 2)
+
+    expect(await listMessageTexts(conversationId)).toEqual(['First', 'Second'])
+  })
+
+  it('returns to the composer after a reload', async () => {
+    await page.reload()
+
+    expect(await page.getByRole('textbox', { name: 'Message' }).inputValue()).toBe('Second')
+  })
 })
 
 it('offers a new chat when a link no longer works', async () => {

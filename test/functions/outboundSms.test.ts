@@ -9,6 +9,7 @@ import { fetchLocal } from '../../dev/client/fetchLocal'
 import { sendSmsEvent, UNDELIVERABLE_PHONE } from '../../dev/client/sms'
 import { DEFAULT_CONNECTIONS } from '../../dev/defaultConnections'
 import { chatMessageCollection } from '../../domain/chat/records'
+import { jobCollection } from '../../functions/src/jobs/job'
 import { createTestBusiness } from '../support/builders'
 import {
   buildHistory,
@@ -16,6 +17,7 @@ import {
   listGatewayMessages,
   listGatewayTexts,
   readConversation,
+  receiveSms,
   sendStaffMessage,
   startConversation,
   waitForMessageStatus,
@@ -49,6 +51,14 @@ async function retryAndWait(messageId) {
   await waitForMessageStatus(messageId, 'sent')
 }
 
+/** Stores `Message 1` as waiting for the gateway, without a job. */
+async function insertUnsentText() {
+  const [message] = buildHistory(business, conversationId, 1)
+  const unsentFields = { status: 'sending', gatewayMessageId: message.id }
+  await insertStoredRecords(chatMessageCollection, [{ ...message, ...unsentFields }])
+  return message.id
+}
+
 function reportDelivery(event, { gatewayMessageId }, details = {}) {
   return sendSmsEvent(business.id, { event, payload: { messageId: gatewayMessageId, ...details } })
 }
@@ -73,9 +83,7 @@ it('matches a new thread to the member with that number', async () => {
 })
 
 it('first hands over an earlier text whose job has not run', async () => {
-  const [earlierMessage] = buildHistory(business, conversationId, 1)
-  const unsentFields = { status: 'sending', gatewayMessageId: earlierMessage.id }
-  await insertStoredRecords(chatMessageCollection, [{ ...earlierMessage, ...unsentFields }])
+  await insertUnsentText()
   await sendAndWait('Message 2')
 
   expect(await listGatewayTexts(phone)).toEqual(['Message 1', 'Message 2'])
@@ -113,6 +121,23 @@ it('sends again on Retry after the gateway’s phone reported a failure', async 
   await retryAndWait(message.id)
 
   expect(await listGatewayTexts(phone)).toEqual(['Hello', 'Hello'])
+})
+
+it('flags the thread of a text that was not delivered', async () => {
+  await reportDelivery('sms:failed', await sendAndWait('Hello'), { reason: 'No service' })
+
+  expect(await readConversation(conversationId)).toMatchObject({ hasFailedMessage: true })
+})
+
+it('does not send a text whose job runs after a STOP', async () => {
+  const messageId = await insertUnsentText()
+  await receiveSms(business, phone, 'STOP')
+  const job = { id: messageId, businessId: business.id, kind: 'sendSms', status: 'pending' }
+  const payload = { messageId, gatewayMessageId: messageId }
+  await insertStoredRecords(jobCollection, [{ ...job, payload, attemptCount: 0, dueAt: 0, expiresAt: 0 }])
+  await waitForMessageStatus(messageId, 'failed')
+
+  expect(await listGatewayTexts(phone)).toEqual([])
 })
 
 it('stores a delivery report', async () => {

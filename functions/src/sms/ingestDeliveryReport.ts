@@ -3,6 +3,7 @@ import { createPreview } from '../../../domain/values/text'
 import type { Transaction } from '../database/Transaction'
 import type { WebhookResult } from '../webhooks/webhookSource'
 import { gatewayMessageQuery } from './queries'
+import { recordSmsFailure } from './recordSmsFailure'
 import type { ReportEvent } from './smsEvents'
 
 /** Stores what became of a text message after the gateway accepted it. */
@@ -18,13 +19,10 @@ export async function ingestDeliveryReport(
 
   if (event === 'sms:failed') {
     const detail = createPreview(payload.reason ?? '') || 'no reason was given'
-    transaction.update(chatMessageCollection, message.id, {
-      status: 'failed',
-      failureReason: `The gateway’s phone could not deliver this: ${detail}`,
-      deliveredAt: null,
-      // The gateway would take a retry under the same id for a duplicate.
-      gatewayMessageId: null,
-    })
+    const failureReason = `The gateway’s phone could not deliver this: ${detail}`
+    await recordSmsFailure(transaction, message, failureReason)
+    // The gateway would take a retry under the same id for a duplicate.
+    transaction.update(chatMessageCollection, message.id, { gatewayMessageId: null })
   } else if (message.deliveredAt === null) {
     const changes = { status: 'sent', failureReason: null, deliveredAt: now } as const
     transaction.update(chatMessageCollection, message.id, changes)

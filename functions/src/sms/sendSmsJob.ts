@@ -13,6 +13,7 @@ import type { Transaction } from '../database/Transaction'
 import { defineJob, JobFailure, queueJob, type JobContext } from '../jobs/job'
 import { SmsGateway } from './gateway'
 import { messagesByStatusQuery } from './queries'
+import { recordSmsFailure } from './recordSmsFailure'
 
 export const sendSmsJob = defineJob({
   kind: 'sendSms',
@@ -28,8 +29,8 @@ export const sendSmsJob = defineJob({
     const message = await transaction.load(chatMessageCollection, messageId)
     // A delivery report may have arrived first.
     if (message?.status !== 'sending' || message.gatewayMessageId !== gatewayMessageId) return
-    const status = failureReason === null ? 'sent' : 'failed'
-    transaction.update(chatMessageCollection, messageId, { status, failureReason })
+    if (failureReason !== null) return recordSmsFailure(transaction, message, failureReason)
+    transaction.update(chatMessageCollection, messageId, { status: 'sent' })
   },
 })
 

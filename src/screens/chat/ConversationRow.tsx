@@ -84,10 +84,11 @@ function formatPreview(conversation: Conversation, userId: string): string {
   return isGroupChat(conversation) ? `${senderName}: ${preview}` : preview
 }
 
-function listBadges({ isUnverified, isOptedOut }: Conversation, hasDraft: boolean): BadgeProps[] {
+function listBadges({ isUnverified, isOptedOut, hasFailedMessage }: Conversation, hasDraft: boolean): BadgeProps[] {
   const badges: (BadgeProps | false)[] = [
     isUnverified && { label: 'Unverified visitor', tone: 'amber' },
     isOptedOut && { label: 'Opted out', tone: 'red' },
+    hasFailedMessage && { label: 'Not delivered', tone: 'red' },
     hasDraft && { label: 'Draft', tone: 'purple' },
   ]
   return badges.filter((badge) => badge !== false)

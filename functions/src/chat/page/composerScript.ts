@@ -5,6 +5,7 @@ export const COMPOSER_SCRIPT = String.raw`
 const MAX_FILE_BYTES = ${MAX_ATTACHMENT_BYTES}
 const startForm = document.getElementById('start')
 const composer = document.getElementById('composer')
+const failedTextsById = new Map()
 // Each message waits for the one before it, so that they arrive in order.
 let sendQueue = Promise.resolve()
 
@@ -44,8 +45,22 @@ function queueMessage(text, post) {
   scrollToEnd()
 }
 
+// A failed text is part of the draft, so it returns to the composer on the visitor's next page.
+function saveDraft() {
+  const texts = [...failedTextsById.values(), composer.elements.text.value]
+  writeSetting('draft', texts.filter(Boolean).join('\n'))
+}
+
 function queueText(text) {
-  queueMessage(text, (id) => fetchJson('messages', { json: { id, text } }))
+  queueMessage(text, (id) => {
+    failedTextsById.delete(id)
+    saveDraft()
+    return fetchJson('messages', { json: { id, text } }).catch((error) => {
+      failedTextsById.set(id, text)
+      saveDraft()
+      throw error
+    })
+  })
 }
 
 startForm.addEventListener('submit', async (event) => {
@@ -74,12 +89,12 @@ composer.addEventListener('submit', (event) => {
   const text = composer.elements.text.value.trim()
   if (text) queueText(text)
   composer.reset()
-  writeSetting('draft', '')
+  saveDraft()
   composer.elements.text.focus()
 })
 
 composer.elements.text.value = readSetting('draft')
-composer.elements.text.addEventListener('input', (event) => writeSetting('draft', event.target.value))
+composer.elements.text.addEventListener('input', saveDraft)
 composer.elements.text.addEventListener('keydown', (event) => {
   if (event.key !== 'Enter' || event.shiftKey || event.isComposing) return
   event.preventDefault()

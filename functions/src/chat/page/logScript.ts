@@ -1,6 +1,8 @@
 /** Browser code: renders messages. Text reaches the page only through `textContent`. */
 export const LOG_SCRIPT = String.raw`
 const PREVIEW_MIMES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp']
+const URL_PATTERN = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/
+const END_THRESHOLD_PX = 80
 const historyElement = document.getElementById('history')
 const logElement = document.getElementById('log')
 const shownIds = new Set()
@@ -9,8 +11,15 @@ function createElement(tagName, className, text = '') {
   return Object.assign(document.createElement(tagName), { className, textContent: text })
 }
 
+function isScrolledToEnd() {
+  const { scrollHeight, scrollTop, clientHeight } = historyElement
+  return scrollHeight - scrollTop - clientHeight < END_THRESHOLD_PX
+}
+
 function showNotice(text) {
+  const wasAtEnd = isScrolledToEnd()
   document.getElementById('notice').textContent = text
+  if (wasAtEnd) scrollToEnd()
 }
 
 function scrollToEnd() {
@@ -23,9 +32,20 @@ function formatDay(timestamp) {
   return date.toLocaleDateString(undefined, { dateStyle: 'medium' })
 }
 
+function createParagraph(text) {
+  const paragraph = Object.assign(createElement('p', ''), { dir: 'auto' })
+  // The pattern has one capturing group, so the parts at odd indexes are the URLs.
+  text.split(URL_PATTERN).forEach((part, index) => {
+    if (index % 2 === 0) return paragraph.append(createElement('span', '', part))
+    const attributes = { href: part, target: '_blank', rel: 'noopener noreferrer' }
+    paragraph.append(Object.assign(createElement('a', '', part), attributes))
+  })
+  return paragraph
+}
+
 function createMessageElement({ isOwn, text, caption, fileButtons = [] }) {
   const bubble = createElement('div', 'bubble')
-  if (text) bubble.append(Object.assign(createElement('p', '', text), { dir: 'auto' }))
+  if (text) bubble.append(createParagraph(text))
   bubble.append(...fileButtons)
   const element = createElement('div', isOwn ? 'message own' : 'message')
   element.append(bubble, createElement('div', 'caption', caption))
@@ -77,8 +97,7 @@ function insertMessage({ id, text, sentAt, staffName, attachments }) {
 
 // Inserts the messages that are not shown yet in the order of sentAt, and returns those.
 function showMessages(messages) {
-  const { scrollHeight, scrollTop, clientHeight } = historyElement
-  const wasAtEnd = scrollHeight - scrollTop - clientHeight < 80
+  const wasAtEnd = isScrolledToEnd()
   const newMessages = messages.filter(({ id }) => !shownIds.has(id))
   newMessages.forEach(insertMessage)
 

@@ -27,13 +27,14 @@ header h1 { overflow: hidden; font-size: 1.125rem; text-overflow: ellipsis; whit
 header p { font-size: 0.875rem; }
 header :focus-visible, .own .bubble :focus-visible { outline-color: #ffffff; }
 
-button, input, textarea { color: inherit; font: inherit; }
+a, button, input, textarea { color: inherit; font: inherit; }
 button { min-width: 44px; min-height: 44px; padding: 0 12px; border: 0; border-radius: 8px; background: none; cursor: pointer; }
 button:active, button:disabled { opacity: 0.7; }
 input, textarea {
   width: 100%; min-height: 44px; padding: 10px 12px; resize: none;
   border: 1px solid var(--field); border-radius: 8px; background: var(--page);
 }
+input:focus-visible, textarea:focus-visible { outline-offset: -1px; }
 ::placeholder { color: var(--muted); }
 .filled { background: var(--accent); color: #ffffff; font-weight: 600; }
 .link { color: var(--link); font-size: 0.875rem; font-weight: 600; }
