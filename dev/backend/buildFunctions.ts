@@ -1,4 +1,5 @@
 import { context, type BuildOptions } from 'esbuild'
+import { FUNCTIONS_BUILD_OPTIONS } from '../../functions/buildOptions'
 import { ROOT_DIRECTORY } from './paths'
 import { addCleanup } from './runScript'
 
@@ -12,12 +13,10 @@ interface FunctionsBuildOptions {
 /** Bundles the dev entry of the functions, with its settings inlined. */
 export async function buildFunctions(options: FunctionsBuildOptions): Promise<void> {
   const buildOptions: BuildOptions = {
+    ...FUNCTIONS_BUILD_OPTIONS,
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: ['dev/functions/index.ts'],
     outfile: 'dev/functions/lib/index.js',
-    bundle: true,
-    platform: 'node',
-    packages: 'external',
     define: {
       FILES_DIRECTORY: JSON.stringify(options.filesDirectory),
       PUBLIC_HOST: JSON.stringify(options.publicHost),

@@ -45,7 +45,7 @@ export const sendChatMessage = defineCommand({
       error: 'Write a message',
     }),
   describe: ({ text }) => ({ title: 'Send a message', text }),
-  listTargets: listMessageTargets,
+  listTargets: (payload) => listMessageTargets(payload),
   listReads: ({ conversationId, attachmentIds }) => [
     // The server may mail the message to the member's current address.
     [memberCollection, parseMemberId(conversationId)],
@@ -83,7 +83,7 @@ export const retrySms = defineCommand({
   permission: 'editRecords',
   payloadSchema: z.object({ conversationId: idSchema, messageId: idSchema }),
   describe: () => ({ title: 'Send a text message again' }),
-  listTargets: listMessageTargets,
+  listTargets: (payload) => listMessageTargets(payload),
   apply({ conversationId, messageId }, { records, userId }) {
     const conversation = getAccessibleConversation(records, conversationId, userId)
     const message = records.find(chatMessageCollection, messageId)

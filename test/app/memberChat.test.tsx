@@ -93,7 +93,10 @@ it('sends a file to a visitor', async () => {
   await screen.findByText('Sent')
   const { messages } = JSON.parse(await (await callChatApi(visitor, 'messages')).text())
 
-  expect(messages[1]).toMatchObject({ staffName: 'Olive', attachments: [{ fileName: 'prices.pdf' }] })
+  expect(messages[1]).toMatchObject({
+    staffName: 'Olive',
+    attachments: [{ fileName: 'prices.pdf' }],
+  })
 })
 
 it('keeps typed text over a restart', async () => {

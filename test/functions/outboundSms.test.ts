@@ -134,7 +134,9 @@ it('does not send a text whose job runs after a STOP', async () => {
   await receiveSms(business, phone, 'STOP')
   const job = { id: messageId, businessId: business.id, kind: 'sendSms', status: 'pending' }
   const payload = { messageId, gatewayMessageId: messageId }
-  await insertStoredRecords(jobCollection, [{ ...job, payload, attemptCount: 0, dueAt: 0, expiresAt: 0 }])
+  await insertStoredRecords(jobCollection, [
+    { ...job, payload, attemptCount: 0, dueAt: 0, expiresAt: 0 },
+  ])
   await waitForMessageStatus(messageId, 'failed')
 
   expect(await listGatewayTexts(phone)).toEqual([])

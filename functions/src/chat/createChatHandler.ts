@@ -16,7 +16,7 @@ import { postFile, postMessage, postVisitor } from './visitorWrites'
 const MAX_REQUESTS_PER_MINUTE = 300
 
 /** By method and the path segment after the business id. */
-const ROUTES = new Map<string, (chatRequest: ChatRequest) => Promise<void> | void>([
+const ROUTES = new Map<string, (chatRequest: ChatRequest) => Promise<void>>([
   ['GET /', servePage],
   ['GET /embed.js', serveEmbedScript],
   ['POST /visitors', postVisitor],

@@ -11,7 +11,11 @@ export async function recordSmsFailure(
   { id, conversationId }: ChatMessage,
   failureReason: string,
 ): Promise<void> {
-  transaction.update(chatMessageCollection, id, { status: 'failed', failureReason, deliveredAt: null })
+  transaction.update(chatMessageCollection, id, {
+    status: 'failed',
+    failureReason,
+    deliveredAt: null,
+  })
   if (await transaction.load(conversationCollection, conversationId)) {
     transaction.update(conversationCollection, conversationId, { hasFailedMessage: true })
   }

@@ -57,7 +57,9 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
           </Row>
           {badges.length > 0 && (
             <Row isWrapping>
-              {badges.map((badge) => <Badge key={badge.label} {...badge} />)}
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
             </Row>
           )}
         </Stack>
@@ -84,7 +86,10 @@ function formatPreview(conversation: Conversation, userId: string): string {
   return isGroupChat(conversation) ? `${senderName}: ${preview}` : preview
 }
 
-function listBadges({ isUnverified, isOptedOut, hasFailedMessage }: Conversation, hasDraft: boolean): BadgeProps[] {
+function listBadges(
+  { isUnverified, isOptedOut, hasFailedMessage }: Conversation,
+  hasDraft: boolean,
+): BadgeProps[] {
   const badges: (BadgeProps | false)[] = [
     isUnverified && { label: 'Unverified visitor', tone: 'amber' },
     isOptedOut && { label: 'Opted out', tone: 'red' },

@@ -7,6 +7,7 @@ import { RecordList } from '../../components/RecordList'
 import { Text } from '../../components/Text'
 import { useNow } from '../../store/hooks/useNow'
 import type { ListState } from '../../store/hooks/useRecordList'
+import { useSession } from '../../store/hooks/useSession'
 import { MessageBubble } from './MessageBubble'
 
 const EMPTY_EXPLANATIONS: Record<ConversationKind, string> = {
@@ -20,7 +21,9 @@ interface MessageListProps {
   messages: ListState<ChatMessage>
 }
 
-export function MessageList({ conversation: { kind }, messages }: MessageListProps): ReactElement {
+export function MessageList({ conversation, messages }: MessageListProps): ReactElement {
+  const { kind, sentCounts } = conversation
+  const ownSentCount = sentCounts[useSession().userId] ?? 0
   const rows = useMemo(
     () => insertDaySeparators(messages.records, getDeviceTimeZone()),
     [messages.records],
@@ -39,6 +42,7 @@ export function MessageList({ conversation: { kind }, messages }: MessageListPro
         title: 'No messages yet',
         explanation: EMPTY_EXPLANATIONS[kind],
       }}
+      scrollResetKey={String(ownSentCount)}
       isInverted
     />
   )

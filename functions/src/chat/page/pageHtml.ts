@@ -1,20 +1,33 @@
+import { createHash } from 'node:crypto'
+import { escapeUTF8 } from 'entities'
+import { MAX_ATTACHMENT_BYTES } from '../../../../domain/attachments/limits'
 import { MAX_CHAT_TEXT_LENGTH } from '../../../../domain/chat/appendMessage'
 import { MAX_NAME_LENGTH } from '../../../../domain/values/text'
-import { API_SCRIPT } from './apiScript'
-import { COMPOSER_SCRIPT } from './composerScript'
-import { LOG_SCRIPT } from './logScript'
-import { PAGE_STYLES } from './pageStyles'
-import { POLLING_SCRIPT } from './pollingScript'
+import pageStyles from './browser/page.css?bundle'
+import pageScript from './browser/page.ts?bundle'
 
-/** The parts form one module, so each can call the functions of the others. */
-export const PAGE_SCRIPT = [API_SCRIPT, LOG_SCRIPT, COMPOSER_SCRIPT, POLLING_SCRIPT].join('')
+function getHashSource(content: string): string {
+  return `'sha256-${createHash('sha256').update(content).digest('base64')}'`
+}
+
+/** Allows the page's one script and stylesheet. Trusted Types makes every HTML sink throw. */
+export const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  `script-src ${getHashSource(pageScript)}`,
+  `style-src ${getHashSource(pageStyles)}`,
+  "connect-src 'self'",
+  'img-src blob:',
+  "base-uri 'none'",
+  "form-action 'none'",
+  "require-trusted-types-for 'script'",
+].join('; ')
 
 function renderIcon(path: string): string {
   return `<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`
 }
 
-/** `businessNameHtml` is already escaped. */
-export function renderPage(businessNameHtml: string): string {
+export function renderPage(businessName: string): string {
+  const businessNameHtml = escapeUTF8(businessName)
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -22,7 +35,7 @@ export function renderPage(businessNameHtml: string): string {
   <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content">
   <meta name="robots" content="noindex">
   <title>Chat with ${businessNameHtml}</title>
-  <style>${PAGE_STYLES}</style>
+  <style>${pageStyles}</style>
 </head>
 <body>
   <header>
@@ -37,10 +50,10 @@ export function renderPage(businessNameHtml: string): string {
     <noscript>Please turn on JavaScript to chat with us.</noscript>
     <form id="start" hidden>
       <h2>How can we help?</h2>
-      <label>Your name <input name="visitorName" autocomplete="name" maxlength="${MAX_NAME_LENGTH}" required></label>
-      <label>Email (optional) <input name="email" type="email" autocomplete="email" maxlength="254"></label>
-      <label>Your message <textarea name="text" rows="4" dir="auto" maxlength="${MAX_CHAT_TEXT_LENGTH}" required></textarea></label>
-      <button name="submitButton" class="filled">Start chat</button>
+      <label>Your name <input id="name" autocomplete="name" maxlength="${MAX_NAME_LENGTH}" required></label>
+      <label>Email (optional) <input id="email" type="email" autocomplete="email" maxlength="254"></label>
+      <label>Your message <textarea id="first-text" rows="4" dir="auto" maxlength="${MAX_CHAT_TEXT_LENGTH}" required></textarea></label>
+      <button id="start-button" class="filled">Start chat</button>
     </form>
     <div id="history" tabindex="0" role="region" aria-label="Conversation" hidden>
       <button id="earlier" class="link" hidden>Show earlier messages</button>
@@ -48,13 +61,13 @@ export function renderPage(businessNameHtml: string): string {
       <div id="unsent" aria-live="polite"></div>
     </div>
     <form id="composer" hidden>
-      <input name="file" type="file" hidden>
+      <input id="file" type="file" data-max-bytes="${MAX_ATTACHMENT_BYTES}" hidden>
       <button id="attach" type="button" class="icon" aria-label="Send a file">${renderIcon('M12 5v14M5 12h14')}</button>
-      <textarea name="text" rows="1" dir="auto" aria-label="Message" placeholder="Write a message" maxlength="${MAX_CHAT_TEXT_LENGTH}"></textarea>
+      <textarea id="text" rows="1" dir="auto" aria-label="Message" placeholder="Write a message" maxlength="${MAX_CHAT_TEXT_LENGTH}"></textarea>
       <button class="icon filled" aria-label="Send">${renderIcon('M12 19V5M6 11l6-6 6 6')}</button>
     </form>
   </main>
-  <script type="module">${PAGE_SCRIPT}</script>
+  <script type="module">${pageScript}</script>
 </body>
 </html>`
 }
