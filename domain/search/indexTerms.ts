@@ -2,8 +2,9 @@ import { getSignificantDigits } from './phoneDigits'
 
 const MAX_TERM_LENGTH = 40
 const MAX_PHRASE_WORD_COUNT = 4
-const MIN_PHONE_SUFFIX_LENGTH = 4
-const E164_PATTERN = /^\+\d{5,17}$/
+const PHONE_SUFFIX_LENGTHS = [4, 6, 7, 8]
+/** One Latin letter or digit selects too many records, and no query ends within a space. */
+const UNINDEXED_PREFIX = /^\w$| $/
 
 /** Cuts by code point, because Firestore cannot store half of a surrogate pair. */
 export function truncateTerm(text: string): string {
@@ -31,12 +32,10 @@ export function listFieldTerms(words: string[]): string[] {
   ]
 }
 
-/** For a field in E.164, the prefixes of its national number and the suffixes of its digits. */
-export function listPhoneTerms(field: string): string[] {
-  if (!E164_PATTERN.test(field)) return []
-  const suffixCount = field.length - MIN_PHONE_SUFFIX_LENGTH
-  const suffixes = Array.from({ length: suffixCount }, (_, index) => field.slice(index + 1))
-  return [...listPrefixes(getSignificantDigits(field, null)), ...suffixes]
+/** The terms of an E.164 number: the prefixes of its national number, and its last digits. */
+export function listPhoneTerms(phone: string): string[] {
+  const suffixes = PHONE_SUFFIX_LENGTHS.map((length) => phone.slice(-length))
+  return [phone.slice(1), ...listPrefixes(getSignificantDigits(phone, null)), ...suffixes]
 }
 
 function listPhrases(words: string[]): string[][] {
@@ -49,5 +48,5 @@ function listPhrases(words: string[]): string[][] {
 function listPrefixes(text: string): string[] {
   const prefixes: string[] = []
   for (const character of truncateTerm(text)) prefixes.push((prefixes.at(-1) ?? '') + character)
-  return prefixes
+  return prefixes.filter((prefix) => !UNINDEXED_PREFIX.test(prefix))
 }

@@ -2,6 +2,7 @@ import type { Collection, StoredRecord } from '../records/collection'
 import { listFieldTerms, listPhoneTerms, truncateTerm } from './indexTerms'
 
 const MAX_INDEXED_WORD_COUNT = 60
+const E164_PATTERN = /^\+\d{5,17}$/
 /** Combining marks, apostrophes, and the invisible formatting characters of pasted text. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f'\u2019\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
 const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027\u3001\u3002]+/
@@ -61,7 +62,7 @@ export function createSearchTerms<R extends StoredRecord>(
     if (!field || remainingWordCount === 0) continue
     const words = splitSearchWords(field).slice(0, remainingWordCount)
     remainingWordCount -= words.length
-    terms.push(...listFieldTerms(words), ...listPhoneTerms(field))
+    terms.push(...(E164_PATTERN.test(field) ? listPhoneTerms(field) : listFieldTerms(words)))
   }
   return [...new Set(terms)]
 }
