@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { runCommand } from '../../dev/client/callables'
 import { insertStoredRecords, listStoredRecords, readStoredRecord } from '../../dev/client/database'
 import { waitUntil } from '../../dev/waitUntil'
+import { conversationCollection } from '../../domain/chat/records'
 import { activityCollection, memberCollection } from '../../domain/members/records'
 import { createTestBusiness } from '../support/builders'
 import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
@@ -139,6 +140,28 @@ it.each(['New ticket', 'New invoice'])('opens %s with the member chosen', async 
   await pressControl(shortcut)
 
   expect(await screen.findByRole('button', { value: { text: 'Ann Lee' } })).toBeOnTheScreen()
+})
+
+it.each([
+  ['Start chat', 'member'],
+  ['Send SMS', 'sms'],
+])('starts the member’s conversation with %s', async (shortcut, kind) => {
+  await openMember()
+
+  await pressControl(shortcut)
+
+  const conversation = await waitUntil(async () =>
+    (await listStoredRecords(conversationCollection, { memberId: member.id })).at(0),
+  )
+  expect(conversation.kind).toBe(kind)
+})
+
+it('addresses a new email to the member', async () => {
+  await openMember()
+
+  await pressControl('Send email')
+
+  expect(await screen.findByDisplayValue('ann@example.com')).toBeOnTheScreen()
 })
 
 it('adds and chooses a member in the picker when the search finds none', async () => {

@@ -19,12 +19,12 @@ export const ActivityItem = memo(function ActivityItem({
   isCustomerShown,
 }: ActivityItemProps): ReactElement {
   const navigation = useAppNavigation()
-  const { label, icon, tone } = RECORD_KINDS[kind]
-  const source = isCustomerShown && customerName !== '' ? customerName : label
+  const { icon, tone } = RECORD_KINDS[kind]
+  const age = formatAge(at, useNow())
   return (
     <ListItem
       title={summary}
-      subtitle={`${source} · ${formatAge(at, useNow())}`}
+      subtitle={isCustomerShown && customerName !== '' ? `${customerName} · ${age}` : age}
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={() => openRecord(navigation, { kind, id: refId })}
     />

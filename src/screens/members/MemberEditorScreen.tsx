@@ -6,7 +6,6 @@ import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
 import { EditorScreen } from '../../components/EditorScreen'
 import type { ScreenProps } from '../../navigation/routes'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
 import { useRecord } from '../../store/hooks/useRecord'
 import { MemberFormFields } from './MemberFormFields'
 import { useMemberForm } from './useMemberForm'
@@ -28,13 +27,14 @@ function MemberForm({ member, searchText }: MemberFormProps): ReactElement {
   // Changes are relative to the member as it was opened, so a colleague's later edit is kept.
   const [initialMember] = useState(member)
   const draft = useMemberForm(initialMember, searchText)
+  const { memberId } = draft
 
   const saveMember = draft.form.handleSubmit(async (profile) => {
     if (initialMember) {
       const changes = pickChanges(initialMember, profile)
-      await draft.submitCommand(updateMember, { memberId: initialMember.id, changes })
+      await draft.submitCommand(updateMember, { memberId, changes })
     } else {
-      await draft.submitCommand(createMember, { memberId: createId(), ...profile })
+      await draft.submitCommand(createMember, { memberId, ...profile })
     }
     navigation.goBack()
   })

@@ -4,7 +4,7 @@ import type { Member } from '../../../domain/members/records'
 import { formatPhone } from '../../../domain/values/phone'
 import { Avatar } from '../../components/Avatar'
 import { Card } from '../../components/Card'
-import { Icon } from '../../components/Icon'
+import { Divider } from '../../components/Divider'
 import { IconButton } from '../../components/IconButton'
 import { Row, Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
@@ -24,43 +24,56 @@ export function MemberProfileCard({ member }: MemberProfileCardProps): ReactElem
   const { name, email, phone, tags } = member
   return (
     <Card>
-      <Row gap="lg">
-        <Avatar name={name} isLarge />
-        <Stack gap="xs" isFlexible>
-          <Text role="heading" variant="title" selectable>
-            {name}
-          </Text>
-          <TagBadges tags={tags} />
-        </Stack>
-      </Row>
-      <Stack gap="none">
-        <Row gap="md">
-          <Icon name="at-outline" />
-          <Text isFlexible selectable>
-            {email}
-          </Text>
-          <IconButton
-            label="Copy email address"
-            icon="copy-outline"
-            color="blue"
-            onPress={() => copyText(email)}
-          />
-        </Row>
-        {phone !== null && (
-          <Row gap="md">
-            <Icon name="phone-portrait-outline" />
-            <Text isFlexible selectable>
-              {formatPhone(phone)}
+      <Stack>
+        <Row gap="lg">
+          <Avatar name={name} isLarge />
+          <Stack isFlexible>
+            <Text role="heading" variant="heading" selectable>
+              {name}
             </Text>
-            <IconButton
-              label="Call"
-              icon="call-outline"
-              color="blue"
-              onPress={() => startCall(phone)}
-            />
-          </Row>
-        )}
+          </Stack>
+        </Row>
+        <TagBadges tags={tags} />
+        <Divider />
       </Stack>
+      <ContactRow label="Email" value={email}>
+        <IconButton
+          label="Copy email address"
+          icon="copy-outline"
+          color="blue"
+          onPress={() => copyText(email)}
+        />
+      </ContactRow>
+      {phone !== null && (
+        <ContactRow label="Phone" value={formatPhone(phone)}>
+          <IconButton
+            label="Call"
+            icon="call-outline"
+            color="blue"
+            onPress={() => startCall(phone)}
+          />
+        </ContactRow>
+      )}
     </Card>
+  )
+}
+
+interface ContactRowProps {
+  label: string
+  value: string
+  children: ReactElement
+}
+
+function ContactRow({ label, value, children }: ContactRowProps): ReactElement {
+  return (
+    <Row>
+      <Stack gap="none" isFlexible>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+        <Text selectable>{value}</Text>
+      </Stack>
+      {children}
+    </Row>
   )
 }

@@ -4,7 +4,7 @@ import { createMember } from '../../../domain/members/commands'
 import { memberCollection, type Member } from '../../../domain/members/records'
 import { Button } from '../../components/Button'
 import { Row } from '../../components/Stack'
-import { createId } from '../../services/createId'
+import { Text } from '../../components/Text'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useSession } from '../../store/hooks/useSession'
 import { spacing } from '../../theme'
@@ -24,7 +24,7 @@ export function NewMemberForm({ searchText, onCreate, onBack }: NewMemberFormPro
   const draft = useMemberForm(undefined, searchText)
 
   const saveMember = draft.form.handleSubmit(async (profile) => {
-    const memberId = createId()
+    const { memberId } = draft
     await draft.submitCommand(createMember, { memberId, ...profile })
     const member = session.getView(businessId, memberCollection).find(memberId)
     if (member) onCreate(member)
@@ -33,6 +33,9 @@ export function NewMemberForm({ searchText, onCreate, onBack }: NewMemberFormPro
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <Text role="heading" variant="overline" color="secondary">
+          New member
+        </Text>
         <MemberFormFields form={draft.form} autoFocus />
       </ScrollView>
       <Row style={styles.buttons}>

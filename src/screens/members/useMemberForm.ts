@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { createPhoneSchema, memberFieldsSchema } from '../../../domain/members/memberFields'
@@ -6,22 +7,28 @@ import { formatTags, tagsSchema } from '../../../domain/members/tags'
 import { normalizeEmail } from '../../../domain/values/email'
 import { formatPhone } from '../../../domain/values/phone'
 import { useDraftForm, type DraftForm } from '../../components/form/useDraftForm'
+import { createId } from '../../services/createId'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useRecord } from '../../store/hooks/useRecord'
 import { useSession } from '../../store/hooks/useSession'
 
-export type MemberFormValues = Record<keyof MemberProfile, string>
-export type MemberDraft = DraftForm<MemberFormValues, MemberProfile>
+type MemberFormValues = Record<keyof MemberProfile, string>
+
+export interface MemberDraft extends DraftForm<MemberFormValues, MemberProfile> {
+  /** For a new member it is chosen in advance, so that the saved member is not its own duplicate. */
+  memberId: string
+}
 
 /** The form of `member`, or of a new member, which starts from `searchText`. */
 export function useMemberForm(member: Member | undefined, searchText = ''): MemberDraft {
   const session = useSession()
   const { id: businessId, country } = useBusiness()
+  const [memberId] = useState(() => member?.id ?? createId())
 
   function findDuplicate(email: string): Member | undefined {
     if (email === member?.email) return undefined
     const cachedMembers = session.getView(businessId, memberCollection).list()
-    return cachedMembers.find((other) => other.email === email && other.id !== member?.id)
+    return cachedMembers.find((other) => other.email === email && other.id !== memberId)
   }
 
   const schema = memberFieldsSchema.extend({
@@ -42,7 +49,7 @@ export function useMemberForm(member: Member | undefined, searchText = ''): Memb
   const typedEmail = useWatch({ control: draft.form.control, name: 'email' })
   useRecord(memberCollection, findDuplicate(normalizeEmail(typedEmail))?.id)
 
-  return draft
+  return { ...draft, memberId }
 }
 
 function getMemberValues({ name, email, phone, tags, notes }: Member): MemberFormValues {
