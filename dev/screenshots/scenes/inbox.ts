@@ -22,19 +22,6 @@ function createScene(name: string, ...labels: (string | RegExp)[]): Scene {
 
 export const scenes: Scene[] = [
   { name: 'inbox', open: openInbox },
-  {
-    name: 'inbox-swipe',
-    needsRecords: true,
-    async open(page) {
-      await openInbox(page)
-      const row = page.getByLabel(QUOTE_SUBJECT, { exact: true })
-      await row.hover({ position: { x: 270, y: 40 } })
-      const { y = 0 } = (await row.boundingBox()) ?? {}
-      await page.mouse.down()
-      await page.mouse.move(40, y + 40, { steps: 4 })
-      await page.mouse.up()
-    },
-  },
   createScene('inbox-selection', 'Select conversations', QUOTE_SUBJECT),
   { ...createScene('inbox-compose', 'New email'), needsRecords: false },
   createScene('inbox-thread', QUOTE_SUBJECT),

@@ -78,6 +78,7 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
       <RecordList
         list={list}
         renderRow={renderRow}
+        scrollResetKey={filter}
         empty={searchText === '' ? { ...empty, action } : NO_MATCHES}
       />
     </>
