@@ -23,31 +23,15 @@ const fieldsSchema = z.object({
 export type ComposerValues = z.input<typeof fieldsSchema>
 export type ComposerOutput = z.output<typeof fieldsSchema>
 
-export interface ComposerRules {
-  hasSubject?: boolean
-  /** For a forward, which has content without any typed text. */
-  isBodyOptional?: boolean
-}
-
-export function createComposerSchema({
-  hasSubject,
-  isBodyOptional,
-}: ComposerRules): z.ZodType<ComposerOutput, ComposerValues> {
+export function createComposerSchema(
+  hasSubject: boolean,
+): z.ZodType<ComposerOutput, ComposerValues> {
   const subject = hasSubject ? createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a subject') : z.string()
   return fieldsSchema
     .extend({ subject })
-    .refine((values) => isBodyOptional || values.body !== '' || countAttachments(values) > 0, {
-      path: ['body'],
-      error: 'Write a message or attach a file',
-    })
-    .refine((values) => countAttachments(values) <= MAX_ATTACHMENT_COUNT, {
-      path: ['attachments'],
-      error: ATTACHMENT_COUNT_MESSAGE,
-    })
-}
-
-function countAttachments(
-  values: Pick<ComposerValues, 'attachments' | 'forwardedAttachmentIds'>,
-): number {
-  return values.attachments.length + values.forwardedAttachmentIds.length
+    .refine(
+      ({ attachments, forwardedAttachmentIds }) =>
+        attachments.length + forwardedAttachmentIds.length <= MAX_ATTACHMENT_COUNT,
+      { path: ['attachments'], error: ATTACHMENT_COUNT_MESSAGE },
+    )
 }

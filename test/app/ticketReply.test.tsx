@@ -67,6 +67,13 @@ it('names the invalid address of a pasted list', async () => {
   expect(await screen.findByText('“bob@example” is not an email address')).toBeOnTheScreen()
 })
 
+it('refuses to send an empty message', async () => {
+  await fillField('Message', ' ')
+  await pressControl('Send')
+
+  expect(await screen.findByText('Write a message or attach a file')).toBeOnTheScreen()
+})
+
 it('searches only the saved replies of the ticket channel', async () => {
   await createTestSavedReply(business, { title: 'Refund by mail' })
   await createTestSavedReply(business, { title: 'Refund by text', channels: ['sms'] })

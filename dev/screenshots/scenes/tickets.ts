@@ -55,6 +55,14 @@ export const scenes: Scene[] = [
   createListScene('ticket-filters', 'Filter tickets'),
   createListScene('ticket-new', 'New ticket'),
   createTicketScene('ticket-detail'),
+  {
+    name: 'ticket-long-subject',
+    needsRecords: true,
+    async open(page) {
+      await openTickets(page)
+      await pressFirst(page, /^Ticket #\d+: Purchase order/)
+    },
+  },
   createTicketScene('ticket-orders', 'Recent orders'),
   createTicketScene('ticket-status', 'Status'),
   createTicketScene('ticket-menu', 'More actions'),

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import type { Command } from '../../../domain/commands/command'
-import { createComposerSchema, type ComposerRules } from '../../../domain/composer/composerForm'
+import { createComposerSchema } from '../../../domain/composer/composerForm'
 import { requireMailSender, type OutgoingMail } from '../../../domain/mail/outgoingMail'
 import { EditorScreen } from '../../components/EditorScreen'
 import { TextField } from '../../components/form/TextField'
@@ -32,10 +32,13 @@ export type ComposerInitialValues = Partial<
   }
 >
 
-interface ReplyComposerProps extends ComposerRules {
+interface ReplyComposerProps {
   title: string
   draftKey: string
   initialValues: ComposerInitialValues
+  hasSubject?: boolean
+  /** For a forward, which has content without any typed text. */
+  isBodyOptional?: boolean
   /** For the variables of saved replies. */
   customerName: string
   /** The thread that the mail answers, for the guard against double answers. */
@@ -48,11 +51,11 @@ interface ReplyComposerProps extends ComposerRules {
 
 /** The modal screen in which ticket replies and inbox mail are written. */
 export function ReplyComposer(props: ReplyComposerProps): ReactElement {
-  const { draftKey, hasSubject, initialValues } = props
+  const { draftKey, hasSubject = false, initialValues } = props
   const navigation = useAppNavigation()
   const business = useBusiness()
   const [isAttaching, setIsAttaching] = useState(false)
-  const [schema] = useState(() => createComposerSchema(props))
+  const [schema] = useState(() => createComposerSchema(hasSubject))
   const draft = useDraftForm(draftKey, schema, {
     from: initialValues.from ?? business.senderAddresses[0] ?? '',
     to: initialValues.to?.join(', ') ?? '',
@@ -75,8 +78,16 @@ export function ReplyComposer(props: ReplyComposerProps): ReactElement {
   const sendMail = form.handleSubmit(async ({ attachments, forwardedAttachmentIds, ...fields }) => {
     requireMailSender(business, fields.from)
     if (isAttaching) return showWarning(STILL_ATTACHING_MESSAGE)
-    if (guard.showUnseenMessages()) return
     const attachmentIds = [...forwardedAttachmentIds, ...attachments.map(({ id }) => id)]
+    // Not in the schema, which would report it as soon as the user leaves the field to attach a file.
+    if (!props.isBodyOptional && fields.body === '' && attachmentIds.length === 0) {
+      return form.setError(
+        'body',
+        { message: 'Write a message or attach a file' },
+        { shouldFocus: true },
+      )
+    }
+    if (guard.showUnseenMessages()) return
     await props.onSend({ ...fields, messageId: createId(), attachmentIds }, (command, payload) =>
       draft.submitCommand(command, payload, attachments),
     )

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useRecord } from '../../store/hooks/useRecord'
 import { useRecordList } from '../../store/hooks/useRecordList'
+import { useSession } from '../../store/hooks/useSession'
 import { colors, spacing } from '../../theme'
 import { AiToolsButton } from '../ai/AiToolsButton'
 import { useHasDraft } from '../composer/useHasDraft'
@@ -37,12 +38,14 @@ export function TicketDetailScreen({
 }: ScreenProps<'TicketDetail'>): ReactElement {
   const ticketId = route.params.id
   const businessId = useBusiness().id
+  const { userId } = useSession()
   const { record: ticket, status } = useRecord(ticketCollection, ticketId)
   const messages = useRecordList(ticketMessagesQuery({ businessId, ticketId }))
   const hasReplyDraft = useHasDraft(getTicketDraftKey(ticketId, 'reply'))
   const hasNoteDraft = useHasDraft(getTicketDraftKey(ticketId, 'note'))
   if (!ticket) return <AbsentRecordScreen title="Ticket" status={status} />
 
+  const [latestMessage] = messages.records
   const actions = (
     <>
       <AiToolsButton link={{ kind: 'ticket', id: ticketId }} />
@@ -52,7 +55,13 @@ export function TicketDetailScreen({
   return (
     <Screen title={formatTicketTitle(ticket)} actions={actions}>
       <TicketSummary ticket={ticket} />
-      <RecordList list={messages} renderRow={renderMessage} empty={NO_MESSAGES} isInverted />
+      <RecordList
+        list={messages}
+        renderRow={renderMessage}
+        empty={NO_MESSAGES}
+        isInverted
+        scrollResetKey={latestMessage?.authorId === userId ? latestMessage.id : undefined}
+      />
       <Row style={styles.toolbar}>
         <Button
           variant="secondary"

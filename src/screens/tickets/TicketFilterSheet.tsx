@@ -29,7 +29,7 @@ export function TicketFilterSheet({
       <ScrollView contentContainerStyle={styles.content}>
         <ChoiceChips
           label="Priority"
-          options={[{ value: undefined, label: 'Any priority' }, ...PRIORITY_OPTIONS]}
+          options={[{ value: undefined, label: 'Any' }, ...PRIORITY_OPTIONS]}
           value={filters.priority}
           onChange={(priority) => onChange({ ...filters, priority })}
         />

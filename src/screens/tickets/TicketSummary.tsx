@@ -12,7 +12,7 @@ import { useAssigneeOptions } from '../../components/useAssigneeOptions'
 import { openRecord } from '../../navigation/links'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { spacing } from '../../theme'
+import { colors, spacing } from '../../theme'
 import { PropertyPicker } from './PropertyPicker'
 import { PRIORITY_BADGES, PRIORITY_OPTIONS, STATUS_BADGES, STATUS_OPTIONS } from './ticketBadges'
 import { TicketCustomer } from './TicketCustomer'
@@ -81,7 +81,13 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
 
 const styles = StyleSheet.create({
   // With large text or a long subject, the card scrolls and the thread stays in view.
-  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  frame: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '45%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.inputBorder,
+  },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   properties: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 })
