@@ -60,6 +60,11 @@ export class TestPhone {
     await this.launch()
   }
 
+  /** Signs out underneath the app, as Firebase Auth does when a refresh token is revoked. */
+  expireSession() {
+    return this.#firebase.auth.signOut()
+  }
+
   goOffline() {
     return act(async () => this.network.setConnected(false))
   }
