@@ -4,7 +4,7 @@ import { idSchema } from '../values/ids'
 import { createLineSchema } from '../values/text'
 import { fulfilmentSchema, orderCollection } from './records'
 
-export const MAX_TRACKING_NUMBER_LENGTH = 100
+const MAX_TRACKING_NUMBER_LENGTH = 100
 
 export const trackingNumberSchema = createLineSchema(MAX_TRACKING_NUMBER_LENGTH)
 
