@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { Deal } from '../../../domain/deals/records'
 import type { EmptyStateProps } from '../../components/EmptyState'
 import { RecordList } from '../../components/RecordList'
 import { colors, radii, tones } from '../../theme'
+import { isInitiallyVisible } from './boardGeometry'
 import { StageHeader } from './StageHeader'
 import { STAGE_LABELS } from './stageLabels'
 import type { DealDrag } from './useDealDrag'
@@ -21,6 +22,8 @@ interface StageColumnProps {
 export function StageColumn({ column, drag, renderDeal }: StageColumnProps): ReactElement {
   const { stage, list, totals } = column
   const { targetStage, geometry } = drag
+  // The cards of an off-screen column mount in a second, non-blocking render.
+  const isListMounted = useDeferredValue(true, isInitiallyVisible(geometry, stage))
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: withTiming(targetStage.get() === stage ? 1 : 0, { duration: HIGHLIGHT_DURATION_MS }),
   }))
@@ -33,7 +36,7 @@ export function StageColumn({ column, drag, renderDeal }: StageColumnProps): Rea
     <View style={[styles.column, { width: geometry.columnWidth }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />
       <StageHeader stage={stage} totals={totals} />
-      <RecordList list={list} renderRow={renderDeal} empty={empty} />
+      {isListMounted && <RecordList list={list} renderRow={renderDeal} empty={empty} />}
     </View>
   )
 }

@@ -35,6 +35,11 @@ export function getStageOffset(geometry: BoardGeometry, stage: DealStage): numbe
   return Math.min(STAGES.indexOf(stage) * geometry.columnStride, geometry.maxScrollOffset)
 }
 
+/** Whether at least half of the column of `stage` is in view before the board has scrolled. */
+export function isInitiallyVisible(geometry: BoardGeometry, stage: DealStage): boolean {
+  return (STAGES.indexOf(stage) + 0.5) * geometry.columnStride < geometry.viewportWidth
+}
+
 /** The stage of the column nearest to `contentX`, a position within the scrolled content. */
 export function findStageAt(geometry: BoardGeometry, contentX: number): DealStage | undefined {
   'worklet'
