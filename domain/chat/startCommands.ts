@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { defineCommand, type CommandContext } from '../commands/command'
-import { memberCollection, type Member } from '../members/records'
+import { getCustomerFields } from '../members/customer'
+import { memberCollection } from '../members/records'
 import type { ChangeSet } from '../records/ChangeSet'
 import { getMembershipId, membershipCollection } from '../staff/records'
 import { listStaffReferences, requireStaff } from '../staff/staffReferences'
@@ -37,12 +38,6 @@ export function saveConversation(
   return records.create(conversationCollection, id, { ...emptyFields, ...details })
 }
 
-export function getMemberDetails(
-  member: Member,
-): Pick<Conversation, 'memberId' | 'customerName' | 'customerEmail'> {
-  return { memberId: member.id, customerName: member.name, customerEmail: member.email }
-}
-
 function getTeamDetails(
   participantIds: string[],
   { records, userId }: CommandContext,
@@ -64,7 +59,7 @@ export const startMemberChat = defineCommand({
   listTargets: ({ memberId }) => [[conversationCollection, getMemberChatId(memberId)]],
   listReads: ({ memberId }) => [[memberCollection, memberId]],
   apply({ memberId }, { records }) {
-    const details = getMemberDetails(records.get(memberCollection, memberId))
+    const details = getCustomerFields(records.get(memberCollection, memberId))
     saveConversation(records, getMemberChatId(memberId), { kind: 'member', ...details })
   },
 })
@@ -88,7 +83,7 @@ export const startSmsThread = defineCommand({
     saveConversation(records, getSmsThreadId(records.businessId, phone), {
       kind: 'sms',
       phone,
-      ...(memberId && getMemberDetails(records.get(memberCollection, memberId))),
+      ...(memberId && getCustomerFields(records.get(memberCollection, memberId))),
     })
   },
 })

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { lockCurrency } from '../businesses/lockCurrency'
 import { defineCommand, type Command } from '../commands/command'
+import { getCustomerFields } from '../members/customer'
 import { memberCollection, type CustomerFields } from '../members/records'
 import type { ChangeSet } from '../records/ChangeSet'
 import { idSchema, newIdSchema } from '../values/ids'
@@ -17,10 +18,9 @@ export const dealFieldsSchema = z.object({
   expectedClose: daySchema.nullish(),
 })
 
-function getCustomerFields(records: ChangeSet, memberId: string | null): CustomerFields {
+function resolveCustomer(records: ChangeSet, memberId: string | null): CustomerFields {
   if (memberId === null) return { memberId, customerName: '', customerEmail: null }
-  const member = records.get(memberCollection, memberId)
-  return { memberId, customerName: member.name, customerEmail: member.email }
+  return getCustomerFields(records.get(memberCollection, memberId))
 }
 
 export const createDeal = defineCommand({
@@ -31,7 +31,7 @@ export const createDeal = defineCommand({
   listTargets: ({ dealId }) => [[dealCollection, dealId]],
   listReads: ({ memberId }) => [[memberCollection, memberId]],
   apply({ dealId, memberId = null, ...fields }, { records }) {
-    records.create(dealCollection, dealId, { ...fields, ...getCustomerFields(records, memberId) })
+    records.create(dealCollection, dealId, { ...fields, ...resolveCustomer(records, memberId) })
     lockCurrency(records)
   },
 })
@@ -47,7 +47,7 @@ export const updateDeal = defineCommand({
   listTargets: ({ dealId }) => [[dealCollection, dealId]],
   listReads: ({ changes }) => [[memberCollection, changes.memberId]],
   apply({ dealId, changes: { memberId, ...fields } }, { records }) {
-    const customer = memberId === undefined ? {} : getCustomerFields(records, memberId)
+    const customer = memberId === undefined ? {} : resolveCustomer(records, memberId)
     records.update(dealCollection, dealId, { ...fields, ...customer })
   },
 })

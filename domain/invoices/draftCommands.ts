@@ -1,13 +1,13 @@
 import { z } from 'zod'
 import { lockCurrency } from '../businesses/lockCurrency'
 import { defineCommand } from '../commands/command'
+import { getCustomerFields } from '../members/customer'
 import { memberCollection } from '../members/records'
 import type { ChangeSet } from '../records/ChangeSet'
 import { Refusal } from '../refusal'
 import { idSchema, newIdSchema } from '../values/ids'
 import type { Line } from '../values/lines'
 import { invoiceFieldsSchema } from './fields'
-import { getCustomerDetails } from './parties'
 import { invoiceCollection } from './records'
 import { getInvoiceForOperation } from './status'
 import { calculateInvoiceTotals, findTotalError, type InvoiceTotals } from './totals'
@@ -28,7 +28,7 @@ export const createInvoice = defineCommand({
     records.create(invoiceCollection, invoiceId, {
       ...fields,
       ...calculateAllowedTotals(records, fields.lines, fields.taxPercent),
-      ...(member && getCustomerDetails(member)),
+      ...(member && getCustomerFields(member)),
       number: null,
       status: 'draft',
     })
@@ -52,7 +52,7 @@ export const updateInvoice = defineCommand({
     records.update(invoiceCollection, invoiceId, {
       ...changes,
       ...calculateAllowedTotals(records, lines, taxPercent),
-      ...(memberId && getCustomerDetails(records.get(memberCollection, memberId))),
+      ...(memberId && getCustomerFields(records.get(memberCollection, memberId))),
     })
   },
 })

@@ -1,5 +1,4 @@
 import type { Business } from '../businesses/records'
-import type { Member } from '../members/records'
 import type { Invoice, InvoiceSeller } from './records'
 
 /** The details that the invoice was sent with, or the business's current ones before that. */
@@ -11,13 +10,6 @@ export function getInvoiceSeller(invoice: Invoice, business: Business): InvoiceS
       email: business.senderAddresses[0] ?? '',
     }
   )
-}
-
-/** The invoice's copy of the member's details. */
-export function getCustomerDetails(
-  member: Member,
-): Pick<Invoice, 'customerName' | 'customerEmail'> {
-  return { customerName: member.name, customerEmail: member.email }
 }
 
 /** What the invoice prints below the seller's name. */

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '../commands/command'
+import { getCustomerFields } from '../members/customer'
 import { memberCollection } from '../members/records'
 import { listStaffReferences, requireStaff } from '../staff/staffReferences'
 import { idSchema, newIdSchema } from '../values/ids'
@@ -48,8 +49,8 @@ export const createTicket = defineCommand({
   apply({ ticketId, messageId, body, ...fields }, context) {
     const { records } = context
     requireStaff(records, [fields.assigneeId])
-    const { name, email } = records.get(memberCollection, fields.memberId)
-    createTicketRecord(records, ticketId, { ...fields, customerName: name, customerEmail: email })
+    const customer = getCustomerFields(records.get(memberCollection, fields.memberId))
+    createTicketRecord(records, ticketId, { ...fields, ...customer })
     if (body !== '') createNote({ ticketId, messageId, body, attachmentIds: [] }, context)
   },
 })

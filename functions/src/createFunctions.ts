@@ -33,7 +33,7 @@ export const SCHEDULES: Schedule[] = [
 
 /** Builds every Cloud Function, by deployed name. */
 export function createFunctions(server: ServerAdapters): Record<string, unknown> {
-  const backgroundOptions = { memory: '1GiB', timeoutSeconds: JOB_TIMEOUT_SECONDS } as const
+  const backgroundOptions = { memory: '2GiB', timeoutSeconds: JOB_TIMEOUT_SECONDS } as const
   const scheduledFunctions = SCHEDULES.map(({ name, interval, run }) => [
     name,
     onSchedule({ ...backgroundOptions, schedule: interval }, () => run(server)),
@@ -50,7 +50,8 @@ export function createFunctions(server: ServerAdapters): Record<string, unknown>
       (caller, data) => runAction(server, actionHandlers, caller, data),
     ),
     webhooks: onRequest(
-      { memory: '2GiB', concurrency: 8 },
+      // Each request may parse a mail of the largest size.
+      { memory: '2GiB', concurrency: 6 },
       createWebhookHandler(server, webhookSources),
     ),
     processJob: onDocumentCreated(

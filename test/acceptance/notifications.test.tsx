@@ -3,10 +3,10 @@ import { listStoredRecords } from '../../dev/client/database'
 import { waitUntil } from '../../dev/waitUntil'
 import { notificationPrefCollection } from '../../domain/push/records'
 import { createTestBusiness } from '../support/builders'
+import { receiveChatMessage } from '../support/chat'
 import { pressControl } from '../support/interactions'
 import { buildOrderEvent, createTestOrder } from '../support/orders'
 import { listSettledPushes, waitForDeviceToken, waitForPush } from '../support/push'
-import { receiveChatEvent } from '../support/storefrontEvents'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 let business
@@ -49,12 +49,12 @@ it('sends no push for a paid order after the preference is turned off', async ()
 
 it('switches business and opens the conversation when a chat push is tapped', async () => {
   const otherBusiness = await createTestBusiness({ name: 'Shop B', owner: business.owner })
-  await receiveChatEvent(otherBusiness, { text: 'Is it in stock?' })
+  await receiveChatMessage(otherBusiness, 'Is it in stock?')
   const { payload } = await waitForPush(token, 'chat')
 
   await act(async () => phone.pushGateway.emitOpen(payload))
 
-  expect(await screen.findByRole('heading', { name: 'Ana Silva' })).toBeOnTheScreen()
+  expect(await screen.findByRole('heading', { name: 'Maria Member' })).toBeOnTheScreen()
   expect(await screen.findByText('Is it in stock?')).toBeOnTheScreen()
   await pressControl('Back')
   expect(await screen.findByLabelText('Shop B, switch business')).toBeOnTheScreen()

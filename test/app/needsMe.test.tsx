@@ -6,11 +6,12 @@ import { listStoredRecords } from '../../dev/client/database'
 import { waitUntil } from '../../dev/waitUntil'
 import { snoozeCollection } from '../../domain/needsMe/records'
 import { createTestAgent, createTestBusiness, createTestEmail } from '../support/builders'
+import { receiveChatMessage } from '../support/chat'
 import { openSection, pressControl } from '../support/interactions'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
-import { receiveChatEvent, receiveTicketEvent } from '../support/storefrontEvents'
 import { launchApp, launchIntoBusiness } from '../support/TestPhone'
+import { createTestTicket } from '../support/tickets'
 
 function expectRows(expectedLabels) {
   return waitFor(() => {
@@ -20,7 +21,7 @@ function expectRows(expectedLabels) {
 }
 
 async function createTicket(business, subject, changes) {
-  const ticketId = await receiveTicketEvent(business, { subject })
+  const { id: ticketId } = await createTestTicket(business, { subject })
   await runCommand(business.owner, business.id, 'updateTicket', { ticketId, changes })
 }
 
@@ -47,7 +48,7 @@ async function createOverdueInvoice(business) {
 describe('with three businesses', () => {
   const ROWS = [
     'Site is down, Shop C',
-    'Ana Silva, Shop B',
+    'Maria Member, Shop B',
     'File the tax return, Shop A',
     'Broken mug, Shop B',
     'Order #1042, Shop A',
@@ -71,8 +72,8 @@ describe('with three businesses', () => {
       dueDate: '2020-01-01',
     })
     await createTask(shopA, { title: 'Not due yet', assigneeId: user.id, dueDate: '2099-01-01' })
-    await receiveChatEvent(shopB)
-    await receiveTicketEvent(shopB)
+    await receiveChatMessage(shopB, 'Hello')
+    await createTestTicket(shopB)
     await createOverdueInvoice(shopB)
     await createTicket(shopC, 'Site is down', { priority: 'urgent', assigneeId: user.id })
     await createTicket(shopC, 'A colleague’s ticket', { assigneeId: shopC.owner.id })
@@ -100,7 +101,7 @@ describe('with three businesses', () => {
   it('opens a row in its own business', async () => {
     await pressControl('Broken mug, Shop B')
 
-    expect(await screen.findByText('It has a crack.')).toBeOnTheScreen()
+    expect(await screen.findByText('My mug arrived broken.')).toBeOnTheScreen()
     await pressControl('Back')
     expect(await screen.findByLabelText('Shop B, switch business')).toBeOnTheScreen()
   })
@@ -113,27 +114,27 @@ describe('a snoozed row', () => {
 
   beforeEach(async () => {
     business = await createTestBusiness({ name: 'Shop A' })
-    customer = { email: createTestEmail(), name: 'Ana Silva' }
-    await receiveChatEvent(business, { customer })
+    customer = { email: createTestEmail(), name: 'Maria Member' }
+    await receiveChatMessage(business, 'Hello', customer)
     phone = await launchIntoBusiness(business.owner)
     await openSection('Home', 'Needs me')
-    await pressControl('Snooze Ana Silva')
+    await pressControl('Snooze Maria Member')
     await pressControl('Until tomorrow', 'radio')
     await expectRows([])
   })
 
   it('comes back when the customer writes', async () => {
-    await receiveChatEvent(business, { customer })
+    await receiveChatMessage(business, 'Hello', customer)
 
-    await expectRows(['Ana Silva, Shop A'])
+    await expectRows(['Maria Member, Shop A'])
   })
 
   it('comes back when the user brings it back', async () => {
     await pressControl('Snoozed (1)', 'radio')
-    await pressControl('Bring back Ana Silva')
+    await pressControl('Bring back Maria Member')
     await pressControl('Now (1)', 'radio')
 
-    await expectRows(['Ana Silva, Shop A'])
+    await expectRows(['Maria Member, Shop A'])
   })
 
   it('stays visible to a colleague', async () => {
@@ -145,6 +146,6 @@ describe('a snoozed row', () => {
     await launchIntoBusiness(await createTestAgent(business))
     await openSection('Home', 'Needs me')
 
-    await expectRows(['Ana Silva, Shop A'])
+    await expectRows(['Maria Member, Shop A'])
   })
 })

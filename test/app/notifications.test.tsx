@@ -5,10 +5,11 @@ import { TEST_PASSWORD } from '../../dev/testLogins'
 import { waitUntil } from '../../dev/waitUntil'
 import { deviceTokenCollection, notificationPrefCollection } from '../../domain/push/records'
 import { createTestBusiness } from '../support/builders'
+import { receiveChatMessage } from '../support/chat'
 import { fillField, pickDate, pressControl } from '../support/interactions'
 import { waitForDeviceToken } from '../support/push'
-import { receiveChatEvent, receiveTicketEvent } from '../support/storefrontEvents'
 import { launchApp, launchIntoBusiness } from '../support/TestPhone'
+import { createTestTicket } from '../support/tickets'
 
 let business
 
@@ -32,23 +33,23 @@ describe('a tapped notification', () => {
     const phone = await launchIntoBusiness(business.owner)
     await phone.quit()
 
-    await tapNotification(phone, { refId: await receiveTicketEvent(business) })
+    await tapNotification(phone, { refId: (await createTestTicket(business)).id })
     await phone.launch()
 
-    expect(await screen.findByText('It has a crack.')).toBeOnTheScreen()
+    expect(await screen.findByText('My mug arrived broken.')).toBeOnTheScreen()
     await pressControl('Back')
     expect(await screen.findByRole('tab', { name: 'Tickets' })).toBeSelected()
   })
 
   it('opens its item after signing in', async () => {
     const phone = await launchApp()
-    await tapNotification(phone, { refId: await receiveTicketEvent(business) })
+    await tapNotification(phone, { refId: (await createTestTicket(business)).id })
 
     await fillField('Email', business.owner.email)
     await fillField('Password', TEST_PASSWORD)
     await pressControl('Sign in')
 
-    expect(await screen.findByText('It has a crack.')).toBeOnTheScreen()
+    expect(await screen.findByText('My mug arrived broken.')).toBeOnTheScreen()
   })
 
   it.each(['chat', 'newTicket', 'paidOrder', 'taskAssigned'])(
@@ -77,11 +78,15 @@ describe('a tapped notification', () => {
 })
 
 it('shows a banner for every conversation but the open one', async () => {
-  const payload = { type: 'chat', businessId: business.id, refId: await receiveChatEvent(business) }
+  const payload = {
+    type: 'chat',
+    businessId: business.id,
+    refId: await receiveChatMessage(business, 'Hello'),
+  }
   const phone = await launchIntoBusiness(business.owner)
 
   await tapNotification(phone, payload)
-  await screen.findByRole('heading', { name: 'Ana Silva' })
+  await screen.findByRole('heading', { name: 'Maria Member' })
 
   expect(phone.pushGateway.emitReceive(payload)).toBe(false)
   expect(phone.pushGateway.emitReceive({ ...payload, refId: 'other' })).toBe(true)

@@ -15,9 +15,3 @@ export function listRowLabels(pattern) {
     .queryAllByRole('button', { name: pattern })
     .map((row) => row.props.accessibilityLabel)
 }
-
-/** A time zone in which it is now midday, so that no test runs across midnight. */
-export function getMiddayTimeZone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12 || 1
-  return `Etc/GMT${hoursBehindUtc > 0 ? '+' : ''}${hoursBehindUtc}`
-}

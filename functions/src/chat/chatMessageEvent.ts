@@ -2,8 +2,8 @@ import { z } from 'zod'
 import { MAX_CHAT_TEXT_LENGTH } from '../../../domain/chat/appendMessage'
 import { getMemberChatId } from '../../../domain/chat/conversationIds'
 import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
-import { getMemberDetails } from '../../../domain/chat/startCommands'
 import { customerSchema } from '../../../domain/members/customer'
+import { getCustomerFields } from '../../../domain/members/customer'
 import { createTextSchema } from '../../../domain/values/text'
 import { deriveId } from '../database/deriveId'
 import { resolveMember } from '../members/resolveMember'
@@ -30,7 +30,7 @@ export const chatMessageEventHandler = defineStorefrontEventHandler({
       transaction,
       { id, conversationId, text, attachmentIds: [] },
       // The customer did not write from the chat page, so the next reply is mailed.
-      { kind: 'member', ...getMemberDetails(member), linkMailedAt: null },
+      { kind: 'member', ...getCustomerFields(member), linkMailedAt: null },
     )
     return result
   },

@@ -6,7 +6,7 @@ import {
   type ChatMessage,
   type Conversation,
 } from '../../../domain/chat/records'
-import { getMemberDetails } from '../../../domain/chat/startCommands'
+import { getCustomerFields } from '../../../domain/members/customer'
 import { memberCollection } from '../../../domain/members/records'
 import { formatCount } from '../../../domain/values/text'
 import { HOUR_MS } from '../../../domain/values/time'
@@ -71,7 +71,7 @@ export function queueChatLink(
   if (isRecent && linkRecipient === member.email) return
 
   transaction.update(conversationCollection, conversationId, {
-    ...getMemberDetails(member),
+    ...getCustomerFields(member),
     linkMailedAt: transaction.now,
     linkRecipient: member.email,
     linkFailureReason: null,

@@ -1,5 +1,4 @@
 import { createInvoice, updateInvoice } from '../../../domain/invoices/draftCommands'
-import { getCustomerDetails } from '../../../domain/invoices/parties'
 import { invoiceCollection, type InvoiceStatus } from '../../../domain/invoices/records'
 import {
   deleteInvoice,
@@ -10,6 +9,7 @@ import {
   sendInvoiceReminder,
   voidInvoice,
 } from '../../../domain/invoices/statusCommands'
+import { getCustomerFields } from '../../../domain/members/customer'
 import { memberCollection, type Member } from '../../../domain/members/records'
 import { Refusal } from '../../../domain/refusal'
 import { formatMoney } from '../../../domain/values/money'
@@ -80,7 +80,7 @@ async function loadMember(
 
 async function copyMemberDetails(transaction: Transaction, invoiceId: string): Promise<void> {
   const member = await loadMember(transaction, invoiceId)
-  if (member) transaction.update(invoiceCollection, invoiceId, getCustomerDetails(member))
+  if (member) transaction.update(invoiceCollection, invoiceId, getCustomerFields(member))
 }
 
 /** Mails the member's current address, so that a mistyped one can be corrected before a retry. */

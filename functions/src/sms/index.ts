@@ -1,7 +1,8 @@
 import { getSmsThreadId } from '../../../domain/chat/conversationIds'
 import { retrySms } from '../../../domain/chat/messageCommands'
 import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
-import { getMemberDetails, startSmsThread } from '../../../domain/chat/startCommands'
+import { startSmsThread } from '../../../domain/chat/startCommands'
+import { getCustomerFields } from '../../../domain/members/customer'
 import type { ServerArea } from '../area'
 import { handleCommand } from '../commands/handlers'
 import { findMemberByPhone } from './findMemberByPhone'
@@ -15,7 +16,7 @@ export const smsArea: ServerArea = {
       const threadId = getSmsThreadId(transaction.businessId, phone)
       if (transaction.get(conversationCollection, threadId).memberId !== null) return
       const member = await findMemberByPhone(transaction, phone)
-      if (member) transaction.update(conversationCollection, threadId, getMemberDetails(member))
+      if (member) transaction.update(conversationCollection, threadId, getCustomerFields(member))
     }),
     handleCommand(retrySms, ({ messageId }, { transaction, previous }) => {
       if (previous.get(chatMessageCollection, messageId).status !== 'failed') return

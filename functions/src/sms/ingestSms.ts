@@ -1,6 +1,6 @@
 import { getSmsThreadId } from '../../../domain/chat/conversationIds'
 import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
-import { getMemberDetails } from '../../../domain/chat/startCommands'
+import { getCustomerFields } from '../../../domain/members/customer'
 import { isOptedOutAfter } from '../../../domain/sms/optOut'
 import { parsePhone } from '../../../domain/values/phone'
 import { receiveCustomerMessage } from '../chat/receiveCustomerMessage'
@@ -38,7 +38,7 @@ export async function ingestSms(
       phone,
       isOptedOut: phone !== null && isOptedOutAfter(text, thread?.isOptedOut ?? false),
       ...(phone === null && { customerName: sender }),
-      ...(member && getMemberDetails(member)),
+      ...(member && getCustomerFields(member)),
     },
   )
   return result

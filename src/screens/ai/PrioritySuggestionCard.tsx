@@ -3,12 +3,12 @@ import { updateTicket } from '../../../domain/tickets/commands'
 import { ticketCollection, type TicketPriority } from '../../../domain/tickets/records'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
+import { ChoiceChips } from '../../components/ChoiceChips'
 import { Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
 import { showSuccess } from '../../services/notices'
 import { useQueueCommand } from '../../store/hooks/useQueueCommand'
 import { useRecord } from '../../store/hooks/useRecord'
-import { ChoiceChips } from '../tickets/ChoiceChips'
 import { PRIORITY_BADGES, PRIORITY_OPTIONS } from '../tickets/ticketBadges'
 
 interface PrioritySuggestionCardProps {

@@ -9,8 +9,8 @@ import {
 import { savedReplyCollection, type SavedReply } from '../../../domain/savedReplies/records'
 import { REPLY_VARIABLES } from '../../../domain/savedReplies/variables'
 import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Button } from '../../components/Button'
 import { Chip, ChipGroup } from '../../components/Chip'
+import { DeleteRecordButton } from '../../components/DeleteRecordButton'
 import { EditorScreen } from '../../components/EditorScreen'
 import { ChipsField } from '../../components/form/ChipsField'
 import { Field } from '../../components/form/Field'
@@ -20,7 +20,6 @@ import { useTextInsertion } from '../../components/form/useTextInsertion'
 import type { ScreenProps } from '../../navigation/routes'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { createId } from '../../services/createId'
-import { confirmAction } from '../../services/notices'
 import { useRecord } from '../../store/hooks/useRecord'
 import { CHANNEL_OPTIONS } from './channelLabels'
 
@@ -50,17 +49,6 @@ function SavedReplyForm({ reply }: { reply: SavedReply | undefined }): ReactElem
     }
     navigation.goBack()
   })
-
-  async function confirmDelete(savedReplyId: string): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this saved reply?',
-      message: 'It will be removed for the whole team.',
-      confirmLabel: 'Delete',
-    })
-    if (!isConfirmed) return
-    await draft.submitCommand(deleteSavedReply, { savedReplyId })
-    navigation.goBack()
-  }
 
   return (
     <EditorScreen
@@ -96,10 +84,9 @@ function SavedReplyForm({ reply }: { reply: SavedReply | undefined }): ReactElem
         isMultiple
       />
       {reply && (
-        <Button
-          variant="destructive"
-          label="Delete saved reply"
-          onPress={() => confirmDelete(reply.id)}
+        <DeleteRecordButton
+          noun="saved reply"
+          onDelete={() => draft.submitCommand(deleteSavedReply, { savedReplyId: reply.id })}
         />
       )}
     </EditorScreen>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import type { Ticket } from '../../../domain/tickets/records'
 import { Button } from '../../components/Button'
+import { ChoiceChips } from '../../components/ChoiceChips'
 import { Sheet, type SheetProps } from '../../components/Sheet'
 import { Row } from '../../components/Stack'
 import { useAssigneeOptions } from '../../components/useAssigneeOptions'
 import { spacing } from '../../theme'
-import { ChoiceChips } from './ChoiceChips'
 import { PRIORITY_OPTIONS } from './ticketBadges'
 
 /** An undefined field matches every ticket. A null `assigneeId` matches the unassigned ones. */

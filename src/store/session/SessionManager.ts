@@ -84,7 +84,10 @@ export class SessionManager {
     const backend = createFirebaseBackend(firebase, account.id)
     const session = new Session({ userId: account.id, backend, storage, createId })
     await session.restore()
-    this.sessionSubscriptions = [startSync(session, { network, showNotice: this.showNotice }), startFileCleanup(session)]
+    this.sessionSubscriptions = [
+      startSync(session, { network, showNotice: this.showNotice }),
+      startFileCleanup(session),
+    ]
     this.state.setState({ status: 'signedIn', account, session }, true)
   }
 

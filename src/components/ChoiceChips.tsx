@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { Chip, ChipGroup } from '../../components/Chip'
-import { Field } from '../../components/form/Field'
-import type { Option } from '../../components/options'
+import { Chip, ChipGroup } from './Chip'
+import { Field } from './form/Field'
+import type { Option } from './options'
 
 interface ChoiceChipsProps<Value> {
   label: string
