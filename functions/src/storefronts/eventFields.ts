@@ -15,22 +15,24 @@ export const sourceIdSchema = z
   .union([z.string().min(1).max(MAX_SOURCE_ID_LENGTH), z.int()], 'Expected a string or an integer')
   .transform(String)
 
-/**
- * An ISO 8601 time with a UTC offset, as epoch milliseconds. It accepts Python's space for the `T`,
- * and PHP's `+0100` for the offset.
- */
-export const isoTimeSchema = z
-  .string()
-  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .pipe(
-    z.iso
-      .datetime({ offset: true, abort: true, error: 'Expected a time like 2027-01-31T09:30:00Z' })
-      .refine(
-        (text) => Date.parse(text) >= 0 && Date.parse(text) < END_OF_TIME_RANGE,
-        'Expected a year from 1970 to 2999',
-      ),
-  )
-  .transform(Date.parse)
+const strictTimeSchema = z.iso.datetime({ offset: true })
+
+/** NaN if `text` is invalid. It accepts Python's space for the `T`, and PHP's `+0100` offset. */
+function parseIsoTime(text: string): number {
+  const strictText = text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+  return strictTimeSchema.safeParse(strictText).success ? Date.parse(strictText) : NaN
+}
+
+/** An ISO 8601 time with a UTC offset, as epoch milliseconds. */
+export const isoTimeSchema = z.string().transform((text, context) => {
+  const time = parseIsoTime(text)
+  if (time >= 0 && time < END_OF_TIME_RANGE) return time
+  const message = Number.isNaN(time)
+    ? 'Expected a time like 2027-01-31T09:30:00Z'
+    : 'Expected a year from 1970 to 2999'
+  context.addIssue({ code: 'custom', input: text, message })
+  return z.NEVER
+})
 
 /** Shortens a name instead of refusing it, because a refused event is a lost order. */
 export function normalizeLabel(text: string): string {
