@@ -33,9 +33,9 @@ const browserBundlePlugin: Plugin = {
 }
 
 /** What the production build and the dev build of the functions share. */
-export const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
+export const FUNCTIONS_BUILD_OPTIONS = {
   bundle: true,
   platform: 'node',
   packages: 'external',
   plugins: [browserBundlePlugin],
-}
+} satisfies BuildOptions

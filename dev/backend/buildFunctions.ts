@@ -1,4 +1,6 @@
-import { context, type BuildOptions } from 'esbuild'
+import { mkdir, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
+import { context, type BuildOptions, type Plugin } from 'esbuild'
 import { FUNCTIONS_BUILD_OPTIONS } from '../../functions/buildOptions'
 import { ROOT_DIRECTORY } from './paths'
 import { addCleanup } from './runScript'
@@ -10,6 +12,19 @@ interface FunctionsBuildOptions {
   isWatching: boolean
 }
 
+/** esbuild itself deletes the bundle when a rebuild fails, and the emulator then hangs. */
+const writeOnSuccessPlugin: Plugin = {
+  name: 'write-on-success',
+  setup({ onEnd }) {
+    onEnd(async ({ outputFiles = [] }) => {
+      for (const { path, contents } of outputFiles) {
+        await mkdir(dirname(path), { recursive: true })
+        await writeFile(path, contents)
+      }
+    })
+  },
+}
+
 /** Bundles the dev entry of the functions, with its settings inlined. */
 export async function buildFunctions(options: FunctionsBuildOptions): Promise<void> {
   const buildOptions: BuildOptions = {
@@ -17,6 +32,8 @@ export async function buildFunctions(options: FunctionsBuildOptions): Promise<vo
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: ['dev/functions/index.ts'],
     outfile: 'dev/functions/lib/index.js',
+    write: false,
+    plugins: [...FUNCTIONS_BUILD_OPTIONS.plugins, writeOnSuccessPlugin],
     define: {
       FILES_DIRECTORY: JSON.stringify(options.filesDirectory),
       PUBLIC_HOST: JSON.stringify(options.publicHost),

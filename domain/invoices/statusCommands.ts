@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { businessCollection } from '../businesses/records'
 import { defineCommand, type Command } from '../commands/command'
+import { memberCollection } from '../members/records'
 import type { Permission } from '../permissions'
 import type { ChangeSet } from '../records/ChangeSet'
 import { Refusal } from '../refusal'
@@ -11,9 +12,14 @@ import { getInvoiceSeller } from './parties'
 import { getInvoiceForOperation } from './status'
 
 export const invoiceIdPayloadSchema = z.object({ invoiceId: idSchema })
-type InvoiceIdPayload = z.infer<typeof invoiceIdPayloadSchema>
 
-export type StatusCommand = Command<InvoiceIdPayload, InvoiceIdPayload>
+const statusPayloadSchema = invoiceIdPayloadSchema.extend({
+  /** Only orders the command after a queued edit of the member, whose details the server copies. */
+  memberId: idSchema.nullish(),
+})
+type StatusPayload = z.infer<typeof statusPayloadSchema>
+
+export type StatusCommand = Command<StatusPayload, StatusPayload>
 
 interface StatusCommandDefinition {
   type: string
@@ -27,10 +33,13 @@ function defineStatusCommand(definition: StatusCommandDefinition): StatusCommand
   return defineCommand({
     type,
     permission,
-    payloadSchema: invoiceIdPayloadSchema,
+    payloadSchema: statusPayloadSchema,
     describe: () => ({ title }),
     listTargets: ({ invoiceId }) => [[invoiceCollection, invoiceId]],
-    listReads: (_, businessId) => [[businessCollection, businessId]],
+    listReads: ({ memberId }, businessId) => [
+      [businessCollection, businessId],
+      [memberCollection, memberId],
+    ],
     apply: ({ invoiceId }, { records }) => apply(records, invoiceId),
   })
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
 import { useUnreadCounts } from '../screens/chat/useUnreadCounts'
 import { useBusiness } from '../store/hooks/useBusiness'
-import { colors, sizes, tones, typography } from '../theme'
+import { colors, sizes, spacing, tones, typography } from '../theme'
 import type { Section } from './area'
 import { AREAS } from './areas'
 import type { TabRoutes } from './routes'
@@ -34,7 +34,12 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarBadgeStyle: { backgroundColor: tones.amber.text, color: colors.background },
-        tabBarLabelStyle: typography.badge,
+        // The label may use the item's padding, which "Members" needs at a width of 320 px.
+        tabBarLabelStyle: {
+          ...typography.badge,
+          maxWidth: sizes.logo,
+          marginHorizontal: -spacing.xs,
+        },
         tabBarStyle: { height: sizes.largeTile + insets.bottom },
       }}
     >

@@ -76,5 +76,5 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingRight: spacing.md },
+  button: { flex: 1, paddingRight: spacing.md, paddingVertical: spacing.sm },
 })

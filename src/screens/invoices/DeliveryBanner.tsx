@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { InvoiceDelivery } from '../../../domain/invoices/records'
+import type { Invoice, InvoiceDelivery } from '../../../domain/invoices/records'
 import { retryInvoiceDelivery } from '../../../domain/invoices/statusCommands'
 import { formatDay } from '../../../domain/values/timeFormat'
 import { Banner } from '../../components/Banner'
@@ -8,12 +8,12 @@ import { useQueueCommand } from '../../store/hooks/useQueueCommand'
 const KIND_LABELS = { invoice: 'Invoice', reminder: 'Reminder' }
 
 interface DeliveryBannerProps {
-  invoiceId: string
+  invoice: Invoice
   delivery: InvoiceDelivery
 }
 
 /** The state of the latest mail to the customer. */
-export function DeliveryBanner({ invoiceId, delivery }: DeliveryBannerProps): ReactElement {
+export function DeliveryBanner({ invoice, delivery }: DeliveryBannerProps): ReactElement {
   const queueCommand = useQueueCommand()
   const { kind, status, recipient, error, date } = delivery
   const label = KIND_LABELS[kind]
@@ -35,7 +35,11 @@ export function DeliveryBanner({ invoiceId, delivery }: DeliveryBannerProps): Re
           message={`${label} not sent to ${recipient}. ${error}`}
           action={{
             label: 'Retry',
-            onPress: () => queueCommand(retryInvoiceDelivery, { invoiceId }),
+            onPress: () =>
+              queueCommand(retryInvoiceDelivery, {
+                invoiceId: invoice.id,
+                memberId: invoice.memberId,
+              }),
           }}
         />
       )

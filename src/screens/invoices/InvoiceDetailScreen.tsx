@@ -49,7 +49,7 @@ export function InvoiceDetailScreen({
     <Screen title={getInvoiceTitle(invoice)} subtitle="Invoice" actions={actions}>
       <ScrollContent>
         <InvoiceSummaryCard invoice={invoice} />
-        {invoice.delivery && <DeliveryBanner invoiceId={id} delivery={invoice.delivery} />}
+        {invoice.delivery && <DeliveryBanner invoice={invoice} delivery={invoice.delivery} />}
         <InvoiceMainActions invoice={invoice} />
         <Section title="Member">
           <ListGroup>

@@ -21,7 +21,7 @@ interface InvoiceMainActionsProps {
 
 /** The next steps of a draft or an unpaid invoice. */
 export function InvoiceMainActions({ invoice }: InvoiceMainActionsProps): ReactElement | null {
-  const confirmAndQueue = useConfirmedCommand(invoice.id)
+  const confirmAndQueue = useConfirmedCommand(invoice)
   const canSendMail = hasSmtpConnection(useBusiness()) && invoice.delivery?.status !== 'sending'
 
   if (isOperationAllowed(invoice, 'send')) {

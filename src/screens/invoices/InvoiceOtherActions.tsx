@@ -15,7 +15,7 @@ interface InvoiceOtherActionsProps {
 
 export function InvoiceOtherActions({ invoice }: InvoiceOtherActionsProps): ReactElement {
   const navigation = useAppNavigation()
-  const confirmAndQueue = useConfirmedCommand(invoice.id)
+  const confirmAndQueue = useConfirmedCommand(invoice)
   const canDelete = usePermission('deleteInvoices') && isOperationAllowed(invoice, 'delete')
 
   async function confirmDelete(): Promise<void> {

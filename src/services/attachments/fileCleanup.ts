@@ -22,13 +22,27 @@ export function startFileCleanup(session: Session): Unsubscribe {
   })
 }
 
+const DOWNLOAD_DELETIONS: (() => unknown)[] = [
+  () => deleteDirectory(getSharedFilesDirectory()),
+  () => Image.clearDiskCache(),
+  () => Image.clearMemoryCache(),
+]
+
+/** Deletes downloads and cached images whenever a lost business's collections leave the store. */
+export function startDownloadCleanup(session: Session): Unsubscribe {
+  return session.records.state.subscribe((next, previous) => {
+    if (next.collections.size < previous.collections.size) void runDeletions(DOWNLOAD_DELETIONS)
+  })
+}
+
 /** Deletes the user's local files, downloads and cached images. It never rejects. */
-export async function eraseFiles(userId: string): Promise<void> {
-  const deletions = [
+export function eraseFiles(userId: string): Promise<void> {
+  return runDeletions([
     () => deleteDirectory(getLocalAttachmentsDirectory(userId)),
-    () => deleteDirectory(getSharedFilesDirectory()),
-    () => Image.clearDiskCache(),
-    () => Image.clearMemoryCache(),
-  ]
+    ...DOWNLOAD_DELETIONS,
+  ])
+}
+
+async function runDeletions(deletions: (() => unknown)[]): Promise<void> {
   await Promise.allSettled(deletions.map(async (runDeletion) => runDeletion()))
 }

@@ -1,7 +1,11 @@
 import { createStore } from 'zustand/vanilla'
 import type { AppDependencies } from '../../dependencies'
 import { accountSchema, signOut, watchAccount, type Account } from '../../services/accounts'
-import { eraseFiles, startFileCleanup } from '../../services/attachments/fileCleanup'
+import {
+  eraseFiles,
+  startDownloadCleanup,
+  startFileCleanup,
+} from '../../services/attachments/fileCleanup'
 import { createId } from '../../services/createId'
 import { createFirebaseBackend } from '../../services/firebaseBackend'
 import type { Unsubscribe } from '../Backend'
@@ -87,6 +91,7 @@ export class SessionManager {
     this.sessionSubscriptions = [
       startSync(session, { network, showNotice: this.showNotice }),
       startFileCleanup(session),
+      startDownloadCleanup(session),
     ]
     this.state.setState({ status: 'signedIn', account, session }, true)
   }
