@@ -1,0 +1,31 @@
+import { execFileSync } from 'node:child_process'
+import { readFileSync } from 'node:fs'
+import { dependencies } from './package.json'
+
+let bundle
+
+function runNode(...args) {
+  const env = { ...process.env, GCLOUD_PROJECT: 'demo-tilldesk' }
+  return execFileSync(process.execPath, args, { cwd: __dirname, env, encoding: 'utf8' }).trim()
+}
+
+beforeAll(() => {
+  runNode('--import', 'tsx', 'build.ts')
+  bundle = readFileSync(`${__dirname}/lib/index.js`, 'utf8')
+})
+
+it('imports exactly the packages that a deployment installs', () => {
+  const imports = bundle.matchAll(/\b(?:require|import)\("(?!node:)((?:@[^/"]+\/)?[^/"]+)/g)
+
+  expect([...new Set([...imports].map(([, name]) => name))].sort()).toEqual(
+    Object.keys(dependencies).sort(),
+  )
+})
+
+it('holds nothing from dev/', () => {
+  expect(bundle.match(/^\/\/ (\.\.\/)?dev\/.*/gm)).toBeNull()
+})
+
+it('loads, and exports the command callable', () => {
+  expect(runNode('--print', 'typeof require("./lib/index.js").runCommand')).toBe('function')
+})
