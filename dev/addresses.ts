@@ -11,7 +11,10 @@ export const BACKEND_PORTS = {
   smtp: 1025,
   mailCatcher: 1080,
   standIns: 5050,
+  grpcProxy: 5051,
 }
+/** The ports for the Firebase SDK under Node, which reaches Firestore through `startGrpcProxy`. */
+export const NODE_CLIENT_PORTS = { ...BACKEND_PORTS, firestore: BACKEND_PORTS.grpcProxy }
 export const METRO_PORT = 8081
 
 export const MAIL_CATCHER_ORIGIN = `http://${LOOPBACK_HOST}:${BACKEND_PORTS.mailCatcher}`

@@ -7,6 +7,7 @@ import { BACKEND_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../addresses'
 import { startStandInServer } from '../standIns/server'
 import { waitUntil } from '../waitUntil'
 import { buildFunctions } from './buildFunctions'
+import { startGrpcProxy } from './grpcProxy'
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths'
 import { isPortInUse, requireFreePorts, requireProgram } from './prerequisites'
 import { getPackageBinary, startProcess } from './processes'
@@ -38,6 +39,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<void> 
   const filesDirectory = join(dataDirectory, 'files')
   await buildFunctions({ filesDirectory, publicHost: lanHost ?? LOOPBACK_HOST, isWatching })
   await startStandInServer(bindHost)
+  await startGrpcProxy()
 
   await writeFile(BACKEND_LOG_PATH, '')
   startService('The mail catcher', getPackageBinary('maildev'), [

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 import { setTimeout } from 'node:timers'
-import { BACKEND_PORTS, LOOPBACK_HOST } from '../../dev/addresses'
+import { LOOPBACK_HOST, NODE_CLIENT_PORTS } from '../../dev/addresses'
 
 /** One phone's network: a `NetworkMonitor`, and a TCP proxy in front of each emulator. */
 export class TestNetwork {
@@ -14,7 +14,7 @@ export class TestNetwork {
 
   async start() {
     for (const service of ['auth', 'firestore', 'functions']) {
-      const server = createServer((client) => this.#forward(client, BACKEND_PORTS[service]))
+      const server = createServer((client) => this.#forward(client, NODE_CLIENT_PORTS[service]))
       await once(server.listen(0, LOOPBACK_HOST), 'listening')
       this.#servers.push(server)
       this.ports[service] = server.address().port

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { deleteApp } from 'firebase/app'
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth'
+import { NODE_CLIENT_PORTS } from '../../dev/addresses'
 import { createEmulatorClient } from '../../dev/createEmulatorClient'
 import { TEST_PASSWORD } from '../../dev/testLogins'
 
@@ -10,7 +11,7 @@ jest.doMock('expo-crypto', () => ({ randomUUID }))
 const { createFirebaseBackend } = require('../../src/services/firebaseBackend')
 
 /** The app's real `Backend` for `user`, without the app. */
-export async function connectBackend(user, ports = undefined) {
+export async function connectBackend(user, ports = NODE_CLIENT_PORTS) {
   const client = createEmulatorClient({
     appName: randomUUID(),
     persistence: inMemoryPersistence,
