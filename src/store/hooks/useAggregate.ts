@@ -4,8 +4,11 @@ import { useStore } from 'zustand'
 import { activityCollection } from '../../../domain/members/records'
 import type { Aggregate, Query } from '../../../domain/query/query'
 import { MINUTE_MS } from '../../../domain/values/time'
+import { resolveCommand } from '../outbox/outboxEntry'
+import { selectUnblocked } from '../outbox/selectUnblocked'
 import { getCacheKey } from '../records/cachedCollection'
 import { getQueryScope } from '../records/RecordStore'
+import type { Session } from '../session/Session'
 import { useIsOnline, useSession } from './useSession'
 import { useStableQuery } from './useStableQuery'
 
@@ -27,7 +30,8 @@ export interface AggregateState {
  * minute, and after a change to the cached collection or to recent activity.
  */
 export function useAggregate(name: string, requestedQuery: Query): AggregateState {
-  const { backend, records } = useSession()
+  const session = useSession()
+  const { backend, records } = session
   const isOnline = useIsOnline()
   const query = useStableQuery(requestedQuery)
   const scope = getQueryScope(query)
@@ -40,13 +44,17 @@ export function useAggregate(name: string, requestedQuery: Query): AggregateStat
 
   const refresh = useCallback(async () => {
     const requestNumber = ++requestCount.current
+    const wasSending = isSendingChanges(session, query)
     const result = await backend.fetchAggregate(query).catch(() => undefined)
     if (requestNumber !== requestCount.current) return
     setHasError(!result)
     if (!result) return
+    // It may or may not count a change that is on its way, whose answer causes another refresh.
+    const isAmbiguous = wasSending || isSendingChanges(session, query)
+    if (isAmbiguous && records.getCollection(scope, query.collection).aggregates.has(name)) return
     records.storeAggregate(query, name, result)
     setResultCount((count) => count + 1)
-  }, [backend, records, query, name])
+  }, [session, backend, records, scope, query, name])
 
   useFocusEffect(
     useCallback(() => {
@@ -61,22 +69,39 @@ export function useAggregate(name: string, requestedQuery: Query): AggregateStat
         void refresh()
       }
 
-      runRefresh()
-      const unsubscribe = records.state.subscribe((next, previous) => {
-        const hasChanged = keys.some(
-          (key) => next.collections.get(key)?.records !== previous.collections.get(key)?.records,
-        )
-        if (!hasChanged || isRefreshDue) return
+      function scheduleRefresh(): void {
+        if (isRefreshDue) return
         isRefreshDue = true
         clearTimeout(timer)
         timer = setTimeout(runRefresh, DEBOUNCE_MS)
+      }
+
+      runRefresh()
+      const stopWatchingOutbox = session.pending.subscribe((next, previous) => {
+        if (keys.some((key) => next.changes.get(key) !== previous.changes.get(key)))
+          scheduleRefresh()
+      })
+      const stopWatchingRecords = records.state.subscribe((next, previous) => {
+        const hasChanged = keys.some(
+          (key) => next.collections.get(key)?.records !== previous.collections.get(key)?.records,
+        )
+        if (hasChanged) scheduleRefresh()
       })
       return () => {
         clearTimeout(timer)
-        unsubscribe()
+        stopWatchingOutbox()
+        stopWatchingRecords()
       }
-    }, [records, scope, query, isOnline, refresh]),
+    }, [session, records, scope, query, isOnline, refresh]),
   )
 
   return { aggregate, resultCount, hasError, refresh }
+}
+
+function isSendingChanges({ outbox }: Session, { businessId, collection }: Query): boolean {
+  return selectUnblocked(outbox.listEntries()).some((entry) => {
+    const { command, payload } = resolveCommand(entry) ?? {}
+    const targets = command?.listTargets(payload, entry.businessId) ?? []
+    return entry.businessId === businessId && targets.some(([target]) => target === collection)
+  })
 }
