@@ -72,7 +72,7 @@ it('links a task back to the deal from which it was made', async () => {
   await createTestDeal(business)
   await launchIntoBusiness(business.owner)
   await openDeal()
-  await pressControl('Create task')
+  await pressControl('Add a task')
   await pressControl('Save')
   await screen.findByText('Edit deal')
   await pressControl('Cancel')
@@ -93,7 +93,7 @@ it('keeps the draft of a new task out of a task that is made from a record', asy
   await answerAlert('Keep draft')
 
   await openDeal()
-  await pressControl('Create task')
+  await pressControl('Add a task')
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Follow up: Hotel order')
 })

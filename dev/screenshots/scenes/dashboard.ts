@@ -1,4 +1,4 @@
-import type { Scene } from '../scene'
+import { fillField, pressControl, type Scene } from '../scene'
 
 export const scenes: Scene[] = [
   { name: 'dashboard', open: (page) => page.getByLabel('Daily revenue').waitFor() },
@@ -9,5 +9,20 @@ export const scenes: Scene[] = [
   {
     name: 'dashboard-activity',
     open: (page) => page.getByLabel('New member').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'dashboard-new-business',
+    login: 'empty',
+    async open(page) {
+      await pressControl(page, 'Create a business')
+      await fillField(
+        page,
+        'Business name',
+        'The Northumberland Harbour Pottery and Homeware Cooperative',
+      )
+      await fillField(page, 'Sender address 1', 'hello@harbour.example')
+      await pressControl(page, 'Create')
+      await page.getByLabel('Daily revenue').waitFor()
+    },
   },
 ]

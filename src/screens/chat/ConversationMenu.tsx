@@ -75,7 +75,7 @@ function CustomerMenu({ conversation }: ConversationMenuProps): ReactElement {
       icon: 'copy-outline',
       onPress: () => copyText(contact),
     },
-    { label: 'Create task', icon: 'checkbox-outline', onPress: openTaskEditor },
+    { label: 'Add a task', icon: 'checkbox-outline', onPress: openTaskEditor },
     { label: 'Mark as unread', icon: 'mail-unread-outline', onPress: markAsUnread },
     isDeletable(conversation) && {
       label: 'Delete conversation',

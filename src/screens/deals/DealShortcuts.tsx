@@ -24,7 +24,7 @@ export function DealShortcuts({ deal }: DealShortcutsProps): ReactElement {
     <ListGroup>
       {deal.customerName !== '' && <CustomerItem record={deal} />}
       <ListItem
-        title="Create task"
+        title="Add a task"
         subtitle="Plan the next step for this deal"
         leading={<IconTile icon="checkbox-outline" tone="blue" />}
         onPress={openTaskEditor}

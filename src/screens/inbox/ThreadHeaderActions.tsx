@@ -49,7 +49,7 @@ export function ThreadHeaderActions({ thread }: ThreadHeaderActionsProps): React
       onPress: convertThread,
     },
     {
-      label: 'Create task',
+      label: 'Add a task',
       icon: 'checkbox-outline',
       onPress: () =>
         navigation.navigate('TaskEditor', { title: formatThreadSubject(thread), link }),

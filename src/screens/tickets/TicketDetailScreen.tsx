@@ -59,7 +59,8 @@ export function TicketDetailScreen({
         list={messages}
         renderRow={renderMessage}
         empty={NO_MESSAGES}
-        isInverted
+        // A single message is read from its top.
+        isInverted={messages.records.length > 1}
         scrollResetKey={latestMessage?.authorId === userId ? latestMessage.id : undefined}
       />
       <Row style={styles.toolbar}>

@@ -60,7 +60,7 @@ export function TicketsScreen({ initialFilter }: SectionProps): ReactElement {
       <SearchBar label="Search tickets" value={searchText} onChange={setSearchText}>
         <IconButton
           label={filterCount > 0 ? `Filter tickets, ${filterCount} active` : 'Filter tickets'}
-          icon={filterCount > 0 ? 'funnel' : 'funnel-outline'}
+          icon="options-outline"
           color={filterCount > 0 ? 'blue' : 'primary'}
           onPress={filterSheet.onOpen}
         />
