@@ -1,0 +1,63 @@
+import type { Duplex } from 'node:stream'
+import { frameMessage, GrpcMessageReader } from './GrpcMessageReader'
+import { decodeListenRequest, encodeListenRequest, isListenResponse } from './listenMessages'
+
+/** The emulator writes a message at once, so one that stays incomplete has a wrong length. */
+const INCOMPLETE_MESSAGE_TIMEOUT_MS = 2000
+/** Longer than a commit takes to notify its listeners. */
+const CLOSE_DELAY_MS = 10_000
+
+/**
+ * Forwards the messages of a Listen stream around two defects of the emulator:
+ *
+ * - It sometimes interleaves two responses, after which the SDK backs off for a minute. The client's
+ *   stream is ended instead, so the SDK resumes at once.
+ * - A commit that notifies a stream while it closes is applied, but answered with an error. The
+ *   emulator's stream is therefore closed only after its targets have been removed.
+ */
+export function forwardListenStream(client: Duplex, upstream: Duplex): void {
+  forwardRequests(client, upstream)
+  forwardResponses(upstream, client)
+}
+
+function forwardRequests(client: Duplex, upstream: Duplex): void {
+  const reader = new GrpcMessageReader()
+  const removalsByTargetId = new Map<number, Uint8Array>()
+
+  client.on('data', (chunk: Buffer) => {
+    for (const message of reader.read(chunk)) {
+      const { database, addTarget, removeTarget } = decodeListenRequest(message)
+      if (addTarget) {
+        const removal = encodeListenRequest({ database, removeTarget: addTarget.targetId })
+        removalsByTargetId.set(addTarget.targetId, removal)
+      }
+      if (removeTarget) removalsByTargetId.delete(removeTarget)
+      writeMessage(upstream, message)
+    }
+  })
+  client.on('end', () => client.end())
+  client.on('close', () => {
+    for (const removal of removalsByTargetId.values()) writeMessage(upstream, removal)
+    setTimeout(() => upstream.end(), CLOSE_DELAY_MS)
+  })
+}
+
+function forwardResponses(upstream: Duplex, client: Duplex): void {
+  const reader = new GrpcMessageReader()
+  let timer: NodeJS.Timeout | undefined
+
+  upstream.on('data', (chunk: Buffer) => {
+    clearTimeout(timer)
+    for (const message of reader.read(chunk)) {
+      if (isListenResponse(message)) writeMessage(client, message)
+      else client.end()
+    }
+    if (reader.hasIncompleteMessage()) {
+      timer = setTimeout(() => client.end(), INCOMPLETE_MESSAGE_TIMEOUT_MS)
+    }
+  })
+}
+
+function writeMessage(stream: Duplex, message: Uint8Array): void {
+  if (stream.writable) stream.write(frameMessage(message))
+}
