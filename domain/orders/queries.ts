@@ -2,12 +2,18 @@ import { defineQuery } from '../query/defineQuery'
 import { orderCollection, orderTotalsCollection } from './records'
 
 export const ordersQuery = defineQuery(orderCollection, {
-  optional: { paymentStatus: '==', fulfilment: 'in', placedAt: 'between' },
+  optional: { paymentStatus: '==', fulfilment: 'in' },
+  orderBy: ['placedAt', 'desc'],
+})
+
+export const periodOrdersQuery = defineQuery(orderCollection, {
+  where: { placedAt: 'between', countedDay: 'between' },
+  optional: { paymentStatus: '==', fulfilment: 'in' },
   orderBy: ['placedAt', 'desc'],
 })
 
 export const periodRevenueQuery = defineQuery(orderCollection, {
-  where: { placedAt: 'between' },
+  where: { placedAt: 'between', countedDay: 'between' },
   orderBy: ['placedAt', 'desc'],
   sum: 'revenue',
 })

@@ -65,6 +65,24 @@ it('counts everyone’s overdue tasks, as their list does', async () => {
   expect(listRowLabels(/^Task /)).toEqual(['Task late'])
 })
 
+it('keeps an order on its day after a change of time zone, as the list does', async () => {
+  const createdAt = `${getRelativeDay(business, 0)}T12:00:00Z`
+  const setTimeZone = (timeZone) =>
+    runCommand(business.owner, business.id, 'updateBusiness', { changes: { timeZone } })
+  await setTimeZone('Pacific/Kiritimati')
+  await createTestOrder(business, { number: 1, total: 1000, createdAt })
+  await setTimeZone(business.timeZone)
+  await createTestOrder(business, { number: 2, total: 2500 })
+  await launchIntoBusiness(business.owner)
+
+  await waitForValue('Today', '$25.00, 1 order')
+  await pressControl('Today')
+
+  await screen.findByRole('button', { name: 'Order #2' })
+  expect(await screen.findByText('1 order · $25.00 revenue')).toBeOnTheScreen()
+  expect(listRowLabels(/^Order #/)).toEqual(['Order #2'])
+})
+
 it('shows the figures of the touched day', async () => {
   await createTestOrder(business, { total: 1000, createdAt: getPastTime(24) })
   await createTestOrder(business, { total: 2500 })

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { fulfilmentSchema, type Order } from '../../../domain/orders/records'
 import type { EmptyStateProps } from '../../components/EmptyState'
 import { FilterChips } from '../../components/FilterChips'
@@ -40,7 +40,7 @@ function renderRow(order: Order): ReactElement {
 }
 
 export function OrdersScreen({ initialFilter }: SectionProps): ReactElement {
-  const business = useBusiness()
+  const businessId = useBusiness().id
   const today = useToday()
   const filterSheet = useDisclosure()
   const connectAction = useConnectStorefrontAction()
@@ -48,8 +48,7 @@ export function OrdersScreen({ initialFilter }: SectionProps): ReactElement {
   const [filter, setFilter] = useState<OrderFilter>({
     period: ORDER_PERIODS.find((period) => period === initialFilter),
   })
-  const query = useMemo(() => createOrdersQuery(business, filter, today), [business, filter, today])
-  const list = useSearchableList(query, searchText)
+  const list = useSearchableList(createOrdersQuery(businessId, filter, today), searchText)
 
   const { fulfilment } = filter
   const hasSheetFilter = Boolean(filter.period ?? filter.paymentStatus)

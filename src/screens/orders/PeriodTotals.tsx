@@ -5,7 +5,7 @@ import { formatCount } from '../../../domain/values/text'
 import { Text } from '../../components/Text'
 import { useAggregate } from '../../store/hooks/useAggregate'
 import { useBusiness, useToday } from '../../store/hooks/useBusiness'
-import { getPeriodRange, type OrderPeriod } from './orderFilter'
+import { getPeriodConditions, type OrderPeriod } from './orderFilter'
 
 interface PeriodTotalsProps {
   period: OrderPeriod
@@ -13,10 +13,10 @@ interface PeriodTotalsProps {
 
 /** The count and revenue of all of the period's orders, of which the list may hold one page. */
 export function PeriodTotals({ period }: PeriodTotalsProps): ReactElement | null {
-  const { id: businessId, currency, timeZone } = useBusiness()
-  const placedAt = getPeriodRange(period, useToday(), timeZone)
-  const query = periodRevenueQuery({ businessId, placedAt })
-  const { aggregate } = useAggregate(`placed ${placedAt.join(' ')}`, query)
+  const { id: businessId, currency } = useBusiness()
+  const conditions = getPeriodConditions(period, useToday())
+  const query = periodRevenueQuery({ businessId, ...conditions })
+  const { aggregate } = useAggregate(`counted ${conditions.countedDay.join(' ')}`, query)
   if (!aggregate) return null
   return (
     <Text variant="caption" color="secondary">

@@ -1,8 +1,8 @@
-import type { Business } from '../../../domain/businesses/records'
-import { ordersQuery } from '../../../domain/orders/queries'
+import { ordersQuery, periodOrdersQuery } from '../../../domain/orders/queries'
 import type { Fulfilment, Order, PaymentStatus } from '../../../domain/orders/records'
 import type { Query } from '../../../domain/query/query'
-import { getDayRange, getMonth, getMonthBounds } from '../../../domain/values/dayRange'
+import { getMonth, getMonthBounds } from '../../../domain/values/dayRange'
+import { addDays } from '../../../domain/values/time'
 
 export const ORDER_PERIODS = ['today', 'month'] as const
 export type OrderPeriod = (typeof ORDER_PERIODS)[number]
@@ -18,24 +18,29 @@ export interface OrderFilter {
   fulfilment?: Fulfilment
 }
 
-export function getPeriodRange(
-  period: OrderPeriod,
-  today: string,
-  timeZone: string,
-): [number, number] {
-  if (period === 'today') return getDayRange(today, today, timeZone)
-  return getDayRange(...getMonthBounds(getMonth(today)), timeZone)
+interface PeriodConditions {
+  countedDay: [string, string]
+  placedAt: [number, number]
+}
+
+/**
+ * `countedDay` selects the orders that the dashboard counts for the period. `placedAt` covers those
+ * days in every time zone, and only bounds the index scan.
+ */
+export function getPeriodConditions(period: OrderPeriod, today: string): PeriodConditions {
+  const [firstDay, lastDay] = period === 'today' ? [today, today] : getMonthBounds(getMonth(today))
+  return {
+    countedDay: [firstDay, lastDay],
+    placedAt: [Date.parse(addDays(firstDay, -1)), Date.parse(addDays(lastDay, 2))],
+  }
 }
 
 export function createOrdersQuery(
-  { id: businessId, timeZone }: Business,
+  businessId: string,
   { period, paymentStatus, fulfilment }: OrderFilter,
   today: string,
 ): Query<Order> {
-  return ordersQuery({
-    businessId,
-    paymentStatus,
-    fulfilment: fulfilment && [fulfilment],
-    placedAt: period && getPeriodRange(period, today, timeZone),
-  })
+  const conditions = { businessId, paymentStatus, fulfilment: fulfilment && [fulfilment] }
+  if (!period) return ordersQuery(conditions)
+  return periodOrdersQuery({ ...conditions, ...getPeriodConditions(period, today) })
 }
