@@ -7,6 +7,7 @@ jest.useFakeTimers()
 const OUTBOX_ENTRY_VERSION_1 =
   '{"formatVersion":1,"id":"c1","sequence":1,"businessId":"shop","type":"createSavedReply","payload":{"savedReplyId":"r1","title":"Hello","body":"Typed offline","channels":["chat"]},"description":{"title":"Add saved reply","text":"Typed offline"},"uploads":[],"draft":{"key":"savedReply/new","values":{"body":"Typed offline"}},"createdAt":1799000000000,"queuedAt":1799000000000,"status":"queued","failureCount":0,"errorMessage":null}'
 const DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Half a sentence"}}'
+const REPLY_DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Hi"},"seenAt":1799000000000}'
 
 function openWithEntries(entries) {
   const storage = new MemoryStorage()
@@ -24,6 +25,12 @@ it('opens a draft of format version 1', async () => {
   const { session } = await openWithEntries({ 'user/drafts/shop/savedReply/new': DRAFT_VERSION_1 })
 
   expect(session.drafts.find(BUSINESS_ID, 'savedReply/new')).toEqual({ body: 'Half a sentence' })
+})
+
+it('opens a reply draft of format version 1 with the time of its last seen message', async () => {
+  const { session } = await openWithEntries({ 'user/drafts/shop/chat/c1': REPLY_DRAFT_VERSION_1 })
+
+  expect(session.drafts.findSeenAt(BUSINESS_ID, 'chat/c1')).toBe(1799000000000)
 })
 
 it('shows the text of a corrupt outbox entry, and sends the others', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { runCommand } from '../../dev/client/callables'
 import { createTestAgent, createTestBusiness } from '../support/builders'
-import { fillField, pressControl } from '../support/interactions'
+import { answerAlert, fillField, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'
 import { createTestSavedReply } from '../support/savedReplies'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -113,6 +113,15 @@ describe('the draft', () => {
     await pressControl('Finish reply')
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about that!')
+  })
+
+  it('counts once in the question before signing out', async () => {
+    await phone.restart()
+
+    await pressControl('Settings')
+    await pressControl('Sign out')
+
+    expect((await answerAlert('Cancel')).message).toBe('You will lose 1 draft on this phone.')
   })
 
   it('stays open without an SMTP connection', async () => {

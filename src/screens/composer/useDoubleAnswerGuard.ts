@@ -1,12 +1,9 @@
 import { useEffect, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
-import { z } from 'zod'
 import { useDisclosure } from '../../components/useDisclosure'
 import type { DraftStore } from '../../store/DraftStore'
 import { useBusiness } from '../../store/hooks/useBusiness'
 import { useSession } from '../../store/hooks/useSession'
-
-const markerSchema = z.object({ seenAt: z.number() })
 
 /** A message of a customer or a colleague. */
 export interface GuardedMessage {
@@ -33,24 +30,16 @@ export interface DoubleAnswerGuard {
   sheet: { messages: GuardedMessage[]; isOpen: boolean; onClose: () => void }
 }
 
-function getMarkerKey(draftKey: string): string {
-  return `${draftKey}/seen`
-}
-
-function findSeenAt(drafts: DraftStore, scope: string, draftKey: string): number | undefined {
-  return markerSchema.safeParse(drafts.find(scope, getMarkerKey(draftKey))).data?.seenAt
-}
-
-/** Without `seenAt`, it removes the marker. */
+/** Does nothing while there is no draft. */
 function saveSeenAt(drafts: DraftStore, scope: string, draftKey: string, seenAt?: number): void {
-  const values = seenAt === undefined ? {} : { seenAt }
-  // If storage is full, saving the draft itself reports it.
-  drafts.save(scope, getMarkerKey(draftKey), values).catch(() => undefined)
+  const values = drafts.find(scope, draftKey)
+  // If storage is full, saving the typed text reports it.
+  if (values) drafts.save(scope, draftKey, values, seenAt).catch(() => undefined)
 }
 
 /**
  * Finds the messages that arrived since a draft was begun. The time of the last seen message is
- * stored beside the draft for as long as that exists, so it survives a restart.
+ * stored with the draft, so it survives a restart.
  */
 export function useDoubleAnswerGuard({
   draftKey,
@@ -68,16 +57,16 @@ export function useDoubleAnswerGuard({
     if (isThreadVisible || seenAtWithoutDraft.current === undefined) {
       seenAtWithoutDraft.current = latestAt
     }
-    function syncMarker(): void {
-      const seenAt = findSeenAt(drafts, scope, draftKey) ?? seenAtWithoutDraft.current
-      saveSeenAt(drafts, scope, draftKey, drafts.find(scope, draftKey) && seenAt)
+    function initializeSeenAt(): void {
+      if (drafts.findSeenAt(scope, draftKey) !== undefined) return
+      saveSeenAt(drafts, scope, draftKey, seenAtWithoutDraft.current)
     }
-    syncMarker()
-    return drafts.state.subscribe(syncMarker)
+    initializeSeenAt()
+    return drafts.state.subscribe(initializeSeenAt)
   }, [drafts, scope, draftKey, latestAt, isThreadVisible])
 
   function showUnseenMessages(): boolean {
-    const seenAt = findSeenAt(drafts, scope, draftKey) ?? seenAtWithoutDraft.current ?? Infinity
+    const seenAt = drafts.findSeenAt(scope, draftKey) ?? seenAtWithoutDraft.current ?? Infinity
     const unseenMessages = (messages ?? []).filter((message) => message.createdAt > seenAt)
     if (unseenMessages.length === 0) return false
     seenAtWithoutDraft.current = latestAt

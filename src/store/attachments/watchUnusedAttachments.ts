@@ -48,7 +48,7 @@ export function watchUnusedAttachments(
 /** A draft names a file by holding it in a top-level field of type `LocalAttachment[]`. */
 function listUsedIds({ drafts, outbox }: AttachmentHolders): string[] {
   const inDrafts = [...drafts.state.getState().drafts.values()]
-    .flatMap((values) => Object.values(values).filter(Array.isArray).flat())
+    .flatMap(({ values }) => Object.values(values).filter(Array.isArray).flat())
     .flatMap((value) => localAttachmentSchema.safeParse(value).data ?? [])
   const inOutbox = outbox.listEntries().flatMap((entry) => entry.uploads)
   return [...new Set([...inDrafts, ...inOutbox].map((attachment) => attachment.id))]
