@@ -5,15 +5,15 @@ import {
   withErrorResponses,
   type HttpHandler,
 } from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
+import { createClientRateLimiter } from '../limits/rateLimiter'
 import type { ServerAdapters } from '../server'
 import { serveEmbedScript, servePage } from './page/servePage'
 import { downloadFile, listMessages } from './visitorReads'
 import type { ChatRequest } from './visitorRequest'
 import { postFile, postMessage, postVisitor } from './visitorWrites'
 
-/** For each client address and business. An open page polls 20 times a minute. */
-const MAX_REQUESTS_PER_MINUTE = 300
+/** An open page polls 20 times a minute. */
+const MAX_REQUESTS_PER_MINUTE = { toOneBusiness: 300, toAllBusinesses: 3000 }
 
 /** By method and the path segment after the business id. */
 const ROUTES = new Map<string, (chatRequest: ChatRequest) => Promise<void>>([
@@ -28,7 +28,7 @@ const ROUTES = new Map<string, (chatRequest: ChatRequest) => Promise<void>>([
 
 /** Serves `/chat/<businessId>`: the chat page, its embed script and its API. */
 export function createChatHandler(server: ServerAdapters): HttpHandler {
-  const limiter = createRateLimiter(MAX_REQUESTS_PER_MINUTE)
+  const limiter = createClientRateLimiter(MAX_REQUESTS_PER_MINUTE)
 
   return withErrorResponses(async (request, response) => {
     response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' })
@@ -37,7 +37,7 @@ export function createChatHandler(server: ServerAdapters): HttpHandler {
     if (!handleRoute || !newIdSchema.safeParse(businessId).success) {
       throw new HttpError(404, 'No such route under /chat/<businessId>')
     }
-    await limiter.consume(`${getClientAddress(request)} ${businessId}`)
+    await limiter.consume(getClientAddress(request), businessId)
     await handleRoute({ server, businessId, request, response })
   })
 }

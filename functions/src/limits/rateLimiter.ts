@@ -26,3 +26,24 @@ export function createRateLimiter(maxRequestsPerMinute: number): RateLimiter {
 
   return { tryConsume, consume }
 }
+
+interface ClientRateLimiter {
+  consume(clientAddress: string, businessId: string): Promise<void>
+}
+
+/**
+ * Limits each client address, so that a stranger cannot use up a business's limit. `toAllBusinesses`
+ * keeps a client from lifting its limit by varying the business id.
+ */
+export function createClientRateLimiter(
+  maxRequestsPerMinute: Record<'toOneBusiness' | 'toAllBusinesses', number>,
+): ClientRateLimiter {
+  const businessLimiter = createRateLimiter(maxRequestsPerMinute.toOneBusiness)
+  const totalLimiter = createRateLimiter(maxRequestsPerMinute.toAllBusinesses)
+  return {
+    async consume(clientAddress, businessId) {
+      await totalLimiter.consume(clientAddress)
+      await businessLimiter.consume(`${clientAddress} ${businessId}`)
+    },
+  }
+}

@@ -9,31 +9,25 @@ import {
   withErrorResponses,
   type HttpHandler,
 } from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
+import { createClientRateLimiter } from '../limits/rateLimiter'
 import type { ServerAdapters } from '../server'
 import { isTestRequest } from './testRequest'
 import type { WebhookRequest, WebhookSource } from './webhookSource'
 
-/** For each client address and business, so that a stranger cannot use up a storefront's limit. */
-const MAX_REQUESTS_PER_MINUTE = 12_000
-/** For each client address, so that varying the business id does not lift the limit. */
-const MAX_CLIENT_REQUESTS_PER_MINUTE = 30_000
+const MAX_REQUESTS_PER_MINUTE = { toOneBusiness: 12_000, toAllBusinesses: 30_000 }
 
 export function createWebhookHandler(
   server: ServerAdapters,
   sources: WebhookSource[],
 ): HttpHandler {
-  const businessLimiter = createRateLimiter(MAX_REQUESTS_PER_MINUTE)
-  const clientLimiter = createRateLimiter(MAX_CLIENT_REQUESTS_PER_MINUTE)
+  const limiter = createClientRateLimiter(MAX_REQUESTS_PER_MINUTE)
 
   return withErrorResponses(async (httpRequest, response) => {
     const [businessId = '', kind] = httpRequest.path.split('/').filter(Boolean).slice(-2)
     const source = sources.find((candidate) => candidate.kind === kind)
     if (!source) throw new HttpError(404, 'The path must be /webhooks/<businessId>/<source>')
     if (httpRequest.method !== 'POST') throw new HttpError(405, 'The method must be POST')
-    const clientAddress = getClientAddress(httpRequest)
-    await clientLimiter.consume(clientAddress)
-    await businessLimiter.consume(`${clientAddress} ${businessId}`)
+    await limiter.consume(getClientAddress(httpRequest), businessId)
 
     const request: WebhookRequest = {
       body: getRequestBody(httpRequest, source.maxBodyBytes),
