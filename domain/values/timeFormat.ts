@@ -36,3 +36,8 @@ export function formatAge(timestamp: number, now: number): string {
   if (ageMs < MINUTE_MS) return 'Just now'
   return ageMs < 7 * DAY_MS ? `${formatDuration(ageMs)} ago` : formatDate(timestamp)
 }
+
+/** `America/New_York` gives `New York`. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+}

@@ -11,7 +11,6 @@ import { inboxArea } from './inbox'
 import { invoicesArea } from './invoices'
 import { mailArea } from './mail'
 import { membersArea } from './members'
-import { ordersArea } from './orders'
 import { pushArea } from './push'
 import { smsArea } from './sms'
 import { staffArea } from './staff'
@@ -32,7 +31,6 @@ export const AREAS: ServerArea[] = [
   invoicesArea,
   mailArea,
   membersArea,
-  ordersArea,
   pushArea,
   smsArea,
   staffArea,

@@ -1,7 +1,8 @@
 import type { ThreadKind } from '../../../domain/ai/tools'
 import { getConversationTitle } from '../../../domain/chat/conversationTitle'
-import { conversationsQuery } from '../../../domain/chat/queries'
 import type { Conversation, ConversationKind } from '../../../domain/chat/records'
+import { createConversationsQuery } from '../../../domain/chat/unread'
+import { formatThreadSubject } from '../../../domain/inbox/labels'
 import { emailThreadsQuery } from '../../../domain/inbox/queries'
 import type { EmailThread } from '../../../domain/inbox/records'
 import type { Query } from '../../../domain/query/query'
@@ -28,19 +29,14 @@ const INBOX_SOURCE: ThreadSource<EmailThread> = {
   label: 'Inbox',
   kind: 'email',
   createQuery: (businessId) => emailThreadsQuery({ businessId, folder: 'inbox' }),
-  describe: ({ subject, preview }) => ({ title: subject || 'No subject', subtitle: preview }),
+  describe: (thread) => ({ title: formatThreadSubject(thread), subtitle: thread.preview }),
 }
 
 function createChatSource(label: string, kind: ConversationKind): ThreadSource<Conversation> {
   return {
     label,
     kind: 'chat',
-    createQuery: (businessId, userId) =>
-      conversationsQuery({
-        businessId,
-        kind,
-        participantIds: kind === 'team' ? userId : undefined,
-      }),
+    createQuery: (businessId, userId) => createConversationsQuery(businessId, kind, userId),
     describe: (conversation, userId) => ({
       title: getConversationTitle(conversation, userId),
       subtitle: conversation.preview,

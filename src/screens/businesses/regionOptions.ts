@@ -1,5 +1,6 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json'
 import { data as currencies } from 'currency-codes'
+import { formatTimeZone } from '../../../domain/values/timeFormat'
 import type { Option } from '../../components/options'
 
 /** ISO 4217 codes of funds, metals and units of account, in which no shop sells. */
@@ -24,18 +25,13 @@ export function listCurrencyOptions(currentCode: string): Option<string>[] {
 export function listTimeZoneOptions(currentName: string): Option<string>[] {
   const options = timeZones.map(({ name, alternativeName, countryName, mainCities }) => ({
     value: name,
-    label: `${getCityName(name)} (${alternativeName})`,
+    label: `${formatTimeZone(name)} (${alternativeName})`,
     description: `${countryName} · ${mainCities.join(', ')}`,
   }))
   return sortOptions([...options, { value: 'UTC', label: 'UTC' }], {
     value: currentName,
-    label: getCityName(currentName),
+    label: formatTimeZone(currentName),
   })
-}
-
-/** `America/New_York` gives `New York`. */
-function getCityName(timeZoneName: string): string {
-  return timeZoneName.slice(timeZoneName.lastIndexOf('/') + 1).replaceAll('_', ' ')
 }
 
 export function listCountryOptions(currentCode: string | null | undefined): Option<string>[] {

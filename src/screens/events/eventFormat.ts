@@ -1,7 +1,7 @@
 import { getEventDays } from '../../../domain/events/eventDays'
 import type { EventPeriod } from '../../../domain/events/eventPeriod'
 import { DAY_MS } from '../../../domain/values/time'
-import { formatDateTime, formatTime } from '../../../domain/values/timeFormat'
+import { formatDateTime, formatTime, formatTimeZone } from '../../../domain/values/timeFormat'
 
 function createDayFormatter(options: Intl.DateTimeFormatOptions): (day: string) => string {
   const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' })
@@ -30,6 +30,5 @@ export function formatEventTime(period: EventPeriod, day: string, timeZone: stri
 /** Undefined if the phone's clock and `timeZone` agree at `timestamp`. */
 export function getTimeZoneNotice(timestamp: number, timeZone: string): string | undefined {
   if (formatDateTime(timestamp) === formatDateTime(timestamp, timeZone)) return undefined
-  const zoneName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
-  return `Times are in ${zoneName} time`
+  return `Times are in ${formatTimeZone(timeZone)} time`
 }

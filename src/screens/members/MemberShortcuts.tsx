@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import type { Member } from '../../../domain/members/records'
-import { MAX_NAME_LENGTH, truncateText } from '../../../domain/values/text'
 import { TouchableCard } from '../../components/Card'
 import { Icon, type IconName } from '../../components/Icon'
 import { Row } from '../../components/Stack'
@@ -18,7 +17,7 @@ interface Shortcut {
 }
 
 function listShortcuts({ id, name, email }: Member, navigation: AppNavigation): Shortcut[] {
-  const taskTitle = truncateText(`Follow up with ${name}`, MAX_NAME_LENGTH)
+  const taskTitle = `Follow up with ${name}`
   return [
     {
       ...RECORD_KINDS.email,

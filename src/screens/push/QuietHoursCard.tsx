@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { QuietHours } from '../../../domain/push/preferences'
 import { getDeviceTimeZone, getTimeOfDay } from '../../../domain/values/time'
-import { formatTime } from '../../../domain/values/timeFormat'
+import { formatTime, formatTimeZone } from '../../../domain/values/timeFormat'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { DateTimeSheet } from '../../components/DateTimeSheet'
@@ -49,7 +49,7 @@ export function QuietHoursCard({ hours, onChange }: QuietHoursCardProps): ReactE
       {hours && hours.timeZone !== timeZone && (
         <Banner
           tone="amber"
-          message={`These hours still follow ${hours.timeZone.replaceAll('_', ' ')}, not this phone’s time zone.`}
+          message={`These hours still follow ${formatTimeZone(hours.timeZone)} time, not this phone’s time zone.`}
           action={{ label: 'Update', onPress: () => changeHours(hours.from, hours.to) }}
         />
       )}

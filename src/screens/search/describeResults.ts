@@ -1,4 +1,5 @@
 import type { Deal } from '../../../domain/deals/records'
+import { formatThreadSubject } from '../../../domain/inbox/labels'
 import type { EmailThread } from '../../../domain/inbox/records'
 import type { Invoice } from '../../../domain/invoices/records'
 import { getInvoiceStatus } from '../../../domain/invoices/status'
@@ -10,7 +11,7 @@ import { formatMoney } from '../../../domain/values/money'
 import { formatDate, formatDay } from '../../../domain/values/timeFormat'
 import type { BadgeProps } from '../../components/Badge'
 import { STAGE_LABELS } from '../deals/stageLabels'
-import { INVOICE_BADGES } from '../invoices/invoiceLabels'
+import { getInvoiceTitle, INVOICE_BADGES } from '../invoices/invoiceLabels'
 import { PAYMENT_BADGES } from '../orders/orderBadges'
 import { TASK_STATUS_BADGES } from '../tasks/taskLabels'
 import { STATUS_BADGES } from '../tickets/ticketBadges'
@@ -44,7 +45,7 @@ export const describeTicket: ResultDescriber<Ticket> = (ticket) => ({
 })
 
 export const describeEmailThread: ResultDescriber<EmailThread> = (thread) => ({
-  title: thread.subject,
+  title: formatThreadSubject(thread),
   subtitle: joinParts(formatDate(thread.lastMessageAt), thread.participants.join(', ')),
 })
 
@@ -55,7 +56,7 @@ export const describeOrder: ResultDescriber<Order> = (order) => ({
 })
 
 export const describeInvoice: ResultDescriber<Invoice> = (invoice, { currency, today }) => ({
-  title: invoice.number ?? 'New invoice',
+  title: getInvoiceTitle(invoice),
   subtitle: joinParts(formatMoney(invoice.total, currency), invoice.customerName),
   badge: INVOICE_BADGES[getInvoiceStatus(invoice, today)],
 })

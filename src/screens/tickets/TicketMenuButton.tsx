@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { deleteTicket } from '../../../domain/tickets/commands'
 import type { Ticket } from '../../../domain/tickets/records'
-import { MAX_NAME_LENGTH, truncateText } from '../../../domain/values/text'
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet'
 import { IconButton } from '../../components/IconButton'
 import { useDisclosure } from '../../components/useDisclosure'
@@ -24,7 +23,7 @@ export function TicketMenuButton({ ticket }: TicketMenuButtonProps): ReactElemen
 
   function addTask(): void {
     navigation.navigate('TaskEditor', {
-      title: truncateText(`Follow up: ${ticket.subject}`, MAX_NAME_LENGTH),
+      title: `Follow up: ${ticket.subject}`,
       link: { kind: 'ticket', id: ticketId },
     })
   }

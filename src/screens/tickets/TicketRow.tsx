@@ -8,6 +8,7 @@ import { TouchableCard } from '../../components/Card'
 import { Icon } from '../../components/Icon'
 import { Row, Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
+import { useStaffNames } from '../../components/useStaffNames'
 import { openRecord } from '../../navigation/links'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
 import { useNow } from '../../store/hooks/useNow'
@@ -15,7 +16,6 @@ import { sizes } from '../../theme'
 import { useHasDraft } from '../composer/useHasDraft'
 import { getTicketDraftKey } from './draftKeys'
 import { PRIORITY_BADGES, STATUS_BADGES } from './ticketBadges'
-import { useAssigneeName } from './useAssigneeName'
 
 const DRAFT_BADGE: BadgeProps = { label: 'Draft', tone: 'purple' }
 
@@ -25,7 +25,8 @@ interface TicketRowProps {
 
 export function TicketRow({ ticket }: TicketRowProps): ReactElement {
   const navigation = useAppNavigation()
-  const assigneeName = useAssigneeName(ticket.assigneeId)
+  const getStaffName = useStaffNames()
+  const assigneeName = getStaffName(ticket.assigneeId)
   const hasDraft = useHasDraft(getTicketDraftKey(ticket.id, 'reply'))
   const age = formatAge(ticket.lastMessageAt, useNow())
   const customerName = formatTicketCustomer(ticket)

@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/ListGroup'
 import { ListItem } from '../../components/ListItem'
 import { Stack } from '../../components/Stack'
 import { Text } from '../../components/Text'
+import { useStaffNames } from '../../components/useStaffNames'
 import { useAssigneeOptions } from '../../components/useAssigneeOptions'
 import { openRecord } from '../../navigation/links'
 import { useAppNavigation } from '../../navigation/useAppNavigation'
@@ -16,7 +17,6 @@ import { colors, spacing } from '../../theme'
 import { PropertyPicker } from './PropertyPicker'
 import { PRIORITY_BADGES, PRIORITY_OPTIONS, STATUS_BADGES, STATUS_OPTIONS } from './ticketBadges'
 import { TicketCustomer } from './TicketCustomer'
-import { useAssigneeName } from './useAssigneeName'
 
 interface TicketSummaryProps {
   ticket: Ticket
@@ -27,7 +27,8 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
   const assigneeOptions = useAssigneeOptions()
-  const assigneeName = useAssigneeName(ticket.assigneeId)
+  const getStaffName = useStaffNames()
+  const assigneeName = getStaffName(ticket.assigneeId)
 
   function saveChanges(changes: Partial<TicketFields>): void {
     void queueCommand(updateTicket, { ticketId: ticket.id, changes })

@@ -1,3 +1,0 @@
-import type { ServerArea } from '../area'
-
-export const ordersArea: ServerArea = {}
