@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '../../dev/client/callables'
 import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
 import { waitUntil } from '../../dev/waitUntil'
@@ -31,6 +31,19 @@ function waitForStoredTask(expectedFields) {
 
 beforeEach(async () => {
   business = await createTestBusiness()
+})
+
+it.each([
+  ['untouched', '', 0],
+  ['only a space', ' ', 1],
+])('on leaving a title that is %s (%j), shows %d errors', async (_, title, expectedCount) => {
+  await openTasks()
+  await pressControl('Add a task')
+  await fillField('Title', title)
+
+  await act(async () => fireEvent(screen.getByLabelText('Title'), 'blur'))
+
+  expect(screen.queryAllByText('Enter a title')).toHaveLength(expectedCount)
 })
 
 it('creates a task with an assignee, a due date and a status', async () => {

@@ -28,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ control, name })
   return (
     <Field label={label} hint={hint} error={error?.message}>
@@ -38,7 +38,8 @@ export function TextField<Values extends FieldValues, Output>({
         label={label}
         value={value}
         onChangeText={onChange}
-        onBlur={onBlur}
+        // A field that was only focused, perhaps automatically, is not validated before submit.
+        onBlur={isDirty || value !== '' ? onBlur : undefined}
         hasError={error !== undefined}
         style={[inputProps.multiline && styles.multiline, style]}
       />
