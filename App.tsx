@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { FatalErrorScreen } from './src/components/FatalErrorScreen'
-import { ToastHost } from './src/components/ToastHost'
-import { DependenciesContext, type AppDependencies } from './src/dependencies'
-import { RootNavigator } from './src/navigation/RootNavigator'
-import { colors } from './src/theme'
+import { FatalErrorScreen } from '@/components/FatalErrorScreen'
+import { ToastHost } from '@/components/ToastHost'
+import { DependenciesContext, type AppDependencies } from '@/dependencies'
+import { RootNavigator } from '@/navigation/RootNavigator'
+import { colors } from '@/theme'
 
 interface AppProps {
   dependencies: AppDependencies

@@ -1,4 +1,4 @@
-import type { CalendarEntry, DeviceCalendar, EntryReference } from '../src/services/DeviceCalendar'
+import type { CalendarEntry, DeviceCalendar, EntryReference } from '@/services/DeviceCalendar'
 
 /** Keeps entries in memory. expo-calendar works neither in Expo Go nor in a browser. */
 export class FakeDeviceCalendar implements DeviceCalendar {

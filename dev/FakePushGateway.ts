@@ -1,5 +1,5 @@
-import type { PushPayload } from '../domain/push/payload'
-import type { PushGateway } from '../src/services/PushGateway'
+import type { PushPayload } from '@domain/push/payload'
+import type { PushGateway } from '@/services/PushGateway'
 
 /** Stands in for the system's notifications. */
 export class FakePushGateway implements PushGateway {

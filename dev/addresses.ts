@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '../domain/functionsOrigin'
+import { FUNCTIONS_REGION } from '@domain/core/functionsOrigin'
 
 export const PROJECT_ID = 'demo-tilldesk'
 export const LOOPBACK_HOST = '127.0.0.1'

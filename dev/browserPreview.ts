@@ -1,5 +1,5 @@
 import { Alert } from 'react-native'
-import type { NetworkMonitor } from '../src/services/networkMonitor'
+import type { NetworkMonitor } from '@/services/networkMonitor'
 
 /** Fills in what a phone provides and react-native-web does not. */
 export function setUpBrowserPreview(): void {

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app'
 import { connectAuthEmulator, type Persistence } from 'firebase/auth'
 import { connectFirestoreEmulator } from 'firebase/firestore'
-import { createFirebaseClient, type FirebaseClient } from '../src/services/firebaseClient'
+import { createFirebaseClient, type FirebaseClient } from '@/services/firebaseClient'
 import { BACKEND_PORTS, getEmulatedFunctionsOrigin, LOOPBACK_HOST, PROJECT_ID } from './addresses'
 
 interface EmulatorClientOptions {

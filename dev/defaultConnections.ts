@@ -1,4 +1,4 @@
-import type { ConnectionSettings } from '../domain/connections/settings'
+import type { ConnectionSettings } from '@domain/connections/settings'
 import { BACKEND_PORTS, LOOPBACK_HOST, STAND_IN_ORIGIN } from './addresses'
 
 /** Signs the webhooks of sample and test businesses. */

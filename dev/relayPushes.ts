@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { pushMessageSchema } from '../domain/push/payload'
-import { showSuccess } from '../src/services/notices'
+import { pushMessageSchema } from '@domain/push/payload'
+import { showSuccess } from '@/services/notices'
 import { BACKEND_PORTS, LOOPBACK_HOST } from './addresses'
 import type { FakePushGateway } from './FakePushGateway'
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../domain/values/time'
+import { MINUTE_MS } from '@domain/core/values/time'
 import { getEmulatedFunctionsOrigin } from '../addresses'
 import { fetchLocal } from '../client/fetchLocal'
 import { addCleanup } from './runScript'

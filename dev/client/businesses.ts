@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { z } from 'zod'
-import type { createBusiness } from '../../domain/businesses/commands'
+import type { createBusiness } from '@domain/businesses/commands'
 import { DEV_WEBHOOK_SECRET } from '../defaultConnections'
 import { runCommand } from './callables'
 import type { DevUser } from './users'

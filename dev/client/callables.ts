@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { z } from 'zod'
-import { commandOutcomeSchema, type CommandOutcome } from '../../domain/commands/command'
+import { commandOutcomeSchema, type CommandOutcome } from '@domain/core/commands/command'
 import { getEmulatedFunctionsOrigin } from '../addresses'
 import { fetchLocal } from './fetchLocal'
 import type { DevUser } from './users'

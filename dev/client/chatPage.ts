@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { z } from 'zod'
-import { getChatPageUrl } from '../../domain/chat/chatPageUrl'
+import { getChatPageUrl } from '@domain/chat/chatPageUrl'
 import { getEmulatedFunctionsOrigin } from '../addresses'
 import { fetchLocal } from './fetchLocal'
 

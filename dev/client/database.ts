@@ -11,8 +11,8 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore/lite'
-import type { Collection, StoredRecord } from '../../domain/records/collection'
-import { decodeRecord, encodeField, encodeRecord } from '../../domain/records/document'
+import { decodeRecord, encodeField, encodeRecord } from '@domain/core/document'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import { BACKEND_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../addresses'
 
 const BATCH_SIZE = 500
@@ -37,7 +37,7 @@ export async function listStoredRecords<R extends StoredRecord>(
   fields: Partial<R>,
 ): Promise<R[]> {
   const filters = Object.entries(fields).map(([field, value]) =>
-    where(field, '==', encodeField(field, value)),
+    where(field, '==', encodeField(collection, field, value)),
   )
   const { docs } = await getDocs(
     query(getCollectionReference(adminFirestore, collection.name), ...filters),
@@ -53,7 +53,10 @@ export async function updateStoredRecord<R extends StoredRecord>(
   id: string,
   fields: Partial<R>,
 ): Promise<void> {
-  const entries = Object.entries(fields).map(([field, value]) => [field, encodeField(field, value)])
+  const entries = Object.entries(fields).map(([field, value]) => [
+    field,
+    encodeField(collection, field, value),
+  ])
   await updateDoc(doc(adminFirestore, collection.name, id), Object.fromEntries(entries))
 }
 

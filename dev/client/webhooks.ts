@@ -1,4 +1,4 @@
-import { createSignature } from '../../functions/src/security/signature'
+import { createSignature } from '@functions/core/security/signature'
 import { getEmulatedFunctionsOrigin } from '../addresses'
 import { DEV_WEBHOOK_SECRET } from '../defaultConnections'
 import { fetchLocal } from './fetchLocal'

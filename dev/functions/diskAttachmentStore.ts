@@ -1,6 +1,6 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import type { AttachmentStore } from '../../functions/src/attachments/AttachmentStore'
+import type { AttachmentStore } from '@functions/core/AttachmentStore'
 
 /** Stands in for Cloud Storage. */
 export function createDiskAttachmentStore(directory: string): AttachmentStore {

@@ -1,4 +1,4 @@
-import type { PushSender } from '../../functions/src/push/PushSender'
+import type { PushSender } from '@functions/push/PushSender'
 import { STAND_IN_ORIGIN } from '../addresses'
 import { fetchLocal } from '../client/fetchLocal'
 

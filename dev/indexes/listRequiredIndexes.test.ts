@@ -1,5 +1,5 @@
-import { conversationsQuery } from '../../domain/chat/queries'
-import { invoicesByDueDateQuery } from '../../domain/invoices/queries'
+import { conversationsQuery } from '@domain/chat/queries'
+import { invoicesByDueDateQuery } from '@domain/invoices/queries'
 import { indexes } from '../../firestore.indexes.json'
 import { listQueryIndexes, listRequiredIndexes } from './listRequiredIndexes'
 

@@ -1,4 +1,4 @@
-import { getSortFields, isRangeFilter, type Query } from '../../domain/query/query'
+import { getSortFields, isRangeFilter, type Query } from '@domain/core/query/query'
 import { loadModules } from '../loadModules'
 
 type IndexField =
@@ -19,7 +19,7 @@ export function listQueryIndexes(query: Query): CompositeIndex[] {
     .filter((filter) => !isRangeFilter(filter) && !sortFields.includes(filter.field))
     .sort((first, second) => (first.field < second.field ? -1 : 1))
     .map(({ field: fieldPath, operator }): IndexField =>
-      operator === 'array-contains'
+      operator === 'array-contains' || operator === 'search'
         ? { fieldPath, arrayConfig: 'CONTAINS' }
         : { fieldPath, order: 'ASCENDING' },
     )

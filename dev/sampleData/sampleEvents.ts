@@ -1,4 +1,4 @@
-import { sumLines, type Line } from '../../domain/values/lines'
+import { sumLines, type Line } from '@domain/core/values/lines'
 import type { SampleCustomer, SampleProfile } from './sampleBusinesses'
 
 const FREE_SHIPPING_THRESHOLD = 10_000

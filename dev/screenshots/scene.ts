@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core'
-import type { TabName } from '../../src/navigation/tabs'
+import type { TabName } from '@/navigation/tabs'
 
 /** One screenshot. Each file in `scenes/` exports a list of them as `scenes`. */
 export interface Scene {

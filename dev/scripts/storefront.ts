@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import { parseArgs } from 'node:util'
-import { HOUR_MS } from '../../domain/values/time'
+import { HOUR_MS } from '@domain/core/values/time'
 import { runScript, SetupError } from '../backend/runScript'
 import { buildRawMail } from '../client/mail'
 import { sendWebhook } from '../client/webhooks'

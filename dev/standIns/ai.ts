@@ -1,6 +1,6 @@
 import { Router } from 'express'
 import { z } from 'zod'
-import { composeAnswer } from './aiAnswers'
+import { composeAnswer } from './aiCompletions'
 
 const MAX_RECORDED_REQUEST_COUNT = 500
 

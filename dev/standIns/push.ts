@@ -1,5 +1,5 @@
 import { Router } from 'express'
-import { pushMessageSchema, type PushMessage } from '../../domain/push/payload'
+import { pushMessageSchema, type PushMessage } from '@domain/push/payload'
 
 const messagesByToken = new Map<string, PushMessage[]>()
 

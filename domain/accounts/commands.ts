@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { defineAction } from '../commands/action'
+import { defineAction } from '@domain/core/commands/action'
 
 /** Refused unless the caller has just entered their password and owns no business. */
 export const deleteAccount = defineAction({

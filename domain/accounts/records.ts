@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import { defineCollection, type RecordOf } from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
 
 /** The base of documents that users write themselves. The rules make both times optional. */
 export const ownRecordSchema = z.object({

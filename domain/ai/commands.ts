@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { defineAction } from '../commands/action'
-import { defineCommand, type Command } from '../commands/command'
-import { Refusal } from '../refusal'
-import { idSchema } from '../values/ids'
+import { defineAction } from '@domain/core/commands/action'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { idSchema } from '@domain/core/values/ids'
 import { aiRunCollection } from './records'
 import { aiRequestSchema } from './tools'
 

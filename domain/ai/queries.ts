@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { aiRunCollection } from './records'
 
 /** The rules require the `userId` condition. */

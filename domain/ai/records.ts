@@ -1,8 +1,12 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { recordLinkSchema } from '../records/recordLink'
-import { ticketPrioritySchema } from '../tickets/records'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { recordLinkSchema } from '@domain/core/records/recordLink'
+import { timestampSchema } from '@domain/core/values/time'
+import { ticketPrioritySchema } from '@domain/tickets/records'
 
 export const aiToolSchema = z.enum(['draftReply', 'summarize', 'suggestPriority', 'dailyDigest'])
 export type AiTool = z.infer<typeof aiToolSchema>

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { recordLinkSchema, type RecordKind } from '../records/recordLink'
+import { recordLinkSchema, type RecordKind } from '@domain/core/records/recordLink'
 import { aiToolSchema, type AiTool } from './records'
 
 export type ThreadKind = Extract<RecordKind, 'ticket' | 'email' | 'chat'>

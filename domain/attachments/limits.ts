@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import type { RecordReference } from '../records/collection'
-import { Refusal } from '../refusal'
-import { idSchema } from '../values/ids'
+import type { RecordReference } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
+import { idSchema } from '@domain/core/values/ids'
 import { attachmentCollection } from './records'
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024

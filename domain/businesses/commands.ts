@@ -1,13 +1,13 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import { Refusal } from '../refusal'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
 import {
   businessDetailsSchema,
   isSameName,
   NAME_MISMATCH_MESSAGE,
   senderAddressesSchema,
 } from './fields'
-import { businessCollection } from './records'
 
 export const createBusiness = defineCommand({
   type: 'createBusiness',

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { emailSchema } from '../values/email'
-import { currencySchema } from '../values/money'
-import { collapseWhitespace, createLineSchema, MAX_NAME_LENGTH } from '../values/text'
-import { timeZoneSchema } from '../values/time'
+import { emailSchema } from '@domain/core/values/email'
+import { currencySchema } from '@domain/core/values/money'
+import { collapseWhitespace, createLineSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
+import { timeZoneSchema } from '@domain/core/values/time'
 
 export const MAX_SENDER_ADDRESS_COUNT = 20
 

@@ -1,5 +1,5 @@
-import { matchesFilters } from '../query/evaluateQuery'
-import { DAY_MS } from '../values/time'
+import { matchesFilters } from '@domain/core/query/evaluateQuery'
+import { DAY_MS } from '@domain/core/values/time'
 import { createCartsQuery, createHourlyCartsQuery } from './cartFilters'
 import { getCartStatus } from './status'
 

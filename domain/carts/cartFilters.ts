@@ -1,5 +1,5 @@
-import type { Query } from '../query/query'
-import { HOUR_MS } from '../values/time'
+import type { Query } from '@domain/core/query/query'
+import { HOUR_MS } from '@domain/core/values/time'
 import { cartsQuery } from './queries'
 import type { Cart } from './records'
 import { CART_LIFETIME_MS, OPEN_CART_STATUSES } from './status'

@@ -1,15 +1,16 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import { requireMailSender } from '../mail/outgoingMail'
-import { Refusal } from '../refusal'
-import { emailSchema } from '../values/email'
-import { idSchema } from '../values/ids'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { emailSchema } from '@domain/core/values/email'
+import { idSchema } from '@domain/core/values/ids'
 import {
   createLineSchema,
   createTextSchema,
   MAX_NOTES_LENGTH,
   MAX_SUBJECT_LENGTH,
-} from '../values/text'
+} from '@domain/core/values/text'
+import { requireMailSender } from '@domain/mail/outgoingMail'
 import { cartCollection } from './records'
 import { findRecoveryRefusal } from './recoveryMail'
 
@@ -25,6 +26,7 @@ export const sendCartRecovery = defineCommand({
   payloadSchema: recoveryMailFieldsSchema.extend({ cartId: idSchema }),
   describe: ({ subject, body }) => ({ title: `Send recovery email “${subject}”`, text: body }),
   listTargets: ({ cartId }) => [[cartCollection, cartId]],
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ cartId, ...mail }, { records }) {
     const refusalMessage = findRecoveryRefusal(records.get(cartCollection, cartId), records.now)
     if (refusalMessage) throw new Refusal('failed-precondition', refusalMessage)

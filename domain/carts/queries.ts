@@ -1,10 +1,11 @@
-import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
+import { defineGlobalQuery, defineQuery } from '@domain/core/query/defineQuery'
 import { cartCollection } from './records'
 
 export const cartsQuery = defineQuery(cartCollection, {
   where: { status: 'in', abandonedAt: 'between' },
   orderBy: ['abandonedAt', 'desc'],
   sum: 'countedValue',
+  clockField: 'abandonedAt',
 })
 
 export const cartsAbandonedBeforeQuery = defineGlobalQuery(cartCollection, {

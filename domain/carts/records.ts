@@ -1,7 +1,11 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { lineSchema } from '../values/lines'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { lineSchema } from '@domain/core/values/lines'
+import { timestampSchema } from '@domain/core/values/time'
 
 /** A `closed` cart was emptied, or checked out before it was abandoned. No list shows it. */
 const cartStatusSchema = z.enum(['active', 'contacted', 'recovered', 'expired', 'closed'])

@@ -1,4 +1,4 @@
-import { fillVariables } from '../savedReplies/variables'
+import { fillVariables } from '@domain/savedReplies/variables'
 import type { Cart } from './records'
 import { getCartStatus, type DerivedCartStatus } from './status'
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../values/time'
+import { DAY_MS, HOUR_MS } from '@domain/core/values/time'
 import type { Cart, CartStatus } from './records'
 
 export const CART_INACTIVITY_MS = HOUR_MS

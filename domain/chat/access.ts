@@ -1,6 +1,6 @@
-import type { Business } from '../businesses/records'
-import type { ChangeSet } from '../records/ChangeSet'
-import { Refusal } from '../refusal'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { Refusal } from '@domain/core/refusal'
+import type { Business } from '@domain/core/tenancy/business'
 import { isDirectChatId } from './conversationIds'
 import { conversationCollection, type Conversation } from './records'
 

@@ -1,5 +1,5 @@
-import type { ChangeSet } from '../records/ChangeSet'
-import { createPreview, formatCount } from '../values/text'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { createPreview, formatCount } from '@domain/core/values/text'
 import { chatMessageCollection, conversationCollection, type ChatMessage } from './records'
 
 export const MAX_CHAT_TEXT_LENGTH = 10_000

@@ -1,4 +1,4 @@
-import type { Command } from '../commands/command'
+import type { Command } from '@domain/core/commands/command'
 import {
   deleteConversation,
   leaveGroupChat,

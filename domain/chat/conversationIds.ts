@@ -1,4 +1,4 @@
-import { idSchema } from '../values/ids'
+import { idSchema } from '@domain/core/values/ids'
 
 // These ids derive from the other party, so two phones that start the same conversation offline
 // create one record. The dot keeps them apart from every id that a client may choose.

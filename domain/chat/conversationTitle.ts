@@ -1,5 +1,5 @@
-import { formatPhone } from '../values/phone'
-import { getFirstName } from '../values/text'
+import { formatPhone } from '@domain/core/values/phone'
+import { getFirstName } from '@domain/core/values/text'
 import type { Conversation } from './records'
 
 /** The name of the customer in a member chat or an SMS thread. */

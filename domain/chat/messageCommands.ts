@@ -1,14 +1,15 @@
 import { z } from 'zod'
-import { attachmentIdsSchema, listAttachmentReferences } from '../attachments/limits'
-import { defineCommand } from '../commands/command'
-import { memberCollection } from '../members/records'
-import type { RecordReference } from '../records/collection'
-import { Refusal } from '../refusal'
-import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '../sms/segments'
-import { getMembershipId, membershipCollection } from '../staff/records'
-import { idSchema, newIdSchema } from '../values/ids'
-import { createTextSchema } from '../values/text'
-import { SECOND_MS } from '../values/time'
+import { attachmentIdsSchema, listAttachmentReferences } from '@domain/attachments/limits'
+import { defineCommand } from '@domain/core/commands/command'
+import type { RecordReference } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { createTextSchema } from '@domain/core/values/text'
+import { SECOND_MS } from '@domain/core/values/time'
+import { memberCollection } from '@domain/members/records'
+import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '@domain/sms/segments'
 import { getAccessibleConversation, requireSendable } from './access'
 import { appendMessage, MAX_CHAT_TEXT_LENGTH } from './appendMessage'
 import { parseMemberId } from './conversationIds'
@@ -46,7 +47,8 @@ export const sendChatMessage = defineCommand({
     }),
   describe: ({ text }) => ({ title: 'Send a message', text }),
   listTargets: (payload) => listMessageTargets(payload),
-  listReads: ({ conversationId, attachmentIds }) => [
+  listReads: ({ conversationId, attachmentIds }, businessId) => [
+    [businessCollection, businessId],
     // The server may mail the message to the member's current address.
     [memberCollection, parseMemberId(conversationId)],
     ...listAttachmentReferences(attachmentIds),
@@ -84,6 +86,7 @@ export const retrySms = defineCommand({
   payloadSchema: z.object({ conversationId: idSchema, messageId: idSchema }),
   describe: () => ({ title: 'Send a text message again' }),
   listTargets: (payload) => listMessageTargets(payload),
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ conversationId, messageId }, { records, userId }) {
     const conversation = getAccessibleConversation(records, conversationId, userId)
     const message = records.find(chatMessageCollection, messageId)

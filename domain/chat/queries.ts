@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { chatMessageCollection, conversationCollection, readMarkerCollection } from './records'
 
 /** The rules require `participantIds` when `kind` is `team`. */

@@ -1,8 +1,12 @@
 import { z } from 'zod'
-import { ownRecordSchema } from '../accounts/records'
-import { customerFields } from '../members/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import { ownRecordSchema } from '@domain/accounts/records'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
+import { customerFields } from '@domain/members/records'
 
 export const conversationKindSchema = z.enum(['member', 'team', 'sms'])
 export type ConversationKind = z.infer<typeof conversationKindSchema>

@@ -1,5 +1,5 @@
-import type { Business } from '../businesses/records'
-import { hasSmtpConnection } from '../mail/outgoingMail'
+import type { Business } from '@domain/core/tenancy/business'
+import { hasSmtpConnection } from '@domain/mail/outgoingMail'
 
 /** The address from which replies in member chats are mailed. Undefined if none can be. */
 export function getReplyMailSender(business: Business): string | undefined {

@@ -1,7 +1,8 @@
 import { z } from 'zod'
-import { defineAction } from '../commands/action'
-import { defineCommand, type Command } from '../commands/command'
-import { connectionCollection, connectionKindSchema, getConnectionId } from './records'
+import { defineAction } from '@domain/core/commands/action'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { connectionKindSchema } from '@domain/core/tenancy/connectionKind'
+import { connectionCollection, getConnectionId } from './records'
 import { connectionSettingsSchema } from './settings'
 
 /** Carries a password, so it is awaited and never stored in the outbox or in a draft. */

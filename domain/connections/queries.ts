@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { connectionCollection } from './records'
 
 export const connectionsQuery = defineQuery(connectionCollection, { orderBy: ['kind', 'asc'] })

@@ -1,18 +1,11 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
-
-export const connectionKindSchema = z.enum([
-  'storefront',
-  'shopify',
-  'woocommerce',
-  'email',
-  'smtp',
-  'imap',
-  'sms',
-  'ai',
-])
-export type ConnectionKind = z.infer<typeof connectionKindSchema>
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { connectionKindSchema, type ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { timestampSchema } from '@domain/core/values/time'
 
 /** What the owner may see of a connection. Its secrets are in a server-only collection. */
 export const connectionCollection = defineCollection({

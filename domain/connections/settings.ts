@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { createLineSchema, MAX_NAME_LENGTH } from '../values/text'
-import type { ConnectionKind } from './records'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { createLineSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
 
 const MIN_SECRET_LENGTH = 8
 const MAX_SETTING_LENGTH = 1000

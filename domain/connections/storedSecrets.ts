@@ -1,4 +1,4 @@
-import { parseOrRefuse, Refusal } from '../refusal'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import { connectionSettingsSchema, SECRET_SETTINGS, type ConnectionSettings } from './settings'
 
 /** As the value of a secret setting in `saveConnection`, it keeps the stored value. */

@@ -1,4 +1,4 @@
-import type { ConnectionKind } from './records'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 
 export function getWebhookAddress(
   functionsOrigin: string,

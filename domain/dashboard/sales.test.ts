@@ -1,4 +1,4 @@
-import { evaluateQuery } from '../query/evaluateQuery'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
 import { createDashboardQueries } from './dashboardQueries'
 import { summarizeSales } from './sales'
 

@@ -1,6 +1,6 @@
-import type { OrderTotals, Sales } from '../orders/records'
-import { getMonth } from '../values/dayRange'
-import { addDays } from '../values/time'
+import { getMonth } from '@domain/core/values/dayRange'
+import { addDays } from '@domain/core/values/time'
+import type { OrderTotals, Sales } from '@domain/orders/records'
 
 export const CHART_DAY_COUNT = 30
 

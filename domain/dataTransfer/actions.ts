@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { defineAction } from '../commands/action'
-import { idSchema } from '../values/ids'
-import { daySchema, timestampSchema } from '../values/time'
+import { defineAction } from '@domain/core/commands/action'
+import { idSchema } from '@domain/core/values/ids'
+import { daySchema, timestampSchema } from '@domain/core/values/time'
 import { importRowSchema, MAX_BATCH_ROW_COUNT, rowResultSchema } from './importRows'
 
 /** Adds or updates the members of one batch of rows, atomically. A repeat changes nothing. */

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { emailSchema } from '../values/email'
+import { emailSchema } from '@domain/core/values/email'
 
 export const MAX_IMPORT_ROW_COUNT = 50_000
 export const MAX_IMPORT_MEGABYTES = 25

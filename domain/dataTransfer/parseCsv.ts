@@ -1,5 +1,5 @@
 import Papa from 'papaparse'
-import { Refusal } from '../refusal'
+import { Refusal } from '@domain/core/refusal'
 
 /** In bytes or characters. The event loop runs between chunks, so the screen stays responsive. */
 const CHUNK_SIZE = 64 * 1024

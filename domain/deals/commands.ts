@@ -1,13 +1,13 @@
 import { z } from 'zod'
-import { lockCurrency } from '../businesses/lockCurrency'
-import { defineCommand, type Command } from '../commands/command'
-import { getCustomerFields } from '../members/customer'
-import { memberCollection, type CustomerFields } from '../members/records'
-import type { ChangeSet } from '../records/ChangeSet'
-import { idSchema, newIdSchema } from '../values/ids'
-import { amountSchema } from '../values/money'
-import { createLineSchema, MAX_NAME_LENGTH } from '../values/text'
-import { daySchema } from '../values/time'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { amountSchema } from '@domain/core/values/money'
+import { createLineSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
+import { daySchema } from '@domain/core/values/time'
+import { getCustomerFields } from '@domain/members/customer'
+import { memberCollection, type CustomerFields } from '@domain/members/records'
 import { dealCollection, dealStageSchema } from './records'
 
 export const dealFieldsSchema = z.object({
@@ -29,10 +29,12 @@ export const createDeal = defineCommand({
   payloadSchema: dealFieldsSchema.extend({ dealId: newIdSchema }),
   describe: ({ title }) => ({ title: 'Add deal', text: title }),
   listTargets: ({ dealId }) => [[dealCollection, dealId]],
-  listReads: ({ memberId }) => [[memberCollection, memberId]],
+  listReads: ({ memberId }, businessId) => [
+    [businessCollection, businessId],
+    [memberCollection, memberId],
+  ],
   apply({ dealId, memberId = null, ...fields }, { records }) {
     records.create(dealCollection, dealId, { ...fields, ...resolveCustomer(records, memberId) })
-    lockCurrency(records)
   },
 })
 

@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { dealCollection } from './records'
 
 /** One column. Its order puts a moved deal on the first page, however long the column is. */

@@ -1,6 +1,10 @@
 import { z } from 'zod'
-import { customerFields } from '../members/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { customerFields } from '@domain/members/records'
 
 export const dealStageSchema = z.enum(['lead', 'qualified', 'proposal', 'won', 'lost'])
 export type DealStage = z.infer<typeof dealStageSchema>

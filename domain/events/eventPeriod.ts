@@ -1,4 +1,4 @@
-import { DAY_MS } from '../values/time'
+import { DAY_MS } from '@domain/core/values/time'
 
 const MAX_EVENT_DAY_COUNT = 366
 /** Bounds the index range that a query for overlapping events has to scan. */

@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { eventCollection } from './records'
 
 export const eventsByStartQuery = defineQuery(eventCollection, {

@@ -1,7 +1,7 @@
-import type { MailMessageFields } from '../mail/outgoingMail'
-import { listVisibleAttachmentIds } from '../mail/records'
-import type { ChangeSet } from '../records/ChangeSet'
-import { createPreview } from '../values/text'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { createPreview } from '@domain/core/values/text'
+import type { MailMessageFields } from '@domain/mail/outgoingMail'
+import { listVisibleAttachmentIds } from '@domain/mail/records'
 import { emailMessageCollection, emailThreadCollection, type EmailThread } from './records'
 
 const MAX_PARTICIPANT_COUNT = 50

@@ -1,13 +1,18 @@
 import { z } from 'zod'
-import { listAttachmentReferences } from '../attachments/limits'
-import { defineCommand, type Command } from '../commands/command'
-import { createOutboundFields, createReplySubject, outgoingMailSchema } from '../mail/outgoingMail'
-import type { RecordReference } from '../records/collection'
-import { Refusal } from '../refusal'
-import { createTicketRecord } from '../tickets/createTicketRecord'
-import { ticketCollection } from '../tickets/records'
-import { idSchema, newIdSchema } from '../values/ids'
-import { createLineSchema, formatCount, MAX_SUBJECT_LENGTH } from '../values/text'
+import { listAttachmentReferences } from '@domain/attachments/limits'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import type { RecordReference } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { createLineSchema, formatCount, MAX_SUBJECT_LENGTH } from '@domain/core/values/text'
+import {
+  createOutboundFields,
+  createReplySubject,
+  outgoingMailSchema,
+} from '@domain/mail/outgoingMail'
+import { createTicketRecord } from '@domain/tickets/createTicketRecord'
+import { ticketCollection } from '@domain/tickets/records'
 import { appendMessage } from './appendMessage'
 import { emailMessageCollection, emailThreadCollection, mailFolderSchema } from './records'
 
@@ -36,7 +41,10 @@ export const sendEmail = defineCommand({
   }),
   describe: ({ subject, body }) => ({ title: `Send email “${subject}”`, text: body }),
   listTargets: ({ threadId, messageId }) => listMessageTargets(threadId, messageId),
-  listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
+  listReads: ({ attachmentIds }, businessId) => [
+    [businessCollection, businessId],
+    ...listAttachmentReferences(attachmentIds),
+  ],
   apply({ threadId, subject, ...mail }, context) {
     const fields = createOutboundFields(mail, subject, context)
     context.records.create(emailThreadCollection, threadId, {
@@ -57,7 +65,10 @@ export const replyToEmail = defineCommand({
   payloadSchema: outgoingMailSchema.extend({ threadId: idSchema }),
   describe: ({ body }) => ({ title: 'Reply to email', text: body }),
   listTargets: ({ threadId, messageId }) => listMessageTargets(threadId, messageId),
-  listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
+  listReads: ({ attachmentIds }, businessId) => [
+    [businessCollection, businessId],
+    ...listAttachmentReferences(attachmentIds),
+  ],
   apply({ threadId, ...mail }, context) {
     const { subject } = context.records.get(emailThreadCollection, threadId)
     const fields = createOutboundFields(mail, createReplySubject(subject), context)

@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { emailMessageCollection, emailThreadCollection } from './records'
 
 export const emailThreadsQuery = defineQuery(emailThreadCollection, {

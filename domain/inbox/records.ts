@@ -1,7 +1,11 @@
 import { z } from 'zod'
-import { mailMessageSchema } from '../mail/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
+import { mailMessageSchema } from '@domain/mail/records'
 
 export const mailFolderSchema = z.enum(['inbox', 'sent', 'archive', 'trash'])
 export type MailFolder = z.infer<typeof mailFolderSchema>

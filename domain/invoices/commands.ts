@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { businessCollection } from '../businesses/records'
-import { defineAction } from '../commands/action'
-import { defineCommand, type Command } from '../commands/command'
+import { defineAction } from '@domain/core/commands/action'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { businessCollection } from '@domain/core/tenancy/business'
 import { createInvoice, updateInvoice } from './draftCommands'
 import { sellerFieldsSchema } from './fields'
 import {

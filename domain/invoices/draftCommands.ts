@@ -1,12 +1,12 @@
 import { z } from 'zod'
-import { lockCurrency } from '../businesses/lockCurrency'
-import { defineCommand } from '../commands/command'
-import { getCustomerFields } from '../members/customer'
-import { memberCollection } from '../members/records'
-import type { ChangeSet } from '../records/ChangeSet'
-import { Refusal } from '../refusal'
-import { idSchema, newIdSchema } from '../values/ids'
-import type { Line } from '../values/lines'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { defineCommand } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import type { Line } from '@domain/core/values/lines'
+import { getCustomerFields } from '@domain/members/customer'
+import { memberCollection } from '@domain/members/records'
 import { invoiceFieldsSchema } from './fields'
 import { invoiceCollection } from './records'
 import { getInvoiceForOperation } from './status'
@@ -22,7 +22,10 @@ export const createInvoice = defineCommand({
   }),
   describe: ({ lines }) => ({ title: 'Create invoice', text: describeLines(lines) }),
   listTargets: ({ invoiceId }) => [[invoiceCollection, invoiceId]],
-  listReads: ({ memberId }) => [[memberCollection, memberId]],
+  listReads: ({ memberId }, businessId) => [
+    [businessCollection, businessId],
+    [memberCollection, memberId],
+  ],
   apply({ invoiceId, ...fields }, { records }) {
     const member = records.find(memberCollection, fields.memberId)
     records.create(invoiceCollection, invoiceId, {
@@ -32,7 +35,6 @@ export const createInvoice = defineCommand({
       number: null,
       status: 'draft',
     })
-    lockCurrency(records)
   },
 })
 
@@ -45,7 +47,10 @@ export const updateInvoice = defineCommand({
     text: lines ? describeLines(lines) : notes,
   }),
   listTargets: ({ invoiceId }) => [[invoiceCollection, invoiceId]],
-  listReads: ({ changes }) => [[memberCollection, changes.memberId]],
+  listReads: ({ changes }, businessId) => [
+    [businessCollection, businessId],
+    [memberCollection, changes.memberId],
+  ],
   apply({ invoiceId, changes }, { records }) {
     const invoice = getInvoiceForOperation(records, invoiceId, 'edit')
     const { memberId, lines = invoice.lines, taxPercent = invoice.taxPercent } = changes

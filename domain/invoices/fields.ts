@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { idSchema } from '../values/ids'
-import { amountSchema } from '../values/money'
-import { createLineSchema, createTextSchema, MAX_NAME_LENGTH } from '../values/text'
-import { daySchema } from '../values/time'
+import { idSchema } from '@domain/core/values/ids'
+import { amountSchema } from '@domain/core/values/money'
+import { createLineSchema, createTextSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
+import { daySchema } from '@domain/core/values/time'
 import { TAX_PERCENT_DECIMALS } from './totals'
 
 export const MAX_LINE_COUNT = 200

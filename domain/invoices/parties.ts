@@ -1,4 +1,4 @@
-import type { Business } from '../businesses/records'
+import type { Business } from '@domain/core/tenancy/business'
 import type { Invoice, InvoiceSeller } from './records'
 
 /** The details that the invoice was sent with, or the business's current ones before that. */

@@ -1,4 +1,4 @@
-import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
+import { defineGlobalQuery, defineQuery } from '@domain/core/query/defineQuery'
 import { invoiceCollection } from './records'
 
 export const invoicesQuery = defineQuery(invoiceCollection, {
@@ -11,15 +11,23 @@ export const invoicesByDueDateQuery = defineQuery(invoiceCollection, {
   optional: { dueDate: '<' },
   orderBy: ['dueDate', 'asc'],
   sum: 'total',
+  clockField: 'dueDate',
 })
 
 export const invoicesDueFromQuery = defineQuery(invoiceCollection, {
   where: { status: 'in', dueDate: '>=' },
   orderBy: ['dueDate', 'asc'],
   sum: 'total',
+  clockField: 'dueDate',
 })
 
 export const allInvoicesDueBeforeQuery = defineGlobalQuery(invoiceCollection, {
   where: { status: '==', dueDate: '<' },
   orderBy: ['dueDate', 'asc'],
+})
+
+export const memberInvoicesQuery = defineQuery(invoiceCollection, {
+  where: { memberId: '==', status: '==' },
+  orderBy: ['total', 'asc'],
+  sum: 'total',
 })

@@ -1,8 +1,12 @@
 import { z } from 'zod'
-import { sellerDetailsSchema } from '../businesses/records'
-import { customerFields } from '../members/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { lineSchema } from '../values/lines'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { sellerDetailsSchema } from '@domain/core/tenancy/business'
+import { lineSchema } from '@domain/core/values/lines'
+import { customerFields } from '@domain/members/records'
 
 export const invoiceStatusSchema = z.enum(['draft', 'sent', 'paid', 'overdue', 'void'])
 export type InvoiceStatus = z.infer<typeof invoiceStatusSchema>

@@ -1,5 +1,5 @@
-import type { ChangeSet } from '../records/ChangeSet'
-import { Refusal } from '../refusal'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { Refusal } from '@domain/core/refusal'
 import { invoiceCollection, type Invoice, type InvoiceStatus } from './records'
 
 export const UNPAID_STATUSES: InvoiceStatus[] = ['sent', 'overdue']

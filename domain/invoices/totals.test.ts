@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { MAX_AMOUNT } from '../values/money'
+import { MAX_AMOUNT } from '@domain/core/values/money'
 import { taxPercentSchema } from './fields'
 import { calculateInvoiceTotals } from './totals'
 

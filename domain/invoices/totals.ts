@@ -1,5 +1,5 @@
-import { sumLines, type Line } from '../values/lines'
-import { formatMoney, MAX_AMOUNT } from '../values/money'
+import { sumLines, type Line } from '@domain/core/values/lines'
+import { formatMoney, MAX_AMOUNT } from '@domain/core/values/money'
 
 export const TAX_PERCENT_DECIMALS = 4
 /** 100 % in units of the last decimal of a tax percent. */

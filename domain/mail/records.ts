@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { businessRecordSchema } from '../records/collection'
+import { businessRecordSchema } from '@domain/core/records/collection'
 
 /** The fields that ticket messages and inbox messages share. */
 export const mailMessageSchema = businessRecordSchema.extend({

@@ -1,5 +1,5 @@
-import type { Business } from '../businesses/records'
-import { emailSchema } from '../values/email'
+import type { Business } from '@domain/core/tenancy/business'
+import { emailSchema } from '@domain/core/values/email'
 import type { MailMessage } from './records'
 
 export interface ReplyAddresses {

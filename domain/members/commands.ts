@@ -1,8 +1,9 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import type { ChangeSet } from '../records/ChangeSet'
-import { parseOrRefuse } from '../refusal'
-import { idSchema, newIdSchema } from '../values/ids'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { parseOrRefuse } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createPhoneSchema, memberFieldsSchema } from './memberFields'
 import { memberCollection } from './records'
 import { formatTags } from './tags'
@@ -26,6 +27,7 @@ export const createMember = defineCommand({
   payloadSchema: memberFieldsSchema.extend({ memberId: newIdSchema }),
   describe: (fields) => ({ title: `Add member ${fields.name}`, text: formatTypedText(fields) }),
   listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ memberId, phone, ...fields }, { records }) {
     records.create(memberCollection, memberId, {
       ...fields,
@@ -41,6 +43,7 @@ export const updateMember = defineCommand({
   payloadSchema: z.object({ memberId: idSchema, changes: memberChangesSchema }),
   describe: ({ changes }) => ({ title: 'Edit member', text: formatTypedText(changes) }),
   listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ memberId, changes }, { records }) {
     const phone = normalizePhone(changes.phone, records)
     records.update(memberCollection, memberId, { ...changes, phone })

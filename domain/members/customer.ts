@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { emailSchema } from '../values/email'
+import { emailSchema } from '@domain/core/values/email'
 import type { CustomerFields, Member } from './records'
 
 /** A customer as an outside source names them. */

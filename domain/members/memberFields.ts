@@ -1,12 +1,12 @@
 import { z } from 'zod'
-import { emailSchema } from '../values/email'
-import { parsePhone } from '../values/phone'
+import { emailSchema } from '@domain/core/values/email'
+import { parsePhone } from '@domain/core/values/phone'
 import {
   createLineSchema,
   createTextSchema,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-} from '../values/text'
+} from '@domain/core/values/text'
 import { tagsSchema } from './tags'
 
 const MAX_PHONE_LENGTH = 40

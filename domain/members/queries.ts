@@ -1,5 +1,4 @@
-import { invoiceCollection } from '../invoices/records'
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { activityCollection, memberCollection } from './records'
 
 export const membersQuery = defineQuery(memberCollection, { orderBy: ['lastActiveAt', 'desc'] })
@@ -7,10 +6,4 @@ export const membersQuery = defineQuery(memberCollection, { orderBy: ['lastActiv
 export const activitiesQuery = defineQuery(activityCollection, {
   optional: { memberId: '==' },
   orderBy: ['at', 'desc'],
-})
-
-export const memberInvoicesQuery = defineQuery(invoiceCollection, {
-  where: { memberId: '==', status: '==' },
-  orderBy: ['total', 'asc'],
-  sum: 'total',
 })

@@ -1,6 +1,10 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
 
 export const memberCollection = defineCollection({
   name: 'members',

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { collapseWhitespace } from '../values/text'
+import { collapseWhitespace } from '@domain/core/values/text'
 
 /** Shopify's limits for a customer, so that none of its customers is refused. */
 const MAX_TAG_COUNT = 250

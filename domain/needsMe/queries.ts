@@ -1,6 +1,6 @@
-import { orderCollection } from '../orders/records'
-import { defineQuery } from '../query/defineQuery'
-import { ticketCollection } from '../tickets/records'
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { orderCollection } from '@domain/orders/records'
+import { ticketCollection } from '@domain/tickets/records'
 import { snoozeCollection } from './records'
 
 export const waitingTicketsQuery = defineQuery(ticketCollection, {

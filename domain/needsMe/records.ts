@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { ownRecordSchema } from '../accounts/records'
-import { defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import { ownRecordSchema } from '@domain/accounts/records'
+import { defineCollection, type RecordOf } from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
 
 /** Hides one record from one user's Needs me list. The id is `<refId>_<userId>`. */
 export const snoozeCollection = defineCollection({

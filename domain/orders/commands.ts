@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import { idSchema } from '../values/ids'
-import { createLineSchema } from '../values/text'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { idSchema } from '@domain/core/values/ids'
+import { createLineSchema } from '@domain/core/values/text'
 import { fulfilmentSchema, orderCollection } from './records'
 
 const MAX_TRACKING_NUMBER_LENGTH = 100

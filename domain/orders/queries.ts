@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { orderCollection, orderTotalsCollection } from './records'
 
 export const ordersQuery = defineQuery(orderCollection, {

@@ -1,8 +1,12 @@
 import { z } from 'zod'
-import { customerFields } from '../members/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { lineSchema } from '../values/lines'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { lineSchema } from '@domain/core/values/lines'
+import { timestampSchema } from '@domain/core/values/time'
+import { customerFields } from '@domain/members/records'
 
 export const paymentStatusSchema = z.enum(['unpaid', 'paid', 'refunded'])
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>

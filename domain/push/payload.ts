@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { RecordKind, RecordLink } from '../records/recordLink'
-import { idSchema, newIdSchema } from '../values/ids'
+import type { RecordKind, RecordLink } from '@domain/core/records/recordLink'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { pushTypeSchema, type PushType } from './records'
 
 export const ANDROID_CHANNEL_ID = 'activity'

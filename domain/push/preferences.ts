@@ -1,4 +1,4 @@
-import { getTimeOfDay, timeZoneSchema } from '../values/time'
+import { getTimeOfDay, timeZoneSchema } from '@domain/core/values/time'
 import type { NotificationPref, PushType } from './records'
 
 export type QuietHours = NonNullable<NotificationPref['quietHours']>

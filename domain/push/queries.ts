@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { notificationPrefCollection } from './records'
 
 /** Matches at most one record. As a list, the cache also remembers that there is none. */

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { ownRecordSchema } from '../accounts/records'
-import { defineCollection, type RecordOf } from '../records/collection'
+import { ownRecordSchema } from '@domain/accounts/records'
+import { defineCollection, type RecordOf } from '@domain/core/records/collection'
 
 export const pushTypeSchema = z.enum([
   'chat',

@@ -1,12 +1,12 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import { idSchema, newIdSchema } from '../values/ids'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import {
   createLineSchema,
   createTextSchema,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-} from '../values/text'
+} from '@domain/core/values/text'
 import { replyChannelSchema, savedReplyCollection } from './records'
 
 export const savedReplyFieldsSchema = z.object({

@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { savedReplyCollection } from './records'
 
 export const savedRepliesQuery = defineQuery(savedReplyCollection, {

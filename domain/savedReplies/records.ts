@@ -1,5 +1,9 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
 
 export const replyChannelSchema = z.enum(['ticket', 'chat', 'sms'])
 export type ReplyChannel = z.infer<typeof replyChannelSchema>

@@ -1,4 +1,4 @@
-import { getFirstName } from '../values/text'
+import { getFirstName } from '@domain/core/values/text'
 
 export const REPLY_VARIABLES = [
   { token: '{{customer}}', label: 'Customer’s first name' },

@@ -1,9 +1,10 @@
 import { z } from 'zod'
-import { businessCollection } from '../businesses/records'
-import { defineCommand, type Command } from '../commands/command'
-import type { ChangeSet } from '../records/ChangeSet'
-import { Refusal } from '../refusal'
-import { idSchema } from '../values/ids'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import { idSchema } from '@domain/core/values/ids'
 import {
   acceptInvite,
   declineInvite,
@@ -11,7 +12,6 @@ import {
   renewInvite,
   revokeInvite,
 } from './inviteCommands'
-import { getMembershipId, membershipCollection } from './records'
 import { listStaffReferences, requireStaff } from './staffReferences'
 
 const userReferenceSchema = z.object({ userId: idSchema })
@@ -41,8 +41,7 @@ export const leaveBusiness = defineCommand({
   permission: 'editRecords',
   payloadSchema: z.object({}),
   describe: () => ({ title: 'Leave business' }),
-  // Its only target is the caller's membership, which every command loads.
-  listTargets: () => [],
+  listTargets: (_, businessId, userId) => listStaffReferences(businessId, [userId]),
   apply: (_, { records, userId }) => deleteAgentMembership(records, userId),
 })
 
@@ -52,9 +51,9 @@ export const transferOwnership = defineCommand({
   permission: 'manageBusiness',
   payloadSchema: userReferenceSchema,
   describe: () => ({ title: 'Transfer ownership' }),
-  listTargets: ({ userId }, businessId) => [
+  listTargets: ({ userId }, businessId, callerId) => [
     [businessCollection, businessId],
-    ...listStaffReferences(businessId, [userId]),
+    ...listStaffReferences(businessId, [userId, callerId]),
   ],
   apply({ userId: ownerId }, { records, userId: callerId }) {
     if (ownerId === callerId) throw new Refusal('failed-precondition', 'You are already the owner.')

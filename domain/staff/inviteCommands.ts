@@ -1,11 +1,13 @@
 import { z } from 'zod'
-import { defineCommand, type CommandContext } from '../commands/command'
-import { Refusal } from '../refusal'
-import { emailSchema } from '../values/email'
-import { idSchema, newIdSchema } from '../values/ids'
-import { DAY_MS } from '../values/time'
+import { defineCommand, type CommandContext } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import { emailSchema } from '@domain/core/values/email'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { DAY_MS } from '@domain/core/values/time'
 import { INVITE_LIFETIME_DAYS } from './invites'
-import { getMembershipId, inviteCollection, membershipCollection, type Invite } from './records'
+import { inviteCollection, type Invite } from './records'
 
 const inviteReferenceSchema = z.object({ inviteId: idSchema })
 
@@ -27,6 +29,7 @@ export const inviteStaff = defineCommand({
   payloadSchema: z.object({ inviteId: newIdSchema, email: emailSchema }),
   describe: ({ email }) => ({ title: `Invite ${email}` }),
   listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ inviteId, email }, context) {
     context.records.create(inviteCollection, inviteId, { email, ...createInviteTerms(context) })
   },
@@ -39,6 +42,7 @@ export const renewInvite = defineCommand({
   payloadSchema: inviteReferenceSchema,
   describe: () => ({ title: 'Renew invite' }),
   listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
+  listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ inviteId }, context) {
     context.records.update(inviteCollection, inviteId, createInviteTerms(context))
   },

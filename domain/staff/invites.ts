@@ -1,7 +1,8 @@
-import type { Business } from '../businesses/records'
-import { Refusal } from '../refusal'
+import { Refusal } from '@domain/core/refusal'
+import type { Business } from '@domain/core/tenancy/business'
+import type { Membership } from '@domain/core/tenancy/membership'
 import { MAX_MEMBERSHIP_COUNT } from './queries'
-import type { Invite, Membership } from './records'
+import type { Invite } from './records'
 
 export const INVITE_LIFETIME_DAYS = 14
 

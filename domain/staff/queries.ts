@@ -1,5 +1,6 @@
-import { defineGlobalQuery, defineQuery } from '../query/defineQuery'
-import { inviteCollection, membershipCollection } from './records'
+import { defineGlobalQuery, defineQuery } from '@domain/core/query/defineQuery'
+import { membershipCollection } from '@domain/core/tenancy/membership'
+import { inviteCollection } from './records'
 
 /** The most staff in one business, and the most businesses for one user. One page holds them. */
 export const MAX_MEMBERSHIP_COUNT = 50

@@ -1,7 +1,7 @@
-import type { ChangeSet } from '../records/ChangeSet'
-import type { RecordReference } from '../records/collection'
-import { Refusal } from '../refusal'
-import { getMembershipId, membershipCollection } from './records'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import type { RecordReference } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 
 type OptionalUserId = string | null | undefined
 

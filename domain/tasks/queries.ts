@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { taskCollection } from './records'
 
 /** Tasks that are due before the given `dueDate`. */
@@ -6,6 +6,7 @@ export const tasksDueBeforeQuery = defineQuery(taskCollection, {
   where: { status: 'in', dueDate: '<' },
   optional: { assigneeId: '==' },
   orderBy: ['dueDate', 'asc'],
+  clockField: 'dueDate',
 })
 
 /** Tasks that are due after the given `dueDate`. An empty string matches every task with a date. */

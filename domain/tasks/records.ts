@@ -1,6 +1,10 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { recordLinkSchema } from '../records/recordLink'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { recordLinkSchema } from '@domain/core/records/recordLink'
 
 export const taskStatusSchema = z.enum(['todo', 'doing', 'done'])
 export type TaskStatus = z.infer<typeof taskStatusSchema>

@@ -1,15 +1,15 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '../commands/command'
-import { getCustomerFields } from '../members/customer'
-import { memberCollection } from '../members/records'
-import { listStaffReferences, requireStaff } from '../staff/staffReferences'
-import { idSchema, newIdSchema } from '../values/ids'
+import { defineCommand, type Command } from '@domain/core/commands/command'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import {
   createLineSchema,
   createTextSchema,
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
-} from '../values/text'
+} from '@domain/core/values/text'
+import { getCustomerFields } from '@domain/members/customer'
+import { memberCollection } from '@domain/members/records'
+import { listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
 import { createTicketRecord } from './createTicketRecord'
 import { addTicketNote, createNote, replyToTicket } from './messageCommands'
 import {

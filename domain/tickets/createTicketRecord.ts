@@ -1,6 +1,6 @@
-import type { ChangeSet } from '../records/ChangeSet'
-import type { RecordFields } from '../records/collection'
-import { collapseWhitespace, MAX_SUBJECT_LENGTH, truncateText } from '../values/text'
+import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import type { RecordFields } from '@domain/core/records/collection'
+import { collapseWhitespace, MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
 import { ticketCollection, type Ticket } from './records'
 
 export type NewTicketFields = Partial<RecordFields<Ticket>> & Pick<Ticket, 'subject'>

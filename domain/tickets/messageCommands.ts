@@ -1,11 +1,16 @@
 import { z } from 'zod'
-import { attachmentIdsSchema, listAttachmentReferences } from '../attachments/limits'
-import { defineCommand, type CommandContext } from '../commands/command'
-import { createOutboundFields, createReplySubject, outgoingMailSchema } from '../mail/outgoingMail'
-import type { RecordReference } from '../records/collection'
-import { idSchema, newIdSchema } from '../values/ids'
-import { createPreview, createTextSchema, MAX_BODY_LENGTH } from '../values/text'
-import { timestampSchema } from '../values/time'
+import { attachmentIdsSchema, listAttachmentReferences } from '@domain/attachments/limits'
+import { defineCommand, type CommandContext } from '@domain/core/commands/command'
+import type { RecordReference } from '@domain/core/records/collection'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { createPreview, createTextSchema, MAX_BODY_LENGTH } from '@domain/core/values/text'
+import { timestampSchema } from '@domain/core/values/time'
+import {
+  createOutboundFields,
+  createReplySubject,
+  outgoingMailSchema,
+} from '@domain/mail/outgoingMail'
 import { ticketCollection, ticketMessageCollection, ticketStatusSchema } from './records'
 
 function listMessageTargets(ticketId: string, messageId: string): RecordReference[] {
@@ -27,7 +32,10 @@ export const replyToTicket = defineCommand({
   }),
   describe: ({ to, body }) => ({ title: `Reply to ${to.join(', ')}`, text: body }),
   listTargets: ({ ticketId, messageId }) => listMessageTargets(ticketId, messageId),
-  listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
+  listReads: ({ attachmentIds }, businessId) => [
+    [businessCollection, businessId],
+    ...listAttachmentReferences(attachmentIds),
+  ],
   apply({ ticketId, status, seenCustomerReplyAt = Infinity, ...mail }, context) {
     const { records } = context
     const ticket = records.get(ticketCollection, ticketId)

@@ -1,4 +1,4 @@
-import { defineQuery } from '../query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
 import { ticketCollection, ticketMessageCollection } from './records'
 
 export const ticketsQuery = defineQuery(ticketCollection, {

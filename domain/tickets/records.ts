@@ -1,8 +1,12 @@
 import { z } from 'zod'
-import { mailMessageSchema } from '../mail/records'
-import { customerFields } from '../members/records'
-import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
-import { timestampSchema } from '../values/time'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
+import { mailMessageSchema } from '@domain/mail/records'
+import { customerFields } from '@domain/members/records'
 
 export const ticketStatusSchema = z.enum(['open', 'pending', 'resolved', 'closed'])
 export type TicketStatus = z.infer<typeof ticketStatusSchema>

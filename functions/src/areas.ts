@@ -1,4 +1,3 @@
-import type { ServerArea } from './area'
 import { accountsArea } from './accounts'
 import { aiArea } from './ai'
 import { attachmentsArea } from './attachments'
@@ -6,17 +5,24 @@ import { businessesArea } from './businesses'
 import { cartsArea } from './carts'
 import { chatArea } from './chat'
 import { connectionsArea } from './connections'
+import { coreArea } from './core'
+import type { ServerArea } from './core/area'
 import { dataTransferArea } from './dataTransfer'
+import { dealsArea } from './deals'
+import { imapArea } from './imap'
+import { inboundMailArea } from './inboundMail'
 import { inboxArea } from './inbox'
 import { invoicesArea } from './invoices'
 import { mailArea } from './mail'
 import { membersArea } from './members'
+import { ordersArea } from './orders'
 import { pushArea } from './push'
 import { smsArea } from './sms'
 import { staffArea } from './staff'
 import { storefrontsArea } from './storefronts'
 import { tasksArea } from './tasks'
 import { ticketsArea } from './tickets'
+import { webhooksArea } from './webhooks'
 
 export const AREAS: ServerArea[] = [
   accountsArea,
@@ -26,15 +32,21 @@ export const AREAS: ServerArea[] = [
   cartsArea,
   chatArea,
   connectionsArea,
+  coreArea,
   dataTransferArea,
+  dealsArea,
+  imapArea,
+  inboundMailArea,
   inboxArea,
   invoicesArea,
   mailArea,
   membersArea,
+  ordersArea,
   pushArea,
   smsArea,
   staffArea,
   storefrontsArea,
   tasksArea,
   ticketsArea,
+  webhooksArea,
 ]

@@ -1,21 +1,25 @@
 import { onDocumentCreated } from 'firebase-functions/firestore'
 import { onRequest } from 'firebase-functions/https'
 import { onSchedule } from 'firebase-functions/scheduler'
-import { ACTION_TIMEOUT_SECONDS } from '../../domain/commands/action'
+import { ACTION_TIMEOUT_SECONDS } from '@domain/core/commands/action'
+import { COMMANDS } from '@domain/registry/commands'
 import { AREAS } from './areas'
-import { createCallable } from './commands/createCallable'
-import { runAction } from './commands/runAction'
-import { runCommand } from './commands/runCommand'
 import { createTestConnectionHandler } from './connections/connectionTest'
-import { JOB_TIMEOUT_SECONDS, jobCollection } from './jobs/job'
-import { processJob } from './jobs/processJob'
-import { createRetrySchedule } from './jobs/retrySchedule'
-import type { Schedule } from './jobs/schedule'
-import type { ServerAdapters } from './server'
+import { createCallable } from './core/commands/createCallable'
+import { runAction } from './core/commands/runAction'
+import { runCommand } from './core/commands/runCommand'
+import { JOB_TIMEOUT_SECONDS, jobCollection } from './core/jobs/job'
+import { processJob } from './core/jobs/processJob'
+import { createRetrySchedule } from './core/jobs/retrySchedule'
+import type { Schedule } from './core/jobs/schedule'
+import type { ServerAdapters } from './core/server'
 import { createWebhookHandler } from './webhooks/createWebhookHandler'
 import { createStorefrontSource } from './webhooks/storefrontSource'
 
-const commandHandlers = AREAS.flatMap((area) => area.commandHandlers ?? [])
+const commandRegistry = {
+  commands: COMMANDS,
+  handlers: AREAS.flatMap((area) => area.commandHandlers ?? []),
+}
 const actionHandlers = [
   createTestConnectionHandler(AREAS.flatMap((area) => area.connectionTests ?? [])),
   ...AREAS.flatMap((area) => area.actionHandlers ?? []),
@@ -43,7 +47,7 @@ export function createFunctions(server: ServerAdapters): Record<string, unknown>
   )
   return {
     runCommand: createCallable({ memory: '512MiB' }, (caller, data) =>
-      runCommand(server, commandHandlers, caller, data),
+      runCommand(server, commandRegistry, caller, data),
     ),
     runAction: createCallable(
       { memory: '512MiB', timeoutSeconds: ACTION_TIMEOUT_SECONDS },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radii, sizes, tones, type Tone } from '../theme'
+import { radii, sizes, tones, type Tone } from '@/theme'
 import { Text } from './Text'
 
 const AVATAR_TONES: Tone[] = ['blue', 'green', 'amber', 'purple']

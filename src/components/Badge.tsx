@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radii, spacing, tones, type Tone } from '../theme'
+import { radii, spacing, tones, type Tone } from '@/theme'
 import { Text } from './Text'
 
 export interface BadgeProps {

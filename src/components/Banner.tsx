@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { radii, sizes, spacing, tones, type Tone } from '../theme'
+import { radii, sizes, spacing, tones, type Tone } from '@/theme'
 import { Button, type ButtonProps } from './Button'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
-import { colors, radii, sizes, spacing, tones } from '../theme'
+import { colors, radii, sizes, spacing, tones } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { getTextColor, Text, type TextColor } from './Text'
 import { Touchable } from './Touchable'

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { colors, radii, sizes, spacing, tones, type Tone } from '../theme'
+import { colors, radii, sizes, spacing, tones, type Tone } from '@/theme'
 import { Touchable, type TouchableProps } from './Touchable'
 
 interface CardProps {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { colors, radii, sizes, spacing, tones } from '../theme'
+import { colors, radii, sizes, spacing, tones } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'
 import { Text } from './Text'

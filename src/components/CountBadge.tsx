@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, radii, sizes, spacing, tones } from '../theme'
+import { colors, radii, sizes, spacing, tones } from '@/theme'
 import { Text } from './Text'
 
 const MAX_SHOWN_COUNT = 99

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
-import { spacing, tones } from '../theme'
+import { spacing, tones } from '@/theme'
 import { Button } from './Button'
 import { Sheet, type SheetProps } from './Sheet'
 import { Stack } from './Stack'

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useAppNavigation } from '../navigation/useAppNavigation'
-import { confirmAction } from '../services/notices'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { confirmAction } from '@/services/notices'
 import { Button } from './Button'
 
 interface DeleteRecordButtonProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors } from '../theme'
+import { colors } from '@/theme'
 
 export function Divider(): ReactElement {
   return <View style={styles.divider} />

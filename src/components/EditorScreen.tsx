@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Alert } from 'react-native'
-import { useAppNavigation } from '../navigation/useAppNavigation'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { Button } from './Button'
 import type { DraftControls } from './form/useDraftForm'
 import { Screen } from './Screen'

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { sizes, spacing } from '../theme'
+import { sizes, spacing } from '@/theme'
 import { Button, type ButtonProps } from './Button'
 import { Icon, type IconName } from './Icon'
 import { Stack } from './Stack'

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors } from '../theme'
+import { colors } from '@/theme'
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 
 /** Shown instead of the app, so it depends on no provider. */

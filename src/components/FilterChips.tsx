@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { spacing } from '../theme'
+import { spacing } from '@/theme'
 import { Chip } from './Chip'
 import type { Option } from './options'
 

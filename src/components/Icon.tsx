@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
 import type { ReactElement } from 'react'
-import { sizes } from '../theme'
+import { sizes } from '@/theme'
 import { getTextColor, type TextColor } from './Text'
 
 export type IconName = keyof typeof Ionicons.glyphMap

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { sizes } from '../theme'
+import { sizes } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'
 import { Text, type TextColor } from './Text'

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
-import { colors, radii, sizes, spacing, tones, typography } from '../theme'
+import { colors, radii, sizes, spacing, tones, typography } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'
 

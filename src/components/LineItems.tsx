@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { Line } from '../../domain/values/lines'
-import { formatMoney } from '../../domain/values/money'
+import type { Line } from '@domain/core/values/lines'
+import { formatMoney } from '@domain/core/values/money'
 import { Row, Stack } from './Stack'
 import { Text } from './Text'
 

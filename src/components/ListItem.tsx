@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { sizes, spacing } from '../theme'
+import { sizes, spacing } from '@/theme'
 import { Icon } from './Icon'
 import { Row, Stack } from './Stack'
 import { Text, type TextColor } from './Text'

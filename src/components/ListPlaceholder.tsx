@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { ListState } from '../store/hooks/useRecordList'
+import type { ListState } from '@/store/hooks/useRecordList'
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { SkeletonCards } from './SkeletonCards'
 

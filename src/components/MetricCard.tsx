@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
-import { sizes, spacing, type TextVariant, type Tone } from '../theme'
+import { sizes, spacing, type TextVariant, type Tone } from '@/theme'
 import { TouchableCard } from './Card'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'

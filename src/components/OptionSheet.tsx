@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { FlatList } from 'react-native'
-import { splitSearchWords } from '../../domain/search/searchText'
+import { splitSearchWords } from '@domain/core/search/searchText'
 import { EmptyState } from './EmptyState'
 import { Icon } from './Icon'
 import { ListItem } from './ListItem'

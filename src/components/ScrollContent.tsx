@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, type ScrollViewProps } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
-import { spacing } from '../theme'
+import { spacing } from '@/theme'
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, radii, spacing } from '../theme'
+import { colors, radii, spacing } from '@/theme'
 import { Card } from './Card'
 import { Stack } from './Stack'
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { spacing } from '../theme'
+import { spacing } from '@/theme'
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none'

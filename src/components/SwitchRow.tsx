@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, Switch, View } from 'react-native'
-import { colors } from '../theme'
+import { colors } from '@/theme'
 import { Row, Stack } from './Stack'
 import { Text } from './Text'
 import { Touchable } from './Touchable'

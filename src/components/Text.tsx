@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
-import { colors, tones, typography, type TextVariant, type Tone } from '../theme'
+import { colors, tones, typography, type TextVariant, type Tone } from '@/theme'
 
 export type TextColor = 'primary' | 'secondary' | Tone
 

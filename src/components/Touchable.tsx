@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
-import { opacities, sizes } from '../theme'
+import { opacities, sizes } from '@/theme'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader announces. No control can be built without one. */

@@ -1,6 +1,6 @@
-import type { Aggregate } from '../../domain/query/query'
-import { formatMoney } from '../../domain/values/money'
-import { formatCount } from '../../domain/values/text'
+import type { Aggregate } from '@domain/core/query/query'
+import { formatMoney } from '@domain/core/values/money'
+import { formatCount } from '@domain/core/values/text'
 import type { Figure } from './MetricCard'
 
 /** The sum as the value, over a caption such as "3 invoices". */

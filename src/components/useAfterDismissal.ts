@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 import { Platform } from 'react-native'
-import { showError } from '../services/notices'
+import { showError } from '@/services/notices'
 import type { PressHandler } from './useAsyncPress'
 
 interface AfterDismissal {

@@ -1,5 +1,5 @@
-import { useStaff } from '../store/hooks/useBusiness'
-import { useSession } from '../store/hooks/useSession'
+import { useStaff } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 import type { Option } from './options'
 
 /** "Unassigned" (null) and each staff member's user id, for a `SelectField` or `OptionSheet`. */

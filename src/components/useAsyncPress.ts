@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import { showError } from '../services/notices'
+import { showError } from '@/services/notices'
 
 /** A press handler. While its promise is pending, further presses are ignored. */
 export type PressHandler = () => unknown

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { RefreshControl, type RefreshControlProps } from 'react-native'
-import { colors, tones } from '../theme'
+import { colors, tones } from '@/theme'
 import { useAsyncPress } from './useAsyncPress'
 
 /** The `refreshControl` of a list or scroll view. A failed refresh shows its error. */

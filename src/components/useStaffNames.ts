@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { useStaff } from '../store/hooks/useBusiness'
+import { useStaff } from '@/store/hooks/useBusiness'
 
 export const FORMER_STAFF_NAME = 'Former staff member'
 

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactElement, Ref } from 'react'
-import { colors, tones } from '../theme'
+import { colors, tones } from '@/theme'
 import type { ScreenMap } from './area'
 import type { Routes } from './routes'
 

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react'
-import type { Query } from '../../domain/query/query'
-import type { IconName } from '../components/Icon'
-import type { BusinessAccess } from '../store/hooks/useBusiness'
+import type { Query } from '@domain/core/query/query'
+import type { IconName } from '@/components/Icon'
+import type { BusinessAccess } from '@/store/hooks/useBusiness'
 import type { Routes, ScreenProps } from './routes'
 import type { SectionId } from './tabs'
 

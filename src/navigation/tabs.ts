@@ -1,4 +1,4 @@
-import type { IconName } from '../components/Icon'
+import type { IconName } from '@/components/Icon'
 
 export const TABS = [
   { name: 'Home', icon: 'home', sectionIds: ['dashboard', 'needsMe'] },

@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
-import { useDependencies } from '../dependencies'
-import { syncDeviceToken } from '../services/deviceRegistration'
-import type { AuthState } from '../store/session/SessionManager'
+import { useDependencies } from '@/dependencies'
+import { syncDeviceToken } from '@/services/deviceRegistration'
+import type { AuthState } from '@/store/session/SessionManager'
 
 /**
  * Keeps the device token with the signed-in user. It tries again on each reconnect and each return

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react'
-import { HOUR_MS, SECOND_MS } from '../../domain/values/time'
-import type { BusinessAccess } from '../store/hooks/useBusiness'
-import { getCurrentMinute } from '../store/hooks/useNow'
-import { useIsOnline, useSession } from '../store/hooks/useSession'
-import type { Session } from '../store/session/Session'
+import { HOUR_MS, SECOND_MS } from '@domain/core/values/time'
+import type { BusinessAccess } from '@/store/hooks/useBusiness'
+import { getCurrentMinute } from '@/store/hooks/useNow'
+import { useIsOnline, useSession } from '@/store/hooks/useSession'
+import type { Session } from '@/store/session/Session'
 import { AREAS } from './areas'
 
 /** Leaves the network to the dashboard first. */

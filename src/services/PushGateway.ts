@@ -1,4 +1,4 @@
-import type { PushPayload } from '../../domain/push/payload'
+import type { PushPayload } from '@domain/push/payload'
 
 export interface PushGateway {
   /** Asks for permission if the user has not decided yet. Resolves with null if it is denied. */

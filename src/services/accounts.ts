@@ -11,8 +11,8 @@ import {
   type User,
 } from 'firebase/auth'
 import { z } from 'zod'
-import { Refusal } from '../../domain/refusal'
-import { normalizeEmail } from '../../domain/values/email'
+import { Refusal } from '@domain/core/refusal'
+import { normalizeEmail } from '@domain/core/values/email'
 import { isBadCredentialError, throwAuthError } from './authErrors'
 import type { FirebaseClient } from './firebaseClient'
 

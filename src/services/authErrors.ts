@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app'
-import { Refusal } from '../../domain/refusal'
+import { Refusal } from '@domain/core/refusal'
 import { translateBackendError } from './backendErrors'
 
 /** They share one message, so that it does not tell which addresses have an account. */

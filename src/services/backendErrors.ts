@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app'
 import { z } from 'zod'
-import { Refusal, refusalCodeSchema } from '../../domain/refusal'
-import { UnreachableError } from '../store/Backend'
+import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
+import { UnreachableError } from '@/store/Backend'
 
 const refusalDetailsSchema = z.object({
   details: z.object({ code: refusalCodeSchema, message: z.string() }),

@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization'
-import { businessDetailsSchema, type BusinessDetails } from '../../domain/businesses/fields'
+import { businessDetailsSchema, type BusinessDetails } from '@domain/businesses/fields'
 
 /** The phone's currency, time zone and country, as far as they are valid for a business. */
 export function getDeviceRegion(): Omit<BusinessDetails, 'name'> {

@@ -1,11 +1,11 @@
 import { Platform } from 'react-native'
 import { z } from 'zod'
-import { saveOwnDocument } from '../../domain/commands/saveOwnDocument'
-import { deviceTokenCollection } from '../../domain/push/records'
-import type { AppDependencies } from '../dependencies'
-import { ACCOUNT_SCOPE } from '../store/records/cachedCollection'
-import type { Session } from '../store/session/Session'
-import { parseStoredJson } from '../store/UserStorage'
+import { deviceTokenCollection } from '@domain/push/records'
+import type { AppDependencies } from '@/dependencies'
+import { saveOwnDocument } from '@/store/outbox/saveOwnDocument'
+import { ACCOUNT_SCOPE } from '@/store/records/cachedCollection'
+import type { Session } from '@/store/session/Session'
+import { parseStoredJson } from '@/store/UserStorage'
 import { createId } from './createId'
 
 /** Outlives a sign-out, so that the token can be revoked once there is a network. */

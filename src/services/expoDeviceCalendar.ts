@@ -8,7 +8,7 @@ import {
   type ExpoCalendar,
 } from 'expo-calendar'
 import { Platform } from 'react-native'
-import { DAY_MS } from '../../domain/values/time'
+import { DAY_MS } from '@domain/core/values/time'
 import type { DeviceCalendar, EntryReference } from './DeviceCalendar'
 
 /** How far the user may have moved an entry in the calendar app for iOS to still find it. */

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
-import { ANDROID_CHANNEL_ID, pushPayloadSchema, type PushPayload } from '../../domain/push/payload'
+import { ANDROID_CHANNEL_ID, pushPayloadSchema, type PushPayload } from '@domain/push/payload'
 import type { PushGateway } from './PushGateway'
 
 function parsePayload(notification: Notifications.Notification): PushPayload | undefined {

@@ -11,19 +11,20 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore'
 import { httpsCallable } from 'firebase/functions'
-import { userCollection } from '../../domain/accounts/records'
-import { ACTION_TIMEOUT_SECONDS } from '../../domain/commands/action'
-import { commandOutcomeSchema } from '../../domain/commands/command'
-import { saveOwnDocument } from '../../domain/commands/saveOwnDocument'
-import type { Query } from '../../domain/query/query'
-import type { StoredRecord } from '../../domain/records/collection'
-import { decodeRecord } from '../../domain/records/document'
-import { SECOND_MS } from '../../domain/values/time'
-import { UnreachableError, type Backend, type Observer } from '../store/Backend'
+import { userCollection } from '@domain/accounts/records'
+import { ACTION_TIMEOUT_SECONDS } from '@domain/core/commands/action'
+import { commandOutcomeSchema } from '@domain/core/commands/command'
+import { decodeCursor, decodeRecord } from '@domain/core/document'
+import type { Cursor, Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
+import { SECOND_MS } from '@domain/core/values/time'
+import { UnreachableError, type Backend, type Observer, type QueryResult } from '@/store/Backend'
+import { saveOwnDocument } from '@/store/outbox/saveOwnDocument'
 import { uploadFile } from './attachments/uploadFile'
 import { translateBackendError } from './backendErrors'
 import type { FirebaseClient } from './firebaseClient'
 import { buildPageQuery, buildUnlimitedQuery } from './firestoreQuery'
+import { reportError } from './reportError'
 import { writeOwnDocument } from './writeOwnDocument'
 
 /** Without it, no snapshot follows when the server confirms what Firestore had in memory. */
@@ -52,9 +53,7 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
       onSnapshot(
         buildPageQuery(firestore, query),
         LISTEN_OPTIONS,
-        observeServerSnapshots(observer, (snapshot: QuerySnapshot) =>
-          decodeRecords(query, snapshot),
-        ),
+        observeServerSnapshots(observer, (snapshot: QuerySnapshot) => decodePage(query, snapshot)),
       ),
     watchRecord: (collection, id, observer) =>
       onSnapshot(
@@ -72,7 +71,7 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
       }),
     fetchQuery: (query) =>
       sendRequest(async () =>
-        decodeRecords(query, await getDocsFromServer(buildPageQuery(firestore, query))),
+        decodePage(query, await getDocsFromServer(buildPageQuery(firestore, query))),
       ),
     fetchAggregate: (query) =>
       sendRequest(async () => {
@@ -100,8 +99,22 @@ function omitUndefined(data: object): unknown {
   return JSON.parse(JSON.stringify(data))
 }
 
-function decodeRecords<R extends StoredRecord>(query: Query<R>, snapshot: QuerySnapshot): R[] {
-  return snapshot.docs.map((document) => decodeRecord(query.collection, document))
+/** Skips a document that does not parse, such as one with a value that a later release added. */
+function decodePage<R extends StoredRecord>(
+  query: Query<R>,
+  snapshot: QuerySnapshot,
+): QueryResult<R> {
+  const records: R[] = []
+  const skippedCursors: Cursor[] = []
+  for (const document of snapshot.docs) {
+    try {
+      records.push(decodeRecord(query.collection, document))
+    } catch (error) {
+      reportError(`A document of ${query.collection.name} does not match its schema`, error)
+      skippedCursors.push(decodeCursor(query, document))
+    }
+  }
+  return { records, skippedCursors }
 }
 
 function observeServerSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Value>(

@@ -10,16 +10,14 @@ import {
   type Firestore,
   type Query as FirestoreQuery,
 } from 'firebase/firestore'
-import { getSortFields, type Query } from '../../domain/query/query'
-import { encodeCursor, encodeField } from '../../domain/records/document'
+import { encodeCursor, encodeFilter } from '@domain/core/document'
+import { getSortFields, type Query } from '@domain/core/query/query'
 
 /** Without limit and cursors, for an aggregation. */
 export function buildUnlimitedQuery(firestore: Firestore, query: Query): FirestoreQuery {
   return createQuery(
     collection(firestore, query.collection.name),
-    ...query.filters.map(({ field, operator, value }) =>
-      where(field, operator, encodeField(field, value)),
-    ),
+    ...query.filters.map((filter) => where(...encodeFilter(query.collection, filter))),
     ...getSortFields(query).map((field) => orderBy(field, query.direction)),
   )
 }

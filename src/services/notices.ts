@@ -1,8 +1,8 @@
 import { AccessibilityInfo, Alert } from 'react-native'
 import Toast from 'react-native-toast-message'
-import { Refusal } from '../../domain/refusal'
-import { UnreachableError } from '../store/Backend'
-import { StorageFullError } from '../store/UserStorage'
+import { Refusal } from '@domain/core/refusal'
+import { UnreachableError } from '@/store/Backend'
+import { StorageFullError } from '@/store/UserStorage'
 
 const SHORT_NOTICE_MS = 3000
 const LONG_NOTICE_MS = 6000

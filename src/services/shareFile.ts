@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { sanitizeFileName } from '../../domain/attachments/fileMetadata'
+import { sanitizeFileName } from '@domain/attachments/fileMetadata'
 import { createSubdirectory, getSharedFilesDirectory } from './attachments/directories'
 import { createId } from './createId'
 

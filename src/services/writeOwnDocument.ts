@@ -1,9 +1,9 @@
 import { doc, runTransaction, type Firestore } from 'firebase/firestore'
-import { getCollection } from '../../domain/collections'
-import type { CommandOutcome, CommandRequest } from '../../domain/commands/command'
-import { saveOwnDocument } from '../../domain/commands/saveOwnDocument'
-import { ChangeSet } from '../../domain/records/ChangeSet'
-import { decodeRecord, encodeRecord } from '../../domain/records/document'
+import { ChangeSet } from '@domain/core/commands/ChangeSet'
+import type { CommandOutcome, CommandRequest } from '@domain/core/commands/command'
+import { decodeRecord, encodeRecord } from '@domain/core/document'
+import { getCollection } from '@domain/registry/collections'
+import { saveOwnDocument } from '@/store/outbox/saveOwnDocument'
 
 /**
  * Executes a `saveOwnDocument` command. A transaction rejects while offline, where `setDoc` would

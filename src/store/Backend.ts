@@ -1,14 +1,25 @@
-import type { LocalAttachment } from '../../domain/attachments/records'
-import type { ActionRequest } from '../../domain/commands/action'
-import type { CommandOutcome, CommandRequest } from '../../domain/commands/command'
-import type { Aggregate, Query } from '../../domain/query/query'
-import type { Collection, StoredRecord } from '../../domain/records/collection'
+import type { LocalAttachment } from '@domain/attachments/records'
+import type { ActionRequest } from '@domain/core/commands/action'
+import type { CommandOutcome, CommandRequest } from '@domain/core/commands/command'
+import type { Aggregate, Cursor, Query } from '@domain/core/query/query'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 
 export type Unsubscribe = () => void
 
 export interface Observer<Value> {
   next: (value: Value) => void
   error: (error: unknown) => void
+}
+
+/** One page of a query, as the server returned it. */
+export interface QueryResult<R> {
+  records: R[]
+  /** The position of each document that does not match this release's schema. */
+  skippedCursors?: Cursor[]
+}
+
+export function isPageFull(query: Query, result: QueryResult<unknown>): boolean {
+  return result.records.length + (result.skippedCursors?.length ?? 0) >= query.limit
 }
 
 export interface UploadRequest {
@@ -24,14 +35,17 @@ export interface UploadRequest {
  * request rejects with a `Refusal`, an `UnreachableError`, or any other error for a server fault.
  */
 export interface Backend {
-  watchQuery<R extends StoredRecord>(query: Query<R>, observer: Observer<R[]>): Unsubscribe
+  watchQuery<R extends StoredRecord>(
+    query: Query<R>,
+    observer: Observer<QueryResult<R>>,
+  ): Unsubscribe
   watchRecord<R extends StoredRecord>(
     collection: Collection<R>,
     id: string,
     observer: Observer<R | undefined>,
   ): Unsubscribe
   watchReachability(listener: (isReachable: boolean) => void): Unsubscribe
-  fetchQuery<R extends StoredRecord>(query: Query<R>): Promise<R[]>
+  fetchQuery<R extends StoredRecord>(query: Query<R>): Promise<QueryResult<R>>
   fetchAggregate(query: Query): Promise<Aggregate>
   runCommand(request: CommandRequest): Promise<CommandOutcome>
   runAction(request: ActionRequest): Promise<unknown>

@@ -18,12 +18,14 @@ export class StorageFullError extends Error {
 
 /** One user's part of AsyncStorage. Writes take effect in the order of the calls. */
 export class UserStorage {
+  readonly userId: string
   private readonly storage: KeyValueStorage
   private readonly userPrefix: string
   private lastWrite: Promise<unknown> = Promise.resolve()
   private isClosed = false
 
   constructor(storage: KeyValueStorage, userId: string) {
+    this.userId = userId
     this.storage = storage
     this.userPrefix = `tilldesk/${userId}/`
   }

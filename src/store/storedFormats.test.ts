@@ -1,5 +1,5 @@
-import { BUSINESS_ID, listVisibleReplies, openFakeSession } from '../../test/support/fakeSession'
-import { MemoryStorage } from '../../test/support/MemoryStorage'
+import { BUSINESS_ID, listVisibleReplies, openFakeSession } from '@test/support/fakeSession'
+import { MemoryStorage } from '@test/support/MemoryStorage'
 
 jest.useFakeTimers()
 

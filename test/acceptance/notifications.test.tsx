@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
-import { listStoredRecords } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { notificationPrefCollection } from '../../domain/push/records'
+import { listStoredRecords } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { notificationPrefCollection } from '@domain/push/records'
 import { createTestBusiness } from '../support/builders'
 import { receiveChatMessage } from '../support/chat'
 import { pressControl } from '../support/interactions'
 import { buildOrderEvent, createTestOrder } from '../support/orders'
-import { listSettledPushes, waitForDeviceToken, waitForPush } from '../support/push'
+import { listPushesAfterJobs, waitForDeviceToken, waitForPush } from '../support/push'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 let business
@@ -28,7 +28,7 @@ async function placeAndPayOrder() {
 it('sends a push for a paid order while the preference is on', async () => {
   await placeAndPayOrder()
 
-  expect(await listSettledPushes(business.id, token)).toMatchObject([
+  expect(await listPushesAfterJobs(business.id, token)).toMatchObject([
     { payload: { type: 'paidOrder' } },
   ])
 })
@@ -44,7 +44,7 @@ it('sends no push for a paid order after the preference is turned off', async ()
 
   await placeAndPayOrder()
 
-  expect(await listSettledPushes(business.id, token)).toEqual([])
+  expect(await listPushesAfterJobs(business.id, token)).toEqual([])
 })
 
 it('switches business and opens the conversation when a chat push is tapped', async () => {

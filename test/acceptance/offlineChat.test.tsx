@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { SEND_TIMEOUT_MS } from '../../domain/chat/messageCommands'
+import { SEND_TIMEOUT_MS } from '@domain/chat/messageCommands'
 import { createTestBusiness } from '../support/builders'
 import { listMessageTexts, receiveChatMessage } from '../support/chat'
 import { openConversation, typeAndSend } from '../support/chatScreens'

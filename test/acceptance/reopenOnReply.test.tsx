@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { waitUntil } from '../../dev/waitUntil'
+import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
 import { waitForDeviceToken, waitForPush } from '../support/push'
 import { launchIntoBusiness } from '../support/TestPhone'

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { MAIL_CATCHER_ORIGIN } from '../../dev/addresses'
-import { fetchLocal } from '../../dev/client/fetchLocal'
+import { MAIL_CATCHER_ORIGIN } from '@dev/addresses'
+import { fetchLocal } from '@dev/client/fetchLocal'
 import { createTestBusiness, createTestEmail } from '../support/builders'
 import { fillField, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'

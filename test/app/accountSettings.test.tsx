@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { callAuthEmulator, signInUser } from '../../dev/client/users'
-import { TEST_PASSWORD } from '../../dev/testLogins'
-import { waitUntil } from '../../dev/waitUntil'
+import { callAuthEmulator, signInUser } from '@dev/client/users'
+import { TEST_PASSWORD } from '@dev/testLogins'
+import { waitUntil } from '@dev/waitUntil'
 import { readStoredMembership } from '../support/accounts'
 import { createTestBusiness, createTestUser } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { openSetting } from '../support/settings'
 import { launchApp, launchIntoBusiness } from '../support/TestPhone'
 
@@ -42,7 +42,7 @@ it('asks before signing out with an unsent change', async () => {
   await renameProfile('Olive Newname')
 
   await pressControl('Sign out')
-  const { message } = await answerAlert('Cancel')
+  const { message } = await pressAlertButton('Cancel')
 
   expect(message).toBe('You will lose 1 unsent change on this phone.')
   expect(screen.getByText('Olive Newname')).toBeOnTheScreen()

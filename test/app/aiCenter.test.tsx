@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { aiRunCollection } from '../../domain/ai/records'
-import { ticketCollection } from '../../domain/tickets/records'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { aiRunCollection } from '@domain/ai/records'
+import { ticketCollection } from '@domain/tickets/records'
 import { createAiBusiness, insertThread, runAiTool, scriptAiResponse } from '../support/ai'
 import { createTestAgent } from '../support/builders'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 const MESSAGES = [{ text: 'My mug is broken.' }]
@@ -66,7 +66,7 @@ it('asks before a draft replaces text that was typed into a chat', async () => {
   await pressControl('Draft reply')
   await pressControl('Use in reply')
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('One moment')
-  await answerAlert('Replace')
+  await pressAlertButton('Replace')
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('So sorry!')
 })
@@ -92,7 +92,7 @@ it('shows a failure and keeps the edited text', async () => {
   await scriptAiResponse(business, { status: 429 })
 
   await pressControl('Run again')
-  await answerAlert('Replace')
+  await pressAlertButton('Replace')
 
   expect(await screen.findByText(/getting too many requests/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Digest')).toHaveDisplayValue('My own words')
@@ -116,7 +116,7 @@ it('deletes a result from the history', async () => {
   await pressControl(/^Daily digest:/)
 
   await pressControl('Delete from history')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No results yet')).toBeOnTheScreen()
   await waitUntil(async () => !(await readStoredRecord(aiRunCollection, id)))

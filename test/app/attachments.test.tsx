@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
-import { waitUntil } from '../../dev/waitUntil'
-import * as sharing from '../../src/services/shareFile'
+import { waitUntil } from '@dev/waitUntil'
+import * as sharing from '@/services/shareFile'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, openSection, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'
 import { mockFileTransfers, mockPickedFiles, mockPickedPhoto } from '../support/phoneFiles'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -83,7 +83,7 @@ it('offers the file picker when the camera permission is denied', async () => {
 
   await pressControl('Attach')
   await pressControl('Take a photo')
-  await answerAlert('Choose files')
+  await pressAlertButton('Choose files')
 
   expect(await screen.findByText('label.pdf')).toBeOnTheScreen()
 })

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { screen } from '@testing-library/react-native'
-import { insertStoredRecords, listStoredRecords } from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { waitUntil } from '../../dev/waitUntil'
-import { businessCollection } from '../../domain/businesses/records'
-import { conversationCollection } from '../../domain/chat/records'
-import { inviteCollection } from '../../domain/staff/records'
+import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { waitUntil } from '@dev/waitUntil'
+import { conversationCollection } from '@domain/chat/records'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { inviteCollection } from '@domain/staff/records'
 import { createTestInvite, waitForAuthLink } from '../support/accounts'
 import { createTestBusiness, createTestUser } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { launchApp, launchIntoBusiness } from '../support/TestPhone'
 
 async function fillNewBusiness() {
@@ -119,7 +119,7 @@ it('declines an invite', async () => {
   await launchApp(user)
 
   await pressControl('Decline invite to Test Shop')
-  await answerAlert('Decline')
+  await pressAlertButton('Decline')
 
   await waitUntil(
     async () => (await listStoredRecords(inviteCollection, { email: user.email })).length === 0,

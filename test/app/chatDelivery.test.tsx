@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { waitUntil } from '../../dev/waitUntil'
-import { SEND_TIMEOUT_MS } from '../../domain/chat/messageCommands'
-import { DAY_MS } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { waitUntil } from '@dev/waitUntil'
+import { SEND_TIMEOUT_MS } from '@domain/chat/messageCommands'
+import { DAY_MS } from '@domain/core/values/time'
 import { createTestBusiness } from '../support/builders'
 import { listMessageTexts, receiveChatMessage } from '../support/chat'
 import { openConversation, typeAndSend } from '../support/chatScreens'
-import { answerAlert, pressControl } from '../support/interactions'
+import { pressAlertButton, pressControl } from '../support/interactions'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 const readRealTime = Date.now
@@ -67,7 +67,7 @@ it('holds a new message until the failed one before it is discarded', async () =
   await typeAndSend('Current')
   await screen.findByText('Waiting for the failed message')
   await pressControl('Discard')
-  await answerAlert('Discard')
+  await pressAlertButton('Discard')
   await waitForSentCount(1)
 
   expect(await listMessageTexts(conversationId)).toEqual(['Question', 'Current'])

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import * as Clipboard from 'expo-clipboard'
-import { runCommand } from '../../dev/client/callables'
-import { sendWebhook } from '../../dev/client/webhooks'
+import { runCommand } from '@dev/client/callables'
+import { sendWebhook } from '@dev/client/webhooks'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { openSetting } from '../support/settings'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -98,14 +98,14 @@ it('asks before typed settings are discarded', async () => {
 
   await pressControl('Cancel')
 
-  expect((await answerAlert('Discard')).title).toBe('Leave without saving?')
+  expect((await pressAlertButton('Discard')).title).toBe('Leave without saving?')
 })
 
 it('removes a connection', async () => {
   await pressControl(/^Shopify,/)
 
   await pressControl('Remove connection')
-  await answerAlert('Remove')
+  await pressAlertButton('Remove')
 
   expect(await screen.findByRole('button', { name: 'Shopify, Set up' })).toBeOnTheScreen()
 })

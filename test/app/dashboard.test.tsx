@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { deliverWebhook } from '../../dev/client/webhooks'
+import { runCommand } from '@dev/client/callables'
+import { deliverWebhook } from '@dev/client/webhooks'
 import { createTestBusiness } from '../support/builders'
 import { getPastTime } from '../support/carts'
 import { listRowLabels, waitForValue } from '../support/dashboard'

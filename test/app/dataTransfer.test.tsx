@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { listStoredRecords } from '../../dev/client/database'
-import { memberCollection } from '../../domain/members/records'
+import { listStoredRecords } from '@dev/client/database'
+import { memberCollection } from '@domain/members/records'
 import { createTestBusiness } from '../support/builders'
-import { mockPickedFiles } from '../support/phoneFiles'
 import { openSection, pickDate, pressControl } from '../support/interactions'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
+import { mockPickedFiles } from '../support/phoneFiles'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { listStoredRecords } from '../../dev/client/database'
-import { dealCollection } from '../../domain/deals/records'
+import { listStoredRecords } from '@dev/client/database'
+import { dealCollection } from '@domain/deals/records'
 import { createTestBusiness } from '../support/builders'
 import { createTestDeal } from '../support/deals'
 import {
-  answerAlert,
+  pressAlertButton,
   fillField,
   openSection,
   pickDate,
@@ -61,7 +61,7 @@ it('deletes a deal after a confirmation', async () => {
 
   await pressControl('Hotel order')
   await pressControl('Delete deal')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No deals yet')).toBeOnTheScreen()
   await waitForStoredDeals([])

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { listStoredRecords } from '../../dev/client/database'
-import { eventCollection } from '../../domain/events/records'
+import { listStoredRecords } from '@dev/client/database'
+import { eventCollection } from '@domain/events/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestEvent, getTimeToday } from '../support/events'
 import {
-  answerAlert,
+  pressAlertButton,
   fillField,
   openSection,
   pickDate,
@@ -85,7 +85,7 @@ it('deletes an event together with its calendar entry', async () => {
   await openEventWithCalendarEntry()
 
   await pressControl('Delete event')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   await waitForStoredEvents([])
   await waitForCalendarEntries([])

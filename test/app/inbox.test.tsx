@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { waitUntil } from '../../dev/waitUntil'
+import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { listBusinessRecords, receiveMail } from '../support/mail'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -46,7 +46,7 @@ it('deletes a thread for good from the trash after a confirmation', async () => 
   await pressControl('Trash', 'radio')
 
   await pressControl('Delete for good: Broken mug')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   await waitForThreads((threads) => threads.length === 0)
   expect(await screen.findByText('Trash is empty')).toBeOnTheScreen()

@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { updateStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { invoiceCollection } from '../../domain/invoices/records'
-import { shareFile } from '../../src/services/shareFile'
+import { updateStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { invoiceCollection } from '@domain/invoices/records'
+import { shareFile } from '@/services/shareFile'
 import { createTestAgent, createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { createTestInvoice, readInvoice, waitForInvoice } from '../support/invoices'
 import { launchIntoInvoice } from '../support/invoiceScreens'
 
-jest.mock('../../src/services/shareFile', () => ({ shareFile: jest.fn() }))
+jest.mock('@/services/shareFile', () => ({ shareFile: jest.fn() }))
 
 let business
 
@@ -22,7 +22,7 @@ it('shows an invoice that was sent offline as sending, and then as sent', async 
   await phone.goOffline()
 
   await pressControl('Send invoice')
-  await answerAlert('Send')
+  await pressAlertButton('Send')
   await screen.findByText(/^Sending to customer-/)
   await phone.goOnline()
 
@@ -48,7 +48,7 @@ it('offers no edit, void or delete once an overdue invoice is marked as paid', a
   await launchIntoInvoice(business.owner)
 
   await pressControl('Mark as paid')
-  await answerAlert('Mark as paid')
+  await pressAlertButton('Mark as paid')
 
   await waitForInvoice(invoiceId, ({ status }) => status === 'paid')
   expect(screen.queryAllByRole('button', { name: /^(Edit|Void|Delete) invoice$/ })).toEqual([])
@@ -59,7 +59,7 @@ it('lets an agent void an invoice, but not delete it', async () => {
   await launchIntoInvoice(await createTestAgent(business))
 
   await pressControl('Void invoice')
-  await answerAlert('Void')
+  await pressAlertButton('Void')
 
   await waitForInvoice(invoiceId, ({ status }) => status === 'void')
   expect(screen.queryByRole('button', { name: 'Delete invoice' })).toBeNull()
@@ -70,7 +70,7 @@ it('lets the owner delete an invoice', async () => {
   await launchIntoInvoice(business.owner)
 
   await pressControl('Delete invoice')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No invoices yet')).toBeOnTheScreen()
   await waitUntil(async () => !(await readInvoice(invoiceId)))
@@ -97,7 +97,7 @@ it('issues an invoice with the seller details that were saved just before, offli
   await fillField('Tax ID', 'DE123456789')
   await pressControl('Save')
   await pressControl('Mark as sent')
-  await answerAlert('Mark as sent')
+  await pressAlertButton('Mark as sent')
   await phone.goOnline()
 
   const { seller } = await waitForInvoice(invoiceId, ({ status }) => status === 'sent')

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { listStoredRecords } from '../../dev/client/database'
-import { invoiceCollection } from '../../domain/invoices/records'
+import { listStoredRecords } from '@dev/client/database'
+import { invoiceCollection } from '@domain/invoices/records'
 import { createTestBusiness } from '../support/builders'
 import { fillField, openSection, pressControl } from '../support/interactions'
 import { createTestInvoice, waitForInvoice } from '../support/invoices'

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import * as Clipboard from 'expo-clipboard'
-import { runCommand } from '../../dev/client/callables'
-import { callChatApi, createChatVisitor, sendVisitorMessage } from '../../dev/client/chatPage'
-import { insertStoredRecords } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { chatMessageCollection } from '../../domain/chat/records'
+import { runCommand } from '@dev/client/callables'
+import { callChatApi, createChatVisitor, sendVisitorMessage } from '@dev/client/chatPage'
+import { insertStoredRecords } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { chatMessageCollection } from '@domain/chat/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import {
   buildHistory,
@@ -14,7 +14,7 @@ import {
   sendStaffMessage,
 } from '../support/chat'
 import { openChatList, openConversation, typeAndSend } from '../support/chatScreens'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { createTestMember } from '../support/members'
 import { mockFileTransfers, mockPickedFiles } from '../support/phoneFiles'
 import { createTestSavedReply } from '../support/savedReplies'
@@ -143,7 +143,7 @@ it('deletes a conversation', async () => {
   await openConversation('Maria Member')
   await pressControl('More actions')
   await pressControl('Delete conversation')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No member chats yet')).toBeOnTheScreen()
 })

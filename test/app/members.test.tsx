@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { insertStoredRecords, listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { conversationCollection } from '../../domain/chat/records'
-import { activityCollection, memberCollection } from '../../domain/members/records'
+import { runCommand } from '@dev/client/callables'
+import { insertStoredRecords, listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { conversationCollection } from '@domain/chat/records'
+import { activityCollection, memberCollection } from '@domain/members/records'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { buildActivities } from '../support/memberRecords'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
@@ -124,7 +124,7 @@ it('deletes a member, whose order still names them', async () => {
   await openMember()
 
   await pressControl('Delete member')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
   await screen.findByText('No members yet')
   await waitUntil(async () => !(await readStoredRecord(memberCollection, member.id)))
   await openSection('Sales', 'Orders')

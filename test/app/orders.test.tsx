@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { waitUntil } from '../../dev/waitUntil'
+import { runCommand } from '@dev/client/callables'
+import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
 import { listRowLabels, waitForValue } from '../support/dashboard'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { createTestOrder, readOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -84,7 +84,7 @@ it('cancels an order after a confirmation', async () => {
   await openOrder()
 
   await pressControl('Cancel order')
-  await answerAlert('Mark cancelled')
+  await pressAlertButton('Mark cancelled')
 
   await waitForValue('Fulfilment status', 'Cancelled')
   await waitUntil(async () => (await readOrder(orderId)).fulfilment === 'cancelled')

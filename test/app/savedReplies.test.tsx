@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { savedReplyCollection } from '../../domain/savedReplies/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { savedReplyCollection } from '@domain/savedReplies/records'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { createTestSavedReply, openSavedReplies } from '../support/savedReplies'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -74,7 +74,7 @@ it('deletes a saved reply after a confirmation', async () => {
 
   await pressControl('Returns')
   await pressControl('Delete saved reply')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No saved replies yet')).toBeOnTheScreen()
   await waitUntil(async () => !(await readStoredRecord(savedReplyCollection, savedReplyId)))

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { sendSmsEvent } from '../../dev/client/sms'
+import { sendSmsEvent } from '@dev/client/sms'
 import { createTestBusiness } from '../support/builders'
 import { createTestPhone, listGatewayMessages, listGatewayTexts, receiveSms } from '../support/chat'
 import { openChatList, typeAndSend } from '../support/chatScreens'

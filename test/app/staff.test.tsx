@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { savedReplyCollection } from '../../domain/savedReplies/records'
-import { inviteCollection } from '../../domain/staff/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { savedReplyCollection } from '@domain/savedReplies/records'
+import { inviteCollection } from '@domain/staff/records'
 import { createTestInvite, readStoredMembership } from '../support/accounts'
 import { createTestAgent, createTestBusiness, createTestEmail } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'
 import { openSetting } from '../support/settings'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -56,7 +56,7 @@ it('revokes an invite', async () => {
 
   await pressControl(email)
   await pressControl('Revoke invite')
-  await answerAlert('Revoke')
+  await pressAlertButton('Revoke')
 
   await waitUntil(async () => !(await readStoredRecord(inviteCollection, inviteId)))
 })
@@ -66,7 +66,7 @@ it('removes an agent', async () => {
 
   await pressControl('Adam Agent')
   await pressControl('Remove from the team')
-  await answerAlert('Remove')
+  await pressAlertButton('Remove')
 
   await screen.findByText('Adam Agent has been removed')
   expect(await readStoredMembership(business, agent)).toBeUndefined()
@@ -77,7 +77,7 @@ it('takes the owner’s controls away after a transfer', async () => {
 
   await pressControl('Adam Agent')
   await pressControl('Make owner')
-  await answerAlert('Transfer')
+  await pressAlertButton('Transfer')
 
   await screen.findByText('Adam Agent is now the owner')
   expect(screen.queryByRole('button', { name: 'Invite someone' })).toBeNull()
@@ -87,7 +87,7 @@ it('lets an agent leave', async () => {
   await launchIntoBusiness(agent)
 
   await openSetting('Leave business')
-  await answerAlert('Leave')
+  await pressAlertButton('Leave')
 
   expect(await screen.findByText('No business yet')).toBeOnTheScreen()
 })

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { taskCollection } from '../../domain/tasks/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { taskCollection } from '@domain/tasks/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestDeal } from '../support/deals'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { createTestTask, getRelativeDay } from '../support/tasks'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -103,7 +103,7 @@ it('keeps the draft of a new task out of a task that is made from a record', asy
   await pressControl('New task')
   await fillField('Title', 'Unrelated')
   await pressControl('Cancel')
-  await answerAlert('Keep draft')
+  await pressAlertButton('Keep draft')
 
   await openDeal()
   await pressControl('Add a task')
@@ -117,7 +117,7 @@ it('deletes a task after a confirmation', async () => {
 
   await pressControl('Order boxes')
   await pressControl('Delete task')
-  await answerAlert('Delete')
+  await pressAlertButton('Delete')
 
   expect(await screen.findByText('No tasks for you')).toBeOnTheScreen()
   await waitUntil(async () => !(await readStoredRecord(taskCollection, taskId)))

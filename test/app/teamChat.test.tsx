@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
-import { listStoredRecords } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { readMarkerCollection } from '../../domain/chat/records'
+import { listStoredRecords } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { readMarkerCollection } from '@domain/chat/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { sendStaffMessage, startConversation, startTestGroup } from '../support/chat'
 import { openChatList, openConversation, typeAndSend } from '../support/chatScreens'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 let business
@@ -78,7 +78,7 @@ describe('group details', () => {
 
   it('leaves the group', async () => {
     await pressControl('Leave group')
-    await answerAlert('Leave')
+    await pressAlertButton('Leave')
 
     expect(await screen.findByText('No team chats yet')).toBeOnTheScreen()
   })

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 import { createTestAgent, createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'
 import { createTestSavedReply } from '../support/savedReplies'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -121,7 +121,7 @@ describe('the draft', () => {
     await pressControl('Settings')
     await pressControl('Sign out')
 
-    expect((await answerAlert('Cancel')).message).toBe('You will lose 1 draft on this phone.')
+    expect((await pressAlertButton('Cancel')).message).toBe('You will lose 1 draft on this phone.')
   })
 
   it('stays open without an SMTP connection', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { waitUntil } from '../../dev/waitUntil'
+import { waitUntil } from '@dev/waitUntil'
 import { createTestAgent, createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, openSection, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -114,7 +114,7 @@ describe('on the ticket screen', () => {
   it('deletes the ticket after a confirmation', async () => {
     await pressControl('More actions')
     await pressControl('Delete ticket')
-    await answerAlert('Delete')
+    await pressAlertButton('Delete')
 
     expect(await screen.findByText('No open tickets')).toBeOnTheScreen()
     await waitUntil(async () => (await readTicket(ticket.id)) === undefined)

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { savedReplyCollection } from '../../domain/savedReplies/records'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { savedReplyCollection } from '@domain/savedReplies/records'
 import { createTestBusiness } from '../support/builders'
-import { answerAlert, fillField, pressControl } from '../support/interactions'
+import { pressAlertButton, fillField, pressControl } from '../support/interactions'
 import { createTestSavedReply, openSavedReplies } from '../support/savedReplies'
 import { launchIntoBusiness } from '../support/TestPhone'
 
@@ -32,7 +32,7 @@ it('restores a draft after a restart', async () => {
 
 it('forgets a draft that the user discards', async () => {
   await pressControl('Cancel')
-  await answerAlert('Discard')
+  await pressAlertButton('Discard')
   await pressControl('Returns')
 
   expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Within 30 days')
@@ -62,7 +62,7 @@ it('restores the old value when a queued change is discarded', async () => {
   await pressControl('Save')
   await pressControl('Offline · 1 change waiting')
   await pressControl('Discard')
-  await answerAlert('Discard')
+  await pressAlertButton('Discard')
   await pressControl('Back')
 
   expect(await screen.findByText('Within 30 days')).toBeOnTheScreen()

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto'
-import { runAction } from '../../dev/client/callables'
+import { runAction } from '@dev/client/callables'
 import {
   insertStoredRecords,
   listStoredRecords,
   readStoredRecord,
   updateStoredRecord,
-} from '../../dev/client/database'
-import { signInUser } from '../../dev/client/users'
-import { waitUntil } from '../../dev/waitUntil'
-import { userCollection } from '../../domain/accounts/records'
-import { deviceTokenCollection } from '../../domain/push/records'
-import { membershipCollection } from '../../domain/staff/records'
-import { MINUTE_MS } from '../../domain/values/time'
-import { deleteAccountHandler } from '../../functions/src/accounts/deleteAccount'
+} from '@dev/client/database'
+import { signInUser } from '@dev/client/users'
+import { waitUntil } from '@dev/waitUntil'
+import { userCollection } from '@domain/accounts/records'
+import { membershipCollection } from '@domain/core/tenancy/membership'
+import { MINUTE_MS } from '@domain/core/values/time'
+import { deviceTokenCollection } from '@domain/push/records'
+import { deleteAccountHandler } from '@functions/accounts/deleteAccount'
 import { readStoredMembership } from '../support/accounts'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 

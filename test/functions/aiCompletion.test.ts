@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:net'
-import { LOOPBACK_HOST } from '../../dev/addresses'
-import { requestCompletion } from '../../functions/src/ai/requestCompletion'
-import { publicHostPolicy } from '../../functions/src/network/hostPolicy'
+import { LOOPBACK_HOST } from '@dev/addresses'
+import { requestCompletion } from '@functions/ai/requestCompletion'
+import { publicHostPolicy } from '@functions/core/network/hostPolicy'
 import { buildAiSettings, listAiRequests, scriptAiResponse } from '../support/ai'
 
 const PROMPT = { instructions: 'Answer.', data: {} }

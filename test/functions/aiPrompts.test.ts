@@ -1,5 +1,5 @@
-import { insertStoredRecords } from '../../dev/client/database'
-import { savedReplyCollection } from '../../domain/savedReplies/records'
+import { insertStoredRecords } from '@dev/client/database'
+import { savedReplyCollection } from '@domain/savedReplies/records'
 import { createAiBusiness, insertThread, listAiRequests, runAiTool } from '../support/ai'
 import { createTestInvoice } from '../support/invoices'
 import { createTestOrder, readOrder } from '../support/orders'

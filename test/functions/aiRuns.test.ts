@@ -1,8 +1,8 @@
-import { runAction, runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { aiRunCollection } from '../../domain/ai/records'
-import { connectionCollection, getConnectionId } from '../../domain/connections/records'
-import { ticketCollection } from '../../domain/tickets/records'
+import { runAction, runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { aiRunCollection } from '@domain/ai/records'
+import { connectionCollection, getConnectionId } from '@domain/connections/records'
+import { ticketCollection } from '@domain/tickets/records'
 import {
   createAiBusiness,
   insertThread,

@@ -1,17 +1,17 @@
-import { getEmulatedFunctionsOrigin } from '../../dev/addresses'
-import { runSchedule } from '../../dev/backend/schedules'
+import { getEmulatedFunctionsOrigin } from '@dev/addresses'
+import { runSchedule } from '@dev/backend/schedules'
 import {
   insertStoredRecords,
   listStoredRecords,
   readStoredRecord,
   updateStoredRecord,
-} from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { waitUntil } from '../../dev/waitUntil'
-import { attachmentCollection } from '../../domain/attachments/records'
-import { ticketMessageCollection } from '../../domain/tickets/records'
-import { createDownloadLink } from '../../functions/src/attachments/downloadLinks'
-import { jobCollection } from '../../functions/src/jobs/job'
+} from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { waitUntil } from '@dev/waitUntil'
+import { attachmentCollection } from '@domain/attachments/records'
+import { ticketMessageCollection } from '@domain/tickets/records'
+import { createDownloadLink } from '@functions/attachments/downloadLinks'
+import { jobCollection } from '@functions/core/jobs/job'
 import { requestAttachment, uploadTestFile } from '../support/attachments'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import {

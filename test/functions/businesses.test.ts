@@ -1,6 +1,6 @@
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord, updateStoredRecord } from '../../dev/client/database'
-import { businessCollection } from '../../domain/businesses/records'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord, updateStoredRecord } from '@dev/client/database'
+import { businessCollection } from '@domain/core/tenancy/business'
 import { createTestBusiness } from '../support/builders'
 import { createTestOrder } from '../support/orders'
 

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { runSchedule } from '../../dev/backend/schedules'
-import { runCommand } from '../../dev/client/callables'
-import {
-  insertStoredRecords,
-  readStoredRecord,
-  updateStoredRecord,
-} from '../../dev/client/database'
-import { sendWebhook } from '../../dev/client/webhooks'
-import { waitUntil } from '../../dev/waitUntil'
-import { userCollection } from '../../domain/accounts/records'
-import { taskCollection } from '../../domain/tasks/records'
-import { HOUR_MS } from '../../domain/values/time'
-import { purgeBusinessJob } from '../../functions/src/businesses/purgeBusiness'
-import { tombstoneCollection } from '../../functions/src/businesses/tombstones'
+import { runSchedule } from '@dev/backend/schedules'
+import { runCommand } from '@dev/client/callables'
+import { insertStoredRecords, readStoredRecord, updateStoredRecord } from '@dev/client/database'
+import { sendWebhook } from '@dev/client/webhooks'
+import { waitUntil } from '@dev/waitUntil'
+import { userCollection } from '@domain/accounts/records'
+import { HOUR_MS } from '@domain/core/values/time'
+import { taskCollection } from '@domain/tasks/records'
+import { purgeBusinessJob } from '@functions/businesses/purgeBusiness'
+import { tombstoneCollection } from '@functions/businesses/tombstones'
 import { createTestInvite, listBusinessDocuments, readStoredMembership } from '../support/accounts'
 import { createTestAgent, createTestBusiness, createTestEmail } from '../support/builders'
 import { CLIENT_COLLECTION_NAMES, SERVER_COLLECTION_NAMES } from '../support/collectionNames'

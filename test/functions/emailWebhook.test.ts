@@ -1,7 +1,7 @@
-import { runAction } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { sendWebhook } from '../../dev/client/webhooks'
-import { attachmentCollection } from '../../domain/attachments/records'
+import { runAction } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { sendWebhook } from '@dev/client/webhooks'
+import { attachmentCollection } from '@domain/attachments/records'
 import { createTestBusiness } from '../support/builders'
 import {
   buildTestMail,
@@ -10,7 +10,7 @@ import {
   receiveRawMail,
   SUPPORT_ADDRESS,
 } from '../support/mail'
-import { listSettledPushes, registerTestDevice } from '../support/push'
+import { listPushesAfterJobs, registerTestDevice } from '../support/push'
 
 let business
 
@@ -66,7 +66,7 @@ it('keeps an automatic reply in the inbox, with no ticket, member or push', asyn
   ])
   expect(await listBusinessRecords(business, 'tickets')).toEqual([])
   expect(await listBusinessRecords(business, 'members')).toEqual([])
-  expect(await listSettledPushes(business.id, token)).toEqual([])
+  expect(await listPushesAfterJobs(business.id, token)).toEqual([])
 })
 
 it.each([

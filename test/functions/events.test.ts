@@ -1,7 +1,7 @@
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { eventCollection } from '../../domain/events/records'
-import { DAY_MS, HOUR_MS } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { DAY_MS, HOUR_MS } from '@domain/core/values/time'
+import { eventCollection } from '@domain/events/records'
 import { createTestBusiness } from '../support/builders'
 import { createTestEvent } from '../support/events'
 

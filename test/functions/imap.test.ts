@@ -1,11 +1,11 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 import hoodiecrow from 'hoodiecrow-imap'
-import { LOOPBACK_HOST } from '../../dev/addresses'
-import { runSchedule } from '../../dev/backend/schedules'
-import { runAction } from '../../dev/client/callables'
-import { waitUntil } from '../../dev/waitUntil'
-import { MINUTE_MS } from '../../domain/values/time'
+import { LOOPBACK_HOST } from '@dev/addresses'
+import { runSchedule } from '@dev/backend/schedules'
+import { runAction } from '@dev/client/callables'
+import { waitUntil } from '@dev/waitUntil'
+import { MINUTE_MS } from '@domain/core/values/time'
 import { createTestBusiness } from '../support/builders'
 import {
   buildTestMail,

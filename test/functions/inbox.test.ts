@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { sendWebhook } from '../../dev/client/webhooks'
-import { waitUntil } from '../../dev/waitUntil'
+import { sendWebhook } from '@dev/client/webhooks'
+import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
 import {
   buildTestMail,

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { updateDoc } from 'firebase/firestore/lite'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 import {
   insertStoredRecords,
   listStoredRecords,
   readStoredRecord,
   updateStoredRecord,
-} from '../../dev/client/database'
-import { userCollection } from '../../domain/accounts/records'
-import { inviteCollection } from '../../domain/staff/records'
+} from '@dev/client/database'
+import { userCollection } from '@domain/accounts/records'
+import { inviteCollection } from '@domain/staff/records'
 import { createTestInvite, listBusinessDocuments, readStoredMembership } from '../support/accounts'
 import { createTestBusiness, createTestEmail, createTestUser } from '../support/builders'
 import { waitForMail } from '../support/mailCatcher'

@@ -1,7 +1,7 @@
-import { MAIL_CATCHER_ORIGIN } from '../../dev/addresses'
-import { runAction, runCommand } from '../../dev/client/callables'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { DEFAULT_CONNECTIONS } from '../../dev/defaultConnections'
+import { MAIL_CATCHER_ORIGIN } from '@dev/addresses'
+import { runAction, runCommand } from '@dev/client/callables'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { DEFAULT_CONNECTIONS } from '@dev/defaultConnections'
 import { createTestBusiness, createTestEmail } from '../support/builders'
 import {
   createTestInvoice,

@@ -1,33 +1,22 @@
-import { randomUUID } from 'node:crypto'
-import { deleteApp, initializeApp } from 'firebase-admin/app'
-import { getFirestore } from 'firebase-admin/firestore'
 import { z } from 'zod'
-import { BACKEND_PORTS, LOOPBACK_HOST } from '../../dev/addresses'
-import { runTransaction } from '../../functions/src/database/runTransaction'
-import { jobCollection, JobFailure } from '../../functions/src/jobs/job'
-import { processJob } from '../../functions/src/jobs/processJob'
-import { createRetrySchedule } from '../../functions/src/jobs/retrySchedule'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import { jobCollection, JobFailure } from '@functions/core/jobs/job'
+import { processJob } from '@functions/core/jobs/processJob'
+import { createRetrySchedule } from '@functions/core/jobs/retrySchedule'
+import { setUpIsolatedServer } from '../support/isolatedServer'
 
-process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${BACKEND_PORTS.firestore}`
-
-let app
-let server
+const server = setUpIsolatedServer()
 let job
 
-// Each test has a project of its own, in which no trigger competes for the job.
 beforeEach(() => {
-  app = initializeApp({ projectId: `demo-jobs-${randomUUID().slice(0, 8)}` })
-  server = { firestore: getFirestore(app) }
   job = {
     kind: 'test',
     payloadSchema: z.null(),
     isIdempotent: false,
     run: jest.fn(),
-    settle: jest.fn(),
+    recordOutcome: jest.fn(),
   }
 })
-
-afterEach(() => deleteApp(app))
 
 function storeJob(overrides = {}) {
   const fields = {
@@ -48,7 +37,7 @@ function deliverTrigger() {
 }
 
 function listFailureReasons() {
-  return job.settle.mock.calls.map(([, , failureReason]) => failureReason)
+  return job.recordOutcome.mock.calls.map(([, , failureReason]) => failureReason)
 }
 
 it('runs a job once when its trigger is delivered several times', async () => {

@@ -1,10 +1,10 @@
-import { runSchedule } from '../../dev/backend/schedules'
-import { runAction } from '../../dev/client/callables'
-import { listStoredRecords, updateStoredRecord } from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { sendWebhook } from '../../dev/client/webhooks'
-import { waitUntil } from '../../dev/waitUntil'
-import { jobCollection } from '../../functions/src/jobs/job'
+import { runSchedule } from '@dev/backend/schedules'
+import { runAction } from '@dev/client/callables'
+import { listStoredRecords, updateStoredRecord } from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { sendWebhook } from '@dev/client/webhooks'
+import { waitUntil } from '@dev/waitUntil'
+import { jobCollection } from '@functions/core/jobs/job'
 import { createTestBusiness } from '../support/builders'
 import {
   buildBounce,

@@ -1,7 +1,7 @@
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords } from '../../dev/client/database'
-import { deliverWebhook } from '../../dev/client/webhooks'
-import { memberCollection } from '../../domain/members/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords } from '@dev/client/database'
+import { deliverWebhook } from '@dev/client/webhooks'
+import { memberCollection } from '@domain/members/records'
 import { createTestBusiness } from '../support/builders'
 import { createTestOrder } from '../support/orders'
 

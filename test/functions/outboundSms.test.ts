@@ -1,15 +1,11 @@
-import { getEmulatedFunctionsOrigin, STAND_IN_ORIGIN } from '../../dev/addresses'
-import { runAction, runCommand } from '../../dev/client/callables'
-import {
-  insertStoredRecords,
-  readStoredRecord,
-  updateStoredRecord,
-} from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { sendSmsEvent, UNDELIVERABLE_PHONE } from '../../dev/client/sms'
-import { DEFAULT_CONNECTIONS } from '../../dev/defaultConnections'
-import { chatMessageCollection } from '../../domain/chat/records'
-import { jobCollection } from '../../functions/src/jobs/job'
+import { getEmulatedFunctionsOrigin, STAND_IN_ORIGIN } from '@dev/addresses'
+import { runAction, runCommand } from '@dev/client/callables'
+import { insertStoredRecords, readStoredRecord, updateStoredRecord } from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { sendSmsEvent, UNDELIVERABLE_PHONE } from '@dev/client/sms'
+import { DEFAULT_CONNECTIONS } from '@dev/defaultConnections'
+import { chatMessageCollection } from '@domain/chat/records'
+import { jobCollection } from '@functions/core/jobs/job'
 import { createTestBusiness } from '../support/builders'
 import {
   buildHistory,

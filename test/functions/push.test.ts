@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { getEmulatedFunctionsOrigin } from '../../dev/addresses'
-import { runCommand } from '../../dev/client/callables'
-import { insertStoredRecords, listStoredRecords } from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { waitUntil } from '../../dev/waitUntil'
-import { deviceTokenCollection, notificationPrefCollection } from '../../domain/push/records'
-import { getTimeOfDay, HOUR_MS } from '../../domain/values/time'
+import { getEmulatedFunctionsOrigin } from '@dev/addresses'
+import { runCommand } from '@dev/client/callables'
+import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { waitUntil } from '@dev/waitUntil'
+import { getTimeOfDay, HOUR_MS } from '@domain/core/values/time'
+import { deviceTokenCollection, notificationPrefCollection } from '@domain/push/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestOrder } from '../support/orders'
-import { listSettledPushes, registerTestDevice } from '../support/push'
+import { listPushesAfterJobs, registerTestDevice } from '../support/push'
 
 let business
 let agent
@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 async function listPushTypes() {
   const listTypes = async (token) =>
-    (await listSettledPushes(business.id, token)).map(({ payload }) => payload.type)
+    (await listPushesAfterJobs(business.id, token)).map(({ payload }) => payload.type)
   return { owner: await listTypes(ownerToken), agent: await listTypes(agentToken) }
 }
 
@@ -41,7 +41,7 @@ it('sends all staff one push with the payload of the record', async () => {
   const orderId = await receivePaidOrder()
 
   expect(await listPushTypes()).toEqual({ owner: ['paidOrder'], agent: ['paidOrder'] })
-  const [{ payload }] = await listSettledPushes(business.id, agentToken)
+  const [{ payload }] = await listPushesAfterJobs(business.id, agentToken)
   expect(payload).toEqual({ type: 'paidOrder', businessId: business.id, refId: orderId })
 })
 

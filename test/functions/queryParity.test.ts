@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
-import { insertStoredRecords, listStoredRecords } from '../../dev/client/database'
-import { evaluateQuery } from '../../domain/query/evaluateQuery'
-import { defineQuery } from '../../domain/query/defineQuery'
-import { getCursor } from '../../domain/query/query'
-import { taskCollection } from '../../domain/tasks/records'
+import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { getCursor } from '@domain/core/query/query'
+import { taskCollection } from '@domain/tasks/records'
 import { createTestBusiness } from '../support/builders'
 import { connectBackend } from '../support/connectBackend'
 
@@ -49,9 +49,11 @@ it('selects from the cache what Firestore returns, page by page', async () => {
       ...values,
       limit: 5,
     })
-    const firstPage = await backend.fetchQuery(query)
+    const { records: firstPage } = await backend.fetchQuery(query)
     const startAfter = firstPage.length > 0 && getCursor(query, firstPage.at(-1))
-    const secondPage = startAfter ? await backend.fetchQuery({ ...query, startAfter }) : []
+    const secondPage = startAfter
+      ? (await backend.fetchQuery({ ...query, startAfter })).records
+      : []
 
     expect([...firstPage, ...secondPage]).toEqual(evaluateQuery(query, tasks).slice(0, 10))
   })

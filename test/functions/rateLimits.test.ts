@@ -1,10 +1,10 @@
-import { createAttachmentHandler } from '../../functions/src/attachments/createAttachmentHandler'
-import { createDownloadLinkHandler } from '../../functions/src/attachments/downloadLinks'
-import { createUnsubscribeHandler } from '../../functions/src/carts/createUnsubscribeHandler'
-import { createChatHandler } from '../../functions/src/chat/createChatHandler'
-import { createCallable } from '../../functions/src/commands/createCallable'
-import { createRevocationHandler } from '../../functions/src/push/deviceTokens'
-import { createWebhookHandler } from '../../functions/src/webhooks/createWebhookHandler'
+import { createAttachmentHandler } from '@functions/attachments/createAttachmentHandler'
+import { createDownloadLinkHandler } from '@functions/attachments/downloadLinks'
+import { createUnsubscribeHandler } from '@functions/carts/createUnsubscribeHandler'
+import { createChatHandler } from '@functions/chat/createChatHandler'
+import { createCallable } from '@functions/core/commands/createCallable'
+import { createRevocationHandler } from '@functions/push/deviceTokens'
+import { createWebhookHandler } from '@functions/webhooks/createWebhookHandler'
 
 // The handlers run in this process, because the emulator spreads requests over several instances.
 // Fake timers keep the rate limit's window from expiring during a test.

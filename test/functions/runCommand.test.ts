@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { savedReplyCollection } from '../../domain/savedReplies/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { savedReplyCollection } from '@domain/savedReplies/records'
 import { createTestBusiness } from '../support/builders'
 
 const FIELDS = { title: 'Thanks', body: 'Thank you!', channels: ['ticket'] }

@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 import {
   insertStoredRecords,
   listStoredRecords,
   readStoredRecord,
   updateStoredRecord,
-} from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { userCollection } from '../../domain/accounts/records'
-import { attachmentCollection } from '../../domain/attachments/records'
-import { businessCollection } from '../../domain/businesses/records'
-import { conversationCollection } from '../../domain/chat/records'
-import { eventCollection } from '../../domain/events/records'
-import { notificationPrefCollection } from '../../domain/push/records'
-import { membershipCollection } from '../../domain/staff/records'
-import { taskCollection } from '../../domain/tasks/records'
-import { ticketCollection } from '../../domain/tickets/records'
-import { jobCollection } from '../../functions/src/jobs/job'
+} from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { userCollection } from '@domain/accounts/records'
+import { attachmentCollection } from '@domain/attachments/records'
+import { conversationCollection } from '@domain/chat/records'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { membershipCollection } from '@domain/core/tenancy/membership'
+import { eventCollection } from '@domain/events/records'
+import { notificationPrefCollection } from '@domain/push/records'
+import { taskCollection } from '@domain/tasks/records'
+import { ticketCollection } from '@domain/tickets/records'
+import { jobCollection } from '@functions/core/jobs/job'
 import { readStoredMembership } from '../support/accounts'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 

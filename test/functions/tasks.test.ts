@@ -1,9 +1,9 @@
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { taskCollection } from '../../domain/tasks/records'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { taskCollection } from '@domain/tasks/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestDeal } from '../support/deals'
-import { listSettledPushes, registerTestDevice, waitForPush } from '../support/push'
+import { listPushesAfterJobs, registerTestDevice, waitForPush } from '../support/push'
 import { createTestTask } from '../support/tasks'
 
 let business
@@ -80,12 +80,12 @@ describe('the taskAssigned push', () => {
 
     await updateTask(taskId, { assigneeId: agent.id, status: 'doing' })
 
-    expect(await listSettledPushes(business.id, token)).toHaveLength(1)
+    expect(await listPushesAfterJobs(business.id, token)).toHaveLength(1)
   })
 
   it('is not sent to someone who takes a task themselves', async () => {
     await updateTask(await createTestTask(business), { assigneeId: agent.id }, agent)
 
-    expect(await listSettledPushes(business.id, token)).toEqual([])
+    expect(await listPushesAfterJobs(business.id, token)).toEqual([])
   })
 })

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords } from '../../dev/client/database'
-import { conversationCollection } from '../../domain/chat/records'
-import { activityCollection } from '../../domain/members/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords } from '@dev/client/database'
+import { conversationCollection } from '@domain/chat/records'
+import { activityCollection } from '@domain/members/records'
 import { requestAttachment, uploadTestFile } from '../support/attachments'
 import { createTestAgent, createTestBusiness, createTestUser } from '../support/builders'
 import { sendStaffMessage, startTestGroup } from '../support/chat'
-import { listSettledPushes, registerTestDevice } from '../support/push'
+import { listPushesAfterJobs, registerTestDevice } from '../support/push'
 
 let business
 let agent
@@ -86,7 +86,7 @@ it('pushes to the other participants only', async () => {
   await sendStaffMessage(business, await startTestGroup(business, [agent]), 'Tape is out')
 
   expect(
-    await Promise.all(tokens.map((token) => listSettledPushes(business.id, token))),
+    await Promise.all(tokens.map((token) => listPushesAfterJobs(business.id, token))),
   ).toMatchObject([[], [{ title: 'Olive Owner in Packing · Test Shop', body: 'Tape is out' }], []])
 })
 

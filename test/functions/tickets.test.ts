@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { listStoredRecords } from '../../dev/client/database'
-import { deliverWebhook, sendWebhook } from '../../dev/client/webhooks'
-import { activityCollection } from '../../domain/members/records'
-import { ticketCollection } from '../../domain/tickets/records'
+import { listStoredRecords } from '@dev/client/database'
+import { deliverWebhook, sendWebhook } from '@dev/client/webhooks'
+import { activityCollection } from '@domain/members/records'
+import { ticketCollection } from '@domain/tickets/records'
 import { createTestAgent, createTestBusiness, createTestUser } from '../support/builders'
-import { listSettledPushes, registerTestDevice } from '../support/push'
+import { listPushesAfterJobs, registerTestDevice } from '../support/push'
 import {
   changeTicket,
   createTestTicket,
@@ -160,7 +160,7 @@ it('pushes a new ticket to all staff, and a reply only to the assignee', async (
 
   await deliverCustomerReply(business, ticket)
 
-  const pushes = await Promise.all(tokens.map((token) => listSettledPushes(business.id, token)))
+  const pushes = await Promise.all(tokens.map((token) => listPushesAfterJobs(business.id, token)))
   expect(pushes.map((list) => list.map(({ payload }) => payload.type).sort())).toEqual([
     ['newTicket'],
     ['customerReply', 'newTicket'],

@@ -1,4 +1,4 @@
-import { pushTypeSchema } from '../../domain/push/records'
+import { pushTypeSchema } from '@domain/push/records'
 import { ACCESS_TABLE } from './accessTable'
 import { getClient, isAllowed, storeDocuments } from './rulesEnvironment'
 

@@ -1,5 +1,5 @@
-import { BACKEND_PORTS, LOOPBACK_HOST } from '../../dev/addresses'
-import { fetchLocal } from '../../dev/client/fetchLocal'
+import { BACKEND_PORTS, LOOPBACK_HOST } from '@dev/addresses'
+import { fetchLocal } from '@dev/client/fetchLocal'
 import { RULES, RULES_PROJECT_ID } from './rulesEnvironment'
 
 function flattenExpressions(expressions = []) {

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing'
 import { setLogLevel } from 'firebase/firestore'
-import { BACKEND_PORTS, LOOPBACK_HOST } from '../../dev/addresses'
-import { ROOT_DIRECTORY } from '../../dev/backend/paths'
+import { BACKEND_PORTS, LOOPBACK_HOST } from '@dev/addresses'
+import { ROOT_DIRECTORY } from '@dev/backend/paths'
 
 /** A project of its own has its own coverage report, and its writes trigger no function. */
 export const RULES_PROJECT_ID = `demo-rules-${randomUUID().slice(0, 8)}`

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal'
 import { setLogLevel } from 'firebase/firestore'
-import { listStoredRecords } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { evaluateQuery } from '../../domain/query/evaluateQuery'
-import { Refusal } from '../../domain/refusal'
+import { listStoredRecords } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { Refusal } from '@domain/core/refusal'
 import { runSimulation } from './runSimulation'
 
 const seed = Number(process.env.SIMULATION_SEED ?? 1)

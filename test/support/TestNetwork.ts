@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 import { setTimeout } from 'node:timers'
-import { LOOPBACK_HOST, NODE_CLIENT_PORTS } from '../../dev/addresses'
+import { LOOPBACK_HOST, NODE_CLIENT_PORTS } from '@dev/addresses'
 
 /** One phone's network: a `NetworkMonitor`, and a TCP proxy in front of each emulator. */
 export class TestNetwork {

@@ -1,6 +1,6 @@
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
-import { LOOPBACK_HOST } from '../../dev/addresses'
+import { LOOPBACK_HOST } from '@dev/addresses'
 
 /** An SMTP server with faults that the mail catcher cannot produce. */
 export class TestSmtpServer {

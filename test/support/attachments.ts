@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { getEmulatedFunctionsOrigin } from '../../dev/addresses'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { getAttachmentUrl, getUploadUrl } from '../../domain/attachments/urls'
+import { getEmulatedFunctionsOrigin } from '@dev/addresses'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { getAttachmentUrl, getUploadUrl } from '@/services/attachments/urls'
 
 function createAuthHeaders(user) {
   return user ? { Authorization: `Bearer ${user.idToken}` } : {}

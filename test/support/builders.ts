@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { addAgent, createConnectedBusiness } from '../../dev/client/businesses'
-import { createUser } from '../../dev/client/users'
+import { addAgent, createConnectedBusiness } from '@dev/client/businesses'
+import { createUser } from '@dev/client/users'
 
 /** An address that no other test uses, so that the shared mail catcher can be searched by it. */
 export function createTestEmail(name = 'customer') {

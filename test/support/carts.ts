@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { deliverWebhook } from '../../dev/client/webhooks'
-import { cartCollection } from '../../domain/carts/records'
-import { HOUR_MS } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { deliverWebhook } from '@dev/client/webhooks'
+import { cartCollection } from '@domain/carts/records'
+import { HOUR_MS } from '@domain/core/values/time'
 
 /** The ISO 8601 time `hourCount` hours before now. */
 export function getPastTime(hourCount) {

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { deleteApp } from 'firebase/app'
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth'
-import { NODE_CLIENT_PORTS } from '../../dev/addresses'
-import { createEmulatorClient } from '../../dev/createEmulatorClient'
-import { TEST_PASSWORD } from '../../dev/testLogins'
+import { NODE_CLIENT_PORTS } from '@dev/addresses'
+import { createEmulatorClient } from '@dev/createEmulatorClient'
+import { TEST_PASSWORD } from '@dev/testLogins'
 
 // Only uploads use this native module, which plain Node cannot load.
 jest.doMock('expo-file-system', () => ({}))
 jest.doMock('expo-crypto', () => ({ randomUUID }))
-const { createFirebaseBackend } = require('../../src/services/firebaseBackend')
+const { createFirebaseBackend } = require('@/services/firebaseBackend')
 
 /** The app's real `Backend` for `user`, without the app. */
 export async function connectBackend(user, ports = NODE_CLIENT_PORTS) {

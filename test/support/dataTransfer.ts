@@ -1,7 +1,7 @@
-import { runAction } from '../../dev/client/callables'
-import { readMemberFile } from '../../domain/dataTransfer/readMemberFile'
-import { fetchExport } from '../../src/services/dataTransfer/fetchExport'
-import { sendImportRows } from '../../src/services/dataTransfer/sendImportRows'
+import { runAction } from '@dev/client/callables'
+import { readMemberFile } from '@/screens/dataTransfer/readMemberFile'
+import { fetchExport } from '@/services/dataTransfer/fetchExport'
+import { sendImportRows } from '@/services/dataTransfer/sendImportRows'
 
 function createTransfer(business) {
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 
 /** Creates a lead worth 250.00, and returns its id. */
 export async function createTestDeal(business, overrides = {}) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { HOUR_MS } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { HOUR_MS } from '@domain/core/values/time'
 
 /** A UTC time in the current month. A `dayOfMonth` of 0 is the last day of the previous month. */
 export function getTimeInMonth(dayOfMonth, hour) {

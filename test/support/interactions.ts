@@ -20,7 +20,7 @@ export async function openSection(tab, section) {
 }
 
 /** Waits for a system dialog, presses its button `buttonText`, and returns the dialog's texts. */
-export async function answerAlert(buttonText) {
+export async function pressAlertButton(buttonText) {
   await waitFor(() => expect(Alert.alert).toHaveBeenCalled())
   const [title, message, buttons] = Alert.alert.mock.lastCall
   Alert.alert.mockClear()

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { readStoredRecord } from '../../dev/client/database'
-import { waitUntil } from '../../dev/waitUntil'
-import { invoiceCollection } from '../../domain/invoices/records'
-import { calculateInvoiceTotals } from '../../domain/invoices/totals'
-import { addDays, getDay } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { readStoredRecord } from '@dev/client/database'
+import { waitUntil } from '@dev/waitUntil'
+import { addDays, getDay } from '@domain/core/values/time'
+import { invoiceCollection } from '@domain/invoices/records'
+import { calculateInvoiceTotals } from '@domain/invoices/totals'
 import { createTestMember } from './members'
 
 const DEFAULT_FIELDS = {

@@ -1,6 +1,6 @@
-import { MAIL_CATCHER_ORIGIN } from '../../dev/addresses'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { waitUntil } from '../../dev/waitUntil'
+import { MAIL_CATCHER_ORIGIN } from '@dev/addresses'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { waitUntil } from '@dev/waitUntil'
 
 /** The caught messages whose envelope includes `recipient`, which is where Bcc shows. */
 export async function listCaughtMail(recipient) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 import { createTestEmail } from './builders'
 
 /** Creates a member, with a unique address unless one is given, and returns the stored record. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { deliverWebhook } from '../../dev/client/webhooks'
-import { sumSales } from '../../domain/dashboard/sales'
-import { orderCollection, orderTotalsCollection } from '../../domain/orders/records'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { deliverWebhook } from '@dev/client/webhooks'
+import { sumSales } from '@domain/dashboard/sales'
+import { orderCollection, orderTotalsCollection } from '@domain/orders/records'
 
 /** A storefront event for the paid order #1001 of 25.00 USD, placed now. */
 export function buildOrderEvent(overrides = {}) {

@@ -3,7 +3,7 @@ import * as DocumentPicker from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
-import { fetchLocal } from '../../dev/client/fetchLocal'
+import { fetchLocal } from '@dev/client/fetchLocal'
 
 /** What the mocked image manipulator turns every photo into. */
 export const SHRUNK_PHOTO_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0x00, 0x0d, 0x0a, 0x80, 0xd9])

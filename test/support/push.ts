@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { STAND_IN_ORIGIN } from '../../dev/addresses'
-import { insertStoredRecords, listStoredRecords } from '../../dev/client/database'
-import { fetchLocal } from '../../dev/client/fetchLocal'
-import { waitUntil } from '../../dev/waitUntil'
-import { deviceTokenCollection } from '../../domain/push/records'
-import { jobCollection } from '../../functions/src/jobs/job'
+import { STAND_IN_ORIGIN } from '@dev/addresses'
+import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { waitUntil } from '@dev/waitUntil'
+import { deviceTokenCollection } from '@domain/push/records'
+import { jobCollection } from '@functions/core/jobs/job'
 
 /** Gives `user` a device without running the app, and returns its token. */
 export async function registerTestDevice(user, token = randomUUID()) {
@@ -34,7 +34,7 @@ export function waitForPush(token, type) {
 }
 
 /** All pushes to `token`, once the business has none in progress. It can show that none was sent. */
-export async function listSettledPushes(businessId, token) {
+export async function listPushesAfterJobs(businessId, token) {
   await waitUntil(async () => {
     const jobs = await listStoredRecords(jobCollection, { businessId, kind: 'push' })
     return jobs.every(({ status }) => status === 'done')

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
+import { runCommand } from '@dev/client/callables'
 import { pressControl } from './interactions'
 
 export async function createTestSavedReply(business, overrides = {}) {

@@ -1,4 +1,4 @@
-import { sendWebhook } from '../../dev/client/webhooks'
+import { sendWebhook } from '@dev/client/webhooks'
 
 export function sendShopifyWebhook(business, topic, content) {
   return sendWebhook(business.id, 'shopify', content, { headers: { 'X-Shopify-Topic': topic } })

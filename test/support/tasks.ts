@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { addDays, getDay } from '../../domain/values/time'
+import { runCommand } from '@dev/client/callables'
+import { addDays, getDay } from '@domain/core/values/time'
 
 /** The day `dayOffset` days from today in the business's time zone. */
 export function getRelativeDay(business, dayOffset) {

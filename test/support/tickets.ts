@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { runCommand } from '../../dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '../../dev/client/database'
-import { deliverMail } from '../../dev/client/mail'
-import { ticketCollection, ticketMessageCollection } from '../../domain/tickets/records'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { deliverMail } from '@dev/client/mail'
+import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
 import { createTestEmail } from './builders'
 
 export function readTicket(ticketId) {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../../domain/values/time'
+import { DAY_MS, MINUTE_MS } from '@domain/core/values/time'
 import { deliverWebhook } from '../../client/webhooks'
 import { SAMPLE_CUSTOMERS } from '../sampleBusinesses'
 import { buildSampleOrder, selectCyclically } from '../sampleEvents'

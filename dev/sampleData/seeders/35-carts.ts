@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../../domain/values/time'
+import { HOUR_MS } from '@domain/core/values/time'
 import { runCommand } from '../../client/callables'
 import { deliverWebhook } from '../../client/webhooks'
 import { SAMPLE_CUSTOMERS, type SampleCustomer } from '../sampleBusinesses'

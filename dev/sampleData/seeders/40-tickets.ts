@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
-import { ticketMessageCollection } from '../../../domain/tickets/records'
+import { ticketMessageCollection } from '@domain/tickets/records'
 import { runCommand } from '../../client/callables'
 import { readStoredRecord } from '../../client/database'
 import { deliverMail, type RawMailOptions } from '../../client/mail'

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { emailMessageCollection } from '../../../domain/inbox/records'
+import { emailMessageCollection } from '@domain/inbox/records'
 import { runCommand } from '../../client/callables'
 import { readStoredRecord } from '../../client/database'
 import { deliverMail, type RawMailOptions } from '../../client/mail'

@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import {
-  getDirectChatId,
-  getMemberChatId,
-  getSmsThreadId,
-} from '../../../domain/chat/conversationIds'
+import { getDirectChatId, getMemberChatId, getSmsThreadId } from '@domain/chat/conversationIds'
 import { runCommand } from '../../client/callables'
 import { createChatVisitor, sendVisitorMessage } from '../../client/chatPage'
 import { buildReceivedSms, sendSmsEvent, UNDELIVERABLE_PHONE } from '../../client/sms'

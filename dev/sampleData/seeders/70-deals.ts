@@ -1,5 +1,5 @@
-import type { DealStage } from '../../../domain/deals/records'
-import { addDays, getDay } from '../../../domain/values/time'
+import { addDays, getDay } from '@domain/core/values/time'
+import type { DealStage } from '@domain/deals/records'
 import { runCommand } from '../../client/callables'
 import { getSampleMemberId, type SampleCustomerKey } from '../sampleMembers'
 import type { Seeder } from '../seeder'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import type { TaskStatus } from '../../../domain/tasks/records'
-import { addDays, getDay } from '../../../domain/values/time'
+import { addDays, getDay } from '@domain/core/values/time'
+import type { TaskStatus } from '@domain/tasks/records'
 import { runCommand } from '../../client/callables'
 import type { Seeder } from '../seeder'
 

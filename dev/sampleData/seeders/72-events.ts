@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { getDayStart } from '../../../domain/values/dayRange'
-import { addDays, getDay, HOUR_MS } from '../../../domain/values/time'
+import { getDayStart } from '@domain/core/values/dayRange'
+import { addDays, getDay, HOUR_MS } from '@domain/core/values/time'
 import { runCommand } from '../../client/callables'
 import { SAMPLE_CUSTOMERS } from '../sampleBusinesses'
 import type { Seeder } from '../seeder'

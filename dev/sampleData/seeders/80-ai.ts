@@ -1,5 +1,5 @@
-import { listToolsForRecord } from '../../../domain/ai/tools'
-import { ticketCollection } from '../../../domain/tickets/records'
+import { listToolsForRecord } from '@domain/ai/tools'
+import { ticketCollection } from '@domain/tickets/records'
 import { runAction } from '../../client/callables'
 import { listStoredRecords } from '../../client/database'
 import type { Seeder } from '../seeder'

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore'
-import { userCollection } from '../../../domain/accounts/records'
-import { membershipCollection } from '../../../domain/staff/records'
-import { runTransaction } from '../database/runTransaction'
+import { userCollection } from '@domain/accounts/records'
+import { membershipCollection } from '@domain/core/tenancy/membership'
+import { runTransaction } from '@functions/core/database/runTransaction'
 import { readUserMemberships } from './readUserMemberships'
 
 /** Copies the name that the profile has now, because trigger events arrive in any order. */

@@ -1,6 +1,6 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore'
-import { userCollection } from '../../../domain/accounts/records'
-import type { ServerArea } from '../area'
+import { userCollection } from '@domain/accounts/records'
+import type { ServerArea } from '@functions/core/area'
 import { copyDisplayName } from './copyDisplayName'
 import { deleteAccountHandler } from './deleteAccount'
 

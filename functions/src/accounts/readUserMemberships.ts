@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore'
-import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '../../../domain/staff/queries'
-import type { Membership } from '../../../domain/staff/records'
-import { readPage } from '../database/readRecords'
+import type { Membership } from '@domain/core/tenancy/membership'
+import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '@domain/staff/queries'
+import { readPage } from '@functions/core/database/readRecords'
 
 export function readUserMemberships(firestore: Firestore, userId: string): Promise<Membership[]> {
   return readPage(firestore, userMembershipsQuery({ userId, limit: MAX_MEMBERSHIP_COUNT }))

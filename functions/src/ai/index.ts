@@ -1,5 +1,5 @@
-import type { ServerArea } from '../area'
-import { defineConnectionTest } from '../connections/connectionTest'
+import { defineConnectionTest } from '@functions/connections/connectionTest'
+import type { ServerArea } from '@functions/core/area'
 import { requestCompletion } from './requestCompletion'
 import { runAiToolHandler } from './runAiToolHandler'
 

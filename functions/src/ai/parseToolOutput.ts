@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import type { AiRun, AiTool } from '../../../domain/ai/records'
-import { ticketPrioritySchema } from '../../../domain/tickets/records'
-import { truncateText } from '../../../domain/values/text'
+import type { AiRun, AiTool } from '@domain/ai/records'
+import { truncateText } from '@domain/core/values/text'
+import { ticketPrioritySchema } from '@domain/tickets/records'
 import { createAiRefusal } from './refusals'
 
 const MAX_OUTPUT_LENGTH = 4000

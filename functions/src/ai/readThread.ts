@@ -1,19 +1,15 @@
-import { getConversationTitle } from '../../../domain/chat/conversationTitle'
-import { chatMessagesQuery } from '../../../domain/chat/queries'
-import { conversationCollection } from '../../../domain/chat/records'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
-import { emailThreadCollection } from '../../../domain/inbox/records'
-import {
-  getRecordPath,
-  type Collection,
-  type StoredRecord,
-} from '../../../domain/records/collection'
-import type { RecordLink } from '../../../domain/records/recordLink'
-import { Refusal } from '../../../domain/refusal'
-import type { ReplyChannel } from '../../../domain/savedReplies/records'
-import { ticketMessagesQuery } from '../../../domain/tickets/queries'
-import { ticketCollection } from '../../../domain/tickets/records'
-import { readPage, readRecord } from '../database/readRecords'
+import { getConversationTitle } from '@domain/chat/conversationTitle'
+import { chatMessagesQuery } from '@domain/chat/queries'
+import { conversationCollection } from '@domain/chat/records'
+import { getRecordPath, type Collection, type StoredRecord } from '@domain/core/records/collection'
+import type { RecordLink } from '@domain/core/records/recordLink'
+import { Refusal } from '@domain/core/refusal'
+import { emailMessagesQuery } from '@domain/inbox/queries'
+import { emailThreadCollection } from '@domain/inbox/records'
+import type { ReplyChannel } from '@domain/savedReplies/records'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
+import { ticketCollection } from '@domain/tickets/records'
+import { readPage, readRecord } from '@functions/core/database/readRecords'
 import {
   convertChatMessage,
   convertMailMessage,

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../domain/refusal'
+import { Refusal } from '@domain/core/refusal'
 
 /** None of them quotes the AI server, whose errors can repeat the key or the prompt. */
 const FAILURE_MESSAGES = {

@@ -1,9 +1,9 @@
 import { z } from 'zod'
-import type { ConnectionSettings } from '../../../domain/connections/settings'
-import { Refusal } from '../../../domain/refusal'
-import { SECOND_MS } from '../../../domain/values/time'
-import { createGuardedFetch } from '../network/guardedFetch'
-import type { HostPolicy } from '../network/hostPolicy'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { Refusal } from '@domain/core/refusal'
+import { SECOND_MS } from '@domain/core/values/time'
+import { createGuardedFetch } from '@functions/core/network/guardedFetch'
+import type { HostPolicy } from '@functions/core/network/hostPolicy'
 import { createAiRefusal, createStatusRefusal } from './refusals'
 
 /** Less than the action's own timeout, so that the user gets this module's message. */

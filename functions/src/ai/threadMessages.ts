@@ -1,6 +1,6 @@
-import type { ChatMessage } from '../../../domain/chat/records'
-import type { MailMessage } from '../../../domain/mail/records'
-import { truncateText } from '../../../domain/values/text'
+import type { ChatMessage } from '@domain/chat/records'
+import { truncateText } from '@domain/core/values/text'
+import type { MailMessage } from '@domain/mail/records'
 
 export const MAX_MESSAGE_COUNT = 60
 const MAX_MESSAGE_LENGTH = 3000

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore'
-import type { Business } from '../../../domain/businesses/records'
-import type { Membership } from '../../../domain/staff/records'
+import type { Business } from '@domain/core/tenancy/business'
+import type { Membership } from '@domain/core/tenancy/membership'
 
 export interface ToolContext {
   firestore: Firestore

@@ -2,14 +2,14 @@ import {
   attachmentIdsSchema,
   listAttachmentReferences,
   requireAttachmentSize,
-} from '../../../domain/attachments/limits'
+} from '@domain/attachments/limits'
 import {
   attachmentCollection,
   canReadAttachment,
   type Attachment,
-} from '../../../domain/attachments/records'
-import { parseOrRefuse, Refusal } from '../../../domain/refusal'
-import type { Transaction } from '../database/Transaction'
+} from '@domain/attachments/records'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
+import type { Transaction } from '@functions/core/database/Transaction'
 import { queueFileDeletion } from './deleteFiles'
 
 export interface AttachmentClaim {

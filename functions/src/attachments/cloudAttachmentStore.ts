@@ -1,5 +1,5 @@
 import type { Storage } from 'firebase-admin/storage'
-import type { AttachmentStore } from './AttachmentStore'
+import type { AttachmentStore } from '@functions/core/AttachmentStore'
 
 async function loadBucket(): Promise<ReturnType<Storage['bucket']>> {
   const { getStorage } = await import('firebase-admin/storage')

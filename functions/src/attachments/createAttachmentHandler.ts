@@ -1,24 +1,24 @@
 import type { Request } from 'firebase-functions/https'
 import { z } from 'zod'
-import { MAX_ATTACHMENT_BYTES } from '../../../domain/attachments/limits'
+import { MAX_ATTACHMENT_BYTES } from '@domain/attachments/limits'
 import {
   attachmentCollection,
   canReadAttachment,
   type Attachment,
-} from '../../../domain/attachments/records'
-import { parseOrRefuse, Refusal } from '../../../domain/refusal'
-import { idSchema, newIdSchema } from '../../../domain/values/ids'
-import { readMembership, requirePermission } from '../commands/requirePermission'
-import { readRecord } from '../database/readRecords'
+} from '@domain/attachments/records'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { readMembership, requirePermission } from '@functions/core/commands/requirePermission'
+import { readRecord } from '@functions/core/database/readRecords'
 import {
   getClientAddress,
   getRequestBody,
   HttpError,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
-import type { ServerAdapters } from '../server'
+} from '@functions/core/http/httpHandler'
+import { createRateLimiter } from '@functions/core/limits/rateLimiter'
+import type { ServerAdapters } from '@functions/core/server'
 import { sendAttachment } from './sendAttachment'
 import { storeUpload } from './storeAttachment'
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, queueJob } from '../jobs/job'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, queueJob } from '@functions/core/jobs/job'
 
 export const deleteFilesJob = defineJob({
   kind: 'deleteFiles',

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import type { ChatMessage } from '../../../domain/chat/records'
-import { listMessageAttachmentIds, type MailMessage } from '../../../domain/mail/records'
-import type { Query } from '../../../domain/query/query'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, type Job } from '../jobs/job'
+import type { ChatMessage } from '@domain/chat/records'
+import type { Query } from '@domain/core/query/query'
+import { listMessageAttachmentIds, type MailMessage } from '@domain/mail/records'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, type Job } from '@functions/core/jobs/job'
 import { releaseAttachments } from './claimAttachments'
 
 type Message = MailMessage | ChatMessage

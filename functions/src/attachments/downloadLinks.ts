@@ -1,16 +1,16 @@
 import { z } from 'zod'
-import { attachmentCollection, type Attachment } from '../../../domain/attachments/records'
-import { DAY_MS } from '../../../domain/values/time'
-import { readRecord } from '../database/readRecords'
+import { attachmentCollection, type Attachment } from '@domain/attachments/records'
+import { DAY_MS } from '@domain/core/values/time'
+import { readRecord } from '@functions/core/database/readRecords'
 import {
   getClientAddress,
   HttpError,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
-import { decryptJson, encryptJson } from '../security/encryption'
-import type { ServerAdapters } from '../server'
+} from '@functions/core/http/httpHandler'
+import { createRateLimiter } from '@functions/core/limits/rateLimiter'
+import { decryptJson, encryptJson } from '@functions/core/security/encryption'
+import type { ServerAdapters } from '@functions/core/server'
 import { sendAttachment } from './sendAttachment'
 
 const LINK_LIFETIME_MS = 30 * DAY_MS

@@ -1,5 +1,5 @@
-import { attachmentCollection } from '../../../domain/attachments/records'
-import { defineGlobalQuery } from '../../../domain/query/defineQuery'
+import { attachmentCollection } from '@domain/attachments/records'
+import { defineGlobalQuery } from '@domain/core/query/defineQuery'
 
 export const unusedUploadsQuery = defineGlobalQuery(attachmentCollection, {
   where: { claimDueAt: '<=' },

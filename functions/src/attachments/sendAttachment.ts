@@ -1,7 +1,7 @@
 import type { Response } from 'express'
-import { BINARY_MIME, isImageMime } from '../../../domain/attachments/fileMetadata'
-import type { Attachment } from '../../../domain/attachments/records'
-import type { ServerAdapters } from '../server'
+import { BINARY_MIME, isImageMime } from '@domain/attachments/fileMetadata'
+import type { Attachment } from '@domain/attachments/records'
+import type { ServerAdapters } from '@functions/core/server'
 
 /** Answers with the file as a download that a browser cannot run. The caller has checked access. */
 export async function sendAttachment(

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
-import { normalizeMime, sanitizeFileName } from '../../../domain/attachments/fileMetadata'
-import { requireAttachmentSize } from '../../../domain/attachments/limits'
+import { normalizeMime, sanitizeFileName } from '@domain/attachments/fileMetadata'
+import { requireAttachmentSize } from '@domain/attachments/limits'
 import {
   attachmentCollection,
   type Attachment,
   type AttachmentMetadata,
-} from '../../../domain/attachments/records'
-import { Refusal } from '../../../domain/refusal'
-import { DAY_MS } from '../../../domain/values/time'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import type { ServerAdapters } from '../server'
+} from '@domain/attachments/records'
+import { Refusal } from '@domain/core/refusal'
+import { DAY_MS } from '@domain/core/values/time'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import type { ServerAdapters } from '@functions/core/server'
 
 const CLAIM_TIMEOUT_MS = 3 * DAY_MS
 

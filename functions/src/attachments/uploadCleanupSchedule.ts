@@ -1,8 +1,8 @@
-import { attachmentCollection } from '../../../domain/attachments/records'
-import { readPages } from '../database/readRecords'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import type { Schedule } from '../jobs/schedule'
+import { attachmentCollection } from '@domain/attachments/records'
+import { readPages } from '@functions/core/database/readRecords'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import type { Schedule } from '@functions/core/jobs/schedule'
 import { queueFileDeletion } from './deleteFiles'
 import { unusedUploadsQuery } from './queries'
 

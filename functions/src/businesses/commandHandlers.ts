@@ -1,15 +1,24 @@
-import { createBusiness, deleteBusiness, updateBusiness } from '../../../domain/businesses/commands'
-import { connectionKindSchema } from '../../../domain/connections/records'
-import { Refusal } from '../../../domain/refusal'
-import { inviteCollection, membershipCollection } from '../../../domain/staff/records'
-import { handleCommand } from '../commands/handlers'
-import { deleteConnectionRecords, storeConnection } from '../connections/connectionSettings'
-import { queueJob } from '../jobs/job'
-import { addMembership } from '../staff/addMembership'
-import { removeBusinessFromProfile } from '../staff/completeRemoval'
-import { loadInvites, loadTeam } from '../staff/loadTeam'
+import { createBusiness, deleteBusiness, updateBusiness } from '@domain/businesses/commands'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { Refusal } from '@domain/core/refusal'
+import { connectionKindSchema } from '@domain/core/tenancy/connectionKind'
+import { membershipCollection } from '@domain/core/tenancy/membership'
+import { inviteCollection } from '@domain/staff/records'
+import { deleteConnectionRecords, storeConnection } from '@functions/connections/connectionSettings'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
+import { addMembership } from '@functions/staff/addMembership'
+import { removeBusinessFromProfile } from '@functions/staff/completeRemoval'
+import { loadInvites, loadTeam } from '@functions/staff/loadTeam'
 import { purgeBusinessJob } from './purgeBusiness'
 import { tombstoneCollection } from './tombstones'
+
+declare module '@functions/core/server' {
+  interface ServerAdapters {
+    /** The connections with which a new business starts. */
+    defaultConnections: ConnectionSettings[]
+  }
+}
 
 export const createBusinessHandler = handleCommand(
   createBusiness,

@@ -1,4 +1,4 @@
-import { defineGlobalQuery } from '../../../domain/query/defineQuery'
+import { defineGlobalQuery } from '@domain/core/query/defineQuery'
 import { tombstoneCollection } from './tombstones'
 
 export const tombstonesQuery = defineGlobalQuery(tombstoneCollection, {

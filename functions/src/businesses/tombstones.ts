@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 
 /**
  * All that remains of a deleted business, under its id. It reserves the id, so that nobody inherits

@@ -1,15 +1,15 @@
-import { businessCollection } from '../../../domain/businesses/records'
-import { cartCollection } from '../../../domain/carts/records'
-import { readRecord } from '../database/readRecords'
-import { runTransaction } from '../database/runTransaction'
+import { cartCollection } from '@domain/carts/records'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { readRecord } from '@functions/core/database/readRecords'
+import { runTransaction } from '@functions/core/database/runTransaction'
 import {
   getClientAddress,
   HttpError,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
-import type { ServerAdapters } from '../server'
+} from '@functions/core/http/httpHandler'
+import { createRateLimiter } from '@functions/core/limits/rateLimiter'
+import type { ServerAdapters } from '@functions/core/server'
 import { getShopperId, loadShopperCarts, shopperCollection } from './shoppers'
 import { readUnsubscribeToken, type Subscriber } from './unsubscribeLinks'
 import { sendUnsubscribePage } from './unsubscribePage'

@@ -1,10 +1,10 @@
-import { cartsAbandonedBeforeQuery } from '../../../domain/carts/queries'
-import { cartCollection, type Cart } from '../../../domain/carts/records'
-import { CART_LIFETIME_MS, getCartStatus, OPEN_CART_STATUSES } from '../../../domain/carts/status'
-import { readPages } from '../database/readRecords'
-import { runTransaction } from '../database/runTransaction'
-import type { Schedule } from '../jobs/schedule'
-import type { ServerAdapters } from '../server'
+import { cartsAbandonedBeforeQuery } from '@domain/carts/queries'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import { CART_LIFETIME_MS, getCartStatus, OPEN_CART_STATUSES } from '@domain/carts/status'
+import { readPages } from '@functions/core/database/readRecords'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Schedule } from '@functions/core/jobs/schedule'
+import type { ServerAdapters } from '@functions/core/server'
 
 function expireCart({ firestore }: ServerAdapters, { businessId, id }: Cart): Promise<void> {
   return runTransaction(firestore, businessId, async (transaction) => {

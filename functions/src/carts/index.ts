@@ -1,13 +1,15 @@
 import { onRequest } from 'firebase-functions/https'
-import { sendCartRecovery } from '../../../domain/carts/commands'
-import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
-import { queueJob } from '../jobs/job'
+import { sendCartRecovery } from '@domain/carts/commands'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
 import { createUnsubscribeHandler } from './createUnsubscribeHandler'
 import { expireCartsSchedule } from './expireCartsSchedule'
 import { recoveryMailJob } from './recoveryMailJob'
+import { shopperCollection } from './shoppers'
 
 export const cartsArea: ServerArea = {
+  collections: [shopperCollection],
   commandHandlers: [
     handleCommand(sendCartRecovery, (mail, { transaction }) =>
       queueJob(transaction, recoveryMailJob, { ...mail, queuedAt: transaction.now }),

@@ -1,6 +1,6 @@
-import { cartCollection, type Cart } from '../../../domain/carts/records'
-import { CART_LIFETIME_MS, getLastActivity } from '../../../domain/carts/status'
-import type { Transaction } from '../database/Transaction'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import { CART_LIFETIME_MS, getLastActivity } from '@domain/carts/status'
+import type { Transaction } from '@functions/core/database/Transaction'
 import {
   loadShopperCarts,
   MAX_SHOPPER_HISTORY_LENGTH,

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { recoveryMailFieldsSchema } from '../../../domain/carts/commands'
-import { cartCollection } from '../../../domain/carts/records'
-import { findRecoveryRefusal } from '../../../domain/carts/recoveryMail'
-import { readRecord } from '../database/readRecords'
-import { defineJob, JobFailure, type JobContext } from '../jobs/job'
-import { sendMail } from '../mail/sendMail'
+import { recoveryMailFieldsSchema } from '@domain/carts/commands'
+import { cartCollection } from '@domain/carts/records'
+import { findRecoveryRefusal } from '@domain/carts/recoveryMail'
+import { readRecord } from '@functions/core/database/readRecords'
+import { defineJob, JobFailure, type JobContext } from '@functions/core/jobs/job'
+import { sendMail } from '@functions/mail/sendMail'
 import { getShopperId, shopperCollection } from './shoppers'
 import { createUnsubscribeUrl } from './unsubscribeLinks'
 
@@ -49,7 +49,7 @@ export const recoveryMailJob = defineJob({
     })
   },
 
-  async settle({ cartId, queuedAt }, transaction, deliveryError) {
+  async recordOutcome({ cartId, queuedAt }, transaction, deliveryError) {
     const cart = await transaction.load(cartCollection, cartId)
     if (!cart) return
     const isSent = deliveryError === null

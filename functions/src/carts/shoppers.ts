@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { cartCollection, type Cart } from '../../../domain/carts/records'
-import type { StorefrontKind } from '../../../domain/orders/records'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { timestampSchema } from '../../../domain/values/time'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import { timestampSchema } from '@domain/core/values/time'
+import type { StorefrontKind } from '@domain/orders/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** How many of its latest carts, and of its latest purchases, a shopper record holds. */
 export const MAX_SHOPPER_HISTORY_LENGTH = 50

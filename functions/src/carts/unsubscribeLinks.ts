@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { decryptJson, encryptJson } from '../security/encryption'
-import type { ServerAdapters } from '../server'
+import { decryptJson, encryptJson } from '@functions/core/security/encryption'
+import type { ServerAdapters } from '@functions/core/server'
 
 const TOKEN_PURPOSE = 'unsubscribe'
 

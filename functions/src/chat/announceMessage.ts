@@ -1,8 +1,8 @@
-import { getCustomerTitle } from '../../../domain/chat/conversationTitle'
-import type { ChatMessage, Conversation } from '../../../domain/chat/records'
-import type { Transaction } from '../database/Transaction'
-import { saveActivity } from '../members/activities'
-import { queuePush } from '../push/queuePush'
+import { getCustomerTitle } from '@domain/chat/conversationTitle'
+import type { ChatMessage, Conversation } from '@domain/chat/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { saveActivity } from '@functions/members/activities'
+import { queuePush } from '@functions/push/queuePush'
 
 /** Pushes a customer's message to all staff, and a team message to the other participants. */
 export function queueChatPush(

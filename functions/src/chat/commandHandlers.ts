@@ -1,13 +1,12 @@
-import { deleteConversation } from '../../../domain/chat/conversationCommands'
-import { sendChatMessage } from '../../../domain/chat/messageCommands'
-import { chatMessagesQuery } from '../../../domain/chat/queries'
-import { chatMessageCollection, conversationCollection } from '../../../domain/chat/records'
-import { claimAttachments } from '../attachments/claimAttachments'
-import { defineMessageDeletionJob } from '../attachments/deleteMessages'
-import { handleCommand } from '../commands/handlers'
-import { queueJob } from '../jobs/job'
-import { deleteActivity } from '../members/activities'
-import { queueSms } from '../sms/sendSmsJob'
+import { deleteConversation } from '@domain/chat/conversationCommands'
+import { sendChatMessage } from '@domain/chat/messageCommands'
+import { chatMessagesQuery } from '@domain/chat/queries'
+import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
+import { claimAttachments } from '@functions/attachments/claimAttachments'
+import { defineMessageDeletionJob } from '@functions/attachments/deleteMessages'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
+import { deleteActivity } from '@functions/members/activities'
 import { queueChatPush, saveChatActivity } from './announceMessage'
 import { queueChatLink } from './mailChatLinkJob'
 
@@ -21,8 +20,7 @@ export const sendChatMessageHandler = handleCommand(
     await claimAttachments(transaction, attachmentIds, { claimerId: caller.userId, readerIds })
     if (conversation.kind === 'team') return queueChatPush(transaction, conversation, message)
 
-    if (conversation.kind === 'sms') queueSms(transaction, messageId)
-    else queueChatLink(transaction, conversation, message)
+    if (conversation.kind === 'member') queueChatLink(transaction, conversation, message)
     const isFirstMessage = previous.get(conversationCollection, conversationId).preview === ''
     if (isFirstMessage) await saveChatActivity(transaction, conversation)
   },

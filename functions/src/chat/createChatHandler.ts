@@ -1,13 +1,13 @@
-import { newIdSchema } from '../../../domain/values/ids'
+import { newIdSchema } from '@domain/core/values/ids'
 import {
   getClientAddress,
   HttpError,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createClientRateLimiter } from '../limits/rateLimiter'
-import type { ServerAdapters } from '../server'
-import { serveEmbedScript, servePage } from './page/servePage'
+} from '@functions/core/http/httpHandler'
+import { createClientRateLimiter } from '@functions/core/limits/rateLimiter'
+import type { ServerAdapters } from '@functions/core/server'
+import { serveEmbedScript, servePage } from './servePage'
 import { downloadFile, listMessages } from './visitorReads'
 import type { ChatRequest } from './visitorRequest'
 import { postFile, postMessage, postVisitor } from './visitorWrites'

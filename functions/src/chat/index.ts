@@ -1,5 +1,5 @@
 import { onRequest } from 'firebase-functions/https'
-import type { ServerArea } from '../area'
+import type { ServerArea } from '@functions/core/area'
 import { chatMessageEventHandler } from './chatMessageEvent'
 import {
   deleteChatMessagesJob,

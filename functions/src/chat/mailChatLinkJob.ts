@@ -1,18 +1,14 @@
 import { z } from 'zod'
-import { getChatPageUrl } from '../../../domain/chat/chatPageUrl'
-import { getReplyMailSender } from '../../../domain/chat/replyMail'
-import {
-  conversationCollection,
-  type ChatMessage,
-  type Conversation,
-} from '../../../domain/chat/records'
-import { getCustomerFields } from '../../../domain/members/customer'
-import { memberCollection } from '../../../domain/members/records'
-import { formatCount } from '../../../domain/values/text'
-import { HOUR_MS } from '../../../domain/values/time'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, queueJob } from '../jobs/job'
-import { sendMail } from '../mail/sendMail'
+import { getChatPageUrl } from '@domain/chat/chatPageUrl'
+import { conversationCollection, type ChatMessage, type Conversation } from '@domain/chat/records'
+import { getReplyMailSender } from '@domain/chat/replyMail'
+import { formatCount } from '@domain/core/values/text'
+import { HOUR_MS } from '@domain/core/values/time'
+import { getCustomerFields } from '@domain/members/customer'
+import { memberCollection } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, queueJob } from '@functions/core/jobs/job'
+import { sendMail } from '@functions/mail/sendMail'
 import { getPublicName } from './visitorMessage'
 import { createVisitorToken } from './visitorToken'
 
@@ -47,7 +43,7 @@ export const mailChatLinkJob = defineJob({
       headers: { 'Auto-Submitted': 'auto-generated' },
     })
   },
-  async settle({ conversationId }, transaction, linkFailureReason) {
+  async recordOutcome({ conversationId }, transaction, linkFailureReason) {
     if (linkFailureReason === null) return
     if (!(await transaction.load(conversationCollection, conversationId))) return
     transaction.update(conversationCollection, conversationId, {

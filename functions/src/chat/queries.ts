@@ -1,5 +1,5 @@
-import { chatMessageCollection } from '../../../domain/chat/records'
-import { defineQuery } from '../../../domain/query/defineQuery'
+import { chatMessageCollection } from '@domain/chat/records'
+import { defineQuery } from '@domain/core/query/defineQuery'
 
 export const newerMessagesQuery = defineQuery(chatMessageCollection, {
   where: { conversationId: '==', sentAt: '>' },

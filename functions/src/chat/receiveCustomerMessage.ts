@@ -1,9 +1,9 @@
-import { appendMessage, type NewChatMessage } from '../../../domain/chat/appendMessage'
-import { getCustomerTitle } from '../../../domain/chat/conversationTitle'
-import { conversationCollection, type ChatMessage } from '../../../domain/chat/records'
-import { saveConversation, type ConversationDetails } from '../../../domain/chat/startCommands'
-import { memberCollection } from '../../../domain/members/records'
-import type { Transaction } from '../database/Transaction'
+import { appendMessage, type NewChatMessage } from '@domain/chat/appendMessage'
+import { getCustomerTitle } from '@domain/chat/conversationTitle'
+import { conversationCollection, type ChatMessage } from '@domain/chat/records'
+import { saveConversation, type ConversationDetails } from '@domain/chat/startCommands'
+import { memberCollection } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 import { queueChatPush, saveChatActivity } from './announceMessage'
 
 type CustomerMessage = Pick<NewChatMessage, 'id' | 'conversationId' | 'text' | 'attachmentIds'>

@@ -1,15 +1,9 @@
-import { attachmentCollection, type Attachment } from '../../../domain/attachments/records'
-import type { ChatMessage } from '../../../domain/chat/records'
-import { getFirstName } from '../../../domain/values/text'
-import { readRecord } from '../database/readRecords'
-import type { ServerAdapters } from '../server'
-
-/** What the chat page may know of a message. It holds no user id. */
-export interface VisitorMessage extends Pick<ChatMessage, 'id' | 'text' | 'sentAt'> {
-  /** Null for the visitor's own message. */
-  staffName: string | null
-  attachments: Pick<Attachment, 'id' | 'fileName' | 'mime'>[]
-}
+import { attachmentCollection } from '@domain/attachments/records'
+import type { ChatMessage } from '@domain/chat/records'
+import type { VisitorMessage } from '@domain/chat/visitorMessage'
+import { getFirstName } from '@domain/core/values/text'
+import { readRecord } from '@functions/core/database/readRecords'
+import type { ServerAdapters } from '@functions/core/server'
 
 /** Customers see a first name only. A user without a name is listed under their address. */
 export function getPublicName(senderName: string): string {

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/values/time'
-import type { Quota } from '../limits/quota'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/core/values/time'
+import type { Quota } from '@functions/core/limits/quota'
 
 /** For each client address. */
 export const VISITOR_QUOTA: Quota = {

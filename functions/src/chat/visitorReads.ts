@@ -1,18 +1,14 @@
 import { z } from 'zod'
-import { attachmentCollection } from '../../../domain/attachments/records'
-import { chatMessagesQuery } from '../../../domain/chat/queries'
-import {
-  chatMessageCollection,
-  type ChatMessage,
-  type Conversation,
-} from '../../../domain/chat/records'
-import { PAGE_SIZE } from '../../../domain/query/query'
-import { parseOrRefuse, Refusal } from '../../../domain/refusal'
-import { idSchema } from '../../../domain/values/ids'
-import { timestampSchema } from '../../../domain/values/time'
-import { sendAttachment } from '../attachments/sendAttachment'
-import { readPage, readRecord } from '../database/readRecords'
-import type { ServerAdapters } from '../server'
+import { attachmentCollection } from '@domain/attachments/records'
+import { chatMessagesQuery } from '@domain/chat/queries'
+import { chatMessageCollection, type ChatMessage, type Conversation } from '@domain/chat/records'
+import { PAGE_SIZE } from '@domain/core/query/query'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
+import { idSchema } from '@domain/core/values/ids'
+import { timestampSchema } from '@domain/core/values/time'
+import { sendAttachment } from '@functions/attachments/sendAttachment'
+import { readPage, readRecord } from '@functions/core/database/readRecords'
+import type { ServerAdapters } from '@functions/core/server'
 import { newerMessagesQuery } from './queries'
 import { readVisitorMessage } from './visitorMessage'
 import { authenticateVisitor, type ChatRequest } from './visitorRequest'

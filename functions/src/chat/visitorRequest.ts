@@ -1,10 +1,10 @@
 import type { Response } from 'express'
 import type { Request } from 'firebase-functions/https'
-import { conversationCollection, type Conversation } from '../../../domain/chat/records'
-import { memberCollection } from '../../../domain/members/records'
-import { readRecord } from '../database/readRecords'
-import { HttpError } from '../http/httpHandler'
-import type { ServerAdapters } from '../server'
+import { conversationCollection, type Conversation } from '@domain/chat/records'
+import { memberCollection } from '@domain/members/records'
+import { readRecord } from '@functions/core/database/readRecords'
+import { HttpError } from '@functions/core/http/httpHandler'
+import type { ServerAdapters } from '@functions/core/server'
 import { parseVisitorToken, type Visitor } from './visitorToken'
 
 export interface ChatRequest {

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { DAY_MS } from '../../../domain/values/time'
-import { decryptJson, encryptJson } from '../security/encryption'
-import type { ServerAdapters } from '../server'
+import { DAY_MS } from '@domain/core/values/time'
+import { decryptJson, encryptJson } from '@functions/core/security/encryption'
+import type { ServerAdapters } from '@functions/core/server'
 
 const TOKEN_LIFETIME_MS = 90 * DAY_MS
 

@@ -1,22 +1,19 @@
 import { z } from 'zod'
-import { businessCollection } from '../../../domain/businesses/records'
-import {
-  connectionCollection,
-  getConnectionId,
-  type ConnectionKind,
-} from '../../../domain/connections/records'
+import { connectionCollection, getConnectionId } from '@domain/connections/records'
 import {
   connectionSettingsSchema,
   SECRET_SETTINGS,
   type ConnectionSettings,
-} from '../../../domain/connections/settings'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { readRecord } from '../database/readRecords'
-import type { Transaction } from '../database/Transaction'
-import { decryptJson, encryptJson } from '../security/encryption'
-import type { ServerAdapters } from '../server'
+} from '@domain/connections/settings'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { readRecord } from '@functions/core/database/readRecords'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { decryptJson, encryptJson } from '@functions/core/security/encryption'
+import type { ServerAdapters } from '@functions/core/server'
 
-const connectionSecretCollection = defineCollection({
+export const connectionSecretCollection = defineCollection({
   name: 'connectionSecrets',
   noun: 'connection',
   isPrivate: true,

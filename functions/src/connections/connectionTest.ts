@@ -1,13 +1,13 @@
-import { testConnection } from '../../../domain/connections/commands'
-import type { ConnectionKind } from '../../../domain/connections/records'
-import type { ConnectionSettings } from '../../../domain/connections/settings'
-import { Refusal } from '../../../domain/refusal'
-import { HOUR_MS } from '../../../domain/values/time'
-import { handleAction, type ActionHandler } from '../commands/handlers'
-import { runTransaction } from '../database/runTransaction'
-import { JobFailure } from '../jobs/job'
-import { consumeQuota, type Quota } from '../limits/quota'
-import type { ServerAdapters } from '../server'
+import { testConnection } from '@domain/connections/commands'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { Refusal } from '@domain/core/refusal'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { HOUR_MS } from '@domain/core/values/time'
+import { handleAction, type ActionHandler } from '@functions/core/commands/handlers'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import { JobFailure } from '@functions/core/jobs/job'
+import { consumeQuota, type Quota } from '@functions/core/limits/quota'
+import type { ServerAdapters } from '@functions/core/server'
 import { readConnectionSettings } from './connectionSettings'
 import { recordConnectionStatus } from './recordConnectionStatus'
 
@@ -54,4 +54,10 @@ export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHand
       throw new Refusal('failed-precondition', error.message)
     }
   })
+}
+
+declare module '@functions/core/area' {
+  interface ServerArea {
+    connectionTests?: ConnectionTest[]
+  }
 }

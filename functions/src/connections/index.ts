@@ -1,11 +1,16 @@
-import { removeConnection, saveConnection } from '../../../domain/connections/commands'
-import { resolveStoredSecrets } from '../../../domain/connections/storedSecrets'
-import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
-import { WEBHOOK_TESTS } from '../webhooks/testRequest'
-import { deleteConnection, readConnectionSettings, storeConnection } from './connectionSettings'
+import { removeConnection, saveConnection } from '@domain/connections/commands'
+import { resolveStoredSecrets } from '@domain/connections/storedSecrets'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
+import {
+  deleteConnection,
+  readConnectionSettings,
+  storeConnection,
+  connectionSecretCollection,
+} from './connectionSettings'
 
 export const connectionsArea: ServerArea = {
+  collections: [connectionSecretCollection],
   commandHandlers: [
     handleCommand(saveConnection, async (payload, { transaction, server }) => {
       const stored = await readConnectionSettings(server, transaction.businessId, payload.kind)
@@ -16,5 +21,4 @@ export const connectionsArea: ServerArea = {
       deleteConnection(transaction, kind),
     ),
   ],
-  connectionTests: WEBHOOK_TESTS,
 }

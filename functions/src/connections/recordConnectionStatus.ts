@@ -1,14 +1,10 @@
-import {
-  connectionCollection,
-  getConnectionId,
-  type Connection,
-  type ConnectionKind,
-} from '../../../domain/connections/records'
-import { truncateText } from '../../../domain/values/text'
-import { MINUTE_MS } from '../../../domain/values/time'
-import { runTransaction } from '../database/runTransaction'
-import { logError } from '../logError'
-import type { ServerAdapters } from '../server'
+import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
+import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { truncateText } from '@domain/core/values/text'
+import { MINUTE_MS } from '@domain/core/values/time'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import { logError } from '@functions/core/logError'
+import type { ServerAdapters } from '@functions/core/server'
 
 const MAX_ERROR_LENGTH = 500
 

@@ -1,13 +1,13 @@
-import type { Business } from '../../../domain/businesses/records'
-import type { Cell } from '../../../domain/dataTransfer/formatCsv'
-import type { Invoice } from '../../../domain/invoices/records'
-import { getInvoiceStatus } from '../../../domain/invoices/status'
-import type { Member } from '../../../domain/members/records'
-import { formatTags } from '../../../domain/members/tags'
-import type { Order } from '../../../domain/orders/records'
-import type { Line } from '../../../domain/values/lines'
-import { formatDecimalAmount } from '../../../domain/values/money'
-import { getDay, getTimeOfDay } from '../../../domain/values/time'
+import type { Business } from '@domain/core/tenancy/business'
+import type { Line } from '@domain/core/values/lines'
+import { formatDecimalAmount } from '@domain/core/values/money'
+import { getDay, getTimeOfDay } from '@domain/core/values/time'
+import type { Cell } from '@domain/dataTransfer/formatCsv'
+import type { Invoice } from '@domain/invoices/records'
+import { getInvoiceStatus } from '@domain/invoices/status'
+import type { Member } from '@domain/members/records'
+import { formatTags } from '@domain/members/tags'
+import type { Order } from '@domain/orders/records'
 
 /** Each column's cell by its heading, in the order of the file. */
 export type ExportColumns<R> = Record<string, (record: R, business: Business) => Cell>

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import type { ImportRow, RowResult } from '../../../domain/dataTransfer/importRows'
-import { planRowImport } from '../../../domain/dataTransfer/planRowImport'
-import { memberCollection } from '../../../domain/members/records'
-import type { Transaction } from '../database/Transaction'
-import { claimMemberEmail, findMemberByEmail, preloadMembersByEmail } from '../members/memberEmails'
+import type { ImportRow, RowResult } from '@domain/dataTransfer/importRows'
+import { planRowImport } from '@domain/dataTransfer/planRowImport'
+import { memberCollection } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import {
+  claimMemberEmail,
+  findMemberByEmail,
+  preloadMembersByEmail,
+} from '@functions/members/memberEmails'
 
 export async function importMemberRows(
   transaction: Transaction,

@@ -1,8 +1,8 @@
-import { exportRecords, importMembers } from '../../../domain/dataTransfer/actions'
-import type { ServerArea } from '../area'
-import { handleAction } from '../commands/handlers'
-import { runTransaction } from '../database/runTransaction'
-import { Transaction } from '../database/Transaction'
+import { exportRecords, importMembers } from '@domain/dataTransfer/actions'
+import type { ServerArea } from '@functions/core/area'
+import { handleAction } from '@functions/core/commands/handlers'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import { Transaction } from '@functions/core/database/Transaction'
 import { importMemberRows } from './importMemberRows'
 import { readExportPage } from './readExportPage'
 

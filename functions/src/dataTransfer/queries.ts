@@ -1,7 +1,7 @@
-import { invoiceCollection } from '../../../domain/invoices/records'
-import { memberCollection } from '../../../domain/members/records'
-import { orderCollection } from '../../../domain/orders/records'
-import { defineQuery } from '../../../domain/query/defineQuery'
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { invoiceCollection } from '@domain/invoices/records'
+import { memberCollection } from '@domain/members/records'
+import { orderCollection } from '@domain/orders/records'
 
 export const memberExportQuery = defineQuery(memberCollection, {
   optional: { createdAt: 'between' },

@@ -1,15 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore'
-import type { Business } from '../../../domain/businesses/records'
-import {
-  exportPageSchema,
-  type ExportPage,
-  type ExportRequest,
-} from '../../../domain/dataTransfer/actions'
-import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/dataTransfer/formatCsv'
-import { getCursor, type Query } from '../../../domain/query/query'
-import type { StoredRecord } from '../../../domain/records/collection'
-import { getDayRange } from '../../../domain/values/dayRange'
-import { readAggregate, readPage } from '../database/readRecords'
+import { getCursor, type Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
+import type { Business } from '@domain/core/tenancy/business'
+import { getDayRange } from '@domain/core/values/dayRange'
+import { exportPageSchema, type ExportPage, type ExportRequest } from '@domain/dataTransfer/actions'
+import { BYTE_ORDER_MARK, formatCsvRows } from '@domain/dataTransfer/formatCsv'
+import { readAggregate, readPage } from '@functions/core/database/readRecords'
 import { INVOICE_COLUMNS, MEMBER_COLUMNS, ORDER_COLUMNS, type ExportColumns } from './exportColumns'
 import {
   invoiceExportQuery,

@@ -1,9 +1,9 @@
-import { appendMessage } from '../../../domain/inbox/appendMessage'
-import { emailThreadCollection, type EmailThread } from '../../../domain/inbox/records'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
-import { resolveMember } from '../members/resolveMember'
-import type { InboundTicketMessage } from '../tickets/openTicket'
+import { appendMessage } from '@domain/inbox/appendMessage'
+import { emailThreadCollection, type EmailThread } from '@domain/inbox/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { resolveMember } from '@functions/members/resolveMember'
+import type { InboundTicketMessage } from '@functions/tickets/openTicket'
 import { linkThreadMember } from './linkThreadMember'
 
 /** Stores an inbound message in the loaded thread `threadId`, or in a new thread. */

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** Leads from a converted thread, which no longer exists, to its ticket. */
-const conversionCollection = defineCollection({
+export const conversionCollection = defineCollection({
   name: 'emailThreadConversions',
   noun: 'conversation',
   isPrivate: true,

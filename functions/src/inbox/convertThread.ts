@@ -1,15 +1,15 @@
-import { convertEmailThread } from '../../../domain/inbox/commands'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
-import { emailMessageCollection } from '../../../domain/inbox/records'
-import { encodeRecord } from '../../../domain/records/document'
-import { ticketCollection, ticketMessageCollection } from '../../../domain/tickets/records'
-import { handleCommand } from '../commands/handlers'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, queueJob } from '../jobs/job'
-import { deleteActivity } from '../members/activities'
-import { resolveMember } from '../members/resolveMember'
-import { registerTicket } from '../tickets/registerTicket'
+import { encodeRecord } from '@domain/core/document'
+import { convertEmailThread } from '@domain/inbox/commands'
+import { emailMessagesQuery } from '@domain/inbox/queries'
+import { emailMessageCollection } from '@domain/inbox/records'
+import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, queueJob } from '@functions/core/jobs/job'
+import { deleteActivity } from '@functions/members/activities'
+import { resolveMember } from '@functions/members/resolveMember'
+import { registerTicket } from '@functions/tickets/registerTicket'
 import { saveConversion } from './conversions'
 import { deleteEmailMessagesJob } from './deleteThreads'
 
@@ -33,7 +33,7 @@ async function moveMessagePage(
   // The write conflicts with a concurrent deletion, which would leave these messages orphaned.
   transaction.update(ticketCollection, ticketId, {})
 
-  const { businessId, firestore, batch } = transaction
+  const { businessId, firestore } = transaction
   const query = emailMessagesQuery({ businessId, threadId, limit: MOVE_PAGE_SIZE })
   const messages = await transaction.loadQuery(query)
   for (const message of messages) {
@@ -41,7 +41,9 @@ async function moveMessagePage(
     // Written past `transaction.create`, which would replace `createdAt`, the order of a thread.
     const moved = ticketMessageCollection.schema.parse({ ...message, ticketId })
     const document = firestore.collection(ticketMessageCollection.name).doc(message.id)
-    batch.create(document, encodeRecord(ticketMessageCollection, moved))
+    transaction.addWrite((writer) =>
+      writer.create(document, encodeRecord(ticketMessageCollection, moved)),
+    )
   }
   return messages.length === MOVE_PAGE_SIZE
 }

@@ -1,10 +1,10 @@
-import { deleteEmailThreads } from '../../../domain/inbox/commands'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
-import { emailThreadCollection } from '../../../domain/inbox/records'
-import { defineMessageDeletionJob } from '../attachments/deleteMessages'
-import { handleCommand } from '../commands/handlers'
-import { queueJob } from '../jobs/job'
-import { deleteActivity } from '../members/activities'
+import { deleteEmailThreads } from '@domain/inbox/commands'
+import { emailMessagesQuery } from '@domain/inbox/queries'
+import { emailThreadCollection } from '@domain/inbox/records'
+import { defineMessageDeletionJob } from '@functions/attachments/deleteMessages'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
+import { deleteActivity } from '@functions/members/activities'
 
 export const deleteEmailMessagesJob = defineMessageDeletionJob(
   'deleteEmailMessages',

@@ -1,9 +1,9 @@
-import { formatThreadSubject } from '../../../domain/inbox/labels'
-import { emailThreadCollection } from '../../../domain/inbox/records'
-import type { Member } from '../../../domain/members/records'
-import type { Transaction } from '../database/Transaction'
-import { saveActivity } from '../members/activities'
-import { findMemberByEmail } from '../members/memberEmails'
+import { formatThreadSubject } from '@domain/inbox/labels'
+import { emailThreadCollection } from '@domain/inbox/records'
+import type { Member } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { saveActivity } from '@functions/members/activities'
+import { findMemberByEmail } from '@functions/members/memberEmails'
 
 /** Adds the thread to its contact's timeline if that is a member. Inbox mail creates no member. */
 export async function linkThreadMember(

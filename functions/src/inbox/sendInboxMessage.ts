@@ -1,8 +1,8 @@
-import { emailMessageCollection } from '../../../domain/inbox/records'
-import type { OutgoingMail } from '../../../domain/mail/outgoingMail'
-import { claimAttachments } from '../attachments/claimAttachments'
-import type { CommandHandlerContext } from '../commands/handlers'
-import { queueMessageDelivery } from '../mail/queueMessageDelivery'
+import { emailMessageCollection } from '@domain/inbox/records'
+import type { OutgoingMail } from '@domain/mail/outgoingMail'
+import { claimAttachments } from '@functions/attachments/claimAttachments'
+import type { CommandHandlerContext } from '@functions/core/commands/handlers'
+import { queueMessageDelivery } from '@functions/mail/queueMessageDelivery'
 import { linkThreadMember } from './linkThreadMember'
 
 export async function sendInboxMessage(

@@ -1,5 +1,8 @@
-import { createInvoice, updateInvoice } from '../../../domain/invoices/draftCommands'
-import { invoiceCollection, type InvoiceStatus } from '../../../domain/invoices/records'
+import { lockCurrency } from '@domain/businesses/lockCurrency'
+import { Refusal } from '@domain/core/refusal'
+import { formatMoney } from '@domain/core/values/money'
+import { createInvoice, updateInvoice } from '@domain/invoices/draftCommands'
+import { invoiceCollection, type InvoiceStatus } from '@domain/invoices/records'
 import {
   deleteInvoice,
   markInvoicePaid,
@@ -8,16 +11,14 @@ import {
   sendInvoice,
   sendInvoiceReminder,
   voidInvoice,
-} from '../../../domain/invoices/statusCommands'
-import { getCustomerFields } from '../../../domain/members/customer'
-import { memberCollection, type Member } from '../../../domain/members/records'
-import { Refusal } from '../../../domain/refusal'
-import { formatMoney } from '../../../domain/values/money'
-import { handleCommand, type CommandHandler } from '../commands/handlers'
-import { allocateNumber } from '../database/allocateNumber'
-import type { Transaction } from '../database/Transaction'
-import { queueJob } from '../jobs/job'
-import { deleteActivity, saveActivity } from '../members/activities'
+} from '@domain/invoices/statusCommands'
+import { getCustomerFields } from '@domain/members/customer'
+import { memberCollection, type Member } from '@domain/members/records'
+import { handleCommand, type CommandHandler } from '@functions/core/commands/handlers'
+import { allocateNumber } from '@functions/core/database/allocateNumber'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { queueJob } from '@functions/core/jobs/job'
+import { deleteActivity, saveActivity } from '@functions/members/activities'
 import { deliverInvoiceJob } from './deliverInvoiceJob'
 
 const ACTIVITY_VERBS: Record<InvoiceStatus, string> = {
@@ -33,6 +34,7 @@ export const invoiceCommandHandlers: CommandHandler[] = [
     if (!transaction.find(memberCollection, memberId)) {
       throw new Refusal('not-found', 'This member no longer exists.')
     }
+    lockCurrency(transaction)
     await assignNumber(transaction, invoiceId)
     await saveInvoiceActivity(transaction, invoiceId)
   }),

@@ -1,10 +1,10 @@
-import { businessCollection } from '../../../domain/businesses/records'
-import { invoiceCollection } from '../../../domain/invoices/records'
-import { getInvoiceSeller } from '../../../domain/invoices/parties'
-import { invoiceIdPayloadSchema } from '../../../domain/invoices/statusCommands'
-import { readRecord } from '../database/readRecords'
-import { defineJob, JobFailure } from '../jobs/job'
-import { sendMail } from '../mail/sendMail'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { getInvoiceSeller } from '@domain/invoices/parties'
+import { invoiceCollection } from '@domain/invoices/records'
+import { invoiceIdPayloadSchema } from '@domain/invoices/statusCommands'
+import { readRecord } from '@functions/core/database/readRecords'
+import { defineJob, JobFailure } from '@functions/core/jobs/job'
+import { sendMail } from '@functions/mail/sendMail'
 import { buildInvoiceMail } from './invoiceMail'
 import { renderInvoicePdf } from './pdf/renderInvoicePdf'
 
@@ -34,7 +34,7 @@ export const deliverInvoiceJob = defineJob({
       attachments: [{ ...(await renderInvoicePdf(invoice, business)), mime: 'application/pdf' }],
     })
   },
-  async settle({ invoiceId }, transaction, error) {
+  async recordOutcome({ invoiceId }, transaction, error) {
     const invoice = await transaction.load(invoiceCollection, invoiceId)
     if (invoice?.delivery?.status !== 'sending') return
     transaction.update(invoiceCollection, invoiceId, {

@@ -1,7 +1,7 @@
-import type { Invoice, InvoiceDelivery, InvoiceSeller } from '../../../domain/invoices/records'
-import { formatMoney } from '../../../domain/values/money'
-import { formatDay } from '../../../domain/values/timeFormat'
-import type { Mail } from '../mail/sendMail'
+import { formatMoney } from '@domain/core/values/money'
+import { formatDay } from '@domain/core/values/timeFormat'
+import type { Invoice, InvoiceDelivery, InvoiceSeller } from '@domain/invoices/records'
+import type { Mail } from '@functions/mail/sendMail'
 
 interface InvoiceMailDetails {
   invoice: Invoice

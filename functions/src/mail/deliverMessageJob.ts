@@ -3,11 +3,11 @@ import {
   messageLinkSchema,
   type MessageLink,
   type ThreadMessage,
-} from '../../../domain/mail/threadMessage'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, JobFailure, type JobContext } from '../jobs/job'
-import { logError } from '../logError'
+} from '@domain/mailThreads/threadMessage'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, JobFailure, type JobContext } from '@functions/core/jobs/job'
+import { logError } from '@functions/core/logError'
 import { buildMessageMail } from './buildMessageMail'
 import { loadMessage } from './loadMessage'
 import { sendMail } from './sendMail'
@@ -52,7 +52,7 @@ export const deliverMessageJob = defineJob({
     throw new JobFailure(reason, { isTemporary: false })
   },
 
-  async settle(link, transaction, failureReason) {
+  async recordOutcome(link, transaction, failureReason) {
     const message = await loadMessage(transaction, link)
     // A bounce can arrive before the job ends.
     if (message?.deliveryStatus !== 'sending') return

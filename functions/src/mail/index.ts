@@ -1,15 +1,14 @@
-import { retryMailDelivery } from '../../../domain/mail/commands'
-import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
-import { queueJob } from '../jobs/job'
+import { retryMailDelivery } from '@domain/mailThreads/commands'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
 import { deliverMessageJob } from './deliverMessageJob'
-import { imapConnectionTest } from './imap/imapConnection'
-import { pollSchedule } from './imap/pollSchedule'
-import { emailSource } from './inbound/emailSource'
 import { readMailBodyHandler } from './readMailBodyHandler'
 import { smtpConnectionTest } from './smtpConnection'
+import { threadKeyCollection } from './threadKeys'
 
 export const mailArea: ServerArea = {
+  collections: [threadKeyCollection],
   commandHandlers: [
     handleCommand(retryMailDelivery, (link, { transaction }) =>
       queueJob(transaction, deliverMessageJob, link),
@@ -17,7 +16,5 @@ export const mailArea: ServerArea = {
   ],
   actionHandlers: [readMailBodyHandler],
   jobs: [deliverMessageJob],
-  schedules: [pollSchedule],
-  webhookSources: [emailSource],
-  connectionTests: [smtpConnectionTest, imapConnectionTest],
+  connectionTests: [smtpConnectionTest],
 }

@@ -2,8 +2,8 @@ import {
   MESSAGE_COLLECTIONS,
   type MessageLink,
   type ThreadMessage,
-} from '../../../domain/mail/threadMessage'
-import type { Transaction } from '../database/Transaction'
+} from '@domain/mailThreads/threadMessage'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** Also finds an inbox message that a conversion has since moved to a ticket. */
 export async function loadMessage(

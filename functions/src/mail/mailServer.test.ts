@@ -1,4 +1,4 @@
-import { isPublicAddress } from '../network/hostPolicy'
+import { isPublicAddress } from '@functions/core/network/hostPolicy'
 import { resolveSocketOptions } from './mailServer'
 
 const MAIL_SERVER = { host: 'mail.example.com', port: 465, security: 'tls' }

@@ -1,8 +1,8 @@
 import { isIP } from 'node:net'
-import { Refusal } from '../../../domain/refusal'
-import { SECOND_MS } from '../../../domain/values/time'
-import { JobFailure } from '../jobs/job'
-import { resolveAllowedAddress, type HostPolicy } from '../network/hostPolicy'
+import { Refusal } from '@domain/core/refusal'
+import { SECOND_MS } from '@domain/core/values/time'
+import { JobFailure } from '@functions/core/jobs/job'
+import { resolveAllowedAddress, type HostPolicy } from '@functions/core/network/hostPolicy'
 
 interface MailServer {
   host: string

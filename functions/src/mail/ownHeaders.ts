@@ -1,4 +1,4 @@
-import { deriveId } from '../database/deriveId'
+import { deriveId } from '@functions/core/database/deriveId'
 
 /** Marks every outgoing mail, so that the business recognises it when it comes back. */
 export const ORIGIN_HEADER = 'X-Tilldesk-Origin'

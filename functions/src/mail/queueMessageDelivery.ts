@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { domainToASCII } from 'node:url'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
+import type { Query } from '@domain/core/query/query'
+import { emailMessagesQuery } from '@domain/inbox/queries'
 import {
   getMessageCollection,
   getMessageLink,
   type ThreadMessage,
-} from '../../../domain/mail/threadMessage'
-import type { Query } from '../../../domain/query/query'
-import { ticketMessagesQuery } from '../../../domain/tickets/queries'
-import { readPages } from '../database/readRecords'
-import type { Transaction } from '../database/Transaction'
-import { queueJob } from '../jobs/job'
+} from '@domain/mailThreads/threadMessage'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
+import { readPages } from '@functions/core/database/readRecords'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { queueJob } from '@functions/core/jobs/job'
 import { deliverMessageJob } from './deliverMessageJob'
 import { getBackupMessageId, limitReferences, saveThreadKey } from './threadKeys'
 

@@ -1,7 +1,7 @@
-import { listAttachmentReferences } from '../../../domain/attachments/limits'
-import { attachmentCollection, type Attachment } from '../../../domain/attachments/records'
-import { runTransaction } from '../database/runTransaction'
-import type { ServerAdapters } from '../server'
+import { listAttachmentReferences } from '@domain/attachments/limits'
+import { attachmentCollection, type Attachment } from '@domain/attachments/records'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { ServerAdapters } from '@functions/core/server'
 
 interface AttachmentSelection {
   loaded: (Attachment & { content: Buffer })[]

@@ -1,7 +1,7 @@
 import type { NodemailerError } from 'nodemailer'
-import type { ConnectionSettings } from '../../../domain/connections/settings'
-import { collapseWhitespace, truncateText } from '../../../domain/values/text'
-import { JobFailure } from '../jobs/job'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { collapseWhitespace, truncateText } from '@domain/core/values/text'
+import { JobFailure } from '@functions/core/jobs/job'
 import { describeLoginFailure, describeTlsFailure, describeUnreachableServer } from './mailServer'
 
 const MAX_REPLY_LENGTH = 200

@@ -1,12 +1,12 @@
 import { z } from 'zod'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 import {
   getThreadLink,
   threadLinkSchema,
   type ThreadMessage,
-} from '../../../domain/mail/threadMessage'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
+} from '@domain/mailThreads/threadMessage'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 const OLDEST_REFERENCE_COUNT = 3
 const NEWEST_REFERENCE_COUNT = 12

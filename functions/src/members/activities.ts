@@ -1,7 +1,7 @@
-import { activityCollection, type Activity } from '../../../domain/members/records'
-import type { RecordFields, RecordReference } from '../../../domain/records/collection'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
+import type { RecordFields, RecordReference } from '@domain/core/records/collection'
+import { activityCollection, type Activity } from '@domain/members/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 type ActivityKey = Pick<Activity, 'kind' | 'refId'>
 

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { activitiesQuery } from '../../../domain/members/queries'
-import { activityCollection } from '../../../domain/members/records'
-import { readPages } from '../database/readRecords'
-import { defineJob } from '../jobs/job'
+import { activitiesQuery } from '@domain/members/queries'
+import { activityCollection } from '@domain/members/records'
+import { readPages } from '@functions/core/database/readRecords'
+import { defineJob } from '@functions/core/jobs/job'
 
 const DELETE_BATCH_SIZE = 400
 

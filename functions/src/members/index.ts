@@ -1,12 +1,13 @@
-import { createMember, deleteMember, updateMember } from '../../../domain/members/commands'
-import { memberCollection } from '../../../domain/members/records'
-import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
-import { queueJob } from '../jobs/job'
+import { createMember, deleteMember, updateMember } from '@domain/members/commands'
+import { memberCollection } from '@domain/members/records'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueJob } from '@functions/core/jobs/job'
 import { deleteTimelineJob } from './deleteTimelineJob'
-import { claimMemberEmail, releaseMemberEmail } from './memberEmails'
+import { claimMemberEmail, releaseMemberEmail, memberEmailCollection } from './memberEmails'
 
 export const membersArea: ServerArea = {
+  collections: [memberEmailCollection],
   commandHandlers: [
     handleCommand(createMember, ({ memberId }, { transaction }) =>
       claimMemberEmail(transaction, transaction.get(memberCollection, memberId)),

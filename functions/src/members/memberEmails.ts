@@ -1,9 +1,9 @@
 import { z } from 'zod'
-import { memberCollection, type Member } from '../../../domain/members/records'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { Refusal } from '../../../domain/refusal'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
+import { memberCollection, type Member } from '@domain/members/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** A unique index from a normalised email address to its member. */
 export const memberEmailCollection = defineCollection({

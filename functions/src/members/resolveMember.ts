@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import type { Customer } from '../../../domain/members/customer'
-import { memberCollection, type Member } from '../../../domain/members/records'
-import { parsePhone } from '../../../domain/values/phone'
-import { collapseWhitespace, MAX_NAME_LENGTH, truncateText } from '../../../domain/values/text'
-import { MINUTE_MS } from '../../../domain/values/time'
-import type { Transaction } from '../database/Transaction'
+import { parsePhone } from '@domain/core/values/phone'
+import { collapseWhitespace, MAX_NAME_LENGTH, truncateText } from '@domain/core/values/text'
+import { MINUTE_MS } from '@domain/core/values/time'
+import type { Customer } from '@domain/members/customer'
+import { memberCollection, type Member } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 import { findMemberByEmail, getMemberEmailId, memberEmailCollection } from './memberEmails'
 
 /** `lastActiveAt` advances in steps of this size, so a burst of events writes the member once. */

@@ -1,4 +1,4 @@
-import type { Order } from '../../../domain/orders/records'
+import type { Order } from '@domain/orders/records'
 import type { OrderSyncState, Refund } from './orderSyncState'
 
 /** Revenue is the total of a paid order in the business's currency, less its refunds. */

@@ -1,12 +1,12 @@
-import type { Customer } from '../../../domain/members/customer'
+import type { Customer } from '@domain/members/customer'
 import {
   fulfilmentSchema,
   paymentStatusSchema,
   type Order,
   type StorefrontKind,
-} from '../../../domain/orders/records'
-import { deriveId } from '../database/deriveId'
-import { createEventVersion } from '../storefronts/eventVersion'
+} from '@domain/orders/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import { createEventVersion } from '@functions/webhooks/eventVersion'
 import type { Refund } from './orderSyncState'
 
 /** The fields of an order that are stored as the storefront states them. */

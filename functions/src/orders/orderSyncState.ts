@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { refundedLineSchema } from '../../../domain/orders/records'
 import {
   businessRecordSchema,
   defineCollection,
   type RecordOf,
-} from '../../../domain/records/collection'
+} from '@domain/core/records/collection'
+import { refundedLineSchema } from '@domain/orders/records'
 
 const refundSchema = z.object({
   id: z.string(),

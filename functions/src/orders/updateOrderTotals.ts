@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto'
 import { FieldValue } from 'firebase-admin/firestore'
+import { getMonth } from '@domain/core/values/dayRange'
 import {
   ORDER_TOTALS_SHARD_COUNT,
   orderTotalsCollection,
   type Order,
   type Sales,
-} from '../../../domain/orders/records'
-import { getMonth } from '../../../domain/values/dayRange'
-import type { Transaction } from '../database/Transaction'
+} from '@domain/orders/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** Replaces the contribution of `previous` to the totals with that of `order`, in the same commit. */
 export function updateOrderTotals(
@@ -32,29 +32,28 @@ function getContribution(order: Order | undefined, day: string): Sales {
 }
 
 function incrementTotals(
-  { firestore, batch, businessId }: Transaction,
+  transaction: Transaction,
   day: string,
   { orderCount, revenue }: Sales,
 ): void {
   if (orderCount === 0 && revenue === 0) return
+  const { firestore, businessId } = transaction
   const month = getMonth(day)
   const id = `${businessId}_${month}_${randomInt(ORDER_TOTALS_SHARD_COUNT)}`
   const increments = {
     orderCount: FieldValue.increment(orderCount),
     revenue: FieldValue.increment(revenue),
   }
-  batch.set(
-    firestore.collection(orderTotalsCollection.name).doc(id),
-    {
-      id,
-      businessId,
-      month,
-      days: { [day]: increments },
-      // Constant, because concurrent commits could move a real time backwards, and the phone
-      // ignores a record whose `updatedAt` is older than that of its cached copy.
-      createdAt: new Date(month),
-      updatedAt: new Date(month),
-    },
-    { merge: true },
-  )
+  const document = firestore.collection(orderTotalsCollection.name).doc(id)
+  const data = {
+    id,
+    businessId,
+    month,
+    days: { [day]: increments },
+    // Constant, because concurrent commits could move a real time backwards, and the phone
+    // ignores a record whose `updatedAt` is older than that of its cached copy.
+    createdAt: new Date(month),
+    updatedAt: new Date(month),
+  }
+  transaction.addWrite((writer) => writer.set(document, data, { merge: true }))
 }

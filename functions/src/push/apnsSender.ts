@@ -1,6 +1,6 @@
 import type { ApnsClient } from 'apns2'
 import { z } from 'zod'
-import { memoize } from '../../../domain/values/memoize'
+import { memoize } from '@domain/core/values/memoize'
 import type { PushSender } from './PushSender'
 
 const credentialsSchema = z.object({

@@ -1,17 +1,17 @@
 import type { Firestore } from 'firebase-admin/firestore'
 import { z } from 'zod'
-import { deviceTokenCollection } from '../../../domain/push/records'
-import { PAGE_SIZE } from '../../../domain/query/query'
-import { parseOrRefuse } from '../../../domain/refusal'
-import { idSchema } from '../../../domain/values/ids'
+import { PAGE_SIZE } from '@domain/core/query/query'
+import { parseOrRefuse } from '@domain/core/refusal'
+import { idSchema } from '@domain/core/values/ids'
+import { deviceTokenCollection } from '@domain/push/records'
 import {
   getClientAddress,
   getRequestBody,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createRateLimiter } from '../limits/rateLimiter'
-import { parseJsonBody } from '../webhooks/webhookSource'
+} from '@functions/core/http/httpHandler'
+import { createRateLimiter } from '@functions/core/limits/rateLimiter'
+import { parseJsonBody } from '@functions/webhooks/webhookSource'
 
 const MAX_REVOCATIONS_PER_MINUTE = 120
 const MAX_REVOCATION_BYTES = 4096

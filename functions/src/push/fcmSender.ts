@@ -1,5 +1,5 @@
 import type { Messaging } from 'firebase-admin/messaging'
-import { ANDROID_CHANNEL_ID } from '../../../domain/push/payload'
+import { ANDROID_CHANNEL_ID } from '@domain/push/payload'
 import type { PushSender } from './PushSender'
 
 /** Sends the data message from which expo-notifications builds a notification on Android. */

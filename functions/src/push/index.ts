@@ -1,7 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/firestore'
 import { onRequest } from 'firebase-functions/https'
-import { deviceTokenCollection } from '../../../domain/push/records'
-import type { ServerArea } from '../area'
+import { deviceTokenCollection } from '@domain/push/records'
+import type { ServerArea } from '@functions/core/area'
 import { createRevocationHandler, removeSupersededTokens } from './deviceTokens'
 import { pushJob } from './pushJob'
 

@@ -1,18 +1,18 @@
 import { z } from 'zod'
-import { businessCollection } from '../../../domain/businesses/records'
-import type { PushMessage } from '../../../domain/push/payload'
-import { getNotificationPrefId, isPushAllowed } from '../../../domain/push/preferences'
+import { businessCollection } from '@domain/core/tenancy/business'
+import type { PushMessage } from '@domain/push/payload'
+import { getNotificationPrefId, isPushAllowed } from '@domain/push/preferences'
 import {
   deviceTokenCollection,
   notificationPrefCollection,
   pushTypeSchema,
   type DeviceToken,
-} from '../../../domain/push/records'
-import { MAX_MEMBERSHIP_COUNT, staffQuery } from '../../../domain/staff/queries'
-import { readPage, readRecord } from '../database/readRecords'
-import { defineJob, JobFailure } from '../jobs/job'
-import { logError } from '../logError'
-import type { ServerAdapters } from '../server'
+} from '@domain/push/records'
+import { MAX_MEMBERSHIP_COUNT, staffQuery } from '@domain/staff/queries'
+import { readPage, readRecord } from '@functions/core/database/readRecords'
+import { defineJob, JobFailure } from '@functions/core/jobs/job'
+import { logError } from '@functions/core/logError'
+import type { ServerAdapters } from '@functions/core/server'
 import { userDeviceTokensQuery } from './queries'
 
 const pushEventSchema = z.object({

@@ -1,5 +1,5 @@
-import { deviceTokenCollection } from '../../../domain/push/records'
-import { defineGlobalQuery } from '../../../domain/query/defineQuery'
+import { defineGlobalQuery } from '@domain/core/query/defineQuery'
+import { deviceTokenCollection } from '@domain/push/records'
 
 export const userDeviceTokensQuery = defineGlobalQuery(deviceTokenCollection, {
   where: { userId: '==' },

@@ -1,5 +1,5 @@
-import type { Member } from '../../../domain/members/records'
-import type { Transaction } from '../database/Transaction'
+import type { Member } from '@domain/members/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 import { membersByPhoneQuery } from './queries'
 
 /** Of the members who share `phone`: `preferredMemberId`, or else the most recently active one. */

@@ -1,11 +1,11 @@
 import { z } from 'zod'
-import type { ConnectionSettings } from '../../../domain/connections/settings'
-import { Refusal } from '../../../domain/refusal'
-import { createPreview } from '../../../domain/values/text'
-import { SECOND_MS } from '../../../domain/values/time'
-import { JobFailure } from '../jobs/job'
-import { createGuardedFetch } from '../network/guardedFetch'
-import type { HostPolicy } from '../network/hostPolicy'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { Refusal } from '@domain/core/refusal'
+import { createPreview } from '@domain/core/values/text'
+import { SECOND_MS } from '@domain/core/values/time'
+import { JobFailure } from '@functions/core/jobs/job'
+import { createGuardedFetch } from '@functions/core/network/guardedFetch'
+import type { HostPolicy } from '@functions/core/network/hostPolicy'
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS
 const DUPLICATE_ID_STATUS = 409

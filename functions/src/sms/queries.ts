@@ -1,6 +1,6 @@
-import { chatMessageCollection } from '../../../domain/chat/records'
-import { memberCollection } from '../../../domain/members/records'
-import { defineQuery } from '../../../domain/query/defineQuery'
+import { chatMessageCollection } from '@domain/chat/records'
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { memberCollection } from '@domain/members/records'
 
 export const membersByPhoneQuery = defineQuery(memberCollection, {
   where: { phone: '==' },

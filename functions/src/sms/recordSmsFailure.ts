@@ -2,8 +2,8 @@ import {
   chatMessageCollection,
   conversationCollection,
   type ChatMessage,
-} from '../../../domain/chat/records'
-import type { Transaction } from '../database/Transaction'
+} from '@domain/chat/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 /** Also flags the thread, because the sender has usually left it by now. */
 export async function recordSmsFailure(

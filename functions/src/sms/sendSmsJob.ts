@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { z } from 'zod'
-import { NO_GATEWAY_REASON, OPTED_OUT_REASON } from '../../../domain/chat/access'
+import { NO_GATEWAY_REASON, OPTED_OUT_REASON } from '@domain/chat/access'
 import {
   chatMessageCollection,
   conversationCollection,
   type ChatMessage,
-} from '../../../domain/chat/records'
-import { readConnectionSettings } from '../connections/connectionSettings'
-import { recordConnectionStatus } from '../connections/recordConnectionStatus'
-import { readPage, readRecord } from '../database/readRecords'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, JobFailure, queueJob, type JobContext } from '../jobs/job'
+} from '@domain/chat/records'
+import { readConnectionSettings } from '@functions/connections/connectionSettings'
+import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
+import { readPage, readRecord } from '@functions/core/database/readRecords'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, JobFailure, queueJob, type JobContext } from '@functions/core/jobs/job'
 import { SmsGateway } from './gateway'
 import { messagesByStatusQuery } from './queries'
 import { recordSmsFailure } from './recordSmsFailure'
@@ -25,7 +25,7 @@ export const sendSmsJob = defineJob({
     const message = await readRecord(server.firestore, businessId, chatMessageCollection, messageId)
     if (message?.status === 'sending') await deliverMessage(message, context)
   },
-  async settle({ messageId, gatewayMessageId }, transaction, failureReason) {
+  async recordOutcome({ messageId, gatewayMessageId }, transaction, failureReason) {
     const message = await transaction.load(chatMessageCollection, messageId)
     // A delivery report may have arrived first.
     if (message?.status !== 'sending' || message.gatewayMessageId !== gatewayMessageId) return

@@ -1,7 +1,7 @@
-import { Refusal } from '../../../domain/refusal'
-import { formatCount } from '../../../domain/values/text'
-import { defineConnectionTest } from '../connections/connectionTest'
-import { deriveId } from '../database/deriveId'
+import { Refusal } from '@domain/core/refusal'
+import { formatCount } from '@domain/core/values/text'
+import { defineConnectionTest } from '@functions/connections/connectionTest'
+import { deriveId } from '@functions/core/database/deriveId'
 import { SmsGateway } from './gateway'
 import { SMS_EVENT_NAMES } from './smsEvents'
 

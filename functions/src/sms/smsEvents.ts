@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { MAX_CHAT_TEXT_LENGTH } from '../../../domain/chat/appendMessage'
-import { createLineSchema, createTextSchema, MAX_NAME_LENGTH } from '../../../domain/values/text'
+import { MAX_CHAT_TEXT_LENGTH } from '@domain/chat/appendMessage'
+import { createLineSchema, createTextSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
 
 const gatewayIdSchema = z.string().min(1).max(200)
 const senderSchema = createLineSchema(MAX_NAME_LENGTH).nullish()

@@ -1,10 +1,10 @@
-import { userCollection } from '../../../domain/accounts/records'
-import type { Role } from '../../../domain/permissions'
-import { Refusal } from '../../../domain/refusal'
-import { MAX_MEMBERSHIP_COUNT } from '../../../domain/staff/queries'
-import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
-import type { Caller } from '../commands/handlers'
-import type { Transaction } from '../database/Transaction'
+import { userCollection } from '@domain/accounts/records'
+import { Refusal } from '@domain/core/refusal'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import type { Role } from '@domain/core/tenancy/permissions'
+import { MAX_MEMBERSHIP_COUNT } from '@domain/staff/queries'
+import type { Caller } from '@functions/core/commands/handlers'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 export async function addMembership(
   transaction: Transaction,

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore'
-import { userCollection } from '../../../domain/accounts/records'
-import type { Transaction } from '../database/Transaction'
-import { queueJob } from '../jobs/job'
+import { userCollection } from '@domain/accounts/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { queueJob } from '@functions/core/jobs/job'
 import { unassignWorkJob } from './unassignWork'
 
 /**
@@ -9,11 +9,13 @@ import { unassignWorkJob } from './unassignWork'
  * must not be able to make their own removal fail.
  */
 export async function removeBusinessFromProfile(
-  { firestore, batch, businessId }: Transaction,
+  transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const profile = await firestore.collection(userCollection.name).doc(userId).get()
-  if (profile.exists) batch.update(profile.ref, { businessIds: FieldValue.arrayRemove(businessId) })
+  const profile = await transaction.firestore.collection(userCollection.name).doc(userId).get()
+  if (!profile.exists) return
+  const businessIds = FieldValue.arrayRemove(transaction.businessId)
+  transaction.addWrite((writer) => writer.update(profile.ref, { businessIds }, { exists: true }))
 }
 
 /** Call it in the transaction that deletes the membership of `userId`. */

@@ -1,20 +1,15 @@
-import { Refusal } from '../../../domain/refusal'
-import {
-  acceptInvite,
-  declineInvite,
-  inviteStaff,
-  renewInvite,
-} from '../../../domain/staff/inviteCommands'
-import { findInviteRefusal, isInviteExpired } from '../../../domain/staff/invites'
-import { inviteCollection, type Invite } from '../../../domain/staff/records'
-import { DAY_MS } from '../../../domain/values/time'
+import { Refusal } from '@domain/core/refusal'
+import { DAY_MS } from '@domain/core/values/time'
+import { acceptInvite, declineInvite, inviteStaff, renewInvite } from '@domain/staff/inviteCommands'
+import { findInviteRefusal, isInviteExpired } from '@domain/staff/invites'
+import { inviteCollection, type Invite } from '@domain/staff/records'
 import {
   handleCommand,
   type CommandHandler,
   type CommandHandlerContext,
-} from '../commands/handlers'
-import type { Transaction } from '../database/Transaction'
-import { consumeQuota, type Quota } from '../limits/quota'
+} from '@functions/core/commands/handlers'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { consumeQuota, type Quota } from '@functions/core/limits/quota'
 import { addMembership } from './addMembership'
 import { queueInviteMail } from './inviteMail'
 import { loadTeam } from './loadTeam'

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { findInviteSender, INVITE_LIFETIME_DAYS } from '../../../domain/staff/invites'
-import { inviteCollection, type Invite } from '../../../domain/staff/records'
-import { readRecord } from '../database/readRecords'
-import type { Transaction } from '../database/Transaction'
-import { defineJob, queueJob } from '../jobs/job'
-import { sendMail } from '../mail/sendMail'
+import { findInviteSender, INVITE_LIFETIME_DAYS } from '@domain/staff/invites'
+import { inviteCollection, type Invite } from '@domain/staff/records'
+import { readRecord } from '@functions/core/database/readRecords'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, queueJob } from '@functions/core/jobs/job'
+import { sendMail } from '@functions/mail/sendMail'
 
 export const inviteMailJob = defineJob({
   kind: 'inviteMail',

@@ -1,7 +1,7 @@
-import type { Team } from '../../../domain/staff/invites'
-import { invitesQuery, MAX_MEMBERSHIP_COUNT, staffQuery } from '../../../domain/staff/queries'
-import type { Invite } from '../../../domain/staff/records'
-import type { Transaction } from '../database/Transaction'
+import type { Team } from '@domain/staff/invites'
+import { invitesQuery, MAX_MEMBERSHIP_COUNT, staffQuery } from '@domain/staff/queries'
+import type { Invite } from '@domain/staff/records'
+import type { Transaction } from '@functions/core/database/Transaction'
 
 export function loadInvites(transaction: Transaction): Promise<Invite[]> {
   const { businessId } = transaction

@@ -1,7 +1,7 @@
-import { attachmentCollection } from '../../../domain/attachments/records'
-import { eventCollection } from '../../../domain/events/records'
-import { defineQuery } from '../../../domain/query/defineQuery'
-import { taskCollection } from '../../../domain/tasks/records'
+import { attachmentCollection } from '@domain/attachments/records'
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { eventCollection } from '@domain/events/records'
+import { taskCollection } from '@domain/tasks/records'
 
 export const assignedTasksQuery = defineQuery(taskCollection, {
   where: { assigneeId: '==' },

@@ -1,10 +1,10 @@
 import type { z } from 'zod'
-import type { StorefrontKind } from '../../../domain/orders/records'
-import { parseOrRefuse, Refusal } from '../../../domain/refusal'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import { verifySignature } from '../security/signature'
-import type { WebhookResult, WebhookSource } from '../webhooks/webhookSource'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
+import type { StorefrontKind } from '@domain/orders/records'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { verifySignature } from '@functions/core/security/signature'
+import type { WebhookResult, WebhookSource } from '@functions/webhooks/webhookSource'
 import { parsePlatformJson } from './platformFields'
 
 /** A Shopify order repeats each line in its fulfilments and refunds, at about 2 KB a copy. */

@@ -1,4 +1,5 @@
-import type { ServerArea } from '../area'
+import type { ServerArea } from '@functions/core/area'
+import { customerAccountCollection } from './ingestMember'
 import { shopifySource } from './shopify/shopifySource'
 import { cartHandler } from './tilldesk/cartHandler'
 import { memberHandler } from './tilldesk/memberHandler'
@@ -6,6 +7,7 @@ import { orderHandler } from './tilldesk/orderHandler'
 import { wooCommerceSource } from './woocommerce/wooCommerceSource'
 
 export const storefrontsArea: ServerArea = {
+  collections: [customerAccountCollection],
   webhookSources: [shopifySource, wooCommerceSource],
   storefrontEventHandlers: [orderHandler, cartHandler, memberHandler],
 }

@@ -1,18 +1,22 @@
 import { z } from 'zod'
-import { businessCollection } from '../../../domain/businesses/records'
-import type { Customer } from '../../../domain/members/customer'
-import { memberCollection, type Member } from '../../../domain/members/records'
-import type { StorefrontKind } from '../../../domain/orders/records'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { parsePhone } from '../../../domain/values/phone'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
-import { claimMemberEmail, findMemberByEmail, releaseMemberEmail } from '../members/memberEmails'
-import { resolveMember } from '../members/resolveMember'
-import type { WebhookResult } from '../webhooks/webhookSource'
-import { normalizeLabel } from './eventFields'
-import { createEventVersion } from './eventVersion'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { parsePhone } from '@domain/core/values/phone'
+import type { Customer } from '@domain/members/customer'
+import { memberCollection, type Member } from '@domain/members/records'
+import type { StorefrontKind } from '@domain/orders/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
+import {
+  claimMemberEmail,
+  findMemberByEmail,
+  releaseMemberEmail,
+} from '@functions/members/memberEmails'
+import { resolveMember } from '@functions/members/resolveMember'
+import { normalizeLabel } from '@functions/webhooks/eventFields'
+import { createEventVersion } from '@functions/webhooks/eventVersion'
+import type { WebhookResult } from '@functions/webhooks/webhookSource'
 
 /** One version of a storefront's customer account. */
 export interface MemberEvent {
@@ -23,7 +27,7 @@ export interface MemberEvent {
 }
 
 /** Links a customer account to its member, and holds the profile that the storefront last sent. */
-const customerAccountCollection = defineCollection({
+export const customerAccountCollection = defineCollection({
   name: 'customerAccounts',
   noun: 'customer',
   isPrivate: true,

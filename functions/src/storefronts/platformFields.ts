@@ -1,10 +1,10 @@
 import { parse as parseLosslessJson } from 'lossless-json'
 import { z } from 'zod'
-import type { Customer } from '../../../domain/members/customer'
-import { emailSchema } from '../../../domain/values/email'
-import { getCurrencyExponent } from '../../../domain/values/money'
-import { parseJsonBody } from '../webhooks/webhookSource'
-import { MAX_QUANTITY, normalizeLabel } from './eventFields'
+import { emailSchema } from '@domain/core/values/email'
+import { getCurrencyExponent } from '@domain/core/values/money'
+import type { Customer } from '@domain/members/customer'
+import { MAX_QUANTITY, normalizeLabel } from '@functions/webhooks/eventFields'
+import { parseJsonBody } from '@functions/webhooks/webhookSource'
 
 /** Keeps each JSON number as its text, because ids exceed 2^53 and amounts must stay exact. */
 export function parsePlatformJson(body: Buffer): unknown {

@@ -1,6 +1,6 @@
-import { createTask, updateTask } from '../../../domain/tasks/commands'
-import type { ServerArea } from '../area'
-import { handleCommand } from '../commands/handlers'
+import { createTask, updateTask } from '@domain/tasks/commands'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
 import { notifyNewAssignee } from './notifyNewAssignee'
 
 export const tasksArea: ServerArea = {

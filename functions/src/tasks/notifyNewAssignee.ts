@@ -1,7 +1,7 @@
-import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
-import { taskCollection } from '../../../domain/tasks/records'
-import type { CommandHandlerContext } from '../commands/handlers'
-import { queuePush } from '../push/queuePush'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import { taskCollection } from '@domain/tasks/records'
+import type { CommandHandlerContext } from '@functions/core/commands/handlers'
+import { queuePush } from '@functions/push/queuePush'
 
 /** Queues the `taskAssigned` push if the command gave the task to someone other than the caller. */
 export function notifyNewAssignee(

@@ -1,13 +1,9 @@
-import { formatTicketCustomer } from '../../../domain/tickets/labels'
-import {
-  ticketCollection,
-  ticketMessageCollection,
-  type Ticket,
-} from '../../../domain/tickets/records'
-import { createPreview } from '../../../domain/values/text'
-import type { Transaction } from '../database/Transaction'
-import { resolveMember } from '../members/resolveMember'
-import { queuePush } from '../push/queuePush'
+import { createPreview } from '@domain/core/values/text'
+import { formatTicketCustomer } from '@domain/tickets/labels'
+import { ticketCollection, ticketMessageCollection, type Ticket } from '@domain/tickets/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { resolveMember } from '@functions/members/resolveMember'
+import { queuePush } from '@functions/push/queuePush'
 import { openTicket, type InboundTicketMessage } from './openTicket'
 import { saveTicketActivity } from './saveTicketActivity'
 

@@ -1,20 +1,20 @@
 import { z } from 'zod'
-import { customerSchema } from '../../../domain/members/customer'
-import { businessRecordSchema, defineCollection } from '../../../domain/records/collection'
-import { ticketCollection } from '../../../domain/tickets/records'
+import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 import {
   createTextSchema,
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
   truncateText,
-} from '../../../domain/values/text'
-import { deriveId } from '../database/deriveId'
-import { normalizeLabel, sourceIdSchema } from '../storefronts/eventFields'
-import { defineStorefrontEventHandler } from '../webhooks/storefrontSource'
+} from '@domain/core/values/text'
+import { customerSchema } from '@domain/members/customer'
+import { ticketCollection } from '@domain/tickets/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import { normalizeLabel, sourceIdSchema } from '@functions/webhooks/eventFields'
+import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
 import { openTicket } from './openTicket'
 
 /** It outlives the ticket, so that a redelivered event does not bring a deleted one back. */
-const contactFormReceiptCollection = defineCollection({
+export const contactFormReceiptCollection = defineCollection({
   name: 'contactFormReceipts',
   noun: 'ticket',
   isPrivate: true,

@@ -1,11 +1,11 @@
-import { deleteTicket } from '../../../domain/tickets/commands'
-import { ticketMessagesQuery } from '../../../domain/tickets/queries'
-import { ticketCollection, type Ticket } from '../../../domain/tickets/records'
-import { defineMessageDeletionJob } from '../attachments/deleteMessages'
-import { handleCommand } from '../commands/handlers'
-import type { Transaction } from '../database/Transaction'
-import { queueJob } from '../jobs/job'
-import { deleteActivity } from '../members/activities'
+import { deleteTicket } from '@domain/tickets/commands'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
+import { ticketCollection, type Ticket } from '@domain/tickets/records'
+import { defineMessageDeletionJob } from '@functions/attachments/deleteMessages'
+import { handleCommand } from '@functions/core/commands/handlers'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { queueJob } from '@functions/core/jobs/job'
+import { deleteActivity } from '@functions/members/activities'
 
 export const deleteTicketMessagesJob = defineMessageDeletionJob(
   'deleteTicketMessages',

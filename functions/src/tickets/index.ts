@@ -1,16 +1,17 @@
-import { createTicket, updateTicket } from '../../../domain/tickets/commands'
-import { addTicketNote, replyToTicket } from '../../../domain/tickets/messageCommands'
-import { ticketCollection, ticketMessageCollection } from '../../../domain/tickets/records'
-import type { ServerArea } from '../area'
-import { claimAttachments } from '../attachments/claimAttachments'
-import { handleCommand } from '../commands/handlers'
-import { queueMessageDelivery } from '../mail/queueMessageDelivery'
-import { contactFormHandler } from './contactFormHandler'
+import { createTicket, updateTicket } from '@domain/tickets/commands'
+import { addTicketNote, replyToTicket } from '@domain/tickets/messageCommands'
+import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
+import { claimAttachments } from '@functions/attachments/claimAttachments'
+import type { ServerArea } from '@functions/core/area'
+import { handleCommand } from '@functions/core/commands/handlers'
+import { queueMessageDelivery } from '@functions/mail/queueMessageDelivery'
+import { contactFormHandler, contactFormReceiptCollection } from './contactFormHandler'
 import { deleteTicketHandler, deleteTicketMessagesJob } from './deleteTicketHandler'
 import { registerTicket } from './registerTicket'
 import { saveTicketActivity } from './saveTicketActivity'
 
 export const ticketsArea: ServerArea = {
+  collections: [contactFormReceiptCollection],
   commandHandlers: [
     handleCommand(createTicket, async ({ ticketId }, { transaction, caller }) => {
       await registerTicket(transaction, ticketId, caller.userId)

@@ -1,16 +1,13 @@
 import type { z } from 'zod'
-import type { mailMessageSchema } from '../../../domain/mail/records'
-import type { Customer } from '../../../domain/members/customer'
-import type { RecordFields } from '../../../domain/records/collection'
-import {
-  createTicketRecord,
-  type NewTicketFields,
-} from '../../../domain/tickets/createTicketRecord'
-import { ticketMessageCollection, type Ticket } from '../../../domain/tickets/records'
-import { createPreview } from '../../../domain/values/text'
-import { deriveId } from '../database/deriveId'
-import type { Transaction } from '../database/Transaction'
-import { resolveMember } from '../members/resolveMember'
+import type { RecordFields } from '@domain/core/records/collection'
+import { createPreview } from '@domain/core/values/text'
+import type { mailMessageSchema } from '@domain/mail/records'
+import type { Customer } from '@domain/members/customer'
+import { createTicketRecord, type NewTicketFields } from '@domain/tickets/createTicketRecord'
+import { ticketMessageCollection, type Ticket } from '@domain/tickets/records'
+import { deriveId } from '@functions/core/database/deriveId'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { resolveMember } from '@functions/members/resolveMember'
 import { registerTicket } from './registerTicket'
 
 /** A mail or contact form that the caller has found to be new. */

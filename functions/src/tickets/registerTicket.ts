@@ -1,8 +1,8 @@
-import { formatTicketCustomer } from '../../../domain/tickets/labels'
-import { ticketCollection, type Ticket } from '../../../domain/tickets/records'
-import { allocateNumber } from '../database/allocateNumber'
-import type { Transaction } from '../database/Transaction'
-import { queuePush } from '../push/queuePush'
+import { formatTicketCustomer } from '@domain/tickets/labels'
+import { ticketCollection, type Ticket } from '@domain/tickets/records'
+import { allocateNumber } from '@functions/core/database/allocateNumber'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { queuePush } from '@functions/push/queuePush'
 import { saveTicketActivity } from './saveTicketActivity'
 
 /**

@@ -1,7 +1,7 @@
-import { formatTicketTitle } from '../../../domain/tickets/labels'
-import type { Ticket } from '../../../domain/tickets/records'
-import type { Transaction } from '../database/Transaction'
-import { saveActivity } from '../members/activities'
+import { formatTicketTitle } from '@domain/tickets/labels'
+import type { Ticket } from '@domain/tickets/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { saveActivity } from '@functions/members/activities'
 
 export function saveTicketActivity(transaction: Transaction, ticket: Ticket): Promise<void> {
   return saveActivity(transaction, {

@@ -1,16 +1,16 @@
-import { Refusal } from '../../../domain/refusal'
-import { newIdSchema } from '../../../domain/values/ids'
-import { readConnectionSettings } from '../connections/connectionSettings'
-import { recordConnectionStatus } from '../connections/recordConnectionStatus'
+import { Refusal } from '@domain/core/refusal'
+import { newIdSchema } from '@domain/core/values/ids'
+import { readConnectionSettings } from '@functions/connections/connectionSettings'
+import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
 import {
   getClientAddress,
   getRequestBody,
   HttpError,
   withErrorResponses,
   type HttpHandler,
-} from '../http/httpHandler'
-import { createClientRateLimiter } from '../limits/rateLimiter'
-import type { ServerAdapters } from '../server'
+} from '@functions/core/http/httpHandler'
+import { createClientRateLimiter } from '@functions/core/limits/rateLimiter'
+import type { ServerAdapters } from '@functions/core/server'
 import { isTestRequest } from './testRequest'
 import type { WebhookRequest, WebhookSource } from './webhookSource'
 

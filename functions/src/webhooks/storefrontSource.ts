@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { parseOrRefuse, Refusal } from '../../../domain/refusal'
-import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
-import { verifySignature } from '../security/signature'
+import { parseOrRefuse, Refusal } from '@domain/core/refusal'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { verifySignature } from '@functions/core/security/signature'
 import {
   MAX_JSON_WEBHOOK_BYTES,
   parseJsonBody,
@@ -44,5 +44,11 @@ export function createStorefrontSource(handlers: StorefrontEventHandler[]): Webh
         handler.ingest(event, transaction),
       )
     },
+  }
+}
+
+declare module '@functions/core/area' {
+  interface ServerArea {
+    storefrontEventHandlers?: StorefrontEventHandler[]
   }
 }

@@ -1,7 +1,7 @@
-import type { ConnectionKind } from '../../../domain/connections/records'
-import type { ConnectionSettings } from '../../../domain/connections/settings'
-import { Refusal } from '../../../domain/refusal'
-import type { ServerAdapters } from '../server'
+import type { ConnectionSettings } from '@domain/connections/settings'
+import { Refusal } from '@domain/core/refusal'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import type { ServerAdapters } from '@functions/core/server'
 
 export const MAX_JSON_WEBHOOK_BYTES = 1024 * 1024
 
@@ -38,5 +38,11 @@ export function parseJsonBody(
     return parse(new TextDecoder().decode(body))
   } catch {
     throw new Refusal('invalid-argument', 'The body is not valid JSON')
+  }
+}
+
+declare module '@functions/core/area' {
+  interface ServerArea {
+    webhookSources?: WebhookSource[]
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
-import { sizes, spacing } from '../../theme'
+import { sizes, spacing } from '@/theme'
 import { Icon, type IconName } from '../Icon'
 import { IconButton } from '../IconButton'
 import { inputStyles } from '../Input'

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
-import { sizes } from '../../theme'
+import { sizes } from '@/theme'
 import { Input, type InputProps } from '../Input'
 import { Field, type FormFieldProps } from './Field'
 

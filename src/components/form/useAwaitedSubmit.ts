@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
-import { getErrorMessage } from '../../services/notices'
+import { getErrorMessage } from '@/services/notices'
 
 export interface AwaitedSubmit {
   /** Does nothing while an earlier call is pending, so a button and the return key can share it. */

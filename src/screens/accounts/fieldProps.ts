@@ -1,5 +1,5 @@
-import { MIN_PASSWORD_LENGTH } from '../../../domain/accounts/fields'
-import { INPUT_PRESETS } from '../../components/form/TextField'
+import { INPUT_PRESETS } from '@/components/form/TextField'
+import { MIN_PASSWORD_LENGTH } from './fields'
 
 export const EMAIL_FIELD_PROPS = {
   ...INPUT_PRESETS.email,

@@ -1,4 +1,4 @@
-import type { AppArea, ScreenMap } from '../../navigation/area'
+import type { AppArea, ScreenMap } from '@/navigation/area'
 import { AccountDeletionScreen } from './AccountDeletionScreen'
 import { PasswordChangeScreen } from './PasswordChangeScreen'
 import { PasswordResetScreen } from './PasswordResetScreen'

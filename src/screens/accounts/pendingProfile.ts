@@ -1,11 +1,11 @@
 import { useEffect } from 'react'
 import { z } from 'zod'
-import { userCollection, type UserProfile } from '../../../domain/accounts/records'
-import { useDependencies } from '../../dependencies'
-import { showError } from '../../services/notices'
-import { useSignedInUser } from '../../store/hooks/useSession'
-import { ACCOUNT_SCOPE } from '../../store/records/cachedCollection'
-import { parseStoredJson, StorageFullError, type KeyValueStorage } from '../../store/UserStorage'
+import { userCollection, type UserProfile } from '@domain/accounts/records'
+import { useDependencies } from '@/dependencies'
+import { showError } from '@/services/notices'
+import { useSignedInUser } from '@/store/hooks/useSession'
+import { ACCOUNT_SCOPE } from '@/store/records/cachedCollection'
+import { parseStoredJson, StorageFullError, type KeyValueStorage } from '@/store/UserStorage'
 
 const PENDING_PROFILE_KEY = 'tilldesk/pendingProfile'
 

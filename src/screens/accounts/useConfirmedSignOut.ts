@@ -1,6 +1,6 @@
-import { formatCount } from '../../../domain/values/text'
-import { confirmAction } from '../../services/notices'
-import { useSignedInUser } from '../../store/hooks/useSession'
+import { formatCount } from '@domain/core/values/text'
+import { confirmAction } from '@/services/notices'
+import { useSignedInUser } from '@/store/hooks/useSession'
 
 /** Returns a function that signs out, and asks first if that would erase anything. */
 export function useConfirmedSignOut(): () => Promise<void> {

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
-import { useDependencies } from '../../dependencies'
-import { refreshVerification } from '../../services/accounts'
-import { useIsOnline } from '../../store/hooks/useSession'
+import { useDependencies } from '@/dependencies'
+import { refreshVerification } from '@/services/accounts'
+import { useIsOnline } from '@/store/hooks/useSession'
 
 export interface EmailVerification {
   /** Whether the server will see a verified address. It can lag behind `account.isEmailVerified`. */

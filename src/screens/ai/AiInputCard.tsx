@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import type { AiRun } from '../../../domain/ai/records'
-import { formatDateTime } from '../../../domain/values/timeFormat'
-import { IconTile } from '../../components/IconTile'
-import { ListGroup } from '../../components/ListGroup'
-import { ListItem } from '../../components/ListItem'
-import { openRecord, openSection, RECORD_KINDS } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
+import type { AiRun } from '@domain/ai/records'
+import { formatDateTime } from '@domain/core/values/timeFormat'
+import { IconTile } from '@/components/IconTile'
+import { ListGroup } from '@/components/ListGroup'
+import { ListItem } from '@/components/ListItem'
+import { openRecord, openSection, RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 const DASHBOARD_KIND = { label: 'Dashboard', icon: 'stats-chart', tone: 'green' } as const
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { deleteAiRun } from '../../../domain/ai/commands'
-import { aiRunCollection } from '../../../domain/ai/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Button } from '../../components/Button'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import type { ScreenProps } from '../../navigation/routes'
-import { confirmAction } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useSession } from '../../store/hooks/useSession'
+import { deleteAiRun } from '@domain/ai/commands'
+import { aiRunCollection } from '@domain/ai/records'
+import { Button } from '@/components/Button'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import type { ScreenProps } from '@/navigation/routes'
+import { confirmAction } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useSession } from '@/store/hooks/useSession'
 import { getOutputDraftKey } from './AiOutputEditor'
 import { AiToolContent } from './AiToolContent'
 import { TOOL_DETAILS } from './toolDetails'
@@ -19,7 +19,7 @@ export function AiRunScreen({ route, navigation }: ScreenProps<'AiRun'>): ReactE
   const { drafts } = useSession()
   const queueCommand = useQueueCommand()
   const { record: run, status } = useRecord(aiRunCollection, route.params.id)
-  if (!run) return <AbsentRecordScreen title="AI result" status={status} />
+  if (!run) return <RecordUnavailableScreen title="AI result" status={status} />
   const { id, businessId } = run
 
   async function confirmDelete(): Promise<void> {

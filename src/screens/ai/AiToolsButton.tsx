@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { listToolsForRecord } from '../../../domain/ai/tools'
-import type { RecordLink } from '../../../domain/records/recordLink'
-import { ActionSheet } from '../../components/ActionSheet'
-import { IconButton } from '../../components/IconButton'
-import { useDisclosure } from '../../components/useDisclosure'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { listToolsForRecord } from '@domain/ai/tools'
+import type { RecordLink } from '@domain/core/records/recordLink'
+import { ActionSheet } from '@/components/ActionSheet'
+import { IconButton } from '@/components/IconButton'
+import { useDisclosure } from '@/components/useDisclosure'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { TOOL_DETAILS } from './toolDetails'
 
 interface AiToolsButtonProps {

@@ -1,6 +1,6 @@
-import type { AiTool } from '../../../domain/ai/records'
-import type { IconName } from '../../components/Icon'
-import type { Tone } from '../../theme'
+import type { AiTool } from '@domain/ai/records'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/theme'
 
 interface ToolDetails {
   label: string

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react'
-import { runAiTool } from '../../../domain/ai/commands'
-import type { AiRun } from '../../../domain/ai/records'
-import type { AiRequest } from '../../../domain/ai/tools'
-import { getErrorMessage } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useSession } from '../../store/hooks/useSession'
+import { runAiTool } from '@domain/ai/commands'
+import type { AiRun } from '@domain/ai/records'
+import type { AiRequest } from '@domain/ai/tools'
+import { getErrorMessage } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 
 interface AiToolState {
   /** The last successful run. A later failure leaves it in place. */

@@ -1,6 +1,6 @@
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
 
 /** What to show while the open business has no AI connection, and undefined once it has one. */
 export function useMissingConnection(): EmptyStateProps | undefined {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Keyboard } from 'react-native'
-import { Chip } from '../../components/Chip'
-import { useDisclosure } from '../../components/useDisclosure'
+import { Chip } from '@/components/Chip'
+import { useDisclosure } from '@/components/useDisclosure'
 import { AttachmentPickerSheet } from './AttachmentPickerSheet'
 import type { AttachFilesOptions } from './useAttachFiles'
 

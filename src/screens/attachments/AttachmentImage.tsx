@@ -1,7 +1,7 @@
 import { Image, type ImageProps, type ImageSource } from 'expo-image'
 import { useEffect, useState, type ReactElement } from 'react'
-import { getLocalFile } from '../../services/attachments/localFiles'
-import { useIsOnline, useSession } from '../../store/hooks/useSession'
+import { getLocalFile } from '@/services/attachments/localFiles'
+import { useIsOnline, useSession } from '@/store/hooks/useSession'
 import type { ResolvedAttachment } from './useAttachment'
 import { useAttachmentUrl } from './useAttachmentUrl'
 

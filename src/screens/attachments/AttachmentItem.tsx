@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { LocalAttachment } from '../../../domain/attachments/records'
-import { IconButton } from '../../components/IconButton'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { colors, radii, sizes, spacing } from '../../theme'
+import type { LocalAttachment } from '@domain/attachments/records'
+import { IconButton } from '@/components/IconButton'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { colors, radii, sizes, spacing } from '@/theme'
 import { AttachmentButton } from './AttachmentButton'
-import { useAttachment, type AttachmentAbsence } from './useAttachment'
+import { useAttachment, type AttachmentUnavailableStatus } from './useAttachment'
 
-const ABSENCE_TEXTS: Record<AttachmentAbsence, string> = {
+const ABSENCE_TEXTS: Record<AttachmentUnavailableStatus, string> = {
   loading: 'Loading attachment…',
   offline: 'Attachment not available offline',
   missing: 'Attachment no longer available',

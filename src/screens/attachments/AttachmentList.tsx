@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import type { LocalAttachment } from '../../../domain/attachments/records'
-import { Stack } from '../../components/Stack'
+import type { LocalAttachment } from '@domain/attachments/records'
+import { Stack } from '@/components/Stack'
 import { AttachmentItem } from './AttachmentItem'
 
 interface AttachmentListProps {

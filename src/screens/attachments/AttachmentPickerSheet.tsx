@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { ActionSheet } from '../../components/ActionSheet'
-import type { SheetProps } from '../../components/Sheet'
+import { ActionSheet } from '@/components/ActionSheet'
+import type { SheetProps } from '@/components/Sheet'
 import { useAttachFiles, type AttachFilesOptions } from './useAttachFiles'
 
 type AttachmentPickerSheetProps = AttachFilesOptions & Pick<SheetProps, 'isOpen' | 'onClose'>

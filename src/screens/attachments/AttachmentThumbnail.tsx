@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { isImageMime } from '../../../domain/attachments/fileMetadata'
-import { Icon } from '../../components/Icon'
-import { colors, sizes } from '../../theme'
+import { isImageMime } from '@domain/attachments/fileMetadata'
+import { Icon } from '@/components/Icon'
+import { colors, sizes } from '@/theme'
 import { AttachmentImage } from './AttachmentImage'
 import type { ResolvedAttachment } from './useAttachment'
 

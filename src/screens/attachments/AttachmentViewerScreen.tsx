@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { formatFileSize } from '../../../domain/attachments/fileMetadata'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EmptyState } from '../../components/EmptyState'
-import { IconButton } from '../../components/IconButton'
-import { Screen } from '../../components/Screen'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useIsOnline } from '../../store/hooks/useSession'
-import { colors } from '../../theme'
+import { formatFileSize } from '@domain/attachments/fileMetadata'
+import { EmptyState } from '@/components/EmptyState'
+import { IconButton } from '@/components/IconButton'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useIsOnline } from '@/store/hooks/useSession'
+import { colors } from '@/theme'
 import { AttachmentImage } from './AttachmentImage'
 import { useAttachment, type ResolvedAttachment } from './useAttachment'
 import { useShareAttachment } from './useShareAttachment'
@@ -16,7 +16,8 @@ import { ZoomableView } from './ZoomableView'
 
 export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'>): ReactElement {
   const result = useAttachment(route.params.id, route.params.localAttachment)
-  if (typeof result === 'string') return <AbsentRecordScreen title="Attachment" status={result} />
+  if (typeof result === 'string')
+    return <RecordUnavailableScreen title="Attachment" status={result} />
   return <ImageViewer {...result} />
 }
 

@@ -1,5 +1,5 @@
-import type { LocalAttachment } from '../../../domain/attachments/records'
-import type { AppArea } from '../../navigation/area'
+import type { LocalAttachment } from '@domain/attachments/records'
+import type { AppArea } from '@/navigation/area'
 import { AttachmentViewerScreen } from './AttachmentViewerScreen'
 
 export type AttachmentsRoutes = {

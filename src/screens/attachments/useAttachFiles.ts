@@ -1,12 +1,12 @@
 import { Alert, Linking } from 'react-native'
-import { ATTACHMENT_COUNT_MESSAGE, MAX_ATTACHMENT_COUNT } from '../../../domain/attachments/limits'
-import type { LocalAttachment } from '../../../domain/attachments/records'
-import { Refusal } from '../../../domain/refusal'
-import { storeLocalFile, type PickedFile } from '../../services/attachments/localFiles'
-import { pickFiles, type FileSource } from '../../services/attachments/pickFiles'
-import { shrinkPhoto } from '../../services/attachments/shrinkPhoto'
-import { showError, showWarning } from '../../services/notices'
-import { useSession } from '../../store/hooks/useSession'
+import { ATTACHMENT_COUNT_MESSAGE, MAX_ATTACHMENT_COUNT } from '@domain/attachments/limits'
+import type { LocalAttachment } from '@domain/attachments/records'
+import { Refusal } from '@domain/core/refusal'
+import { storeLocalFile, type PickedFile } from '@/services/attachments/localFiles'
+import { pickFiles, type FileSource } from '@/services/attachments/pickFiles'
+import { shrinkPhoto } from '@/services/attachments/shrinkPhoto'
+import { showError, showWarning } from '@/services/notices'
+import { useSession } from '@/store/hooks/useSession'
 
 export interface AttachFilesOptions {
   /** How many attachments the message already has. */

@@ -4,9 +4,9 @@ import {
   attachmentCollection,
   type AttachmentMetadata,
   type LocalAttachment,
-} from '../../../domain/attachments/records'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useIsOnline, useSession } from '../../store/hooks/useSession'
+} from '@domain/attachments/records'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useIsOnline, useSession } from '@/store/hooks/useSession'
 
 export interface ResolvedAttachment {
   attachment: AttachmentMetadata
@@ -14,13 +14,13 @@ export interface ResolvedAttachment {
   isLocal: boolean
 }
 
-export type AttachmentAbsence = 'loading' | 'offline' | 'missing'
+export type AttachmentUnavailableStatus = 'loading' | 'offline' | 'missing'
 
 /** Finds an attachment in the cache, the outbox or on the server, where it never changes. */
 export function useAttachment(
   id: string,
   draftAttachment?: LocalAttachment,
-): ResolvedAttachment | AttachmentAbsence {
+): ResolvedAttachment | AttachmentUnavailableStatus {
   const session = useSession()
   const isOnline = useIsOnline()
   const businessId = useBusiness().id

@@ -1,7 +1,7 @@
-import { downloadFile } from '../../services/attachments/downloadFile'
-import { getLocalFile } from '../../services/attachments/localFiles'
-import { openShareSheet } from '../../services/shareFile'
-import { useSession } from '../../store/hooks/useSession'
+import { downloadFile } from '@/services/attachments/downloadFile'
+import { getLocalFile } from '@/services/attachments/localFiles'
+import { openShareSheet } from '@/services/shareFile'
+import { useSession } from '@/store/hooks/useSession'
 import type { ResolvedAttachment } from './useAttachment'
 import { useAttachmentUrl } from './useAttachmentUrl'
 

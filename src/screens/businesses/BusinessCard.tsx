@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
-import { Avatar } from '../../components/Avatar'
-import { TouchableCard } from '../../components/Card'
-import { CountBadge } from '../../components/CountBadge'
-import { Icon } from '../../components/Icon'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import type { BusinessAccess } from '../../store/hooks/useBusiness'
-import { useUnreadCounts } from '../chat/useUnreadCounts'
-import { ROLE_BADGES } from '../staff/roleBadges'
+import { Avatar } from '@/components/Avatar'
+import { TouchableCard } from '@/components/Card'
+import { CountBadge } from '@/components/CountBadge'
+import { Icon } from '@/components/Icon'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useUnreadCounts } from '@/screens/chat/useUnreadCounts'
+import { ROLE_BADGES } from '@/screens/staff/roleBadges'
+import type { BusinessAccess } from '@/store/hooks/useBusiness'
 
 interface BusinessCardProps {
   access: BusinessAccess

@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react'
 import { FormProvider } from 'react-hook-form'
-import { updateBusiness } from '../../../domain/businesses/commands'
-import { businessDetailsSchema } from '../../../domain/businesses/fields'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { EditorScreen } from '../../components/EditorScreen'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { updateBusiness } from '@domain/businesses/commands'
+import { businessDetailsSchema } from '@domain/businesses/fields'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { dealCollection } from '@domain/deals/records'
+import { invoiceCollection } from '@domain/invoices/records'
+import { EditorScreen } from '@/components/EditorScreen'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import type { ScreenProps } from '@/navigation/routes'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
 import { BusinessDetailsFields } from './BusinessDetailsFields'
 
 export function BusinessEditorScreen({ navigation }: ScreenProps<'BusinessEditor'>): ReactElement {
   const business = useBusiness()
   const { name, currency, timeZone, country } = business
+  const deals = useCollectionView(business.id, dealCollection).list()
+  const invoices = useCollectionView(business.id, invoiceCollection).list()
+  // A queued deal or invoice locks the currency as soon as it reaches the server.
+  const isCurrencyLocked = business.isCurrencyLocked || deals.length + invoices.length > 0
   const draft = useDraftForm('business/details', businessDetailsSchema, {
     name,
     currency,
@@ -22,7 +29,7 @@ export function BusinessEditorScreen({ navigation }: ScreenProps<'BusinessEditor
   const saveDetails = draft.form.handleSubmit(async (details) => {
     const changes = pickChanges(draft.initialValues, details)
     // A draft from before the lock can hold a currency that the form no longer shows.
-    if (business.isCurrencyLocked) delete changes.currency
+    if (isCurrencyLocked) delete changes.currency
     await draft.submitCommand(updateBusiness, { changes })
     navigation.goBack()
   })
@@ -30,7 +37,7 @@ export function BusinessEditorScreen({ navigation }: ScreenProps<'BusinessEditor
   return (
     <EditorScreen title="Business details" draft={draft} onSubmit={saveDetails}>
       <FormProvider {...draft.form}>
-        <BusinessDetailsFields business={business} />
+        <BusinessDetailsFields business={{ ...business, isCurrencyLocked }} />
       </FormProvider>
     </EditorScreen>
   )

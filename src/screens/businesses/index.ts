@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { BusinessDeletionScreen } from './BusinessDeletionScreen'
 import { BusinessEditorScreen } from './BusinessEditorScreen'
 import { BusinessPickerScreen } from './BusinessPickerScreen'

@@ -1,7 +1,7 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json'
 import { data as currencies } from 'currency-codes'
-import { formatTimeZone } from '../../../domain/values/timeFormat'
-import type { Option } from '../../components/options'
+import { formatTimeZone } from '@domain/core/values/timeFormat'
+import type { Option } from '@/components/options'
 
 /** ISO 4217 codes of funds, metals and units of account, in which no shop sells. */
 const NON_TENDER_CODE = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|CG|OF|PF)..)$/

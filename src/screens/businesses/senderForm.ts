@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { SenderAddresses } from '../../../domain/businesses/fields'
-import { emailSchema } from '../../../domain/values/email'
+import type { SenderAddresses } from '@domain/businesses/fields'
+import { emailSchema } from '@domain/core/values/email'
 
 export const senderFormSchema = z.object({
   senders: z

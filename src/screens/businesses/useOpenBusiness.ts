@@ -1,7 +1,7 @@
 import { useContext } from 'react'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { BusinessContext } from '../../store/hooks/useBusiness'
-import { useSession } from '../../store/hooks/useSession'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { BusinessContext } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 
 interface OpenBusiness {
   openBusinessId: string | undefined

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react'
-import { cartCollection } from '../../../domain/carts/records'
-import { sumLines } from '../../../domain/values/lines'
-import { formatMoney } from '../../../domain/values/money'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { DetailRow } from '../../components/DetailRow'
-import { Divider } from '../../components/Divider'
-import { LineItems } from '../../components/LineItems'
-import { ListGroup } from '../../components/ListGroup'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import type { ScreenProps } from '../../navigation/routes'
-import { copyText } from '../../services/clipboard'
-import { useRecord } from '../../store/hooks/useRecord'
-import { CustomerItem } from '../members/CustomerItem'
+import { cartCollection } from '@domain/carts/records'
+import { sumLines } from '@domain/core/values/lines'
+import { formatMoney } from '@domain/core/values/money'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { DetailRow } from '@/components/DetailRow'
+import { Divider } from '@/components/Divider'
+import { LineItems } from '@/components/LineItems'
+import { ListGroup } from '@/components/ListGroup'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import type { ScreenProps } from '@/navigation/routes'
+import { CustomerItem } from '@/screens/members/CustomerItem'
+import { copyText } from '@/services/clipboard'
+import { useRecord } from '@/store/hooks/useRecord'
 import { CartSummary } from './CartSummary'
 import { RecoveryMailCard } from './RecoveryMailCard'
 
 export function CartDetailScreen({ route, navigation }: ScreenProps<'CartDetail'>): ReactElement {
   const { id } = route.params
   const { record: cart, status } = useRecord(cartCollection, id)
-  if (!cart) return <AbsentRecordScreen title="Abandoned cart" status={status} />
+  if (!cart) return <RecordUnavailableScreen title="Abandoned cart" status={status} />
 
   const { currency, recoveryUrl, recoveryMail } = cart
   const adjustment = cart.value - sumLines(cart.lines)

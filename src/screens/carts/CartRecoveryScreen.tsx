@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react'
-import { recoveryMailFieldsSchema, sendCartRecovery } from '../../../domain/carts/commands'
-import { cartCollection, type Cart } from '../../../domain/carts/records'
-import { createRecoveryTemplate } from '../../../domain/carts/recoveryMail'
-import { requireMailSender } from '../../../domain/mail/outgoingMail'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EditorScreen } from '../../components/EditorScreen'
-import { Field } from '../../components/form/Field'
-import { SelectField } from '../../components/form/SelectField'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, useMembership } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { MissingSmtpBanner } from '../mail/MissingSmtpBanner'
+import { recoveryMailFieldsSchema, sendCartRecovery } from '@domain/carts/commands'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import { createRecoveryTemplate } from '@domain/carts/recoveryMail'
+import { requireMailSender } from '@domain/mail/outgoingMail'
+import { EditorScreen } from '@/components/EditorScreen'
+import { Field } from '@/components/form/Field'
+import { SelectField } from '@/components/form/SelectField'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { useBusiness, useMembership } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
 
 export function CartRecoveryScreen({ route }: ScreenProps<'CartRecovery'>): ReactElement {
   const { record, status } = useRecord(cartCollection, route.params.cartId)
-  if (!record) return <AbsentRecordScreen title="Recovery email" status={status} />
+  if (!record) return <RecordUnavailableScreen title="Recovery email" status={status} />
   return <RecoveryForm cart={record} />
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { createCartsQuery, type CartFilter } from '../../../domain/carts/cartFilters'
-import { MetricCard, MetricGrid } from '../../components/MetricCard'
-import { createMoneyFigure, getFigurePlaceholder } from '../../components/metricFigures'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
-import { useIsOnline } from '../../store/hooks/useSession'
+import { createCartsQuery, type CartFilter } from '@domain/carts/cartFilters'
+import { MetricCard, MetricGrid } from '@/components/MetricCard'
+import { createMoneyFigure, getFigurePlaceholder } from '@/components/metricFigures'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
+import { useIsOnline } from '@/store/hooks/useSession'
 
 interface CartTotalsProps {
   onSelect: (filter: CartFilter) => void
@@ -15,8 +15,8 @@ export function CartTotals({ onSelect }: CartTotalsProps): ReactElement {
   const { id: businessId, currency } = useBusiness()
   const isOnline = useIsOnline()
   const now = useNow()
-  const active = useAggregate('active', createCartsQuery(businessId, 'active', now))
-  const recovered = useAggregate('recovered', createCartsQuery(businessId, 'recovered', now))
+  const active = useAggregate(createCartsQuery(businessId, 'active', now))
+  const recovered = useAggregate(createCartsQuery(businessId, 'recovered', now))
   return (
     <MetricGrid>
       <MetricCard

@@ -1,5 +1,5 @@
-import type { DerivedCartStatus } from '../../../domain/carts/status'
-import type { BadgeProps } from '../../components/Badge'
+import type { DerivedCartStatus } from '@domain/carts/status'
+import type { BadgeProps } from '@/components/Badge'
 
 export const CART_BADGES: Record<DerivedCartStatus, BadgeProps> = {
   shopping: { label: 'Shopping now', tone: 'purple' },

@@ -1,5 +1,5 @@
-import { createHourlyCartsQuery } from '../../../domain/carts/cartFilters'
-import type { AppArea } from '../../navigation/area'
+import { createHourlyCartsQuery } from '@domain/carts/cartFilters'
+import type { AppArea } from '@/navigation/area'
 import { CartDetailScreen } from './CartDetailScreen'
 import { CartRecoveryScreen } from './CartRecoveryScreen'
 import { CartsScreen } from './CartsScreen'

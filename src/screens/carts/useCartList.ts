@@ -3,13 +3,13 @@ import {
   createCartsQuery,
   createHourlyCartsQuery,
   type CartFilter,
-} from '../../../domain/carts/cartFilters'
-import type { Cart } from '../../../domain/carts/records'
-import { matchesFilters } from '../../../domain/query/evaluateQuery'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { useSearchableList } from '../../store/hooks/useRecordSearch'
+} from '@domain/carts/cartFilters'
+import type { Cart } from '@domain/carts/records'
+import { matchesFilters } from '@domain/core/query/evaluateQuery'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
+import type { ListState } from '@/store/hooks/useRecordList'
+import { useSearchableList } from '@/store/hooks/useRecordSearch'
 
 /** The carts that match `filter` in the current minute. */
 export function useCartList(filter: CartFilter, searchText: string): ListState<Cart> {

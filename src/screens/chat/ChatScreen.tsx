@@ -1,27 +1,23 @@
 import { useState, type ReactElement } from 'react'
-import { filterConversations } from '../../../domain/chat/filterConversations'
 import {
   conversationKindSchema,
   type Conversation,
   type ConversationKind,
-} from '../../../domain/chat/records'
-import {
-  createConversationsQuery,
-  createUnreadQueries,
-  getUnreadCount,
-} from '../../../domain/chat/unread'
-import { FilterChips } from '../../components/FilterChips'
-import { IconButton } from '../../components/IconButton'
-import { NO_MATCHES } from '../../components/ListPlaceholder'
-import type { Option } from '../../components/options'
-import { RecordList } from '../../components/RecordList'
-import { SearchBar } from '../../components/SearchBar'
-import type { SectionProps } from '../../navigation/area'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useMembership, usePermission } from '../../store/hooks/useBusiness'
-import { useRecordList } from '../../store/hooks/useRecordList'
+} from '@domain/chat/records'
+import { FilterChips } from '@/components/FilterChips'
+import { IconButton } from '@/components/IconButton'
+import { NO_MATCHES } from '@/components/ListPlaceholder'
+import type { Option } from '@/components/options'
+import { RecordList } from '@/components/RecordList'
+import { SearchBar } from '@/components/SearchBar'
+import type { SectionProps } from '@/navigation/area'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useMembership, usePermission } from '@/store/hooks/useBusiness'
+import { useRecordList } from '@/store/hooks/useRecordList'
 import { CONVERSATION_KINDS } from './conversationKinds'
 import { ConversationRow } from './ConversationRow'
+import { filterConversations } from './filterConversations'
+import { createConversationsQuery, createUnreadQueries, getUnreadCount } from './unread'
 
 function renderRow(conversation: Conversation): ReactElement {
   return <ConversationRow conversation={conversation} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { measureSms } from '../../../domain/sms/segments'
-import { formatCount } from '../../../domain/values/text'
-import { Text } from '../../components/Text'
+import { formatCount } from '@domain/core/values/text'
+import { measureSms } from '@domain/sms/segments'
+import { Text } from '@/components/Text'
 
 interface ComposerCaptionProps {
   /** The draft of an SMS thread, whose segments are counted. */

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react'
-import { isDeletable, isGroupChat } from '../../../domain/chat/access'
-import {
-  deleteConversation,
-  markConversationUnread,
-} from '../../../domain/chat/conversationCommands'
-import { getCustomerTitle } from '../../../domain/chat/conversationTitle'
-import type { Conversation } from '../../../domain/chat/records'
-import { formatPhone } from '../../../domain/values/phone'
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet'
-import { IconButton } from '../../components/IconButton'
-import { useDisclosure } from '../../components/useDisclosure'
-import { openRecord } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { copyText } from '../../services/clipboard'
-import { confirmAction } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { isDeletable, isGroupChat } from '@domain/chat/access'
+import { deleteConversation, markConversationUnread } from '@domain/chat/conversationCommands'
+import { getCustomerTitle } from '@domain/chat/conversationTitle'
+import type { Conversation } from '@domain/chat/records'
+import { formatPhone } from '@domain/core/values/phone'
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
+import { IconButton } from '@/components/IconButton'
+import { useDisclosure } from '@/components/useDisclosure'
+import { openRecord } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { copyText } from '@/services/clipboard'
+import { confirmAction } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 
 interface ConversationMenuProps {
   conversation: Conversation

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { getSendRestriction, isGroupChat } from '../../../domain/chat/access'
-import { getConversationTitle } from '../../../domain/chat/conversationTitle'
-import { conversationCollection, type Conversation } from '../../../domain/chat/records'
-import { formatPhone } from '../../../domain/values/phone'
-import { formatCount } from '../../../domain/values/text'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Screen } from '../../components/Screen'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useSession } from '../../store/hooks/useSession'
-import { AiToolsButton } from '../ai/AiToolsButton'
+import { getSendRestriction, isGroupChat } from '@domain/chat/access'
+import { getConversationTitle } from '@domain/chat/conversationTitle'
+import { conversationCollection, type Conversation } from '@domain/chat/records'
+import { formatPhone } from '@domain/core/values/phone'
+import { formatCount } from '@domain/core/values/text'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import type { ScreenProps } from '@/navigation/routes'
+import { AiToolsButton } from '@/screens/ai/AiToolsButton'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useSession } from '@/store/hooks/useSession'
 import { ChatComposer } from './ChatComposer'
 import { ConversationMenu } from './ConversationMenu'
 import { MemberChatNotice, SmsRestrictionNotice } from './ConversationNotices'
@@ -22,7 +22,7 @@ import { useMessages } from './useMessages'
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { record, status } = useRecord(conversationCollection, route.params.id)
-  if (!record) return <AbsentRecordScreen title="Conversation" status={status} />
+  if (!record) return <RecordUnavailableScreen title="Conversation" status={status} />
   return <ConversationView key={record.id} conversation={record} />
 }
 

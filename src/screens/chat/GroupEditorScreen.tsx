@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { leaveGroupChat, renameGroupChat } from '../../../domain/chat/conversationCommands'
-import { conversationCollection, type Conversation } from '../../../domain/chat/records'
-import { groupTitleSchema } from '../../../domain/chat/startCommands'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Avatar } from '../../components/Avatar'
-import { Button } from '../../components/Button'
-import { EditorScreen } from '../../components/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { ListGroup } from '../../components/ListGroup'
-import { ListItem } from '../../components/ListItem'
-import { Section } from '../../components/Section'
-import { openSection } from '../../navigation/links'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { confirmAction } from '../../services/notices'
-import { useStaff } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
+import { leaveGroupChat, renameGroupChat } from '@domain/chat/conversationCommands'
+import { conversationCollection, type Conversation } from '@domain/chat/records'
+import { groupTitleSchema } from '@domain/chat/startCommands'
+import { Avatar } from '@/components/Avatar'
+import { Button } from '@/components/Button'
+import { EditorScreen } from '@/components/EditorScreen'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { ListGroup } from '@/components/ListGroup'
+import { ListItem } from '@/components/ListItem'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Section } from '@/components/Section'
+import { openSection } from '@/navigation/links'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { confirmAction } from '@/services/notices'
+import { useStaff } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
 
 const groupFieldsSchema = z.object({ title: groupTitleSchema })
 
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactElement {
   const { record, status } = useRecord(conversationCollection, route.params.conversationId)
-  if (!record) return <AbsentRecordScreen title="Group" status={status} />
+  if (!record) return <RecordUnavailableScreen title="Group" status={status} />
   return <GroupForm group={record} />
 }
 

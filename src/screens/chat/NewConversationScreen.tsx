@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useRef, type ReactElement } from 'react'
-import { memberCollection } from '../../../domain/members/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EmptyState } from '../../components/EmptyState'
-import { Screen } from '../../components/Screen'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import { memberCollection } from '@domain/members/records'
+import { EmptyState } from '@/components/EmptyState'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 import { CONVERSATION_KINDS } from './conversationKinds'
 import { CustomerChooser } from './CustomerChooser'
 import { TeamChatForm } from './TeamChatForm'
@@ -40,7 +40,7 @@ function MemberRedirect({
     }, [kind, member, openMemberChat, openSmsThread]),
   )
 
-  if (!member) return <AbsentRecordScreen title={title} status={status} />
+  if (!member) return <RecordUnavailableScreen title={title} status={status} />
   return (
     <Screen title={title}>
       {kind === 'sms' && member.phone === null && (

@@ -1,5 +1,5 @@
-import type { ConversationKind } from '../../../domain/chat/records'
-import type { EmptyStateProps } from '../../components/EmptyState'
+import type { ConversationKind } from '@domain/chat/records'
+import type { EmptyStateProps } from '@/components/EmptyState'
 
 interface KindDetails {
   label: string

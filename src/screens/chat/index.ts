@@ -1,10 +1,10 @@
-import { conversationKindSchema, type ConversationKind } from '../../../domain/chat/records'
-import { createConversationsQuery } from '../../../domain/chat/unread'
-import type { AppArea } from '../../navigation/area'
+import { conversationKindSchema, type ConversationKind } from '@domain/chat/records'
+import type { AppArea } from '@/navigation/area'
 import { ChatScreen } from './ChatScreen'
 import { ConversationScreen } from './ConversationScreen'
 import { GroupEditorScreen } from './GroupEditorScreen'
 import { NewConversationScreen } from './NewConversationScreen'
+import { createConversationsQuery } from './unread'
 import { WebsiteChatScreen } from './WebsiteChatScreen'
 
 export type ChatRoutes = {

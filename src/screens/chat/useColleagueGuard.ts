@@ -1,7 +1,10 @@
-import type { ChatMessage, Conversation } from '../../../domain/chat/records'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import { useDoubleAnswerGuard, type DoubleAnswerGuard } from '../composer/useDoubleAnswerGuard'
+import type { ChatMessage, Conversation } from '@domain/chat/records'
+import {
+  useDuplicateReplyGuard,
+  type DuplicateReplyGuard,
+} from '@/screens/composer/useDuplicateReplyGuard'
+import type { ListState } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
 
 /**
  * Guards a customer conversation against a second answer. Only colleagues' messages count: a
@@ -11,7 +14,7 @@ export function useColleagueGuard(
   draftKey: string,
   { kind }: Conversation,
   { records, status }: ListState<ChatMessage>,
-): DoubleAnswerGuard {
+): DuplicateReplyGuard {
   const { userId } = useSession()
   const answers = records
     .filter(({ isFromCustomer, senderId }) => !isFromCustomer && senderId !== userId)
@@ -21,7 +24,7 @@ export function useColleagueGuard(
       authorName: senderName,
       createdAt: sentAt,
     }))
-  return useDoubleAnswerGuard({
+  return useDuplicateReplyGuard({
     draftKey,
     messages: kind !== 'team' && status === 'ready' ? answers : undefined,
     isThreadVisible: true,

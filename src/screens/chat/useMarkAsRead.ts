@@ -1,18 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useRef } from 'react'
 import { AppState } from 'react-native'
-import { markConversationRead } from '../../../domain/chat/conversationCommands'
+import { markConversationRead } from '@domain/chat/conversationCommands'
 import {
   getReadMarkerId,
   readMarkerCollection,
   type ChatMessage,
   type Conversation,
-} from '../../../domain/chat/records'
-import { countReceivedMessages } from '../../../domain/chat/unread'
-import { showError } from '../../services/notices'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import type { Session } from '../../store/session/Session'
+} from '@domain/chat/records'
+import { showError } from '@/services/notices'
+import type { ListState } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
+import type { Session } from '@/store/session/Session'
+import { countReceivedMessages } from './unread'
 import { useUnreadMessageCount } from './useUnreadMessageCount'
 
 function saveReadCount(

@@ -1,11 +1,7 @@
-import { chatMessagesQuery } from '../../../domain/chat/queries'
-import {
-  conversationCollection,
-  type ChatMessage,
-  type Conversation,
-} from '../../../domain/chat/records'
-import { useCollectionView } from '../../store/hooks/useCollectionView'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
+import { chatMessagesQuery } from '@domain/chat/queries'
+import { conversationCollection, type ChatMessage, type Conversation } from '@domain/chat/records'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
 
 /** The live history of a conversation, newest first, including messages in the outbox. */
 export function useMessages({ id, businessId, preview }: Conversation): ListState<ChatMessage> {

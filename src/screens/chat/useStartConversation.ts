@@ -1,23 +1,19 @@
 import { useMemo } from 'react'
-import { isGroupChat } from '../../../domain/chat/access'
-import {
-  getDirectChatId,
-  getMemberChatId,
-  getSmsThreadId,
-} from '../../../domain/chat/conversationIds'
-import { conversationCollection, type ConversationKind } from '../../../domain/chat/records'
+import { isGroupChat } from '@domain/chat/access'
+import { getDirectChatId, getMemberChatId, getSmsThreadId } from '@domain/chat/conversationIds'
+import { conversationCollection, type ConversationKind } from '@domain/chat/records'
 import {
   startDirectChat,
   startGroupChat,
   startMemberChat,
   startSmsThread,
-} from '../../../domain/chat/startCommands'
-import type { Command } from '../../../domain/commands/command'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { useSession } from '../../store/hooks/useSession'
+} from '@domain/chat/startCommands'
+import type { Command } from '@domain/core/commands/command'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { createId } from '@/services/createId'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useSession } from '@/store/hooks/useSession'
 
 export type CustomerKind = Exclude<ConversationKind, 'team'>
 

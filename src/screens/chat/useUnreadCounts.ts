@@ -1,14 +1,11 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import { createUnreadQueries, getUnreadCount } from '../../../domain/chat/unread'
-import { emailThreadsQuery } from '../../../domain/inbox/queries'
-import type { Query } from '../../../domain/query/query'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import { useStableQuery } from '../../store/hooks/useStableQuery'
-import { getQueryScope } from '../../store/records/RecordStore'
-
-const AGGREGATE_NAME = 'unread'
+import type { Query } from '@domain/core/query/query'
+import { emailThreadsQuery } from '@domain/inbox/queries'
+import { useRecordList } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
+import { useStableQuery } from '@/store/hooks/useStableQuery'
+import { createUnreadQueries, getUnreadCount } from './unread'
 
 export interface UnreadCounts {
   /** Unread threads in the inbox folder. */
@@ -35,14 +32,12 @@ function useMatchCount(requestedQuery: Query): number {
   const { backend, records: store } = useSession()
   const query = useStableQuery(requestedQuery)
   const { records, hasMore } = useRecordList(query)
-  const aggregate = useStore(store.state, () =>
-    store.getCollection(getQueryScope(query), query.collection).aggregates.get(AGGREGATE_NAME),
-  )
+  const aggregate = useStore(store.state, () => store.findAggregate(query))
 
   useEffect(() => {
     if (!hasMore) return
     backend.fetchAggregate(query).then(
-      (result) => store.storeAggregate(query, AGGREGATE_NAME, result),
+      (result) => store.storeAggregate(query, result),
       // Offline, the last result stands.
       () => undefined,
     )

@@ -1,11 +1,7 @@
 import { useStore } from 'zustand'
-import {
-  getReadMarkerId,
-  readMarkerCollection,
-  type Conversation,
-} from '../../../domain/chat/records'
-import { getUnreadCount } from '../../../domain/chat/unread'
-import { useSession } from '../../store/hooks/useSession'
+import { getReadMarkerId, readMarkerCollection, type Conversation } from '@domain/chat/records'
+import { useSession } from '@/store/hooks/useSession'
+import { getUnreadCount } from './unread'
 
 /** It reads the cached read marker, and attaches no listener. */
 export function useUnreadMessageCount(conversation: Conversation): number {

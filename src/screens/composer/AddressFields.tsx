@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
-import type { ComposerOutput, ComposerValues } from '../../../domain/composer/composerForm'
-import { Button } from '../../components/Button'
-import { SelectField } from '../../components/form/SelectField'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { Button } from '@/components/Button'
+import { SelectField } from '@/components/form/SelectField'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import type { ComposerOutput, ComposerValues } from './composerForm'
 
 interface AddressFieldsProps {
   control: Control<ComposerValues, unknown, ComposerOutput>

@@ -1,20 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import type { Command } from '../../../domain/commands/command'
-import { createComposerSchema } from '../../../domain/composer/composerForm'
-import { requireMailSender, type OutgoingMail } from '../../../domain/mail/outgoingMail'
-import { EditorScreen } from '../../components/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { showWarning } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { STILL_ATTACHING_MESSAGE } from '../attachments/AttachChip'
-import { MissingSmtpBanner } from '../mail/MissingSmtpBanner'
+import type { Command } from '@domain/core/commands/command'
+import { requireMailSender, type OutgoingMail } from '@domain/mail/outgoingMail'
+import { EditorScreen } from '@/components/EditorScreen'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { STILL_ATTACHING_MESSAGE } from '@/screens/attachments/AttachChip'
+import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { createId } from '@/services/createId'
+import { showWarning } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
 import { AddressFields } from './AddressFields'
+import { createComposerSchema } from './composerForm'
 import { MessageFields } from './MessageFields'
 import { UnseenMessagesSheet } from './UnseenMessagesSheet'
-import { useDoubleAnswerGuard } from './useDoubleAnswerGuard'
+import { useDuplicateReplyGuard } from './useDuplicateReplyGuard'
 import { useGuardedMessages, type MailThread } from './useGuardedMessages'
 import { useSuggestedText, type Suggestion } from './useSuggestedText'
 
@@ -68,7 +68,7 @@ export function ReplyComposer(props: ReplyComposerProps): ReactElement {
   })
   const { form } = draft
   const messages = useGuardedMessages(props.thread)
-  const guard = useDoubleAnswerGuard({ draftKey, messages, isThreadVisible: false })
+  const guard = useDuplicateReplyGuard({ draftKey, messages, isThreadVisible: false })
   useSuggestedText(
     props.suggestion,
     () => form.getValues('body'),

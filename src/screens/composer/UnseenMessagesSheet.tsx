@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { formatAge } from '../../../domain/values/timeFormat'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { Sheet } from '../../components/Sheet'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useAfterDismissal } from '../../components/useAfterDismissal'
-import type { PressHandler } from '../../components/useAsyncPress'
-import { useNow } from '../../store/hooks/useNow'
-import { spacing } from '../../theme'
-import type { DoubleAnswerGuard, GuardedMessage } from './useDoubleAnswerGuard'
+import { formatAge } from '@domain/core/values/timeFormat'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Sheet } from '@/components/Sheet'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useAfterDismissal } from '@/components/useAfterDismissal'
+import type { PressHandler } from '@/components/useAsyncPress'
+import { useNow } from '@/store/hooks/useNow'
+import { spacing } from '@/theme'
+import type { DuplicateReplyGuard, GuardedMessage } from './useDuplicateReplyGuard'
 
-type UnseenMessagesSheetProps = DoubleAnswerGuard['sheet'] & { onSend: PressHandler }
+type UnseenMessagesSheetProps = DuplicateReplyGuard['sheet'] & { onSend: PressHandler }
 
 export function UnseenMessagesSheet({
   messages,

@@ -1,8 +1,8 @@
-import type { MailMessage } from '../../../domain/mail/records'
-import { useStaff } from '../../store/hooks/useBusiness'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import type { GuardedMessage } from './useDoubleAnswerGuard'
+import type { MailMessage } from '@domain/mail/records'
+import { useStaff } from '@/store/hooks/useBusiness'
+import type { ListState } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
+import type { GuardedMessage } from './useDuplicateReplyGuard'
 
 export type MailThread = Pick<ListState<MailMessage>, 'records' | 'status'>
 

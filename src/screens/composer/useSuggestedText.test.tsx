@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native'
-import { answerAlert } from '../../../test/support/interactions'
+import { pressAlertButton } from '@test/support/interactions'
 import { useSuggestedText } from './useSuggestedText'
 
 function offerSuggestion(typedText) {
@@ -21,7 +21,7 @@ it.each([
 ])('asks before it changes typed text, and obeys "%s"', async (buttonText, expectedText) => {
   const field = offerSuggestion('Typed')
 
-  await answerAlert(buttonText)
+  await pressAlertButton(buttonText)
 
   expect(field.text).toBe(expectedText)
 })

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
-import { connectionsQuery } from '../../../domain/connections/queries'
-import type { Connection, ConnectionKind } from '../../../domain/connections/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EmptyState } from '../../components/EmptyState'
-import { Screen } from '../../components/Screen'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
-import { useRecordList } from '../../store/hooks/useRecordList'
+import { connectionsQuery } from '@domain/connections/queries'
+import type { Connection } from '@domain/connections/records'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { EmptyState } from '@/components/EmptyState'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
+import { useRecordList } from '@/store/hooks/useRecordList'
 
 interface ConnectionsLoaderProps {
   title: string
@@ -28,6 +29,6 @@ export function ConnectionsLoader({ title, children }: ConnectionsLoaderProps): 
       </Screen>
     )
   }
-  if (status !== 'ready') return <AbsentRecordScreen title={title} status={status} />
+  if (status !== 'ready') return <RecordUnavailableScreen title={title} status={status} />
   return children(new Map(records.map((connection) => [connection.kind, connection])))
 }

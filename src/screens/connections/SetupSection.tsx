@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { ConnectionKind } from '../../../domain/connections/records'
-import { Badge } from '../../components/Badge'
-import { Card } from '../../components/Card'
-import { Section } from '../../components/Section'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { Badge } from '@/components/Badge'
+import { Card } from '@/components/Card'
+import { Section } from '@/components/Section'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
 import { SETUP_STEPS } from './setupSteps'
 
 interface SetupSectionProps {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
-import type { ConnectionKind } from '../../../domain/connections/records'
-import { getWebhookAddress } from '../../../domain/connections/webhookAddress'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { Section } from '../../components/Section'
-import { Text } from '../../components/Text'
-import { useDependencies } from '../../dependencies'
-import { copyText } from '../../services/clipboard'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { getWebhookAddress } from '@domain/connections/webhookAddress'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Section } from '@/components/Section'
+import { Text } from '@/components/Text'
+import { useDependencies } from '@/dependencies'
+import { copyText } from '@/services/clipboard'
+import { useBusiness } from '@/store/hooks/useBusiness'
 
 interface WebhookAddressSectionProps {
   kind: ConnectionKind

@@ -1,12 +1,13 @@
 import { z } from 'zod'
-import type { Connection, ConnectionKind } from '../../../domain/connections/records'
+import type { Connection } from '@domain/connections/records'
 import {
   connectionSettingsSchema,
   SECRET_SETTINGS,
   type ConnectionSettings,
-} from '../../../domain/connections/settings'
-import { isSameDestination, STORED_SECRET } from '../../../domain/connections/storedSecrets'
-import { createId } from '../../services/createId'
+} from '@domain/connections/settings'
+import { isSameDestination, STORED_SECRET } from '@domain/connections/storedSecrets'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { createId } from '@/services/createId'
 import { SETTING_FIELDS } from './settingFields'
 
 /** The text of each field, by setting name. */

@@ -1,6 +1,6 @@
-import type { ConnectionKind } from '../../../domain/connections/records'
-import type { IconName } from '../../components/Icon'
-import type { Tone } from '../../theme'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/theme'
 
 interface ConnectionKindDetails {
   label: string

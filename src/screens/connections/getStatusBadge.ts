@@ -1,5 +1,5 @@
-import type { Connection } from '../../../domain/connections/records'
-import type { BadgeProps } from '../../components/Badge'
+import type { Connection } from '@domain/connections/records'
+import type { BadgeProps } from '@/components/Badge'
 import { CONNECTION_KINDS } from './connectionKinds'
 
 /** The more recent of the last success and the last error decides. */

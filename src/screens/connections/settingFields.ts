@@ -1,7 +1,8 @@
-import type { Connection, ConnectionKind } from '../../../domain/connections/records'
-import { SECRET_SETTINGS } from '../../../domain/connections/settings'
-import type { InputProps } from '../../components/Input'
-import type { Option } from '../../components/options'
+import type { Connection } from '@domain/connections/records'
+import { SECRET_SETTINGS } from '@domain/connections/settings'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import type { InputProps } from '@/components/Input'
+import type { Option } from '@/components/options'
 
 export interface SettingField extends Pick<InputProps, 'label' | 'placeholder' | 'inputMode'> {
   name: string

@@ -1,4 +1,4 @@
-import type { ConnectionKind } from '../../../domain/connections/records'
+import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 
 export const SETUP_STEPS: Record<ConnectionKind, string[]> = {
   shopify: [

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { MetricCard, MetricGrid, type Figure } from '../../components/MetricCard'
+import { MetricCard, MetricGrid, type Figure } from '@/components/MetricCard'
 import {
   createCountFigure,
   createMoneyFigure,
   getFigurePlaceholder,
-} from '../../components/metricFigures'
-import { openSection } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useIsOnline } from '../../store/hooks/useSession'
-import type { OrderPeriod } from '../orders/orderFilter'
+} from '@/components/metricFigures'
+import { openSection } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { OrderPeriod } from '@/screens/orders/orderFilter'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useIsOnline } from '@/store/hooks/useSession'
 import type { Dashboard } from './useDashboard'
 
 const TICKET_CAPTIONS = { zero: 'Nobody is waiting', other: 'Awaiting a reply' }

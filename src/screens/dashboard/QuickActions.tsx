@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { TouchableCard } from '../../components/Card'
-import { IconTile } from '../../components/IconTile'
-import { MetricGrid } from '../../components/MetricCard'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { RECORD_KINDS } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { spacing } from '../../theme'
+import { TouchableCard } from '@/components/Card'
+import { IconTile } from '@/components/IconTile'
+import { MetricGrid } from '@/components/MetricCard'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { spacing } from '@/theme'
 
 const QUICK_ACTIONS = [
   { label: 'New invoice', kind: 'invoice', routeName: 'InvoiceEditor' },

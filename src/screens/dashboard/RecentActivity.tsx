@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import type { Activity } from '../../../domain/members/records'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { ListGroup } from '../../components/ListGroup'
-import { ListPlaceholder } from '../../components/ListPlaceholder'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { ActivityItem } from '../members/ActivityItem'
+import type { Activity } from '@domain/members/records'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { ListGroup } from '@/components/ListGroup'
+import { ListPlaceholder } from '@/components/ListPlaceholder'
+import { ActivityItem } from '@/screens/members/ActivityItem'
+import type { ListState } from '@/store/hooks/useRecordList'
 
 const NO_ACTIVITY: EmptyStateProps = {
   icon: 'pulse-outline',

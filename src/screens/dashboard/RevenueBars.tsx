@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import Svg, { Line, Rect } from 'react-native-svg'
-import type { DailySales } from '../../../domain/dashboard/sales'
-import { colors, opacities, radii, tones } from '../../theme'
+import type { DailySales } from '@domain/dashboard/sales'
+import { colors, opacities, radii, tones } from '@/theme'
 
 export const PLOT_HEIGHT = 112
 

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import {
-  formatAxisAmount,
-  formatAxisDay,
-  getAxisMaximum,
-} from '../../../domain/dashboard/chartAxis'
-import { sumSales, type DailySales } from '../../../domain/dashboard/sales'
-import { formatMoney } from '../../../domain/values/money'
-import { formatCount } from '../../../domain/values/text'
-import { formatDay } from '../../../domain/values/timeFormat'
-import { Card } from '../../components/Card'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { spacing, typography } from '../../theme'
+import { formatMoney } from '@domain/core/values/money'
+import { formatCount } from '@domain/core/values/text'
+import { formatDay } from '@domain/core/values/timeFormat'
+import { sumSales, type DailySales } from '@domain/dashboard/sales'
+import { Card } from '@/components/Card'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { spacing, typography } from '@/theme'
+import { formatAxisAmount, formatAxisDay, getAxisMaximum } from './chartAxis'
 import { PLOT_HEIGHT, RevenueBars } from './RevenueBars'
 import { useBarSelection } from './useBarSelection'
 

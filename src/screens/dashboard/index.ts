@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { DashboardScreen } from './DashboardScreen'
 
 export const dashboardArea: AppArea = {

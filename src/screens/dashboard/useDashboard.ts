@@ -1,13 +1,13 @@
 import { useMemo } from 'react'
-import { createDashboardQueries } from '../../../domain/dashboard/dashboardQueries'
-import { summarizeSales, type SalesSummary } from '../../../domain/dashboard/sales'
-import { activitiesQuery } from '../../../domain/members/queries'
-import type { Activity } from '../../../domain/members/records'
-import type { Aggregate } from '../../../domain/query/query'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness, useToday } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
+import type { Aggregate } from '@domain/core/query/query'
+import { createDashboardQueries } from '@domain/dashboard/dashboardQueries'
+import { summarizeSales, type SalesSummary } from '@domain/dashboard/sales'
+import { activitiesQuery } from '@domain/members/queries'
+import type { Activity } from '@domain/members/records'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness, useToday } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
 
 const RECENT_ACTIVITY_COUNT = 6
 
@@ -31,10 +31,10 @@ export function useDashboard(): Dashboard {
   const activities = useRecordList(
     activitiesQuery({ businessId: business.id, limit: RECENT_ACTIVITY_COUNT }),
   )
-  const unpaidInvoices = useAggregate('dashboard', queries.unpaidInvoices)
-  const openTickets = useAggregate('dashboard', queries.openTickets)
-  const overdueTasks = useAggregate('dashboard', queries.overdueTasks)
-  const activeCarts = useAggregate('active', queries.activeCarts)
+  const unpaidInvoices = useAggregate(queries.unpaidInvoices)
+  const openTickets = useAggregate(queries.openTickets)
+  const overdueTasks = useAggregate(queries.overdueTasks)
+  const activeCarts = useAggregate(queries.activeCarts)
 
   const shards = orderTotals.records
   const hasTotals = orderTotals.status === 'ready' || shards.length > 0

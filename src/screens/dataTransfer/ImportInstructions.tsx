@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
-import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../../domain/dataTransfer/importRows'
-import { formatCount } from '../../../domain/values/text'
-import { Card } from '../../components/Card'
-import { IconTile } from '../../components/IconTile'
-import { ListGroup } from '../../components/ListGroup'
-import { ListItem } from '../../components/ListItem'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import { Text } from '../../components/Text'
+import { formatCount } from '@domain/core/values/text'
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@domain/dataTransfer/importRows'
+import { Card } from '@/components/Card'
+import { IconTile } from '@/components/IconTile'
+import { ListGroup } from '@/components/ListGroup'
+import { ListItem } from '@/components/ListItem'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import { Text } from '@/components/Text'
 
 export function ImportInstructions(): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react'
-import type { RowResult } from '../../../domain/dataTransfer/importRows'
-import { Card } from '../../components/Card'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
+import type { RowResult } from '@domain/dataTransfer/importRows'
+import { Card } from '@/components/Card'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
 
 interface RowResultCardProps {
   result: RowResult

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { formatCount } from '../../../domain/values/text'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import type { TransferProgress } from '../../services/dataTransfer/transfer'
-import { colors, radii, spacing, tones } from '../../theme'
+import { formatCount } from '@domain/core/values/text'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import type { TransferProgress } from '@/services/dataTransfer/transfer'
+import { colors, radii, spacing, tones } from '@/theme'
 
 interface TransferProgressCardProps {
   title: string

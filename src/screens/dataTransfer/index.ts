@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { DataExportScreen } from './DataExportScreen'
 import { MemberImportScreen } from './MemberImportScreen'
 

@@ -1,13 +1,9 @@
 import { useState } from 'react'
-import {
-  applyImportResults,
-  createImportPlan,
-  type ImportPlan,
-} from '../../../domain/dataTransfer/importPlan'
-import { readMemberFile } from '../../../domain/dataTransfer/readMemberFile'
-import { pickCsvFile } from '../../services/dataTransfer/pickCsvFile'
-import { sendImportRows } from '../../services/dataTransfer/sendImportRows'
-import type { Transfer } from '../../services/dataTransfer/transfer'
+import { pickCsvFile } from '@/services/dataTransfer/pickCsvFile'
+import { sendImportRows } from '@/services/dataTransfer/sendImportRows'
+import type { Transfer } from '@/services/dataTransfer/transfer'
+import { applyImportResults, createImportPlan, type ImportPlan } from './importPlan'
+import { readMemberFile } from './readMemberFile'
 import { useTransfer, type TransferState } from './useTransfer'
 
 export interface MemberImport extends TransferState {

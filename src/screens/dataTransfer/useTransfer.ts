@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react'
-import type { Transfer, TransferProgress } from '../../services/dataTransfer/transfer'
-import { getErrorMessage } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useSession } from '../../store/hooks/useSession'
+import type { Transfer, TransferProgress } from '@/services/dataTransfer/transfer'
+import { getErrorMessage } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 
 export interface TransferState {
   /** Undefined while no transfer runs. */

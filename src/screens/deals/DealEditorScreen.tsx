@@ -1,29 +1,24 @@
 import { useMemo, type ReactElement } from 'react'
-import {
-  createDeal,
-  dealFieldsSchema,
-  deleteDeal,
-  updateDeal,
-} from '../../../domain/deals/commands'
-import { dealCollection, type Deal } from '../../../domain/deals/records'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { formatDecimalAmount } from '../../../domain/values/money'
-import { createMoneyInputSchema } from '../../../domain/values/moneyInput'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { DeleteRecordButton } from '../../components/DeleteRecordButton'
-import { EditorScreen } from '../../components/EditorScreen'
-import { ChipsField } from '../../components/form/ChipsField'
-import { DayField, type DayPreset } from '../../components/form/DayField'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { WRAPPING_LINE } from '../../components/form/wrappingLine'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { showSuccess } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { MemberField } from '../members/MemberField'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { formatDecimalAmount } from '@domain/core/values/money'
+import { createDeal, dealFieldsSchema, deleteDeal, updateDeal } from '@domain/deals/commands'
+import { dealCollection, type Deal } from '@domain/deals/records'
+import { DeleteRecordButton } from '@/components/DeleteRecordButton'
+import { EditorScreen } from '@/components/EditorScreen'
+import { ChipsField } from '@/components/form/ChipsField'
+import { DayField, type DayPreset } from '@/components/form/DayField'
+import { createMoneyInputSchema } from '@/components/form/moneyInput'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { WRAPPING_LINE } from '@/components/form/wrappingLine'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { MemberField } from '@/screens/members/MemberField'
+import { createId } from '@/services/createId'
+import { showSuccess } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
 import { DealShortcuts } from './DealShortcuts'
 import { STAGE_LABELS, STAGE_OPTIONS } from './stageLabels'
 
@@ -36,7 +31,7 @@ const CLOSE_DATE_PRESETS: DayPreset[] = [
 export function DealEditorScreen({ route }: ScreenProps<'DealEditor'>): ReactElement {
   const { id } = route.params
   const { record, status } = useRecord(dealCollection, id)
-  if (id && !record) return <AbsentRecordScreen title="Deal" status={status} />
+  if (id && !record) return <RecordUnavailableScreen title="Deal" status={status} />
   return <DealForm key={id} deal={record} />
 }
 

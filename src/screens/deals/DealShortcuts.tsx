@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import type { Deal } from '../../../domain/deals/records'
-import { IconTile } from '../../components/IconTile'
-import { ListGroup } from '../../components/ListGroup'
-import { ListItem } from '../../components/ListItem'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { CustomerItem } from '../members/CustomerItem'
+import type { Deal } from '@domain/deals/records'
+import { IconTile } from '@/components/IconTile'
+import { ListGroup } from '@/components/ListGroup'
+import { ListItem } from '@/components/ListItem'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { CustomerItem } from '@/screens/members/CustomerItem'
 
 interface DealShortcutsProps {
   deal: Deal

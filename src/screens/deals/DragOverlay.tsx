@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { radii, tones } from '../../theme'
+import { radii, tones } from '@/theme'
 import type { DealDrag } from './useDealDrag'
 
 const TILT_ANGLE = '2deg'

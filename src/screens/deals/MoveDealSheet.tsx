@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { dealStageSchema, type Deal } from '../../../domain/deals/records'
-import { ActionSheet } from '../../components/ActionSheet'
-import type { SheetProps } from '../../components/Sheet'
+import { dealStageSchema, type Deal } from '@domain/deals/records'
+import { ActionSheet } from '@/components/ActionSheet'
+import type { SheetProps } from '@/components/Sheet'
 import { STAGE_LABELS } from './stageLabels'
 import { useMoveDeal } from './useMoveDeal'
 

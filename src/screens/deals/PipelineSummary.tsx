@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { OPEN_DEAL_STAGES } from '../../../domain/deals/records'
-import { formatMoney } from '../../../domain/values/money'
-import { formatCount } from '../../../domain/values/text'
-import { Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { formatMoney } from '@domain/core/values/money'
+import { formatCount } from '@domain/core/values/text'
+import { OPEN_DEAL_STAGES } from '@domain/deals/records'
+import { Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useBusiness } from '@/store/hooks/useBusiness'
 import type { PipelineColumn } from './usePipelineColumns'
 
 interface PipelineSummaryProps {

@@ -1,5 +1,5 @@
-import { dealStageSchema, type DealStage } from '../../../domain/deals/records'
-import { sizes, spacing } from '../../theme'
+import { dealStageSchema, type DealStage } from '@domain/deals/records'
+import { sizes, spacing } from '@/theme'
 
 export const BOARD_PADDING = spacing.lg
 export const COLUMN_GAP = spacing.sm

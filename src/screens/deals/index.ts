@@ -1,6 +1,6 @@
-import { dealsByStageQuery } from '../../../domain/deals/queries'
-import { dealStageSchema } from '../../../domain/deals/records'
-import type { AppArea } from '../../navigation/area'
+import { dealsByStageQuery } from '@domain/deals/queries'
+import { dealStageSchema } from '@domain/deals/records'
+import type { AppArea } from '@/navigation/area'
 import { DealEditorScreen } from './DealEditorScreen'
 import { PipelineSection } from './PipelineSection'
 

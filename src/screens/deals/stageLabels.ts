@@ -1,7 +1,7 @@
-import { dealStageSchema, type DealStage } from '../../../domain/deals/records'
-import type { IconName } from '../../components/Icon'
-import { listOptions } from '../../components/options'
-import type { Tone } from '../../theme'
+import { dealStageSchema, type DealStage } from '@domain/deals/records'
+import type { IconName } from '@/components/Icon'
+import { listOptions } from '@/components/options'
+import type { Tone } from '@/theme'
 
 export const STAGE_LABELS: Record<DealStage, { label: string; tone: Tone; icon: IconName }> = {
   lead: { label: 'Lead', tone: 'blue', icon: 'sparkles-outline' },

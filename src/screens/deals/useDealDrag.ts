@@ -10,8 +10,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import type { DealStage } from '../../../domain/deals/records'
-import { playSelectionHaptic } from '../../services/haptics'
+import type { DealStage } from '@domain/deals/records'
+import { playSelectionHaptic } from '@/services/haptics'
 import { findStageAt, type BoardGeometry } from './boardGeometry'
 
 export interface DragPosition {

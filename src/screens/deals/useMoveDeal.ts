@@ -1,8 +1,8 @@
 import { useCallback } from 'react'
-import { updateDeal } from '../../../domain/deals/commands'
-import type { Deal, DealStage } from '../../../domain/deals/records'
-import { showSuccess } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { updateDeal } from '@domain/deals/commands'
+import type { Deal, DealStage } from '@domain/deals/records'
+import { showSuccess } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { STAGE_LABELS } from './stageLabels'
 
 export type MoveDeal = (deal: Deal, stage: DealStage) => void

@@ -1,10 +1,10 @@
-import { dealsByStageQuery } from '../../../domain/deals/queries'
-import type { Deal, DealStage } from '../../../domain/deals/records'
-import { adjustStageTotals, calculateStageTotals } from '../../../domain/deals/stageTotals'
-import type { Aggregate } from '../../../domain/query/query'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
+import type { Aggregate } from '@domain/core/query/query'
+import { dealsByStageQuery } from '@domain/deals/queries'
+import type { Deal, DealStage } from '@domain/deals/records'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
+import { adjustStageTotals, calculateStageTotals } from './stageTotals'
 import { useUncountedChanges } from './useUncountedChanges'
 
 export interface PipelineColumn {
@@ -17,7 +17,7 @@ export interface PipelineColumn {
 function usePipelineColumn(stage: DealStage): PipelineColumn {
   const query = dealsByStageQuery({ businessId: useBusiness().id, stage })
   const list = useRecordList(query)
-  const { aggregate, resultCount, refresh: refreshTotals } = useAggregate(`stage/${stage}`, query)
+  const { aggregate, resultCount, refresh: refreshTotals } = useAggregate(query)
   const changes = useUncountedChanges(resultCount)
 
   async function refresh(): Promise<void> {

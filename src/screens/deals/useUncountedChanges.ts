@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
-import { dealCollection, type Deal } from '../../../domain/deals/records'
-import type { DealChanges } from '../../../domain/deals/stageTotals'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useCollectionView } from '../../store/hooks/useCollectionView'
-import { useSession } from '../../store/hooks/useSession'
-import { getCacheKey } from '../../store/records/cachedCollection'
+import { dealCollection, type Deal } from '@domain/deals/records'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import { useSession } from '@/store/hooks/useSession'
+import { getCacheKey } from '@/store/records/cachedCollection'
+import type { DealChanges } from './stageTotals'
 
 interface TrackedDeal {
   id: string

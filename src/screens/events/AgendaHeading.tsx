@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button } from '../../components/Button'
-import { IconCaption } from '../../components/IconCaption'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { colors, sizes, spacing } from '../../theme'
+import { Button } from '@/components/Button'
+import { IconCaption } from '@/components/IconCaption'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { colors, sizes, spacing } from '@/theme'
 import { formatDayTitle, getTimeZoneNotice } from './eventFormat'
 
 interface AgendaHeadingProps {

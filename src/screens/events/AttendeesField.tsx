@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
-import { PickerButton } from '../../components/form/PickerButton'
-import { toggleValue } from '../../components/options'
-import { OptionSheet } from '../../components/OptionSheet'
-import { useAssigneeOptions } from '../../components/useAssigneeOptions'
-import { useDisclosure } from '../../components/useDisclosure'
-import { useStaffNames } from '../../components/useStaffNames'
+import { PickerButton } from '@/components/form/PickerButton'
+import { toggleValue } from '@/components/options'
+import { OptionSheet } from '@/components/OptionSheet'
+import { useAssigneeOptions } from '@/components/useAssigneeOptions'
+import { useDisclosure } from '@/components/useDisclosure'
+import { useStaffNames } from '@/components/useStaffNames'
 import type { EventFormOutput, EventFormValues } from './eventForm'
 
 interface AttendeesFieldProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { DateData } from 'react-native-calendars'
-import { Text } from '../../components/Text'
-import { Touchable } from '../../components/Touchable'
-import { colors, radii, sizes, spacing, tones } from '../../theme'
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import { colors, radii, sizes, spacing, tones } from '@/theme'
 import { formatDayTitle } from './eventFormat'
 
 /** Seven columns leave no room for larger text. */

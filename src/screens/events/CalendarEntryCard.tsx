@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { Linking } from 'react-native'
-import { Banner } from '../../components/Banner'
-import { Card } from '../../components/Card'
-import { SwitchRow } from '../../components/SwitchRow'
-import { showError } from '../../services/notices'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { SwitchRow } from '@/components/SwitchRow'
+import { showError } from '@/services/notices'
 import type { CalendarEntryControls } from './useCalendarEntry'
 
 interface CalendarEntryCardProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { formatDate, formatTime } from '../../../domain/values/timeFormat'
-import { DateTimeSheet } from '../../components/DateTimeSheet'
-import { PickerButton } from '../../components/form/PickerButton'
-import { Row } from '../../components/Stack'
-import { useDisclosure } from '../../components/useDisclosure'
+import { formatDate, formatTime } from '@domain/core/values/timeFormat'
+import { DateTimeSheet } from '@/components/DateTimeSheet'
+import { PickerButton } from '@/components/form/PickerButton'
+import { Row } from '@/components/Stack'
+import { useDisclosure } from '@/components/useDisclosure'
 
 const FORMATTERS = { date: formatDate, time: formatTime }
 /** At a font scale of 1. With larger text, the two pickers wrap onto separate lines. */

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react'
-import { createEvent, deleteEvent, updateEvent } from '../../../domain/events/commands'
-import { eventCollection, type CalendarEvent } from '../../../domain/events/records'
-import { getDay } from '../../../domain/values/time'
-import { formatDateTime } from '../../../domain/values/timeFormat'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { DeleteRecordButton } from '../../components/DeleteRecordButton'
-import { EditorScreen } from '../../components/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { WRAPPING_LINE } from '../../components/form/wrappingLine'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { showSuccess } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useSession } from '../../store/hooks/useSession'
+import { getDay } from '@domain/core/values/time'
+import { formatDateTime } from '@domain/core/values/timeFormat'
+import { createEvent, deleteEvent, updateEvent } from '@domain/events/commands'
+import { eventCollection, type CalendarEvent } from '@domain/events/records'
+import { DeleteRecordButton } from '@/components/DeleteRecordButton'
+import { EditorScreen } from '@/components/EditorScreen'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { WRAPPING_LINE } from '@/components/form/wrappingLine'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { createId } from '@/services/createId'
+import { showSuccess } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useSession } from '@/store/hooks/useSession'
 import { AttendeesField } from './AttendeesField'
 import { CalendarEntryCard } from './CalendarEntryCard'
 import {
@@ -31,7 +31,7 @@ import { useCalendarEntry } from './useCalendarEntry'
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactElement {
   const { id, day } = route.params
   const { record, status } = useRecord(eventCollection, id)
-  if (id && !record) return <AbsentRecordScreen title="Event" status={status} />
+  if (id && !record) return <RecordUnavailableScreen title="Event" status={status} />
   return <EventForm key={id} event={record} day={day} />
 }
 

@@ -1,10 +1,10 @@
 import type { z } from 'zod'
-import { eventFieldsSchema } from '../../../domain/events/commands'
-import { findPeriodError, type EventPeriod } from '../../../domain/events/eventPeriod'
-import type { CalendarEvent } from '../../../domain/events/records'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { getDayRange } from '../../../domain/values/dayRange'
-import { getDay, HOUR_MS } from '../../../domain/values/time'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { getDayRange } from '@domain/core/values/dayRange'
+import { getDay, HOUR_MS } from '@domain/core/values/time'
+import { eventFieldsSchema } from '@domain/events/commands'
+import { findPeriodError, type EventPeriod } from '@domain/events/eventPeriod'
+import type { CalendarEvent } from '@domain/events/records'
 
 const DEFAULT_START_HOUR = 9
 

@@ -1,7 +1,7 @@
-import { getEventDays } from '../../../domain/events/eventDays'
-import type { EventPeriod } from '../../../domain/events/eventPeriod'
-import { DAY_MS } from '../../../domain/values/time'
-import { formatDateTime, formatTime, formatTimeZone } from '../../../domain/values/timeFormat'
+import { DAY_MS } from '@domain/core/values/time'
+import { formatDateTime, formatTime, formatTimeZone } from '@domain/core/values/timeFormat'
+import type { EventPeriod } from '@domain/events/eventPeriod'
+import { getEventDays } from './eventDays'
 
 function createDayFormatter(options: Intl.DateTimeFormatOptions): (day: string) => string {
   const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' })

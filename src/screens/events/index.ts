@@ -1,7 +1,7 @@
-import { createDayQuery, createMonthQuery } from '../../../domain/events/calendarQueries'
-import { getMonth } from '../../../domain/values/dayRange'
-import { getDay } from '../../../domain/values/time'
-import type { AppArea } from '../../navigation/area'
+import { getMonth } from '@domain/core/values/dayRange'
+import { getDay } from '@domain/core/values/time'
+import type { AppArea } from '@/navigation/area'
+import { createDayQuery, createMonthQuery } from './calendarQueries'
 import { EventEditorScreen } from './EventEditorScreen'
 import { EventsSection } from './EventsSection'
 

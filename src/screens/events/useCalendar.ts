@@ -1,11 +1,11 @@
 import { useMemo } from 'react'
-import { createDayQuery, createMonthQuery } from '../../../domain/events/calendarQueries'
-import { containsDay, getEventDays } from '../../../domain/events/eventDays'
-import type { CalendarEvent } from '../../../domain/events/records'
-import { evaluateQuery } from '../../../domain/query/evaluateQuery'
-import { getMonth } from '../../../domain/values/dayRange'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { getMonth } from '@domain/core/values/dayRange'
+import type { CalendarEvent } from '@domain/events/records'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
+import { createDayQuery, createMonthQuery } from './calendarQueries'
+import { containsDay, getEventDays } from './eventDays'
 import { useMarkedDays } from './useMarkedDays'
 
 interface CalendarState {

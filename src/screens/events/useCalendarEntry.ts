@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react'
-import { useDependencies } from '../../dependencies'
+import { useDependencies } from '@/dependencies'
 import {
   entryReferenceSchema,
   type CalendarEntry,
   type EntryReference,
-} from '../../services/DeviceCalendar'
-import { showWarning } from '../../services/notices'
-import { useSession } from '../../store/hooks/useSession'
-import { parseStoredJson } from '../../store/UserStorage'
+} from '@/services/DeviceCalendar'
+import { showWarning } from '@/services/notices'
+import { useSession } from '@/store/hooks/useSession'
+import { parseStoredJson } from '@/store/UserStorage'
 
 export interface CalendarEntryControls {
   /** Whether saving the event also saves its entry. True at first if it already has one. */

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
-import { createDayMarkQuery } from '../../../domain/events/calendarQueries'
-import { filterDaysWithEvents, listMonthDays } from '../../../domain/events/eventDays'
-import { eventCollection, type CalendarEvent } from '../../../domain/events/records'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useCollectionView } from '../../store/hooks/useCollectionView'
-import type { ListState } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import { selectPage } from '../../store/records/selectRecords'
+import { eventCollection, type CalendarEvent } from '@domain/events/records'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import type { ListState } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
+import { selectPage } from '@/store/records/selectRecords'
+import { createDayMarkQuery } from './calendarQueries'
+import { filterDaysWithEvents, listMonthDays } from './eventDays'
 
 /** Returns the previous array for as long as `items` has the same elements. */
 function useStableArray<Item>(items: Item[]): Item[] {

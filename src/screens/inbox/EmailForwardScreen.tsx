@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
-import { sendEmail } from '../../../domain/inbox/commands'
-import { createForward } from '../../../domain/inbox/forward'
-import { getReplyAddresses } from '../../../domain/mail/replyAddresses'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import type { ScreenProps } from '../../navigation/routes'
-import { createId } from '../../services/createId'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { ReplyComposer } from '../composer/ReplyComposer'
+import { sendEmail } from '@domain/inbox/commands'
+import { getReplyAddresses } from '@domain/mail/replyAddresses'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { createId } from '@/services/createId'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { createForward } from './forward'
 import { useSourceMessage } from './useSourceMessage'
 
 export function EmailForwardScreen({ route }: ScreenProps<'EmailForward'>): ReactElement {
   const business = useBusiness()
   const { record: message, status } = useSourceMessage(route.params.messageId)
-  if (!message) return <AbsentRecordScreen title="Forward" status={status} />
+  if (!message) return <RecordUnavailableScreen title="Forward" status={status} />
 
   const { from } = getReplyAddresses(message, business)
   return (

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react'
-import { replyToEmail } from '../../../domain/inbox/commands'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
-import { emailThreadCollection } from '../../../domain/inbox/records'
-import { getReplyAddresses } from '../../../domain/mail/replyAddresses'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Section } from '../../components/Section'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { ReplyComposer } from '../composer/ReplyComposer'
-import { MailMessageCard } from '../mail/MailMessageCard'
+import { replyToEmail } from '@domain/inbox/commands'
+import { emailMessagesQuery } from '@domain/inbox/queries'
+import { emailThreadCollection } from '@domain/inbox/records'
+import { getReplyAddresses } from '@domain/mail/replyAddresses'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Section } from '@/components/Section'
+import type { ScreenProps } from '@/navigation/routes'
+import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { MailMessageCard } from '@/screens/mail/MailMessageCard'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useRecordList } from '@/store/hooks/useRecordList'
 import { getReplyDraftKey } from './useReplyActions'
 import { useSourceMessage } from './useSourceMessage'
 
@@ -21,7 +21,7 @@ export function EmailReplyScreen({ route }: ScreenProps<'EmailReply'>): ReactEle
   const messages = useRecordList(emailMessagesQuery({ businessId: business.id, threadId }))
   const { record: message, status } = useSourceMessage(messageId)
   const title = isToAll ? 'Reply all' : 'Reply'
-  if (!message) return <AbsentRecordScreen title={title} status={status} />
+  if (!message) return <RecordUnavailableScreen title={title} status={status} />
 
   const { from, to, cc } = getReplyAddresses(message, business)
   const isToContact = thread !== undefined && thread.contactEmail === to[0]

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { formatThreadSubject } from '../../../domain/inbox/labels'
-import { emailMessagesQuery } from '../../../domain/inbox/queries'
-import { emailThreadCollection, type EmailMessage } from '../../../domain/inbox/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Divider } from '../../components/Divider'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { RecordList } from '../../components/RecordList'
-import { Screen } from '../../components/Screen'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { spacing } from '../../theme'
-import { MailMessageCard } from '../mail/MailMessageCard'
+import { formatThreadSubject } from '@domain/inbox/labels'
+import { emailMessagesQuery } from '@domain/inbox/queries'
+import { emailThreadCollection, type EmailMessage } from '@domain/inbox/records'
+import { Divider } from '@/components/Divider'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { RecordList } from '@/components/RecordList'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { MailMessageCard } from '@/screens/mail/MailMessageCard'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useRecordList } from '@/store/hooks/useRecordList'
+import { spacing } from '@/theme'
 import { INBOX_FILTERS } from './inboxFilters'
 import { MessageMenuButton } from './MessageMenuButton'
 import { ReplyBar } from './ReplyBar'
@@ -37,7 +37,7 @@ export function EmailThreadScreen({ route }: ScreenProps<'EmailThread'>): ReactE
   const { record: thread, status } = useRecord(emailThreadCollection, threadId)
   const messages = useRecordList(emailMessagesQuery({ businessId, threadId }))
   useMarkAsRead(thread, messages.records[0])
-  if (!thread) return <AbsentRecordScreen title="Email" status={status} />
+  if (!thread) return <RecordUnavailableScreen title="Email" status={status} />
 
   const replyTarget = messages.records.find(({ kind }) => kind === 'normal') ?? messages.records[0]
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import type { EmailMessage } from '../../../domain/inbox/records'
-import { ActionSheet } from '../../components/ActionSheet'
-import { IconButton } from '../../components/IconButton'
-import { useDisclosure } from '../../components/useDisclosure'
+import type { EmailMessage } from '@domain/inbox/records'
+import { ActionSheet } from '@/components/ActionSheet'
+import { IconButton } from '@/components/IconButton'
+import { useDisclosure } from '@/components/useDisclosure'
 import { useReplyActions } from './useReplyActions'
 
 interface MessageMenuButtonProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { sendEmail } from '../../../domain/inbox/commands'
-import { memberCollection } from '../../../domain/members/records'
-import type { ScreenProps } from '../../navigation/routes'
-import { createId } from '../../services/createId'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useCollectionView } from '../../store/hooks/useCollectionView'
-import { ReplyComposer } from '../composer/ReplyComposer'
+import { sendEmail } from '@domain/inbox/commands'
+import { memberCollection } from '@domain/members/records'
+import type { ScreenProps } from '@/navigation/routes'
+import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { createId } from '@/services/createId'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
 
 export function NewEmailScreen({ route }: ScreenProps<'NewEmail'>): ReactElement {
   const { to } = route.params

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { EmailMessage } from '../../../domain/inbox/records'
-import { Button } from '../../components/Button'
-import { Row } from '../../components/Stack'
-import { colors, spacing } from '../../theme'
-import { useHasDraft } from '../composer/useHasDraft'
+import type { EmailMessage } from '@domain/inbox/records'
+import { Button } from '@/components/Button'
+import { Row } from '@/components/Stack'
+import { useHasDraft } from '@/screens/composer/useHasDraft'
+import { colors, spacing } from '@/theme'
 import { getReplyDraftKey, useReplyActions } from './useReplyActions'
 
 interface ReplyBarProps {

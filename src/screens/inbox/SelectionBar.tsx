@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { EmailThread } from '../../../domain/inbox/records'
-import { IconButton } from '../../components/IconButton'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { sizes, spacing } from '../../theme'
+import type { EmailThread } from '@domain/inbox/records'
+import { IconButton } from '@/components/IconButton'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { sizes, spacing } from '@/theme'
 import { useThreadActions } from './useThreadActions'
 
 interface SelectionBarProps {

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import type { MailFolder } from '../../../domain/inbox/records'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { listOptions } from '../../components/options'
+import type { MailFolder } from '@domain/inbox/records'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { listOptions } from '@/components/options'
 
 export const inboxFilterSchema = z.enum(['inbox', 'unread', 'sent', 'archive', 'trash'])
 

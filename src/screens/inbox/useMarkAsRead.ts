@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import { updateEmailThreads } from '../../../domain/inbox/commands'
-import type { EmailMessage, EmailThread } from '../../../domain/inbox/records'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { updateEmailThreads } from '@domain/inbox/commands'
+import type { EmailMessage, EmailThread } from '@domain/inbox/records'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 
 /**
  * Marks the thread as read when its newest message is on screen. It does so once for each message,

@@ -1,8 +1,8 @@
-import type { EmailMessage } from '../../../domain/inbox/records'
-import { getReplyAddresses } from '../../../domain/mail/replyAddresses'
-import type { SheetAction } from '../../components/ActionSheet'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import type { EmailMessage } from '@domain/inbox/records'
+import { getReplyAddresses } from '@domain/mail/replyAddresses'
+import type { SheetAction } from '@/components/ActionSheet'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness } from '@/store/hooks/useBusiness'
 
 interface ReplyActions {
   reply: SheetAction

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { emailMessageCollection, type EmailMessage } from '../../../domain/inbox/records'
-import { useRecord, type RecordState } from '../../store/hooks/useRecord'
+import { emailMessageCollection, type EmailMessage } from '@domain/inbox/records'
+import { useRecord, type RecordState } from '@/store/hooks/useRecord'
 
 /** The message that a composer answers or forwards. It stays if a colleague deletes or moves it. */
 export function useSourceMessage(messageId: string): RecordState<EmailMessage> {

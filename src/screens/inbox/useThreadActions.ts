@@ -1,13 +1,13 @@
+import { formatCount } from '@domain/core/values/text'
 import {
   deleteEmailThreads,
   MAX_THREADS_PER_COMMAND,
   updateEmailThreads,
-} from '../../../domain/inbox/commands'
-import type { EmailThread, MailFolder } from '../../../domain/inbox/records'
-import { formatCount } from '../../../domain/values/text'
-import type { SheetAction } from '../../components/ActionSheet'
-import { confirmAction, showSuccess } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+} from '@domain/inbox/commands'
+import type { EmailThread, MailFolder } from '@domain/inbox/records'
+import type { SheetAction } from '@/components/ActionSheet'
+import { confirmAction, showSuccess } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { INBOX_FILTERS } from './inboxFilters'
 
 export interface ThreadAction extends SheetAction {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { BackHandler } from 'react-native'
-import { toggleValue } from '../../components/options'
+import { toggleValue } from '@/components/options'
 
 interface ThreadSelection {
   /** Undefined while the list is not in selection mode. */

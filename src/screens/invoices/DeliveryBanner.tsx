@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import type { Invoice, InvoiceDelivery } from '../../../domain/invoices/records'
-import { retryInvoiceDelivery } from '../../../domain/invoices/statusCommands'
-import { formatDay } from '../../../domain/values/timeFormat'
-import { Banner } from '../../components/Banner'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import { formatDay } from '@domain/core/values/timeFormat'
+import type { Invoice, InvoiceDelivery } from '@domain/invoices/records'
+import { retryInvoiceDelivery } from '@domain/invoices/statusCommands'
+import { Banner } from '@/components/Banner'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 
 const KIND_LABELS = { invoice: 'Invoice', reminder: 'Reminder' }
 

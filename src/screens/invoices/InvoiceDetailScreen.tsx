@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
-import { invoiceCollection } from '../../../domain/invoices/records'
-import { isOperationAllowed } from '../../../domain/invoices/status'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Card } from '../../components/Card'
-import { Divider } from '../../components/Divider'
-import { IconButton } from '../../components/IconButton'
-import { LineItems } from '../../components/LineItems'
-import { ListGroup } from '../../components/ListGroup'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { CustomerItem } from '../members/CustomerItem'
+import { invoiceCollection } from '@domain/invoices/records'
+import { isOperationAllowed } from '@domain/invoices/status'
+import { Card } from '@/components/Card'
+import { Divider } from '@/components/Divider'
+import { IconButton } from '@/components/IconButton'
+import { LineItems } from '@/components/LineItems'
+import { ListGroup } from '@/components/ListGroup'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import type { ScreenProps } from '@/navigation/routes'
+import { CustomerItem } from '@/screens/members/CustomerItem'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
 import { DeliveryBanner } from './DeliveryBanner'
 import { getInvoiceTitle } from './invoiceLabels'
 import { InvoiceMainActions } from './InvoiceMainActions'
@@ -30,7 +30,7 @@ export function InvoiceDetailScreen({
   const { id } = route.params
   const { currency } = useBusiness()
   const { record: invoice, status } = useRecord(invoiceCollection, id)
-  if (!invoice) return <AbsentRecordScreen title="Invoice" status={status} />
+  if (!invoice) return <RecordUnavailableScreen title="Invoice" status={status} />
 
   const actions = (
     <>

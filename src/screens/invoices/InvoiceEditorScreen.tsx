@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { createEmptyFormValues, createFormValues } from '../../../domain/invoices/form'
-import { invoicesQuery } from '../../../domain/invoices/queries'
-import { invoiceCollection } from '../../../domain/invoices/records'
-import { addDays } from '../../../domain/values/time'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness, useToday } from '../../store/hooks/useBusiness'
-import { useCollectionView } from '../../store/hooks/useCollectionView'
-import { useRecord } from '../../store/hooks/useRecord'
-import { selectPage } from '../../store/records/selectRecords'
+import { addDays } from '@domain/core/values/time'
+import { invoicesQuery } from '@domain/invoices/queries'
+import { invoiceCollection } from '@domain/invoices/records'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useBusiness, useToday } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import { useRecord } from '@/store/hooks/useRecord'
+import { selectPage } from '@/store/records/selectRecords'
 import { InvoiceForm } from './InvoiceForm'
+import { createEmptyFormValues, createFormValues } from './invoiceFormValues'
 
 const DEFAULT_TERM_DAY_COUNT = 30
 
@@ -20,7 +20,7 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
   const taxPercent = useLatestTaxPercent()
   const sourceId = id ?? duplicateOfId
   const { record: source, status } = useRecord(invoiceCollection, sourceId)
-  if (sourceId && !source) return <AbsentRecordScreen title="Invoice" status={status} />
+  if (sourceId && !source) return <RecordUnavailableScreen title="Invoice" status={status} />
 
   const values = source
     ? createFormValues(source, currency)

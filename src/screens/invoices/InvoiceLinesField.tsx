@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useFieldArray } from 'react-hook-form'
-import { MAX_LINE_COUNT } from '../../../domain/invoices/fields'
-import { EMPTY_LINE_VALUES } from '../../../domain/invoices/form'
-import { Button } from '../../components/Button'
-import { Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
+import { MAX_LINE_COUNT } from '@domain/invoices/fields'
+import { Button } from '@/components/Button'
+import { Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
 import type { InvoiceControlProps } from './formControl'
+import { EMPTY_LINE_VALUES } from './invoiceFormValues'
 import { InvoiceLineCard } from './InvoiceLineCard'
 
 export function InvoiceLinesField({ control }: InvoiceControlProps): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
-import type { InvoiceFilter } from '../../../domain/invoices/filters'
-import type { Query } from '../../../domain/query/query'
-import { formatMoney } from '../../../domain/values/money'
-import { formatCount } from '../../../domain/values/text'
-import { Card } from '../../components/Card'
-import { DetailRow } from '../../components/DetailRow'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import type { Query } from '@domain/core/query/query'
+import { formatMoney } from '@domain/core/values/money'
+import { formatCount } from '@domain/core/values/text'
+import { Card } from '@/components/Card'
+import { DetailRow } from '@/components/DetailRow'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import type { InvoiceFilter } from './invoiceFilters'
 
 interface InvoiceListTotalProps {
   filter: InvoiceFilter
@@ -16,7 +16,7 @@ interface InvoiceListTotalProps {
 /** The server's count and sum of the whole list, however much of it is loaded. */
 export function InvoiceListTotal({ filter, query }: InvoiceListTotalProps): ReactElement {
   const { currency } = useBusiness()
-  const { aggregate } = useAggregate(`${filter}Invoices`, query)
+  const { aggregate } = useAggregate(query)
   return (
     <Card edge={filter === 'overdue' ? 'red' : 'purple'}>
       <DetailRow

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
-import type { Invoice } from '../../../domain/invoices/records'
-import { isOperationAllowed } from '../../../domain/invoices/status'
+import type { Invoice } from '@domain/invoices/records'
+import { isOperationAllowed } from '@domain/invoices/status'
 import {
   markInvoicePaid,
   markInvoiceSent,
   sendInvoice,
   sendInvoiceReminder,
-} from '../../../domain/invoices/statusCommands'
-import { hasSmtpConnection } from '../../../domain/mail/outgoingMail'
-import { Button } from '../../components/Button'
-import { Stack } from '../../components/Stack'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { MissingSmtpBanner } from '../mail/MissingSmtpBanner'
+} from '@domain/invoices/statusCommands'
+import { hasSmtpConnection } from '@domain/mail/outgoingMail'
+import { Button } from '@/components/Button'
+import { Stack } from '@/components/Stack'
+import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { useBusiness } from '@/store/hooks/useBusiness'
 import { CONFIRMATIONS } from './confirmations'
 import { useConfirmedCommand } from './useConfirmedCommand'
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import type { InvoiceTotals } from '../../../domain/invoices/totals'
-import { formatMoney } from '../../../domain/values/money'
-import { DetailRow } from '../../components/DetailRow'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { formatMoney } from '@domain/core/values/money'
+import type { InvoiceTotals } from '@domain/invoices/totals'
+import { DetailRow } from '@/components/DetailRow'
+import { useBusiness } from '@/store/hooks/useBusiness'
 
 interface InvoiceTotalRowsProps {
   totals: InvoiceTotals

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { calculateLiveTotals } from '../../../domain/invoices/form'
-import { findTotalError } from '../../../domain/invoices/totals'
-import { Banner } from '../../components/Banner'
-import { Card } from '../../components/Card'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { findTotalError } from '@domain/invoices/totals'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { useBusiness } from '@/store/hooks/useBusiness'
 import type { InvoiceControlProps } from './formControl'
+import { calculateLiveTotals } from './invoiceFormValues'
 import { InvoiceTotalRows } from './InvoiceTotalRows'
 
 export function LiveTotalsCard({ control }: InvoiceControlProps): ReactElement {

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react'
-import {
-  listCustomerLines,
-  listSellerLines,
-  getInvoiceSeller,
-} from '../../../domain/invoices/parties'
-import type { Invoice } from '../../../domain/invoices/records'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { Section } from '../../components/Section'
-import { Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
+import { listCustomerLines, listSellerLines, getInvoiceSeller } from '@domain/invoices/parties'
+import type { Invoice } from '@domain/invoices/records'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Section } from '@/components/Section'
+import { Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
 
 interface PrintedDetailsSectionProps {
   invoice: Invoice

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
-import { updateSellerDetails } from '../../../domain/invoices/commands'
-import { sellerFieldsSchema } from '../../../domain/invoices/fields'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { EditorScreen } from '../../components/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { updateSellerDetails } from '@domain/invoices/commands'
+import { sellerFieldsSchema } from '@domain/invoices/fields'
+import { EditorScreen } from '@/components/EditorScreen'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { useBusiness } from '@/store/hooks/useBusiness'
 
 export function SellerDetailsScreen({ navigation }: ScreenProps<'SellerDetails'>): ReactElement {
   const business = useBusiness()

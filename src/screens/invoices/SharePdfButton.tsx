@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { getInvoicePdf } from '../../../domain/invoices/commands'
-import { invoiceCollection, type Invoice } from '../../../domain/invoices/records'
-import { IconButton } from '../../components/IconButton'
-import { showWarning } from '../../services/notices'
-import { shareFile } from '../../services/shareFile'
-import { useSession } from '../../store/hooks/useSession'
+import { getInvoicePdf } from '@domain/invoices/commands'
+import { invoiceCollection, type Invoice } from '@domain/invoices/records'
+import { IconButton } from '@/components/IconButton'
+import { showWarning } from '@/services/notices'
+import { shareFile } from '@/services/shareFile'
+import { useSession } from '@/store/hooks/useSession'
 
 interface SharePdfButtonProps {
   invoice: Invoice

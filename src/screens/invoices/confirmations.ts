@@ -1,4 +1,4 @@
-import type { Confirmation } from '../../services/notices'
+import type { Confirmation } from '@/services/notices'
 
 export const CONFIRMATIONS = {
   send: {

@@ -1,8 +1,8 @@
-import { createInvoiceFilterQuery } from '../../../domain/invoices/filters'
-import { getDay } from '../../../domain/values/time'
-import type { AppArea } from '../../navigation/area'
+import { getDay } from '@domain/core/values/time'
+import type { AppArea } from '@/navigation/area'
 import { InvoiceDetailScreen } from './InvoiceDetailScreen'
 import { InvoiceEditorScreen } from './InvoiceEditorScreen'
+import { createInvoiceFilterQuery } from './invoiceFilters'
 import { InvoicesScreen } from './InvoicesScreen'
 import { SellerDetailsScreen } from './SellerDetailsScreen'
 

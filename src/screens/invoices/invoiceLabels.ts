@@ -1,8 +1,8 @@
-import type { Invoice, InvoiceStatus } from '../../../domain/invoices/records'
-import { formatCount } from '../../../domain/values/text'
-import { DAY_MS } from '../../../domain/values/time'
-import { formatDay } from '../../../domain/values/timeFormat'
-import type { BadgeProps } from '../../components/Badge'
+import { formatCount } from '@domain/core/values/text'
+import { DAY_MS } from '@domain/core/values/time'
+import { formatDay } from '@domain/core/values/timeFormat'
+import type { Invoice, InvoiceStatus } from '@domain/invoices/records'
+import type { BadgeProps } from '@/components/Badge'
 
 export const INVOICE_BADGES: Record<InvoiceStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },

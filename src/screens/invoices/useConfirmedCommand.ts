@@ -1,7 +1,7 @@
-import type { Invoice } from '../../../domain/invoices/records'
-import type { StatusCommand } from '../../../domain/invoices/statusCommands'
-import { confirmAction, type Confirmation } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
+import type { Invoice } from '@domain/invoices/records'
+import type { StatusCommand } from '@domain/invoices/statusCommands'
+import { confirmAction, type Confirmation } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 
 type ConfirmAndQueue = (command: StatusCommand, confirmation: Confirmation) => Promise<boolean>
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { retryMailDelivery } from '../../../domain/mail/commands'
-import { getMessageLink, type ThreadMessage } from '../../../domain/mail/threadMessage'
-import { Banner } from '../../components/Banner'
-import { Icon, type IconName } from '../../components/Icon'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import type { PressHandler } from '../../components/useAsyncPress'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { useIsOnline, useSession } from '../../store/hooks/useSession'
-import { isPending, resolveCommand, type OutboxEntry } from '../../store/outbox/outboxEntry'
-import { sizes } from '../../theme'
+import { retryMailDelivery } from '@domain/mailThreads/commands'
+import { getMessageLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
+import { Banner } from '@/components/Banner'
+import { Icon, type IconName } from '@/components/Icon'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import type { PressHandler } from '@/components/useAsyncPress'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useIsOnline, useSession } from '@/store/hooks/useSession'
+import { isPending, resolveCommand, type OutboxEntry } from '@/store/outbox/outboxEntry'
+import { sizes } from '@/theme'
 
 interface DeliveryStateProps {
   message: ThreadMessage
@@ -18,11 +18,11 @@ interface DeliveryStateProps {
 
 /** Where an outbound message or a note is: in the outbox, with the mail server, sent or failed. */
 export function DeliveryState({ message }: DeliveryStateProps): ReactElement | null {
-  const { outbox } = useSession()
+  const { outbox, userId } = useSession()
   const isOnline = useIsOnline()
   const queueCommand = useQueueCommand()
   const entry = useStore(outbox.state, ({ entries }) =>
-    entries.find((candidate) => isPending(candidate) && hasTarget(candidate, message.id)),
+    entries.find((candidate) => isPending(candidate) && hasTarget(candidate, userId, message.id)),
   )
 
   if (entry?.status === 'failed') {
@@ -48,9 +48,12 @@ export function DeliveryState({ message }: DeliveryStateProps): ReactElement | n
   }
 }
 
-function hasTarget(entry: OutboxEntry, recordId: string): boolean {
+function hasTarget(entry: OutboxEntry, userId: string, recordId: string): boolean {
   const { command, payload } = resolveCommand(entry) ?? {}
-  return command?.listTargets(payload, entry.businessId).some(([, id]) => id === recordId) ?? false
+  return (
+    command?.listTargets(payload, entry.businessId, userId).some(([, id]) => id === recordId) ??
+    false
+  )
 }
 
 function renderStatus(icon: IconName, label: string): ReactElement {

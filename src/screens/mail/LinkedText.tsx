@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Text } from '../../components/Text'
+import { Text } from '@/components/Text'
 import { openLink } from './openLink'
 
 /** A web address without the punctuation that follows it in a sentence. */

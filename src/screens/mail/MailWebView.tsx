@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { WebView } from 'react-native-webview'
-import type { MailBodyRequest } from '../../../domain/mail/commands'
-import { Banner } from '../../components/Banner'
-import { colors, spacing } from '../../theme'
+import type { MailBodyRequest } from '@domain/mailThreads/commands'
+import { Banner } from '@/components/Banner'
+import { colors, spacing } from '@/theme'
 import { createMailDocument, hasRemoteImages } from './mailDocument'
 import { openLink } from './openLink'
 

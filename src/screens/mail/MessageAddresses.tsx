@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import type { MailMessage } from '../../../domain/mail/records'
-import { Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
+import type { MailMessage } from '@domain/mail/records'
+import { Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
 
 interface MessageAddressesProps {
   message: MailMessage

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
-import type { MailBodyRequest } from '../../../domain/mail/commands'
-import { getMessageLink, type ThreadMessage } from '../../../domain/mail/threadMessage'
-import { collapseWhitespace, truncateText } from '../../../domain/values/text'
-import { Chip, ChipGroup } from '../../components/Chip'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { collapseWhitespace, truncateText } from '@domain/core/values/text'
+import type { MailBodyRequest } from '@domain/mailThreads/commands'
+import { getMessageLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
+import { Chip, ChipGroup } from '@/components/Chip'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { LinkedText } from './LinkedText'
 
 const MAX_COLLAPSED_LENGTH = 2000

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { hasSmtpConnection } from '../../../domain/mail/outgoingMail'
-import { Banner } from '../../components/Banner'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
+import { hasSmtpConnection } from '@domain/mail/outgoingMail'
+import { Banner } from '@/components/Banner'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
 
 /** Says that mail cannot be sent. It renders nothing once the business has an SMTP connection. */
 export function MissingSmtpBanner(): ReactElement | null {

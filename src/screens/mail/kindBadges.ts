@@ -1,5 +1,5 @@
-import type { MailMessage } from '../../../domain/mail/records'
-import type { BadgeProps } from '../../components/Badge'
+import type { MailMessage } from '@domain/mail/records'
+import type { BadgeProps } from '@/components/Badge'
 
 export const KIND_BADGES: Record<MailMessage['kind'], BadgeProps | undefined> = {
   normal: undefined,

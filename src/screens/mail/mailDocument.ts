@@ -1,5 +1,5 @@
-import type { MailBodyRequest } from '../../../domain/mail/commands'
-import { spacing, typography } from '../../theme'
+import type { MailBodyRequest } from '@domain/mailThreads/commands'
+import { spacing, typography } from '@/theme'
 
 const STYLE_SHEET = `
   body { margin: ${spacing.lg}px; font: ${typography.paragraph.fontSize}px/1.45 system-ui, sans-serif; overflow-wrap: break-word }

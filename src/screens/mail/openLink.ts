@@ -1,5 +1,5 @@
 import { Linking } from 'react-native'
-import { showWarning } from '../../services/notices'
+import { showWarning } from '@/services/notices'
 
 /** Opens a link of a mail in another app. Any other scheme, such as an app's own, is ignored. */
 export function openLink(url: string): void {

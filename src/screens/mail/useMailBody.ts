@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react'
-import { readMailBody, type MailBodyRequest } from '../../../domain/mail/commands'
-import { getErrorMessage } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useSession } from '../../store/hooks/useSession'
+import { readMailBody, type MailBodyRequest } from '@domain/mailThreads/commands'
+import { getErrorMessage } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 
 type MailBodyState =
   { status: 'loading' } | { status: 'ready'; body: string } | { status: 'error'; message: string }

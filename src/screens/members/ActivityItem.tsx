@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react'
-import type { Activity } from '../../../domain/members/records'
-import { formatAge } from '../../../domain/values/timeFormat'
-import { IconTile } from '../../components/IconTile'
-import { ListItem } from '../../components/ListItem'
-import { openRecord, RECORD_KINDS } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useNow } from '../../store/hooks/useNow'
+import { formatAge } from '@domain/core/values/timeFormat'
+import type { Activity } from '@domain/members/records'
+import { IconTile } from '@/components/IconTile'
+import { ListItem } from '@/components/ListItem'
+import { openRecord, RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useNow } from '@/store/hooks/useNow'
 
 interface ActivityItemProps {
   activity: Activity

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { memberCollection, type CustomerFields } from '../../../domain/members/records'
-import { Avatar } from '../../components/Avatar'
-import { Badge } from '../../components/Badge'
-import { ListItem } from '../../components/ListItem'
-import { openRecord } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import { memberCollection, type CustomerFields } from '@domain/members/records'
+import { Avatar } from '@/components/Avatar'
+import { Badge } from '@/components/Badge'
+import { ListItem } from '@/components/ListItem'
+import { openRecord } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 
 interface CustomerItemProps {
   /** Any record with `customerFields`. */

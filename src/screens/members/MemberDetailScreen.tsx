@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
-import { deleteMember } from '../../../domain/members/commands'
-import { memberCollection } from '../../../domain/members/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { IconButton } from '../../components/IconButton'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { confirmAction } from '../../services/notices'
-import { usePermission } from '../../store/hooks/useBusiness'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { useRecord } from '../../store/hooks/useRecord'
+import { deleteMember } from '@domain/members/commands'
+import { memberCollection } from '@domain/members/records'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { IconButton } from '@/components/IconButton'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { confirmAction } from '@/services/notices'
+import { usePermission } from '@/store/hooks/useBusiness'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useRecord } from '@/store/hooks/useRecord'
 import { MemberFigures } from './MemberFigures'
 import { MemberProfileCard } from './MemberProfileCard'
 import { MemberShortcuts } from './MemberShortcuts'
@@ -27,7 +27,7 @@ export function MemberDetailScreen({
   const queueCommand = useQueueCommand()
   const canDelete = usePermission('deleteMembers')
   const { record: member, status } = useRecord(memberCollection, id)
-  if (!member) return <AbsentRecordScreen title="Member" status={status} />
+  if (!member) return <RecordUnavailableScreen title="Member" status={status} />
 
   const openEditor = (): void => navigation.navigate('MemberEditor', { id })
 

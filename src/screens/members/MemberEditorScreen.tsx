@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react'
-import { createMember, updateMember } from '../../../domain/members/commands'
-import { memberCollection, type Member } from '../../../domain/members/records'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EditorScreen } from '../../components/EditorScreen'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import { createMember, updateMember } from '@domain/members/commands'
+import { memberCollection, type Member } from '@domain/members/records'
+import { EditorScreen } from '@/components/EditorScreen'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 import { MemberFormFields } from './MemberFormFields'
 import { useMemberForm } from './useMemberForm'
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>): ReactElement {
   const { id, searchText } = route.params
   const { record, status } = useRecord(memberCollection, id)
-  if (id && !record) return <AbsentRecordScreen title="Member" status={status} />
+  if (id && !record) return <RecordUnavailableScreen title="Member" status={status} />
   return <MemberForm member={record} searchText={searchText} />
 }
 

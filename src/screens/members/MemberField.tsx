@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { memberCollection } from '../../../domain/members/records'
-import type { FormFieldProps } from '../../components/form/Field'
-import { PickerButton } from '../../components/form/PickerButton'
-import { useDisclosure } from '../../components/useDisclosure'
-import { useRecord } from '../../store/hooks/useRecord'
+import { memberCollection } from '@domain/members/records'
+import type { FormFieldProps } from '@/components/form/Field'
+import { PickerButton } from '@/components/form/PickerButton'
+import { useDisclosure } from '@/components/useDisclosure'
+import { useRecord } from '@/store/hooks/useRecord'
 import { MemberPickerSheet } from './MemberPickerSheet'
 
 interface MemberFieldProps<Values extends FieldValues, Output> extends FormFieldProps<

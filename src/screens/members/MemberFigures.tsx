@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { memberInvoicesQuery } from '../../../domain/members/queries'
-import type { Member } from '../../../domain/members/records'
-import { memberOrdersQuery } from '../../../domain/orders/queries'
-import { formatMoney } from '../../../domain/values/money'
-import { formatAge, formatDate } from '../../../domain/values/timeFormat'
-import { Card } from '../../components/Card'
-import { DetailRow } from '../../components/DetailRow'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
-import { useIsOnline } from '../../store/hooks/useSession'
+import { formatMoney } from '@domain/core/values/money'
+import { formatAge, formatDate } from '@domain/core/values/timeFormat'
+import { memberInvoicesQuery } from '@domain/invoices/queries'
+import type { Member } from '@domain/members/records'
+import { memberOrdersQuery } from '@domain/orders/queries'
+import { Card } from '@/components/Card'
+import { DetailRow } from '@/components/DetailRow'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
+import { useIsOnline } from '@/store/hooks/useSession'
 
 interface MemberFiguresProps {
   member: Member
@@ -20,12 +20,8 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
   const { currency, timeZone } = useBusiness()
   const now = useNow()
   const isOnline = useIsOnline()
-  const { aggregate: orders, hasError } = useAggregate(
-    `memberOrders/${memberId}`,
-    memberOrdersQuery({ businessId, memberId }),
-  )
+  const { aggregate: orders, hasError } = useAggregate(memberOrdersQuery({ businessId, memberId }))
   const { aggregate: paidInvoices } = useAggregate(
-    `memberPaidInvoices/${memberId}`,
     memberInvoicesQuery({ businessId, memberId, status: 'paid' }),
   )
   const absentText = isOnline && !hasError ? 'Loading…' : 'Not available'

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { TagsField } from './TagsField'
 import type { MemberDraft } from './useMemberForm'
 

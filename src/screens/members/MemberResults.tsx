@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { Member } from '../../../domain/members/records'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { NO_MATCHES } from '../../components/ListPlaceholder'
-import { RecordList } from '../../components/RecordList'
-import { Text } from '../../components/Text'
-import { spacing } from '../../theme'
+import type { Member } from '@domain/members/records'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { NO_MATCHES } from '@/components/ListPlaceholder'
+import { RecordList } from '@/components/RecordList'
+import { Text } from '@/components/Text'
+import { spacing } from '@/theme'
 import { useMemberList } from './useMemberList'
 
 const NO_MEMBERS: EmptyStateProps = {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { Member } from '../../../domain/members/records'
-import { TouchableCard } from '../../components/Card'
-import { Icon, type IconName } from '../../components/Icon'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { RECORD_KINDS } from '../../navigation/links'
-import { useAppNavigation, type AppNavigation } from '../../navigation/useAppNavigation'
-import { spacing, type Tone } from '../../theme'
+import type { Member } from '@domain/members/records'
+import { TouchableCard } from '@/components/Card'
+import { Icon, type IconName } from '@/components/Icon'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation, type AppNavigation } from '@/navigation/useAppNavigation'
+import { spacing, type Tone } from '@/theme'
 
 interface Shortcut {
   label: string

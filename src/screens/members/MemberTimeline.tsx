@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { activitiesQuery } from '../../../domain/members/queries'
-import type { Member } from '../../../domain/members/records'
-import { Button } from '../../components/Button'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { ListGroup } from '../../components/ListGroup'
-import { ListPlaceholder } from '../../components/ListPlaceholder'
-import { useRecordList } from '../../store/hooks/useRecordList'
+import { activitiesQuery } from '@domain/members/queries'
+import type { Member } from '@domain/members/records'
+import { Button } from '@/components/Button'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { ListGroup } from '@/components/ListGroup'
+import { ListPlaceholder } from '@/components/ListPlaceholder'
+import { useRecordList } from '@/store/hooks/useRecordList'
 import { ActivityItem } from './ActivityItem'
 
 const TIMELINE_PAGE_SIZE = 10

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { Badge } from '../../components/Badge'
-import { Row } from '../../components/Stack'
+import { Badge } from '@/components/Badge'
+import { Row } from '@/components/Stack'
 
 interface TagBadgesProps {
   tags: string[]

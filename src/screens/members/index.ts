@@ -1,5 +1,5 @@
-import { membersQuery } from '../../../domain/members/queries'
-import type { AppArea } from '../../navigation/area'
+import { membersQuery } from '@domain/members/queries'
+import type { AppArea } from '@/navigation/area'
 import { MemberDetailScreen } from './MemberDetailScreen'
 import { MemberEditorScreen } from './MemberEditorScreen'
 import { MembersScreen } from './MembersScreen'

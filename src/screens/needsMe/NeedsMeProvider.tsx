@@ -6,13 +6,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
-import { createNeedsMeSources } from '../../../domain/needsMe/sources'
-import type { Query } from '../../../domain/query/query'
-import { Refusal } from '../../../domain/refusal'
-import { getDay } from '../../../domain/values/time'
-import { useBusinesses } from '../../store/hooks/useBusinesses'
-import { useNow } from '../../store/hooks/useNow'
-import { useSession } from '../../store/hooks/useSession'
+import type { Query } from '@domain/core/query/query'
+import { Refusal } from '@domain/core/refusal'
+import { getDay } from '@domain/core/values/time'
+import { useBusinesses } from '@/store/hooks/useBusinesses'
+import { useNow } from '@/store/hooks/useNow'
+import { useSession } from '@/store/hooks/useSession'
+import { createNeedsMeSources } from './sources'
 
 interface NeedsMeSync {
   hasError: boolean

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { NeedReason } from '../../../domain/needsMe/describeNeeds'
-import type { NeedsMeItem } from '../../../domain/needsMe/listNeeds'
-import { formatDateTime } from '../../../domain/values/timeFormat'
-import { Badge } from '../../components/Badge'
-import { Card } from '../../components/Card'
-import { IconButton } from '../../components/IconButton'
-import { IconTile } from '../../components/IconTile'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { Touchable } from '../../components/Touchable'
-import { RECORD_KINDS } from '../../navigation/links'
-import { useSession } from '../../store/hooks/useSession'
-import { spacing, type Tone } from '../../theme'
+import { formatDateTime } from '@domain/core/values/timeFormat'
+import { Badge } from '@/components/Badge'
+import { Card } from '@/components/Card'
+import { IconButton } from '@/components/IconButton'
+import { IconTile } from '@/components/IconTile'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import { RECORD_KINDS } from '@/navigation/links'
+import { useSession } from '@/store/hooks/useSession'
+import { spacing, type Tone } from '@/theme'
+import type { QueueReason } from './describeQueueItems'
+import type { NeedsMeItem } from './listQueueItems'
 import { endSnooze } from './snoozes'
 
-const REASON_TONES: Record<NeedReason, Tone> = {
+const REASON_TONES: Record<QueueReason, Tone> = {
   urgentTicket: 'red',
   customerChat: 'blue',
   highTicket: 'amber',

@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { NeedsMeScreen } from './NeedsMeScreen'
 
 export const needsMeArea: AppArea = {

@@ -1,9 +1,9 @@
-import type { NeedsMeItem } from '../../../domain/needsMe/listNeeds'
-import { snoozeCollection } from '../../../domain/needsMe/records'
-import { HOUR_MS } from '../../../domain/values/time'
-import type { Option } from '../../components/options'
-import { formatDateTime } from '../../../domain/values/timeFormat'
-import type { Session } from '../../store/session/Session'
+import { HOUR_MS } from '@domain/core/values/time'
+import { formatDateTime } from '@domain/core/values/timeFormat'
+import { snoozeCollection } from '@domain/needsMe/records'
+import type { Option } from '@/components/options'
+import type { Session } from '@/store/session/Session'
+import type { NeedsMeItem } from './listQueueItems'
 
 const MORNING_HOUR = 9
 

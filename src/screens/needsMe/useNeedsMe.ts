@@ -1,14 +1,14 @@
 import isEqual from 'fast-deep-equal'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
-import { listNeeds, type NeedsMeItem } from '../../../domain/needsMe/listNeeds'
-import type { BusinessAccess } from '../../store/hooks/useBusiness'
-import { useBusinesses } from '../../store/hooks/useBusinesses'
-import { useNow } from '../../store/hooks/useNow'
-import { useSession } from '../../store/hooks/useSession'
-import { getQueryScope } from '../../store/records/RecordStore'
-import { selectPage } from '../../store/records/selectRecords'
-import type { Session } from '../../store/session/Session'
+import type { BusinessAccess } from '@/store/hooks/useBusiness'
+import { useBusinesses } from '@/store/hooks/useBusinesses'
+import { useNow } from '@/store/hooks/useNow'
+import { useSession } from '@/store/hooks/useSession'
+import { getQueryScope } from '@/store/records/RecordStore'
+import { selectPage } from '@/store/records/selectRecords'
+import type { Session } from '@/store/session/Session'
+import { listQueueItems, type NeedsMeItem } from './listQueueItems'
 
 export interface NeedsMe {
   items: NeedsMeItem[]
@@ -34,7 +34,7 @@ function createSelector(
     let isLoaded = true
     let isPartial = false
     const previousItems = new Map(result.items.map((item) => [item.id, item]))
-    const items = listNeeds(businesses, session.userId, now, (query) => {
+    const items = listQueueItems(businesses, session.userId, now, (query) => {
       const page = selectPage(session.getView(getQueryScope(query), query.collection), query)
       isLoaded &&= page.isLoaded
       isPartial ||= page.hasMore

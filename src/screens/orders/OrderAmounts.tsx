@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import type { Order } from '../../../domain/orders/records'
-import { formatMoney } from '../../../domain/values/money'
-import { Card } from '../../components/Card'
-import { DetailRow } from '../../components/DetailRow'
-import { Divider } from '../../components/Divider'
-import { LineItems } from '../../components/LineItems'
-import { Text } from '../../components/Text'
+import { formatMoney } from '@domain/core/values/money'
+import type { Order } from '@domain/orders/records'
+import { Card } from '@/components/Card'
+import { DetailRow } from '@/components/DetailRow'
+import { Divider } from '@/components/Divider'
+import { LineItems } from '@/components/LineItems'
+import { Text } from '@/components/Text'
 
 type AmountRow = [label: string, amount: number]
 

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
-import { setOrderFulfilment } from '../../../domain/orders/commands'
-import { orderCollection, UNFULFILLED_STATUSES } from '../../../domain/orders/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Banner } from '../../components/Banner'
-import { Button } from '../../components/Button'
-import { ListGroup } from '../../components/ListGroup'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import type { ScreenProps } from '../../navigation/routes'
-import { confirmAction } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { useRecord } from '../../store/hooks/useRecord'
-import { CustomerItem } from '../members/CustomerItem'
+import { setOrderFulfilment } from '@domain/orders/commands'
+import { orderCollection, UNFULFILLED_STATUSES } from '@domain/orders/records'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { ListGroup } from '@/components/ListGroup'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import type { ScreenProps } from '@/navigation/routes'
+import { CustomerItem } from '@/screens/members/CustomerItem'
+import { confirmAction } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useRecord } from '@/store/hooks/useRecord'
 import { OrderAmounts } from './OrderAmounts'
 import { OrderDelivery } from './OrderDelivery'
 import { OrderSummary } from './OrderSummary'
@@ -23,7 +23,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
   const { currency } = useBusiness()
   const queueCommand = useQueueCommand()
   const { record: order, status } = useRecord(orderCollection, id)
-  if (!order) return <AbsentRecordScreen title="Order" status={status} />
+  if (!order) return <RecordUnavailableScreen title="Order" status={status} />
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmAction({

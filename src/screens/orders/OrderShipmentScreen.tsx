@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { setOrderFulfilment, trackingNumberSchema } from '../../../domain/orders/commands'
-import { orderCollection, type Order } from '../../../domain/orders/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Card } from '../../components/Card'
-import { EditorScreen } from '../../components/EditorScreen'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { LineItems } from '../../components/LineItems'
-import { Section } from '../../components/Section'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import { setOrderFulfilment, trackingNumberSchema } from '@domain/orders/commands'
+import { orderCollection, type Order } from '@domain/orders/records'
+import { Card } from '@/components/Card'
+import { EditorScreen } from '@/components/EditorScreen'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { LineItems } from '@/components/LineItems'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Section } from '@/components/Section'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 
 const shipmentSchema = z.object({ trackingNumber: trackingNumberSchema })
 
 export function OrderShipmentScreen({ route }: ScreenProps<'OrderShipment'>): ReactElement {
   const { record, status } = useRecord(orderCollection, route.params.orderId)
-  if (!record) return <AbsentRecordScreen title="Order" status={status} />
+  if (!record) return <RecordUnavailableScreen title="Order" status={status} />
   return <ShipmentForm order={record} />
 }
 

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { setOrderFulfilment } from '../../../domain/orders/commands'
-import {
-  UNFULFILLED_STATUSES,
-  type Order,
-  type StorefrontKind,
-} from '../../../domain/orders/records'
-import { formatMoney } from '../../../domain/values/money'
-import { formatDateTime } from '../../../domain/values/timeFormat'
-import { Badge } from '../../components/Badge'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { spacing } from '../../theme'
+import { formatMoney } from '@domain/core/values/money'
+import { formatDateTime } from '@domain/core/values/timeFormat'
+import { setOrderFulfilment } from '@domain/orders/commands'
+import { UNFULFILLED_STATUSES, type Order, type StorefrontKind } from '@domain/orders/records'
+import { Badge } from '@/components/Badge'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { spacing } from '@/theme'
 import { FULFILMENT_BADGES, PAYMENT_BADGES } from './orderBadges'
 
 const SOURCE_NAMES: Record<StorefrontKind, string> = {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { periodRevenueQuery } from '../../../domain/orders/queries'
-import { formatMoney } from '../../../domain/values/money'
-import { formatCount } from '../../../domain/values/text'
-import { Text } from '../../components/Text'
-import { useAggregate } from '../../store/hooks/useAggregate'
-import { useBusiness, useToday } from '../../store/hooks/useBusiness'
+import { formatMoney } from '@domain/core/values/money'
+import { formatCount } from '@domain/core/values/text'
+import { periodRevenueQuery } from '@domain/orders/queries'
+import { Text } from '@/components/Text'
+import { useAggregate } from '@/store/hooks/useAggregate'
+import { useBusiness, useToday } from '@/store/hooks/useBusiness'
 import { getPeriodConditions, type OrderPeriod } from './orderFilter'
 
 interface PeriodTotalsProps {
@@ -16,7 +16,7 @@ export function PeriodTotals({ period }: PeriodTotalsProps): ReactElement | null
   const { id: businessId, currency } = useBusiness()
   const conditions = getPeriodConditions(period, useToday())
   const query = periodRevenueQuery({ businessId, ...conditions })
-  const { aggregate } = useAggregate(`counted ${conditions.countedDay.join(' ')}`, query)
+  const { aggregate } = useAggregate(query)
   if (!aggregate) return null
   return (
     <Text variant="caption" color="secondary">

@@ -1,5 +1,5 @@
-import { ordersQuery } from '../../../domain/orders/queries'
-import type { AppArea } from '../../navigation/area'
+import { ordersQuery } from '@domain/orders/queries'
+import type { AppArea } from '@/navigation/area'
 import { OrderDetailScreen } from './OrderDetailScreen'
 import { OrderShipmentScreen } from './OrderShipmentScreen'
 import { OrdersScreen } from './OrdersScreen'

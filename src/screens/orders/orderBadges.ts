@@ -1,5 +1,5 @@
-import type { Fulfilment, PaymentStatus } from '../../../domain/orders/records'
-import type { BadgeProps } from '../../components/Badge'
+import type { Fulfilment, PaymentStatus } from '@domain/orders/records'
+import type { BadgeProps } from '@/components/Badge'
 
 export const PAYMENT_BADGES: Record<PaymentStatus, BadgeProps> = {
   unpaid: { label: 'Unpaid', tone: 'amber' },

@@ -1,8 +1,8 @@
-import { ordersQuery, periodOrdersQuery } from '../../../domain/orders/queries'
-import type { Fulfilment, Order, PaymentStatus } from '../../../domain/orders/records'
-import type { Query } from '../../../domain/query/query'
-import { getMonth, getMonthBounds } from '../../../domain/values/dayRange'
-import { addDays } from '../../../domain/values/time'
+import type { Query } from '@domain/core/query/query'
+import { getMonth, getMonthBounds } from '@domain/core/values/dayRange'
+import { addDays } from '@domain/core/values/time'
+import { ordersQuery, periodOrdersQuery } from '@domain/orders/queries'
+import type { Fulfilment, Order, PaymentStatus } from '@domain/orders/records'
 
 export const ORDER_PERIODS = ['today', 'month'] as const
 export type OrderPeriod = (typeof ORDER_PERIODS)[number]

@@ -1,7 +1,7 @@
-import { hasStorefrontConnection } from '../../../domain/orders/hasStorefrontConnection'
-import type { ButtonProps } from '../../components/Button'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
+import type { ButtonProps } from '@/components/Button'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
+import { hasStorefrontConnection } from './hasStorefrontConnection'
 
 /** The action of an empty list that a storefront fills, for an owner who has connected none. */
 export function useConnectStorefrontAction(): ButtonProps | undefined {

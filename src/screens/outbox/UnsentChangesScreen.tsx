@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { EmptyState } from '../../components/EmptyState'
-import { Screen } from '../../components/Screen'
-import { useBusinesses } from '../../store/hooks/useBusinesses'
-import { useOutboxEntries } from '../../store/hooks/useSession'
-import { spacing } from '../../theme'
+import { EmptyState } from '@/components/EmptyState'
+import { Screen } from '@/components/Screen'
+import { useBusinesses } from '@/store/hooks/useBusinesses'
+import { useOutboxEntries } from '@/store/hooks/useSession'
+import { spacing } from '@/theme'
 import { UnsentChangeCard } from './UnsentChangeCard'
 
 export function UnsentChangesScreen(): ReactElement {

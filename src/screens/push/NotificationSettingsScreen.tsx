@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react'
 import { Linking } from 'react-native'
-import { getNotificationPrefId } from '../../../domain/push/preferences'
-import { notificationPrefsQuery } from '../../../domain/push/queries'
+import { getNotificationPrefId } from '@domain/push/preferences'
+import { notificationPrefsQuery } from '@domain/push/queries'
 import {
   notificationPrefCollection,
   pushTypeSchema,
   type NotificationPref,
   type PushType,
-} from '../../../domain/push/records'
-import { Banner } from '../../components/Banner'
-import { Card } from '../../components/Card'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Screen } from '../../components/Screen'
-import { ScrollContent } from '../../components/ScrollContent'
-import { Section } from '../../components/Section'
-import { SwitchRow } from '../../components/SwitchRow'
-import { showError } from '../../services/notices'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
+} from '@domain/push/records'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Section } from '@/components/Section'
+import { SwitchRow } from '@/components/SwitchRow'
+import { showError } from '@/services/notices'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecordList } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
 import { QuietHoursCard } from './QuietHoursCard'
 import { useIsPushDenied } from './useIsPushDenied'
 
@@ -38,7 +38,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const [pref] = records
   const isDenied = useIsPushDenied()
   if (!pref && status !== 'ready')
-    return <AbsentRecordScreen title="Notifications" status={status} />
+    return <RecordUnavailableScreen title="Notifications" status={status} />
 
   function savePref(fields: Partial<NotificationPref>): void {
     const id = getNotificationPrefId(businessId, userId)

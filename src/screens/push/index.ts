@@ -1,5 +1,5 @@
-import { notificationPrefsQuery } from '../../../domain/push/queries'
-import type { AppArea } from '../../navigation/area'
+import { notificationPrefsQuery } from '@domain/push/queries'
+import type { AppArea } from '@/navigation/area'
 import { NotificationSettingsScreen } from './NotificationSettingsScreen'
 
 export type PushRoutes = {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
-import { useDependencies } from '../../dependencies'
-import { showError } from '../../services/notices'
+import { useDependencies } from '@/dependencies'
+import { showError } from '@/services/notices'
 
 /** Whether the system blocks notifications. It is checked again on each return to the app. */
 export function useIsPushDenied(): boolean {

@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react'
-import { pickChanges } from '../../../domain/records/pickChanges'
+import { pickChanges } from '@domain/core/records/pickChanges'
 import {
   createSavedReply,
   deleteSavedReply,
   savedReplyFieldsSchema,
   updateSavedReply,
-} from '../../../domain/savedReplies/commands'
-import { savedReplyCollection, type SavedReply } from '../../../domain/savedReplies/records'
-import { REPLY_VARIABLES } from '../../../domain/savedReplies/variables'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Chip, ChipGroup } from '../../components/Chip'
-import { DeleteRecordButton } from '../../components/DeleteRecordButton'
-import { EditorScreen } from '../../components/EditorScreen'
-import { ChipsField } from '../../components/form/ChipsField'
-import { Field } from '../../components/form/Field'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { useTextInsertion } from '../../components/form/useTextInsertion'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { useRecord } from '../../store/hooks/useRecord'
+} from '@domain/savedReplies/commands'
+import { savedReplyCollection, type SavedReply } from '@domain/savedReplies/records'
+import { REPLY_VARIABLES } from '@domain/savedReplies/variables'
+import { Chip, ChipGroup } from '@/components/Chip'
+import { DeleteRecordButton } from '@/components/DeleteRecordButton'
+import { EditorScreen } from '@/components/EditorScreen'
+import { ChipsField } from '@/components/form/ChipsField'
+import { Field } from '@/components/form/Field'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { useTextInsertion } from '@/components/form/useTextInsertion'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { createId } from '@/services/createId'
+import { useRecord } from '@/store/hooks/useRecord'
 import { CHANNEL_OPTIONS } from './channelLabels'
 
 export function SavedReplyEditorScreen({ route }: ScreenProps<'SavedReplyEditor'>): ReactElement {
   const { id } = route.params
   const { record, status } = useRecord(savedReplyCollection, id)
-  if (id && !record) return <AbsentRecordScreen title="Saved reply" status={status} />
+  if (id && !record) return <RecordUnavailableScreen title="Saved reply" status={status} />
   return <SavedReplyForm reply={record} />
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import type { SavedReply } from '../../../domain/savedReplies/records'
-import { createPreview } from '../../../domain/values/text'
-import { Badge } from '../../components/Badge'
-import { TouchableCard } from '../../components/Card'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
+import { createPreview } from '@domain/core/values/text'
+import type { SavedReply } from '@domain/savedReplies/records'
+import { Badge } from '@/components/Badge'
+import { TouchableCard } from '@/components/Card'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { CHANNEL_BADGES } from './channelLabels'
 
 interface SavedReplyRowProps {

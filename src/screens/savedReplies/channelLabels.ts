@@ -1,6 +1,6 @@
-import { replyChannelSchema, type ReplyChannel } from '../../../domain/savedReplies/records'
-import type { BadgeProps } from '../../components/Badge'
-import { listOptions } from '../../components/options'
+import { replyChannelSchema, type ReplyChannel } from '@domain/savedReplies/records'
+import type { BadgeProps } from '@/components/Badge'
+import { listOptions } from '@/components/options'
 
 export const CHANNEL_BADGES: Record<ReplyChannel, BadgeProps> = {
   ticket: { label: 'Tickets and email', tone: 'amber' },

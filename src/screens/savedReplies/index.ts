@@ -1,5 +1,5 @@
-import { savedRepliesQuery } from '../../../domain/savedReplies/queries'
-import type { AppArea } from '../../navigation/area'
+import { savedRepliesQuery } from '@domain/savedReplies/queries'
+import type { AppArea } from '@/navigation/area'
 import { SavedRepliesScreen } from './SavedRepliesScreen'
 import { SavedReplyEditorScreen } from './SavedReplyEditorScreen'
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { leaveBusiness } from '../../../domain/staff/commands'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { confirmAction, showSuccess } from '../../services/notices'
-import { useBusiness, usePermission } from '../../store/hooks/useBusiness'
-import { useSession } from '../../store/hooks/useSession'
+import { leaveBusiness } from '@domain/staff/commands'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { confirmAction, showSuccess } from '@/services/notices'
+import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 import { SettingsItem } from './SettingsItem'
 
 /** "Delete business" for the owner, and "Leave business" for an agent. */

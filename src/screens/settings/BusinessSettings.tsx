@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { hasPermission, type Permission } from '../../../domain/permissions'
-import type { IconName } from '../../components/Icon'
-import { ListGroup } from '../../components/ListGroup'
-import { Section } from '../../components/Section'
-import type { Routes } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useBusiness, useMembership } from '../../store/hooks/useBusiness'
+import { hasPermission, type Permission } from '@domain/core/tenancy/permissions'
+import type { IconName } from '@/components/Icon'
+import { ListGroup } from '@/components/ListGroup'
+import { Section } from '@/components/Section'
+import type { Routes } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useBusiness, useMembership } from '@/store/hooks/useBusiness'
 import { SettingsItem } from './SettingsItem'
 
 type ParameterlessRouteName = {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
-import { Avatar } from '../../components/Avatar'
-import { TouchableCard } from '../../components/Card'
-import { Icon } from '../../components/Icon'
-import { Row, Stack } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useSignedInUser } from '../../store/hooks/useSession'
-import { useDisplayName } from '../accounts/useDisplayName'
+import { Avatar } from '@/components/Avatar'
+import { TouchableCard } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Row, Stack } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useDisplayName } from '@/screens/accounts/useDisplayName'
+import { useSignedInUser } from '@/store/hooks/useSession'
 
 export function ProfileCard(): ReactElement {
   const navigation = useAppNavigation()

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
-import { Icon, type IconName } from '../../components/Icon'
-import { ListItem } from '../../components/ListItem'
-import { useAsyncPress, type PressHandler } from '../../components/useAsyncPress'
-import { colors } from '../../theme'
+import { Icon, type IconName } from '@/components/Icon'
+import { ListItem } from '@/components/ListItem'
+import { useAsyncPress, type PressHandler } from '@/components/useAsyncPress'
+import { colors } from '@/theme'
 
 interface SettingsItemProps {
   title: string

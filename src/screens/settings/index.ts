@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { SettingsScreen } from './SettingsScreen'
 
 export type SettingsRoutes = {

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { inviteStaff } from '../../../domain/staff/inviteCommands'
-import {
-  findInviteRefusal,
-  findInviteSender,
-  INVITE_LIFETIME_DAYS,
-} from '../../../domain/staff/invites'
-import { emailSchema } from '../../../domain/values/email'
-import { Banner } from '../../components/Banner'
-import { Card } from '../../components/Card'
-import { EditorScreen } from '../../components/EditorScreen'
-import { INPUT_PRESETS, TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { Text } from '../../components/Text'
-import type { ScreenProps } from '../../navigation/routes'
-import { createId } from '../../services/createId'
-import { useBusiness, useStaff } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
+import { emailSchema } from '@domain/core/values/email'
+import { inviteStaff } from '@domain/staff/inviteCommands'
+import { findInviteRefusal, findInviteSender, INVITE_LIFETIME_DAYS } from '@domain/staff/invites'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { EditorScreen } from '@/components/EditorScreen'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { createId } from '@/services/createId'
+import { useBusiness, useStaff } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
 import { useSentInvites } from './useInvites'
 
 const inviteFormSchema = z.object({ email: emailSchema })

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { ListGroup } from '../../components/ListGroup'
-import { ListPlaceholder } from '../../components/ListPlaceholder'
-import { Section } from '../../components/Section'
+import { ListGroup } from '@/components/ListGroup'
+import { ListPlaceholder } from '@/components/ListPlaceholder'
+import { Section } from '@/components/Section'
 import { SentInviteItem } from './SentInviteItem'
 import { useSentInvites } from './useInvites'
 

@@ -1,4 +1,4 @@
-import type { AppArea } from '../../navigation/area'
+import type { AppArea } from '@/navigation/area'
 import { InviteEditorScreen } from './InviteEditorScreen'
 import { StaffScreen } from './StaffScreen'
 

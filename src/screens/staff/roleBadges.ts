@@ -1,5 +1,5 @@
-import type { Role } from '../../../domain/permissions'
-import type { BadgeProps } from '../../components/Badge'
+import type { Role } from '@domain/core/tenancy/permissions'
+import type { BadgeProps } from '@/components/Badge'
 
 export const ROLE_BADGES: Record<Role, BadgeProps> = {
   owner: { label: 'Owner', tone: 'purple' },

@@ -1,14 +1,10 @@
-import { isInviteExpired } from '../../../domain/staff/invites'
-import {
-  invitesQuery,
-  MAX_MEMBERSHIP_COUNT,
-  receivedInvitesQuery,
-} from '../../../domain/staff/queries'
-import type { Invite } from '../../../domain/staff/records'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useNow } from '../../store/hooks/useNow'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
-import { useSignedInUser } from '../../store/hooks/useSession'
+import { isInviteExpired } from '@domain/staff/invites'
+import { invitesQuery, MAX_MEMBERSHIP_COUNT, receivedInvitesQuery } from '@domain/staff/queries'
+import type { Invite } from '@domain/staff/records'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useNow } from '@/store/hooks/useNow'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
+import { useSignedInUser } from '@/store/hooks/useSession'
 
 /** The open business's invites, which only its owner may read. */
 export function useSentInvites(): ListState<Invite> {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import type { RecordLink } from '../../../domain/records/recordLink'
-import { LINK_TARGETS } from '../../../domain/tasks/linkTargets'
-import { IconTile } from '../../components/IconTile'
-import { ListItem } from '../../components/ListItem'
-import { openRecord, RECORD_KINDS } from '../../navigation/links'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import type { RecordLink } from '@domain/core/records/recordLink'
+import { LINK_TARGETS } from '@domain/tasks/linkTargets'
+import { IconTile } from '@/components/IconTile'
+import { ListItem } from '@/components/ListItem'
+import { openRecord, RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 
 interface LinkedRecordItemProps {
   link: RecordLink

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { updateTask } from '../../../domain/tasks/commands'
-import type { Task, TaskStatus } from '../../../domain/tasks/records'
-import { Icon } from '../../components/Icon'
-import { Touchable } from '../../components/Touchable'
-import { useAsyncPress } from '../../components/useAsyncPress'
-import { playSelectionHaptic } from '../../services/haptics'
-import { showSuccess } from '../../services/notices'
-import { useQueueCommand } from '../../store/hooks/useQueueCommand'
-import { sizes, spacing } from '../../theme'
+import { updateTask } from '@domain/tasks/commands'
+import type { Task, TaskStatus } from '@domain/tasks/records'
+import { Icon } from '@/components/Icon'
+import { Touchable } from '@/components/Touchable'
+import { useAsyncPress } from '@/components/useAsyncPress'
+import { playSelectionHaptic } from '@/services/haptics'
+import { showSuccess } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { sizes, spacing } from '@/theme'
 
 interface TaskCheckboxProps {
   task: Task

@@ -1,32 +1,27 @@
 import type { ReactElement } from 'react'
-import { pickChanges } from '../../../domain/records/pickChanges'
-import type { RecordLink } from '../../../domain/records/recordLink'
-import {
-  createTask,
-  deleteTask,
-  taskFieldsSchema,
-  updateTask,
-} from '../../../domain/tasks/commands'
-import { taskCollection, type Task } from '../../../domain/tasks/records'
-import { MAX_SUBJECT_LENGTH, truncateText } from '../../../domain/values/text'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { DeleteRecordButton } from '../../components/DeleteRecordButton'
-import { EditorScreen } from '../../components/EditorScreen'
-import { ChipsField } from '../../components/form/ChipsField'
-import { DayField, type DayPreset } from '../../components/form/DayField'
-import { SelectField } from '../../components/form/SelectField'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import { WRAPPING_LINE } from '../../components/form/wrappingLine'
-import { ListGroup } from '../../components/ListGroup'
-import { useAssigneeOptions } from '../../components/useAssigneeOptions'
-import { FORMER_STAFF_NAME } from '../../components/useStaffNames'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { createId } from '../../services/createId'
-import { showSuccess } from '../../services/notices'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useSession } from '../../store/hooks/useSession'
+import { pickChanges } from '@domain/core/records/pickChanges'
+import type { RecordLink } from '@domain/core/records/recordLink'
+import { MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
+import { createTask, deleteTask, taskFieldsSchema, updateTask } from '@domain/tasks/commands'
+import { taskCollection, type Task } from '@domain/tasks/records'
+import { DeleteRecordButton } from '@/components/DeleteRecordButton'
+import { EditorScreen } from '@/components/EditorScreen'
+import { ChipsField } from '@/components/form/ChipsField'
+import { DayField, type DayPreset } from '@/components/form/DayField'
+import { SelectField } from '@/components/form/SelectField'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { WRAPPING_LINE } from '@/components/form/wrappingLine'
+import { ListGroup } from '@/components/ListGroup'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { useAssigneeOptions } from '@/components/useAssigneeOptions'
+import { FORMER_STAFF_NAME } from '@/components/useStaffNames'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { createId } from '@/services/createId'
+import { showSuccess } from '@/services/notices'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useSession } from '@/store/hooks/useSession'
 import { LinkedRecordItem } from './LinkedRecordItem'
 import { TASK_STATUS_OPTIONS } from './taskLabels'
 
@@ -45,7 +40,7 @@ function getDraftKey(taskId: string | undefined, link: RecordLink | undefined): 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
   const { id, title = '', link } = route.params
   const { record, status } = useRecord(taskCollection, id)
-  if (id && !record) return <AbsentRecordScreen title="Task" status={status} />
+  if (id && !record) return <RecordUnavailableScreen title="Task" status={status} />
   const draftKey = getDraftKey(id, link)
   return (
     <TaskForm

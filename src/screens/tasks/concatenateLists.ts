@@ -1,4 +1,4 @@
-import type { ListState } from '../../store/hooks/useRecordList'
+import type { ListState } from '@/store/hooks/useRecordList'
 
 /** Pages through `first` to its end, and then through `second`. */
 export function concatenateLists<R>(first: ListState<R>, second: ListState<R>): ListState<R> {

@@ -1,12 +1,12 @@
 import { z } from 'zod'
-import type { Query } from '../../../domain/query/query'
+import type { Query } from '@domain/core/query/query'
 import {
   tasksByStatusQuery,
   tasksDueAfterQuery,
   tasksDueBeforeQuery,
   tasksDueOnQuery,
-} from '../../../domain/tasks/queries'
-import { OPEN_TASK_STATUSES, type Task } from '../../../domain/tasks/records'
+} from '@domain/tasks/queries'
+import { OPEN_TASK_STATUSES, type Task } from '@domain/tasks/records'
 
 export const taskFilterSchema = z.enum(['mine', 'all', 'overdue', 'completed'])
 export type TaskFilter = z.infer<typeof taskFilterSchema>

@@ -1,11 +1,11 @@
-import { taskStatusSchema, type TaskStatus } from '../../../domain/tasks/records'
-import type { TaskGroup } from '../../../domain/tasks/taskGroups'
-import { addDays } from '../../../domain/values/time'
-import { formatDay } from '../../../domain/values/timeFormat'
-import type { BadgeProps } from '../../components/Badge'
-import { listOptions } from '../../components/options'
-import type { TextColor } from '../../components/Text'
+import { addDays } from '@domain/core/values/time'
+import { formatDay } from '@domain/core/values/timeFormat'
+import { taskStatusSchema, type TaskStatus } from '@domain/tasks/records'
+import type { BadgeProps } from '@/components/Badge'
+import { listOptions } from '@/components/options'
+import type { TextColor } from '@/components/Text'
 import type { TaskFilter } from './taskFilters'
+import type { TaskGroup } from './taskGroups'
 
 export const TASK_STATUS_BADGES: Record<TaskStatus, BadgeProps> = {
   todo: { label: 'To do', tone: 'neutral' },

@@ -1,8 +1,8 @@
-import { evaluateQuery } from '../../../domain/query/evaluateQuery'
-import { taskCollection, type Task } from '../../../domain/tasks/records'
-import { useMembership } from '../../store/hooks/useBusiness'
-import { useRecordList, type ListState } from '../../store/hooks/useRecordList'
-import { useRecordSearch } from '../../store/hooks/useRecordSearch'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { taskCollection, type Task } from '@domain/tasks/records'
+import { useMembership } from '@/store/hooks/useBusiness'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
+import { useRecordSearch } from '@/store/hooks/useRecordSearch'
 import { concatenateLists } from './concatenateLists'
 import { listTaskQueries, type TaskFilter } from './taskFilters'
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import type { BadgeProps } from '../../components/Badge'
-import { Icon, type IconName } from '../../components/Icon'
-import type { Option } from '../../components/options'
-import { OptionSheet } from '../../components/OptionSheet'
-import { Row } from '../../components/Stack'
-import { Text } from '../../components/Text'
-import { Touchable } from '../../components/Touchable'
-import { useDisclosure } from '../../components/useDisclosure'
-import { radii, sizes, spacing, tones } from '../../theme'
+import type { BadgeProps } from '@/components/Badge'
+import { Icon, type IconName } from '@/components/Icon'
+import type { Option } from '@/components/options'
+import { OptionSheet } from '@/components/OptionSheet'
+import { Row } from '@/components/Stack'
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import { useDisclosure } from '@/components/useDisclosure'
+import { radii, sizes, spacing, tones } from '@/theme'
 
 interface PropertyPickerProps<Value> {
   name: string

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { formatTicketTitle } from '../../../domain/tickets/labels'
-import { ticketMessagesQuery } from '../../../domain/tickets/queries'
-import { ticketCollection, type TicketMessage } from '../../../domain/tickets/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { Button } from '../../components/Button'
-import type { EmptyStateProps } from '../../components/EmptyState'
-import { RecordList } from '../../components/RecordList'
-import { Screen } from '../../components/Screen'
-import { Row } from '../../components/Stack'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { useSession } from '../../store/hooks/useSession'
-import { colors, spacing } from '../../theme'
-import { AiToolsButton } from '../ai/AiToolsButton'
-import { useHasDraft } from '../composer/useHasDraft'
-import { MailMessageCard } from '../mail/MailMessageCard'
+import { formatTicketTitle } from '@domain/tickets/labels'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
+import { ticketCollection, type TicketMessage } from '@domain/tickets/records'
+import { Button } from '@/components/Button'
+import type { EmptyStateProps } from '@/components/EmptyState'
+import { RecordList } from '@/components/RecordList'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Screen } from '@/components/Screen'
+import { Row } from '@/components/Stack'
+import type { ScreenProps } from '@/navigation/routes'
+import { AiToolsButton } from '@/screens/ai/AiToolsButton'
+import { useHasDraft } from '@/screens/composer/useHasDraft'
+import { MailMessageCard } from '@/screens/mail/MailMessageCard'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useRecordList } from '@/store/hooks/useRecordList'
+import { useSession } from '@/store/hooks/useSession'
+import { colors, spacing } from '@/theme'
 import { getTicketDraftKey } from './draftKeys'
 import { TicketMenuButton } from './TicketMenuButton'
 import { TicketSummary } from './TicketSummary'
@@ -43,7 +43,7 @@ export function TicketDetailScreen({
   const messages = useRecordList(ticketMessagesQuery({ businessId, ticketId }))
   const hasReplyDraft = useHasDraft(getTicketDraftKey(ticketId, 'reply'))
   const hasNoteDraft = useHasDraft(getTicketDraftKey(ticketId, 'note'))
-  if (!ticket) return <AbsentRecordScreen title="Ticket" status={status} />
+  if (!ticket) return <RecordUnavailableScreen title="Ticket" status={status} />
 
   const [latestMessage] = messages.records
   const actions = (

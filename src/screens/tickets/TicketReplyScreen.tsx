@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react'
-import { replyToTicket } from '../../../domain/tickets/messageCommands'
-import { ticketMessagesQuery } from '../../../domain/tickets/queries'
-import { ticketCollection, type TicketStatus } from '../../../domain/tickets/records'
-import { findLatestMail, getTicketReplyAddresses } from '../../../domain/tickets/replyAddresses'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { ChoiceChips } from '../../components/ChoiceChips'
-import { Section } from '../../components/Section'
-import type { ScreenProps } from '../../navigation/routes'
-import { useBusiness } from '../../store/hooks/useBusiness'
-import { useRecord } from '../../store/hooks/useRecord'
-import { useRecordList } from '../../store/hooks/useRecordList'
-import { ReplyComposer } from '../composer/ReplyComposer'
-import { MailMessageCard } from '../mail/MailMessageCard'
+import { replyToTicket } from '@domain/tickets/messageCommands'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
+import { ticketCollection, type TicketStatus } from '@domain/tickets/records'
+import { ChoiceChips } from '@/components/ChoiceChips'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { Section } from '@/components/Section'
+import type { ScreenProps } from '@/navigation/routes'
+import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { MailMessageCard } from '@/screens/mail/MailMessageCard'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord } from '@/store/hooks/useRecord'
+import { useRecordList } from '@/store/hooks/useRecordList'
 import { getTicketDraftKey } from './draftKeys'
+import { findLatestMail, getTicketReplyAddresses } from './replyAddresses'
 import { STATUS_DESCRIPTIONS, STATUS_OPTIONS } from './ticketBadges'
 
 export function TicketReplyScreen({ route, navigation }: ScreenProps<'TicketReply'>): ReactElement {
@@ -28,7 +28,9 @@ export function TicketReplyScreen({ route, navigation }: ScreenProps<'TicketRepl
   // The recipients come from the thread.
   const isThreadLoading = thread.status === 'loading' && thread.records.length === 0
   if (!ticket || isThreadLoading) {
-    return <AbsentRecordScreen title="Reply" status={current.record ? 'loading' : current.status} />
+    return (
+      <RecordUnavailableScreen title="Reply" status={current.record ? 'loading' : current.status} />
+    )
   }
 
   const latestMail = findLatestMail(thread.records)

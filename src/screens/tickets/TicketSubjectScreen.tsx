@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react'
-import { ticketFieldsSchema, updateTicket } from '../../../domain/tickets/commands'
-import { ticketCollection, type Ticket } from '../../../domain/tickets/records'
-import { AbsentRecordScreen } from '../../components/AbsentRecordScreen'
-import { EditorScreen } from '../../components/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useDraftForm } from '../../components/form/useDraftForm'
-import type { ScreenProps } from '../../navigation/routes'
-import { useAppNavigation } from '../../navigation/useAppNavigation'
-import { useRecord } from '../../store/hooks/useRecord'
+import { ticketFieldsSchema, updateTicket } from '@domain/tickets/commands'
+import { ticketCollection, type Ticket } from '@domain/tickets/records'
+import { EditorScreen } from '@/components/EditorScreen'
+import { TextField } from '@/components/form/TextField'
+import { useDraftForm } from '@/components/form/useDraftForm'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useRecord } from '@/store/hooks/useRecord'
 import { getTicketDraftKey } from './draftKeys'
 
 const formSchema = ticketFieldsSchema.pick({ subject: true })
 
 export function TicketSubjectScreen({ route }: ScreenProps<'TicketSubject'>): ReactElement {
   const { record, status } = useRecord(ticketCollection, route.params.ticketId)
-  if (!record) return <AbsentRecordScreen title="Edit subject" status={status} />
+  if (!record) return <RecordUnavailableScreen title="Edit subject" status={status} />
   return <SubjectForm ticket={record} />
 }
 

@@ -1,5 +1,5 @@
-import { ticketsQuery } from '../../../domain/tickets/queries'
-import type { AppArea } from '../../navigation/area'
+import { ticketsQuery } from '@domain/tickets/queries'
+import type { AppArea } from '@/navigation/area'
 import { NewTicketScreen } from './NewTicketScreen'
 import { TicketDetailScreen } from './TicketDetailScreen'
 import { TicketNoteScreen } from './TicketNoteScreen'

@@ -3,9 +3,9 @@ import {
   ticketStatusSchema,
   type TicketPriority,
   type TicketStatus,
-} from '../../../domain/tickets/records'
-import type { BadgeProps } from '../../components/Badge'
-import { listOptions } from '../../components/options'
+} from '@domain/tickets/records'
+import type { BadgeProps } from '@/components/Badge'
+import { listOptions } from '@/components/options'
 
 export const STATUS_BADGES: Record<TicketStatus, BadgeProps> = {
   open: { label: 'Open', tone: 'blue' },

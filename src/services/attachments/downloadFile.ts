@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system'
-import type { AttachmentMetadata } from '../../../domain/attachments/records'
-import { Refusal } from '../../../domain/refusal'
-import { UnreachableError, type Backend } from '../../store/Backend'
+import type { AttachmentMetadata } from '@domain/attachments/records'
+import { Refusal } from '@domain/core/refusal'
+import { UnreachableError, type Backend } from '@/store/Backend'
 import { createSubdirectory, getSharedFilesDirectory } from './directories'
 
 /** Returns the attachment's file from the cache directory, and downloads it first if necessary. */

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image'
-import { watchUnusedAttachments } from '../../store/attachments/watchUnusedAttachments'
-import type { Unsubscribe } from '../../store/Backend'
-import type { Session } from '../../store/session/Session'
+import { watchUnusedAttachments } from '@/store/attachments/watchUnusedAttachments'
+import type { Unsubscribe } from '@/store/Backend'
+import type { Session } from '@/store/session/Session'
 import {
   deleteDirectory,
   getLocalAttachmentsDirectory,

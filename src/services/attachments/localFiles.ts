@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system'
-import { normalizeMime, sanitizeFileName } from '../../../domain/attachments/fileMetadata'
-import { requireAttachmentSize } from '../../../domain/attachments/limits'
-import type { LocalAttachment } from '../../../domain/attachments/records'
+import { normalizeMime, sanitizeFileName } from '@domain/attachments/fileMetadata'
+import { requireAttachmentSize } from '@domain/attachments/limits'
+import type { LocalAttachment } from '@domain/attachments/records'
 import { createId } from '../createId'
 import { createSubdirectory, getLocalAttachmentsDirectory } from './directories'
 

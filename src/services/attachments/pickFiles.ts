@@ -1,6 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker'
 import * as ImagePicker from 'expo-image-picker'
-import { BINARY_MIME } from '../../../domain/attachments/fileMetadata'
+import { BINARY_MIME } from '@domain/attachments/fileMetadata'
 import type { PickedFile } from './localFiles'
 
 export type FileSource = 'camera' | 'gallery' | 'files'

@@ -1,11 +1,11 @@
 import type { UploadResult } from 'expo-file-system'
 import { z } from 'zod'
-import { BINARY_MIME } from '../../../domain/attachments/fileMetadata'
-import { getUploadUrl } from '../../../domain/attachments/urls'
-import { Refusal, refusalCodeSchema } from '../../../domain/refusal'
-import { UnreachableError, type UploadRequest } from '../../store/Backend'
-import { parseStoredJson } from '../../store/UserStorage'
+import { BINARY_MIME } from '@domain/attachments/fileMetadata'
+import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
+import { UnreachableError, type UploadRequest } from '@/store/Backend'
+import { parseStoredJson } from '@/store/UserStorage'
 import { getLocalFile } from './localFiles'
+import { getUploadUrl } from './urls'
 
 /** None of these says anything about the file itself, so it is sent again. */
 const UNREACHABLE_STATUSES = [401, 408, 429, 502, 503, 504]

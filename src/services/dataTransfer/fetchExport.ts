@@ -1,8 +1,4 @@
-import {
-  exportRecords,
-  type ExportPage,
-  type ExportRequest,
-} from '../../../domain/dataTransfer/actions'
+import { exportRecords, type ExportPage, type ExportRequest } from '@domain/dataTransfer/actions'
 import type { Transfer } from './transfer'
 
 /** Requests each page in turn. Resolves with undefined if the transfer is aborted. */

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
-import { MAX_IMPORT_MEGABYTES } from '../../../domain/dataTransfer/importRows'
-import { Refusal } from '../../../domain/refusal'
+import { Refusal } from '@domain/core/refusal'
+import { MAX_IMPORT_MEGABYTES } from '@domain/dataTransfer/importRows'
 
 interface PickedFile {
   name: string

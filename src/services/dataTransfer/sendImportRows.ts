@@ -1,9 +1,5 @@
-import { importMembers } from '../../../domain/dataTransfer/actions'
-import {
-  splitIntoBatches,
-  type ImportRow,
-  type RowResult,
-} from '../../../domain/dataTransfer/importRows'
+import { importMembers } from '@domain/dataTransfer/actions'
+import { splitIntoBatches, type ImportRow, type RowResult } from '@domain/dataTransfer/importRows'
 import type { Transfer } from './transfer'
 
 const CONCURRENT_REQUEST_COUNT = 3

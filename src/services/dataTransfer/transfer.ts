@@ -1,4 +1,4 @@
-import type { Session } from '../../store/session/Session'
+import type { Session } from '@/store/session/Session'
 
 export interface TransferProgress {
   completedCount: number

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { deleteTicket } from '../../../domain/tickets/commands'
-import { MemoryStorage } from '../../../test/support/MemoryStorage'
+import { deleteTicket } from '@domain/tickets/commands'
+import { MemoryStorage } from '@test/support/MemoryStorage'
 import { UnreachableError } from '../Backend'
 import { Outbox } from '../outbox/Outbox'
 import { UserStorage } from '../UserStorage'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { deleteTicket } from '../../../domain/tickets/commands'
-import { MemoryStorage } from '../../../test/support/MemoryStorage'
+import { deleteTicket } from '@domain/tickets/commands'
+import { MemoryStorage } from '@test/support/MemoryStorage'
 import { Session } from '../session/Session'
 import { CLEANUP_DELAY_MS, watchUnusedAttachments } from './watchUnusedAttachments'
 

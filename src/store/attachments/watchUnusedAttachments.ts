@@ -1,19 +1,19 @@
-import { localAttachmentSchema } from '../../../domain/attachments/records'
-import { SECOND_MS } from '../../../domain/values/time'
+import { localAttachmentSchema } from '@domain/attachments/records'
+import { SECOND_MS } from '@domain/core/values/time'
 import type { Unsubscribe } from '../Backend'
 import type { Session } from '../session/Session'
 
 /** A file that moves from a draft to the outbox may be in neither for a moment. */
 export const CLEANUP_DELAY_MS = 5 * SECOND_MS
 
-type AttachmentHolders = Pick<Session, 'drafts' | 'outbox'>
+type AttachmentStores = Pick<Session, 'drafts' | 'outbox'>
 
 /**
  * Calls `deleteFiles` at once, and again after a local attachment has left the drafts and the
  * outbox. A later call spares a file that was just picked and has not reached its draft yet.
  */
 export function watchUnusedAttachments(
-  session: AttachmentHolders,
+  session: AttachmentStores,
   deleteFiles: (isUnused: (attachmentId: string) => boolean) => void,
 ): Unsubscribe {
   const initialIds = listUsedIds(session)
@@ -46,7 +46,7 @@ export function watchUnusedAttachments(
 }
 
 /** A draft names a file by holding it in a top-level field of type `LocalAttachment[]`. */
-function listUsedIds({ drafts, outbox }: AttachmentHolders): string[] {
+function listUsedIds({ drafts, outbox }: AttachmentStores): string[] {
   const inDrafts = [...drafts.state.getState().drafts.values()]
     .flatMap(({ values }) => Object.values(values).filter(Array.isArray).flat())
     .flatMap((value) => localAttachmentSchema.safeParse(value).data ?? [])

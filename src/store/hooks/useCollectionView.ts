@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import { getCacheKey } from '../records/cachedCollection'
 import { CollectionView } from '../records/selectRecords'
 import { useSession } from './useSession'

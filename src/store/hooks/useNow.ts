@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import { MINUTE_MS } from '../../../domain/values/time'
+import { MINUTE_MS } from '@domain/core/values/time'
 
 export function getCurrentMinute(): number {
   return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS

@@ -1,6 +1,6 @@
 import { useCallback } from 'react'
-import type { Command } from '../../../domain/commands/command'
-import { showError } from '../../services/notices'
+import type { Command } from '@domain/core/commands/command'
+import { showError } from '@/services/notices'
 import type { EnqueueOptions } from '../outbox/Outbox'
 import { useBusiness } from './useBusiness'
 import { useSession } from './useSession'

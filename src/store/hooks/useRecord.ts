@@ -1,16 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
-import { Refusal } from '../../../domain/refusal'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
+import { Refusal } from '@domain/core/refusal'
 import { useBusiness } from './useBusiness'
 import { useCollectionView } from './useCollectionView'
 import { useIsOnline, useSession } from './useSession'
 
 /** Why there is no record to show. */
-export type RecordAbsence = 'loading' | 'offline' | 'missing' | 'forbidden' | 'error'
+export type UnavailableStatus = 'loading' | 'offline' | 'missing' | 'forbidden' | 'error'
 
 export type RecordState<R> =
-  { record: R; status: 'ready' } | { record: undefined; status: RecordAbsence }
+  { record: R; status: 'ready' } | { record: undefined; status: UnavailableStatus }
 
 /** A record of the open business, kept current while the screen is focused. */
 export function useRecord<R extends StoredRecord>(
@@ -21,7 +21,7 @@ export function useRecord<R extends StoredRecord>(
   const isOnline = useIsOnline()
   const businessId = useBusiness().id
   const view = useCollectionView(businessId, collection)
-  const [answer, setAnswer] = useState<{ id: string; absence: RecordAbsence }>()
+  const [answer, setAnswer] = useState<{ id: string; absence: UnavailableStatus }>()
 
   useFocusEffect(
     useCallback(() => {

@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
-import { getCursor, type Cursor, type Query } from '../../../domain/query/query'
-import type { StoredRecord } from '../../../domain/records/collection'
+import { useMemo } from 'react'
+import type { Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
 import { getQueryScope } from '../records/RecordStore'
-import { selectPage, splitIntoPages } from '../records/selectRecords'
+import { selectPages } from '../records/selectRecords'
 import { useCollectionView } from './useCollectionView'
+import { usePages } from './usePages'
 import { useIsOnline, useSession } from './useSession'
 import { useStableQuery } from './useStableQuery'
 
@@ -21,12 +21,6 @@ export interface ListState<R> {
   refresh: () => Promise<void>
 }
 
-interface PagingState {
-  query: Query
-  cursors: Cursor[]
-  hasError: boolean
-}
-
 /** A list from the store, kept current while the screen is focused and `isEnabled` is true. */
 export function useRecordList<R extends StoredRecord>(
   requestedQuery: Query<R>,
@@ -36,53 +30,20 @@ export function useRecordList<R extends StoredRecord>(
   const isOnline = useIsOnline()
   const query = useStableQuery(requestedQuery)
   const view = useCollectionView(getQueryScope(query), query.collection)
-  const initialPaging = useMemo(() => ({ query, cursors: [], hasError: false }), [query])
-  const [paging, setPaging] = useState<PagingState>(initialPaging)
-  const { cursors, hasError } = paging.query === query ? paging : initialPaging
-  const pages = useMemo(() => splitIntoPages(query, cursors), [query, cursors])
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) return undefined
-      const subscriptions = pages.map((page, pageIndex) =>
-        session.watchList(
-          page.query,
-          {
-            next(records) {
-              // A bounded page that is full may leave a gap, so paging continues from its start.
-              if (page.query.endAt === undefined || records.length < page.query.limit) return
-              setPaging({ query, cursors: cursors.slice(0, pageIndex), hasError: false })
-            },
-            error: () => setPaging({ query, cursors, hasError: true }),
-          },
-          page.listKey,
-        ),
-      )
-      // Deferred until the next listeners are attached: Firestore shares the target of an unchanged
-      // page between the two, and does not read it again.
-      return () => queueMicrotask(() => subscriptions.forEach((unsubscribe) => unsubscribe()))
-    }, [session, query, cursors, pages, isEnabled]),
-  )
-
-  const { records, isLoaded, hasMore } = useMemo(() => {
-    const selections = pages.map((page) => selectPage(view, page.query, page.listKey))
-    const { isLoaded = false, hasMore = false } = selections.at(-1) ?? {}
-    return { records: selections.flatMap((selection) => selection.records), isLoaded, hasMore }
-  }, [view, pages])
+  const { pages, hasError, addPage, resetPages } = usePages(query, isEnabled)
+  const { records, isLoaded, nextCursor } = useMemo(() => selectPages(view, pages), [view, pages])
 
   function loadMore(): void {
-    const lastRecord = records.at(-1)
-    if (!hasMore || !lastRecord) return
-    setPaging({ query, cursors: [...cursors, getCursor(query, lastRecord)], hasError: false })
+    if (nextCursor) addPage(nextCursor)
   }
 
   async function refresh(): Promise<void> {
-    setPaging({ query, cursors: [], hasError: false })
+    resetPages()
     if (isEnabled) await session.refreshList(query)
   }
 
   const status = getListStatus({ isLoaded: isLoaded || !isEnabled, hasError, isOnline })
-  return { records, status, hasMore, loadMore, refresh }
+  return { records, status, hasMore: nextCursor !== undefined, loadMore, refresh }
 }
 
 export function getListStatus(

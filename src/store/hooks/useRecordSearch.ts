@@ -1,11 +1,11 @@
 import { useMemo } from 'react'
-import { matchesFilters } from '../../../domain/query/evaluateQuery'
-import type { Query } from '../../../domain/query/query'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
-import { filterBySearch } from '../../../domain/search/filterBySearch'
-import { defineSearchQuery } from '../../../domain/search/queries'
-import { parseSearchInput, type SearchInput } from '../../../domain/search/searchInput'
-import { splitSearchWords } from '../../../domain/search/searchText'
+import { defineSearchQuery } from '@domain/core/query/defineSearchQuery'
+import { matchesFilters } from '@domain/core/query/evaluateQuery'
+import type { Query } from '@domain/core/query/query'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
+import { filterBySearch } from '@domain/core/search/filterBySearch'
+import { parseSearchInput, type SearchInput } from '@domain/core/search/searchInput'
+import { splitSearchWords } from '@domain/core/search/searchText'
 import { useBusiness } from './useBusiness'
 import { useCollectionView } from './useCollectionView'
 import { useDebouncedValue } from './useDebouncedValue'
@@ -73,6 +73,6 @@ function useIndexedSearch(
 
 function useTermList(collection: Collection, term: string | undefined): ListState<StoredRecord> {
   const businessId = useBusiness().id
-  const query = defineSearchQuery(collection)({ businessId, searchTerms: term ?? '' })
+  const query = defineSearchQuery(collection)({ businessId, term: term ?? '' })
   return useRecordList(query, { isEnabled: term !== undefined })
 }

@@ -1,6 +1,6 @@
 import { createContext } from 'react'
 import { useStore } from 'zustand'
-import type { Account } from '../../services/accounts'
+import type { Account } from '@/services/accounts'
 import type { OutboxEntry } from '../outbox/outboxEntry'
 import type { Session } from '../session/Session'
 import { useRequiredContext } from '../useRequiredContext'

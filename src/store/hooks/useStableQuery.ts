@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { getQueryKey, type Query } from '../../../domain/query/query'
-import type { StoredRecord } from '../../../domain/records/collection'
+import { getQueryKey, type Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
 
 /** Returns the same object for as long as `query` is equal, so callers can build it in render. */
 export function useStableQuery<R extends StoredRecord>(query: Query<R>): Query<R> {

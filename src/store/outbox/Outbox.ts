@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla'
-import type { Command } from '../../../domain/commands/command'
-import { parseOrRefuse } from '../../../domain/refusal'
+import type { Command } from '@domain/core/commands/command'
+import { parseOrRefuse } from '@domain/core/refusal'
 import type { UserStorage } from '../UserStorage'
 import { createEntry, parseEntry, type OutboxEntry } from './outboxEntry'
+import { selectUnblocked } from './selectUnblocked'
 
 export type EnqueueOptions = Partial<Pick<OutboxEntry, 'draft' | 'uploads'>>
 
@@ -28,6 +29,10 @@ export class Outbox {
 
   listEntries(): OutboxEntry[] {
     return this.state.getState().entries
+  }
+
+  listUnblocked(): OutboxEntry[] {
+    return selectUnblocked(this.listEntries(), this.storage.userId)
   }
 
   findEntry(id: string): OutboxEntry | undefined {

@@ -1,11 +1,10 @@
-import type { CommandOutcome } from '../../../domain/commands/command'
-import { Refusal } from '../../../domain/refusal'
-import { calculateBackoff } from '../../../domain/values/backoff'
-import { SECOND_MS } from '../../../domain/values/time'
+import type { CommandOutcome } from '@domain/core/commands/command'
+import { Refusal } from '@domain/core/refusal'
+import { calculateBackoff } from '@domain/core/values/backoff'
+import { SECOND_MS } from '@domain/core/values/time'
 import { UnreachableError } from '../Backend'
 import type { Outbox } from './Outbox'
 import type { OutboxEntry } from './outboxEntry'
-import { selectUnblocked } from './selectUnblocked'
 
 const MAX_CONCURRENT_REQUESTS = 4
 export const MAX_FAILURE_COUNT = 5
@@ -59,7 +58,7 @@ export class OutboxSender {
 
   private sendUnblocked(): void {
     if (this.isPaused) return
-    for (const entry of selectUnblocked(this.outbox.listEntries())) {
+    for (const entry of this.outbox.listUnblocked()) {
       if (this.requestsById.size >= MAX_CONCURRENT_REQUESTS) return
       const isWaiting = this.requestsById.has(entry.id) || this.backoffTimersById.has(entry.id)
       // Uploads leave one slot free for other commands.

@@ -1,13 +1,13 @@
-import { Refusal } from '../../../domain/refusal'
-import { updateSavedReply } from '../../../domain/savedReplies/commands'
-import { DAY_MS, MINUTE_MS } from '../../../domain/values/time'
+import { Refusal } from '@domain/core/refusal'
+import { DAY_MS, MINUTE_MS } from '@domain/core/values/time'
+import { updateSavedReply } from '@domain/savedReplies/commands'
 import {
   buildReply,
   BUSINESS_ID,
   listVisibleReplies,
   openFakeSession,
   REPLIES_QUERY,
-} from '../../../test/support/fakeSession'
+} from '@test/support/fakeSession'
 import { UnreachableError } from '../Backend'
 import { StorageFullError } from '../UserStorage'
 
@@ -17,7 +17,7 @@ let phone
 
 beforeEach(async () => {
   phone = await openFakeSession()
-  phone.session.records.storeList(REPLIES_QUERY, [buildReply('a'), buildReply('b')])
+  phone.session.records.storeList(REPLIES_QUERY, { records: [buildReply('a'), buildReply('b')] })
 })
 
 function queueEdit(savedReplyId, body, options) {
@@ -68,7 +68,9 @@ it('never shows the old value while a change is acknowledged', async () => {
 
 it('keeps a newer snapshot over an older acknowledgement', async () => {
   await queueEdit('a', 'Mine')
-  phone.session.records.storeList(REPLIES_QUERY, [buildReply('a', { body: 'Later', updatedAt: 3 })])
+  phone.session.records.storeList(REPLIES_QUERY, {
+    records: [buildReply('a', { body: 'Later', updatedAt: 3 })],
+  })
 
   await acknowledgeLastRequest(buildReply('a', { body: 'Mine', updatedAt: 2 }))
 
@@ -162,15 +164,17 @@ it('accepts a colleague’s later edit when the clock is a day ahead', async () 
   await queueEdit('a', 'Mine')
   await acknowledgeLastRequest(buildReply('a', { body: 'Mine', updatedAt: serverTime }))
 
-  phone.session.records.storeList(REPLIES_QUERY, [
-    buildReply('a', { body: 'Theirs', updatedAt: serverTime + 1 }),
-  ])
+  phone.session.records.storeList(REPLIES_QUERY, {
+    records: [buildReply('a', { body: 'Theirs', updatedAt: serverTime + 1 })],
+  })
 
   expect(listBodies()).toEqual(['Theirs'])
 })
 
 it('evicts the cache to store a command when storage is full', async () => {
-  phone.session.records.storeList(REPLIES_QUERY, [buildReply('a', { body: 'x'.repeat(5000) })])
+  phone.session.records.storeList(REPLIES_QUERY, {
+    records: [buildReply('a', { body: 'x'.repeat(5000) })],
+  })
   await jest.advanceTimersByTimeAsync(MINUTE_MS)
   phone.storage.capacityBytes = phone.storage.getByteLength()
 

@@ -1,10 +1,11 @@
 import { z } from 'zod'
-import { localAttachmentSchema } from '../../../domain/attachments/records'
-import type { Command } from '../../../domain/commands/command'
-import { findCommand } from '../../../domain/commands/registry'
-import { saveOwnDocument } from '../../../domain/commands/saveOwnDocument'
+import { localAttachmentSchema } from '@domain/attachments/records'
+import type { CommandCall } from '@domain/core/commands/applyCommand'
+import type { Command } from '@domain/core/commands/command'
+import { findCommand } from '@domain/registry/commands'
 import { draftValuesSchema } from '../DraftStore'
 import { parseStoredJson } from '../UserStorage'
+import { saveOwnDocument } from './saveOwnDocument'
 
 export const OUTBOX_FORMAT_VERSION = 1
 
@@ -82,6 +83,12 @@ export function resolveCommand(entry: OutboxEntry): ResolvedCommand | undefined 
     resolvedCommands.set(entry, isValid ? { command, payload: result.data } : undefined)
   }
   return resolvedCommands.get(entry)
+}
+
+/** The entry's command as `userId` issued it. Undefined if this release does not know it. */
+export function resolveCall(entry: OutboxEntry, userId: string): CommandCall | undefined {
+  const resolved = resolveCommand(entry)
+  return resolved && { ...resolved, businessId: entry.businessId, userId }
 }
 
 export function isPending(entry: OutboxEntry): boolean {

@@ -1,11 +1,14 @@
 import isEqual from 'fast-deep-equal'
 import { shallow } from 'zustand/vanilla/shallow'
-import { ChangeSet, type RecordChange } from '../../../domain/records/ChangeSet'
-import type { StoredRecord } from '../../../domain/records/collection'
+import { applyCommand } from '@domain/core/commands/applyCommand'
+import { ChangeSet, type RecordChange } from '@domain/core/commands/ChangeSet'
+import { UndeclaredAccessError } from '@domain/core/commands/recordAccess'
+import type { StoredRecord } from '@domain/core/records/collection'
+import { reportError } from '@/services/reportError'
 import { getCacheKey } from '../records/cachedCollection'
 import type { RecordStore } from '../records/RecordStore'
 import { CollectionView, type PendingRecords } from '../records/selectRecords'
-import { isPending, resolveCommand, type OutboxEntry } from './outboxEntry'
+import { isPending, resolveCall, type OutboxEntry } from './outboxEntry'
 
 /** By `getCacheKey`. */
 export type PendingChanges = ReadonlyMap<string, PendingRecords>
@@ -44,10 +47,11 @@ function reuseIfEqual(previous: PendingRecords | undefined, next: PendingRecords
 
 function applyEntry(entry: OutboxEntry, changes: ChangeSet, userId: string): RecordChange[] {
   try {
-    const { command, payload } = resolveCommand(entry) ?? {}
-    command?.apply?.(payload, { records: changes, userId })
+    const call = resolveCall(entry, userId)
+    if (call) applyCommand(call, changes)
     return changes.listChanges()
-  } catch {
+  } catch (error) {
+    if (error instanceof UndeclaredAccessError) reportError('A command cannot be applied', error)
     // The cache may lack a record, or hold the command's own result already. The server decides.
     return []
   }

@@ -1,3 +1,5 @@
+import { findCommand } from '@domain/registry/commands'
+import { createValidPayload } from '@test/support/commandPayloads'
 import { createEntry } from './outboxEntry'
 import { selectUnblocked } from './selectUnblocked'
 
@@ -14,5 +16,19 @@ it.each([
     createEntry({ businessId: 'shop', sequence, type, payload }),
   )
 
-  expect(selectUnblocked(entries).map(({ sequence }) => sequence)).toEqual(expectedSequences)
+  expect(selectUnblocked(entries, 'user').map(({ sequence }) => sequence)).toEqual(
+    expectedSequences,
+  )
 })
+
+it.each(['createInvoice', 'createDeal', 'createMember', 'replyToTicket'])(
+  'sends %s after a queued change to the business',
+  (type) => {
+    const entries = [
+      createEntry({ businessId: 'shop', type: 'updateBusiness', payload: { changes: {} } }),
+      createEntry({ businessId: 'shop', type, payload: createValidPayload(findCommand(type)) }),
+    ]
+
+    expect(selectUnblocked(entries, 'user').map((entry) => entry.type)).toEqual(['updateBusiness'])
+  },
+)

@@ -10,7 +10,7 @@ import { resolveCommand, type OutboxEntry } from './outboxEntry'
 export function watchDeadlines(outbox: Outbox, records: RecordStore): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function hasArrived(entry: OutboxEntry): boolean {
+  function isAppliedOnServer(entry: OutboxEntry): boolean {
     const { command, payload } = resolveCommand(entry) ?? {}
     const isApplied = command?.deadline?.isApplied(payload, (collection, id) =>
       records.findRecord(entry.businessId, collection, id),
@@ -22,7 +22,7 @@ export function watchDeadlines(outbox: Outbox, records: RecordStore): Unsubscrib
   function checkEntries(): void {
     clearTimeout(timer)
     const entries = outbox.listEntries()
-    const arrived = entries.find((entry) => entry.status === 'failed' && hasArrived(entry))
+    const arrived = entries.find((entry) => entry.status === 'failed' && isAppliedOnServer(entry))
     const expired = entries.find((entry) => getRemainingMs(entry) <= 0)
     if (arrived) {
       outbox.remove(arrived.id)

@@ -1,5 +1,5 @@
-import { findCollection } from '../../../domain/collections'
-import { businessCollection } from '../../../domain/businesses/records'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { findCollection } from '@domain/registry/collections'
 import type { UserStorage } from '../UserStorage'
 import { ACCOUNT_SCOPE, parseCacheKey, type CachedCollection } from './cachedCollection'
 import { deserializeCollection, getByteLength, serializeCollection } from './cacheFormat'
@@ -96,7 +96,7 @@ export class CachePersister {
     let totalBytes = entries.reduce((sum, [, entry]) => sum + entry.byteLength, 0)
     for (const [key, entry] of entries) {
       if (totalBytes <= CACHE_BUDGET_BYTES) return
-      if (key === protectedKey || entry.byteLength === 0 || isNeededAtStartup(key)) continue
+      if (key === protectedKey || entry.byteLength === 0 || isRequiredAtStartup(key)) continue
       totalBytes -= entry.byteLength
       this.removeEntry(key)
       // Keeping `source` prevents a rewrite until the collection changes again.
@@ -111,7 +111,7 @@ export class CachePersister {
 }
 
 /** The business picker needs the memberships and each business's own record. */
-export function isNeededAtStartup(cacheKey: string): boolean {
+export function isRequiredAtStartup(cacheKey: string): boolean {
   const { scope, collectionName } = parseCacheKey(cacheKey)
   return scope === ACCOUNT_SCOPE || collectionName === businessCollection.name
 }

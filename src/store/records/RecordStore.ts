@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal'
 import { createStore } from 'zustand/vanilla'
-import { findCollection } from '../../../domain/collections'
-import type { CommandOutcome } from '../../../domain/commands/command'
-import { getQueryKey, type Aggregate, type Query } from '../../../domain/query/query'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import type { CommandOutcome } from '@domain/core/commands/command'
+import { getAggregateKey, getQueryKey, type Aggregate, type Query } from '@domain/core/query/query'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
+import { findCollection } from '@domain/registry/collections'
+import { isPageFull, type QueryResult } from '../Backend'
 import {
   ACCOUNT_SCOPE,
   EMPTY_COLLECTION,
@@ -48,13 +49,15 @@ export class RecordStore {
   }
 
   /** Replaces the list's ids. A record that left the list is not thereby deleted. */
-  storeList(query: Query, records: StoredRecord[], listKey = getQueryKey(query)): void {
+  storeList(query: Query, result: QueryResult<StoredRecord>, listKey = getQueryKey(query)): void {
+    const { records, skippedCursors } = result
     const list = {
       filters: query.filters,
       ids: records.map((record) => record.id),
-      isFull: records.length >= query.limit,
+      isFull: isPageFull(query, result),
+      lastSkippedCursor: skippedCursors?.at(-1),
       isPersistent:
-        !query.startAfter && query.filters.every(({ field }) => field !== 'searchTerms'),
+        !query.startAfter && query.filters.every(({ operator }) => operator !== 'search'),
     }
     this.update(getQueryScope(query), query.collection, (cached) => {
       const merged = mergeRecords(cached, query.collection, records)
@@ -62,10 +65,16 @@ export class RecordStore {
     })
   }
 
-  storeAggregate(query: Query, name: string, aggregate: Aggregate): void {
+  findAggregate(query: Query): Aggregate | undefined {
+    const { aggregates } = this.getCollection(getQueryScope(query), query.collection)
+    return aggregates.get(getAggregateKey(query))
+  }
+
+  storeAggregate(query: Query, aggregate: Aggregate): void {
+    const key = getAggregateKey(query)
     this.update(getQueryScope(query), query.collection, (cached) => {
-      if (isEqual(cached.aggregates.get(name), aggregate)) return cached
-      const aggregates = setMostRecent(cached.aggregates, name, aggregate, MAX_AGGREGATE_COUNT)
+      if (isEqual(cached.aggregates.get(key), aggregate)) return cached
+      const aggregates = setMostRecent(cached.aggregates, key, aggregate, MAX_AGGREGATE_COUNT)
       return { ...cached, aggregates }
     })
   }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import { parseStoredJson } from '../UserStorage'
 import type { CachedCollection } from './cachedCollection'
 

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal'
-import { matchesFilters } from '../../../domain/query/evaluateQuery'
-import type { Aggregate, Filter } from '../../../domain/query/query'
-import type { Collection, StoredRecord } from '../../../domain/records/collection'
+import { matchesFilters } from '@domain/core/query/evaluateQuery'
+import type { Aggregate, Cursor, Filter } from '@domain/core/query/query'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 
 /** Holds a user's own records and memberships. A business id cannot contain the dot. */
 export const ACCOUNT_SCOPE = 'user.account'
@@ -12,6 +12,8 @@ export interface CachedList {
   ids: string[]
   /** Whether the page reached its limit, so that more records may follow. */
   isFull: boolean
+  /** Where paging continues if no document of the page could be read. */
+  lastSkippedCursor?: Cursor
   /** Later pages and search results are not kept across a restart. */
   isPersistent: boolean
 }
@@ -51,7 +53,7 @@ export function setMostRecent<Value>(
 }
 
 /**
- * Stores each of `incoming` unless a newer version is held. An unchanged record keeps its identity,
+ * Stores each of `incoming` unless a newer version is stored. An unchanged record keeps its identity,
  * so its row does not render again. A changed one joins the cached lists that it now matches.
  */
 export function mergeRecords(
@@ -60,8 +62,8 @@ export function mergeRecords(
   incoming: StoredRecord[],
 ): CachedCollection {
   const changed = incoming.filter((record) => {
-    const held = cached.records.get(record.id)
-    return !held || (record.updatedAt >= held.updatedAt && !isEqual(record, held))
+    const stored = cached.records.get(record.id)
+    return !stored || (record.updatedAt >= stored.updatedAt && !isEqual(record, stored))
   })
   if (changed.length === 0) return cached
 

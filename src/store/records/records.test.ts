@@ -1,14 +1,14 @@
-import { getCursor } from '../../../domain/query/query'
-import { savedRepliesQuery } from '../../../domain/savedReplies/queries'
-import { savedReplyCollection } from '../../../domain/savedReplies/records'
-import { SECOND_MS } from '../../../domain/values/time'
+import { getCursor } from '@domain/core/query/query'
+import { SECOND_MS } from '@domain/core/values/time'
+import { savedRepliesQuery } from '@domain/savedReplies/queries'
+import { savedReplyCollection } from '@domain/savedReplies/records'
 import {
   buildReply,
   BUSINESS_ID,
   listVisibleReplies,
   openFakeSession,
   REPLIES_QUERY,
-} from '../../../test/support/fakeSession'
+} from '@test/support/fakeSession'
 import { selectPage, splitIntoPages } from './selectRecords'
 
 jest.useFakeTimers()
@@ -20,7 +20,7 @@ beforeEach(async () => {
 })
 
 function storeReplies(replies, query = REPLIES_QUERY) {
-  phone.session.records.storeList(query, replies)
+  phone.session.records.storeList(query, { records: replies })
 }
 
 function listVisibleIds(query) {
@@ -69,10 +69,10 @@ it('leaves no gap between two pages when a record arrives at the top', () => {
   const pages = splitIntoPages(query, [getCursor(query, buildReply('c'))])
   phone.session.records.storeList(
     pages[0].query,
-    ['a', 'b', 'c'].map((id) => buildReply(id)),
+    { records: ['a', 'b', 'c'].map((id) => buildReply(id)) },
     pages[0].listKey,
   )
-  phone.session.records.storeList(pages[1].query, [buildReply('d')], pages[1].listKey)
+  phone.session.records.storeList(pages[1].query, { records: [buildReply('d')] }, pages[1].listKey)
 
   const view = phone.session.getView(BUSINESS_ID, savedReplyCollection)
   const records = pages.flatMap((page) => selectPage(view, page.query, page.listKey).records)

@@ -1,6 +1,6 @@
-import { evaluateQuery } from '../../../domain/query/evaluateQuery'
-import { getQueryKey, type Cursor, type Query } from '../../../domain/query/query'
-import type { StoredRecord } from '../../../domain/records/collection'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { getCursor, getQueryKey, type Cursor, type Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
 import type { CachedCollection } from './cachedCollection'
 
 /** The optimistic version of each record that a pending command changes. Undefined if deleted. */
@@ -70,4 +70,28 @@ export function selectPage<R extends StoredRecord>(
     isLoaded: list !== undefined,
     hasMore: list?.isFull === true || matches.length > query.limit,
   }
+}
+
+export interface ListSelection<R> extends Omit<PageSelection<R>, 'hasMore'> {
+  /** Where the next page starts. Undefined at the end of the list. */
+  nextCursor: Cursor | undefined
+}
+
+/** The records of all `pages`, with the state of the last one. */
+export function selectPages<R extends StoredRecord>(
+  view: CollectionView<R>,
+  pages: Page<R>[],
+): ListSelection<R> {
+  const list: ListSelection<R> = { records: [], isLoaded: false, nextCursor: undefined }
+  for (const { query, listKey } of pages) {
+    const { records, isLoaded, hasMore } = selectPage(view, query, listKey)
+    const lastRecord = records.at(-1)
+    const lastCursor = lastRecord
+      ? getCursor(query, lastRecord)
+      : view.cached.lists.get(listKey)?.lastSkippedCursor
+    list.records.push(...records)
+    list.isLoaded = isLoaded
+    list.nextCursor = hasMore ? lastCursor : undefined
+  }
+  return list
 }

@@ -1,17 +1,17 @@
 import { createStore } from 'zustand/vanilla'
-import type { Action } from '../../../domain/commands/action'
-import type { Command } from '../../../domain/commands/command'
-import { saveOwnDocument } from '../../../domain/commands/saveOwnDocument'
-import type { Query } from '../../../domain/query/query'
-import type { Collection, RecordFields, StoredRecord } from '../../../domain/records/collection'
-import type { RecordLink } from '../../../domain/records/recordLink'
-import { getMembershipId, membershipCollection } from '../../../domain/staff/records'
-import type { Backend, Observer, Unsubscribe } from '../Backend'
+import type { Action } from '@domain/core/commands/action'
+import type { Command } from '@domain/core/commands/command'
+import type { Query } from '@domain/core/query/query'
+import type { Collection, RecordFields, StoredRecord } from '@domain/core/records/collection'
+import type { RecordLink } from '@domain/core/records/recordLink'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import type { Backend, Observer, QueryResult, Unsubscribe } from '../Backend'
 import { DraftStore } from '../DraftStore'
 import { Outbox } from '../outbox/Outbox'
 import { computePendingChanges, type PendingChanges } from '../outbox/pendingChanges'
+import { saveOwnDocument } from '../outbox/saveOwnDocument'
 import { ACCOUNT_SCOPE, getCacheKey, parseCacheKey } from '../records/cachedCollection'
-import { CachePersister, isNeededAtStartup } from '../records/CachePersister'
+import { CachePersister, isRequiredAtStartup } from '../records/CachePersister'
 import { RecordStore } from '../records/RecordStore'
 import { CollectionView } from '../records/selectRecords'
 import { UserStorage, type KeyValueStorage } from '../UserStorage'
@@ -69,7 +69,7 @@ export class Session {
       this.outbox.restore(),
       this.drafts.restore(),
       this.cache.restore(
-        (key) => isNeededAtStartup(key) || parseCacheKey(key).scope === selectedBusinessId,
+        (key) => isRequiredAtStartup(key) || parseCacheKey(key).scope === selectedBusinessId,
       ),
     ])
   }
@@ -110,13 +110,13 @@ export class Session {
   /** Keeps one list of the store current. */
   watchList<R extends StoredRecord>(
     query: Query<R>,
-    observer?: Partial<Observer<R[]>>,
+    observer?: Partial<Observer<QueryResult<R>>>,
     listKey?: string,
   ): Unsubscribe {
     return this.backend.watchQuery(query, {
-      next: (records) => {
-        this.records.storeList(query, records, listKey)
-        observer?.next?.(records)
+      next: (result) => {
+        this.records.storeList(query, result, listKey)
+        observer?.next?.(result)
       },
       error: (error) => observer?.error?.(error),
     })

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla'
-import type { AppDependencies } from '../../dependencies'
-import { accountSchema, signOut, watchAccount, type Account } from '../../services/accounts'
+import type { AppDependencies } from '@/dependencies'
+import { accountSchema, signOut, watchAccount, type Account } from '@/services/accounts'
 import {
   eraseFiles,
   startDownloadCleanup,
   startFileCleanup,
-} from '../../services/attachments/fileCleanup'
-import { createId } from '../../services/createId'
-import { createFirebaseBackend } from '../../services/firebaseBackend'
+} from '@/services/attachments/fileCleanup'
+import { createId } from '@/services/createId'
+import { createFirebaseBackend } from '@/services/firebaseBackend'
 import type { Unsubscribe } from '../Backend'
 import { parseStoredJson } from '../UserStorage'
 import { Session } from './Session'

@@ -1,5 +1,5 @@
-import { userCollection } from '../../../domain/accounts/records'
-import type { NetworkMonitor } from '../../services/networkMonitor'
+import { userCollection } from '@domain/accounts/records'
+import type { NetworkMonitor } from '@/services/networkMonitor'
 import { AttachmentUploader } from '../attachments/AttachmentUploader'
 import type { Unsubscribe } from '../Backend'
 import { OutboxSender, type OutboxTransport } from '../outbox/OutboxSender'

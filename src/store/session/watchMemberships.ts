@@ -1,8 +1,8 @@
-import { businessCollection } from '../../../domain/businesses/records'
-import type { Query } from '../../../domain/query/query'
-import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '../../../domain/staff/queries'
-import type { Membership } from '../../../domain/staff/records'
-import type { Unsubscribe } from '../Backend'
+import type { Query } from '@domain/core/query/query'
+import { businessCollection } from '@domain/core/tenancy/business'
+import type { Membership } from '@domain/core/tenancy/membership'
+import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '@domain/staff/queries'
+import type { QueryResult, Unsubscribe } from '../Backend'
 import type { Session } from './Session'
 
 export function createMembershipsQuery(userId: string): Query<Membership> {
@@ -32,7 +32,7 @@ export function watchMemberships(
     }
   }
 
-  function handleMemberships(memberships: Membership[]): void {
+  function handleMemberships({ records: memberships }: QueryResult<Membership>): void {
     const businessIds = memberships.map((membership) => membership.businessId)
     const { selectedBusinessId: selectedId } = session.state.getState()
     const [firstId] = businessIds

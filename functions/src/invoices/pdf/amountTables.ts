@@ -1,8 +1,8 @@
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces'
-import type { Invoice } from '../../../../domain/invoices/records'
-import type { Line } from '../../../../domain/values/lines'
-import { memoize } from '../../../../domain/values/memoize'
-import { getCurrencyExponent } from '../../../../domain/values/money'
+import type { Line } from '@domain/core/values/lines'
+import { memoize } from '@domain/core/values/memoize'
+import { getCurrencyExponent } from '@domain/core/values/money'
+import type { Invoice } from '@domain/invoices/records'
 import { CONTENT_WIDTH, PRINT_COLORS } from './pageStyle'
 
 const QUANTITY_WIDTH = 56

@@ -1,7 +1,7 @@
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces'
-import { listCustomerLines, listSellerLines } from '../../../../domain/invoices/parties'
-import type { Invoice, InvoiceSeller, InvoiceStatus } from '../../../../domain/invoices/records'
-import { formatDay } from '../../../../domain/values/timeFormat'
+import { formatDay } from '@domain/core/values/timeFormat'
+import { listCustomerLines, listSellerLines } from '@domain/invoices/parties'
+import type { Invoice, InvoiceSeller, InvoiceStatus } from '@domain/invoices/records'
 import { buildLineTable, buildTotalsTable } from './amountTables'
 import { CONTENT_WIDTH, PAGE_MARGIN, PRINT_COLORS, TEXT_STYLES } from './pageStyle'
 

@@ -1,6 +1,6 @@
-import { STAND_IN_ORIGIN } from '../../../../dev/addresses'
-import { buildInvoice, buildLines } from '../../../../test/support/invoices'
-import { requireNatively } from '../../../../test/support/requireNatively'
+import { STAND_IN_ORIGIN } from '@dev/addresses'
+import { buildInvoice, buildLines } from '@test/support/invoices'
+import { requireNatively } from '@test/support/requireNatively'
 import { buildInvoiceDocument } from './invoiceDocument'
 import { loadPdfmake, renderInvoicePdf } from './renderInvoicePdf'
 

@@ -1,7 +1,7 @@
 import type pdfmake from 'pdfmake'
-import type { Business } from '../../../../domain/businesses/records'
-import type { Invoice } from '../../../../domain/invoices/records'
-import { getInvoiceSeller } from '../../../../domain/invoices/parties'
+import type { Business } from '@domain/core/tenancy/business'
+import { getInvoiceSeller } from '@domain/invoices/parties'
+import type { Invoice } from '@domain/invoices/records'
 import { buildInvoiceDocument } from './invoiceDocument'
 
 export interface InvoicePdf {

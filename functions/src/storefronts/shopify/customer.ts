@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { Customer } from '../../../../domain/members/customer'
-import { isoTimeSchema, sourceIdSchema } from '../eventFields'
+import type { Customer } from '@domain/members/customer'
+import { isoTimeSchema, sourceIdSchema } from '@functions/webhooks/eventFields'
 import type { MemberEvent } from '../ingestMember'
 import { createCustomer, formatLocality, getFullName, optionalTextSchema } from '../platformFields'
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { Line } from '../../../../domain/values/lines'
-import { MAX_LINE_COUNT, normalizeLabel } from '../eventFields'
+import type { Line } from '@domain/core/values/lines'
+import { MAX_LINE_COUNT, normalizeLabel } from '@functions/webhooks/eventFields'
 import {
   convertToMinorUnits,
   decimalSchema,

@@ -1,4 +1,4 @@
-import { buildShopifyOrder, buildShopifyRefund } from '../../../../test/support/storefronts'
+import { buildShopifyOrder, buildShopifyRefund } from '@test/support/storefronts'
 import { parsePlatformJson } from '../platformFields'
 import { shopifyOrderSchema } from './order'
 

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import type { Fulfilment, PaymentStatus } from '../../../../domain/orders/records'
-import { currencySchema } from '../../../../domain/values/money'
-import type { OrderEvent } from '../../orders/orderEvent'
-import { isoTimeSchema, labelSchema, sourceIdSchema } from '../eventFields'
+import { currencySchema } from '@domain/core/values/money'
+import type { Fulfilment, PaymentStatus } from '@domain/orders/records'
+import type { OrderEvent } from '@functions/orders/orderEvent'
+import { isoTimeSchema, labelSchema, sourceIdSchema } from '@functions/webhooks/eventFields'
 import {
   convertToMinorUnits,
   decimalSchema,

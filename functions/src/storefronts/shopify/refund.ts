@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { currencySchema } from '../../../../domain/values/money'
-import type { Refund } from '../../orders/orderSyncState'
-import { MAX_LINE_COUNT, sourceIdSchema } from '../eventFields'
+import { currencySchema } from '@domain/core/values/money'
+import type { Refund } from '@functions/orders/orderSyncState'
+import { MAX_LINE_COUNT, sourceIdSchema } from '@functions/webhooks/eventFields'
 import { decimalSchema, optionalTextSchema, quantitySchema, sumDecimals } from '../platformFields'
 
 /** The body of `refunds/create`, and each element of an order's `refunds`. */

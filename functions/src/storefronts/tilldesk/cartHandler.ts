@@ -1,10 +1,15 @@
 import { z } from 'zod'
-import { customerSchema } from '../../../../domain/members/customer'
-import { sumLines } from '../../../../domain/values/lines'
-import { currencySchema } from '../../../../domain/values/money'
-import { ingestCart } from '../../carts/ingestCart'
-import { defineStorefrontEventHandler } from '../../webhooks/storefrontSource'
-import { isoTimeSchema, linesSchema, sourceIdSchema, webUrlSchema } from '../eventFields'
+import { sumLines } from '@domain/core/values/lines'
+import { currencySchema } from '@domain/core/values/money'
+import { customerSchema } from '@domain/members/customer'
+import { ingestCart } from '@functions/carts/ingestCart'
+import {
+  isoTimeSchema,
+  linesSchema,
+  sourceIdSchema,
+  webUrlSchema,
+} from '@functions/webhooks/eventFields'
+import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
 
 export const cartHandler = defineStorefrontEventHandler({
   type: 'cart',

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { customerSchema } from '../../../../domain/members/customer'
-import { defineStorefrontEventHandler } from '../../webhooks/storefrontSource'
-import { isoTimeSchema, sourceIdSchema } from '../eventFields'
+import { customerSchema } from '@domain/members/customer'
+import { isoTimeSchema, sourceIdSchema } from '@functions/webhooks/eventFields'
+import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
 import { ingestMember } from '../ingestMember'
 
 export const memberHandler = defineStorefrontEventHandler({

@@ -1,11 +1,16 @@
 import { z } from 'zod'
-import { customerSchema } from '../../../../domain/members/customer'
-import { trackingNumberSchema } from '../../../../domain/orders/commands'
-import { fulfilmentSchema, paymentStatusSchema } from '../../../../domain/orders/records'
-import { amountSchema, currencySchema } from '../../../../domain/values/money'
-import { ingestOrder } from '../../orders/ingestOrder'
-import { defineStorefrontEventHandler } from '../../webhooks/storefrontSource'
-import { isoTimeSchema, labelSchema, linesSchema, sourceIdSchema } from '../eventFields'
+import { amountSchema, currencySchema } from '@domain/core/values/money'
+import { customerSchema } from '@domain/members/customer'
+import { trackingNumberSchema } from '@domain/orders/commands'
+import { fulfilmentSchema, paymentStatusSchema } from '@domain/orders/records'
+import { ingestOrder } from '@functions/orders/ingestOrder'
+import {
+  isoTimeSchema,
+  labelSchema,
+  linesSchema,
+  sourceIdSchema,
+} from '@functions/webhooks/eventFields'
+import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
 
 const MAX_ADDRESS_LINE_COUNT = 10
 

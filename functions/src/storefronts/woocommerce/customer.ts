@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { sourceIdSchema } from '../eventFields'
+import { sourceIdSchema } from '@functions/webhooks/eventFields'
 import type { MemberEvent } from '../ingestMember'
 import { createCustomer, getFullName } from '../platformFields'
 import { addressSchema, gmtTimeSchema, personSchema } from './fields'

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode'
 import { z } from 'zod'
-import { isoTimeSchema, normalizeLabel } from '../eventFields'
+import { isoTimeSchema, normalizeLabel } from '@functions/webhooks/eventFields'
 
 /** WooCommerce writes its `_gmt` times without a `Z`. */
 export const gmtTimeSchema = z

@@ -1,4 +1,4 @@
-import { buildWooOrder } from '../../../../test/support/storefronts'
+import { buildWooOrder } from '@test/support/storefronts'
 import { parsePlatformJson } from '../platformFields'
 import { wooOrderSchema } from './order'
 

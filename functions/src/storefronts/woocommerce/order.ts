@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import type { Fulfilment, Order, PaymentStatus } from '../../../../domain/orders/records'
-import { currencySchema } from '../../../../domain/values/money'
-import type { OrderEvent } from '../../orders/orderEvent'
-import { labelSchema, MAX_LINE_COUNT, sourceIdSchema } from '../eventFields'
+import { currencySchema } from '@domain/core/values/money'
+import type { Fulfilment, Order, PaymentStatus } from '@domain/orders/records'
+import type { OrderEvent } from '@functions/orders/orderEvent'
+import { labelSchema, MAX_LINE_COUNT, sourceIdSchema } from '@functions/webhooks/eventFields'
 import {
   convertToMinorUnits,
   createCustomer,

@@ -1,4 +1,4 @@
-import { ingestOrder } from '../../orders/ingestOrder'
+import { ingestOrder } from '@functions/orders/ingestOrder'
 import { createPlatformSource, handleTopics } from '../createPlatformSource'
 import { ingestMember } from '../ingestMember'
 import { wooCustomerSchema } from './customer'

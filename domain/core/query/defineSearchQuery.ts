@@ -1,0 +1,30 @@
+import type { Collection, StoredRecord } from '../records/collection'
+import { SEARCH_TERMS_FIELD } from '../search/searchIndex'
+import { defineQuery, type QueryDefinition } from './defineQuery'
+import type { Filter, Query } from './query'
+
+interface SearchParameters {
+  businessId: string
+  term: string
+  limit?: number
+}
+
+/** The query for one term of the search index of `collection`, newest record first. */
+export function defineSearchQuery<R extends StoredRecord>(
+  collection: Collection<R>,
+): QueryDefinition<R, SearchParameters> {
+  if (!collection.getSearchFields) {
+    throw new Error(`Collection ${collection.name} has no getSearchFields`)
+  }
+  const createListQuery = defineQuery<StoredRecord>(collection, { orderBy: ['createdAt', 'desc'] })
+
+  function createQuery({ term, ...parameters }: SearchParameters): Query<R> {
+    const query = createListQuery(parameters)
+    const termFilter: Filter = { field: SEARCH_TERMS_FIELD, operator: 'search', value: term }
+    return { ...query, collection, filters: [...query.filters, termFilter] }
+  }
+
+  return Object.assign(createQuery, {
+    listVariants: () => [createQuery({ businessId: '', term: '' })],
+  })
+}

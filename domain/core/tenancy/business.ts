@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { businessRecordSchema, defineCollection, type RecordOf } from '../records/collection'
+import { connectionKindSchema } from './connectionKind'
+
+/** What an invoice prints about the seller. Every part is optional. */
+export const sellerDetailsSchema = z.object({
+  legalName: z.string().default(''),
+  address: z.string().default(''),
+  taxId: z.string().default(''),
+  paymentInstructions: z.string().default(''),
+})
+export type SellerDetails = z.infer<typeof sellerDetailsSchema>
+
+export const businessCollection = defineCollection({
+  name: 'businesses',
+  noun: 'business',
+  schema: businessRecordSchema.extend({
+    name: z.string(),
+    currency: z.string(),
+    /** Set with the first order, cart, invoice or deal. */
+    isCurrencyLocked: z.boolean().default(false),
+    timeZone: z.string(),
+    /** The ISO 3166-1 alpha-2 country of phone numbers that are typed in national form. */
+    country: z.string().nullable().default(null),
+    senderAddresses: z.array(z.string()),
+    /** The sender addresses whose incoming mail opens tickets. */
+    ticketAddresses: z.array(z.string()),
+    ownerId: z.string(),
+    /** Lets agents, who cannot read connections, see which ones exist. */
+    connectedKinds: z.array(connectionKindSchema).default([]),
+    seller: sellerDetailsSchema.prefault({}),
+  }),
+})
+export type Business = RecordOf<typeof businessCollection>

@@ -1,0 +1,41 @@
+import { aiCommands } from '@domain/ai/commands'
+import { businessCommands } from '@domain/businesses/commands'
+import { cartCommands } from '@domain/carts/commands'
+import { chatCommands } from '@domain/chat/commands'
+import { connectionCommands } from '@domain/connections/commands'
+import type { Command } from '@domain/core/commands/command'
+import { dealCommands } from '@domain/deals/commands'
+import { eventCommands } from '@domain/events/commands'
+import { inboxCommands } from '@domain/inbox/commands'
+import { invoiceCommands } from '@domain/invoices/commands'
+import { mailCommands } from '@domain/mailThreads/commands'
+import { memberCommands } from '@domain/members/commands'
+import { orderCommands } from '@domain/orders/commands'
+import { savedReplyCommands } from '@domain/savedReplies/commands'
+import { staffCommands } from '@domain/staff/commands'
+import { taskCommands } from '@domain/tasks/commands'
+import { ticketCommands } from '@domain/tickets/commands'
+
+/** Every command that `runCommand` accepts. */
+export const COMMANDS: Command[] = [
+  ...aiCommands,
+  ...businessCommands,
+  ...cartCommands,
+  ...chatCommands,
+  ...connectionCommands,
+  ...dealCommands,
+  ...eventCommands,
+  ...inboxCommands,
+  ...invoiceCommands,
+  ...mailCommands,
+  ...memberCommands,
+  ...orderCommands,
+  ...savedReplyCommands,
+  ...staffCommands,
+  ...taskCommands,
+  ...ticketCommands,
+]
+
+export function findCommand(type: string): Command | undefined {
+  return COMMANDS.find((command) => command.type === type)
+}

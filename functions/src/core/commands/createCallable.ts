@@ -1,0 +1,50 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+} from 'firebase-functions/https'
+import { Refusal } from '@domain/core/refusal'
+import { normalizeEmail } from '@domain/core/values/email'
+import { SECOND_MS } from '@domain/core/values/time'
+import { createRateLimiter } from '../limits/rateLimiter'
+import { logError } from '../logError'
+import type { Caller } from './handlers'
+
+const MAX_REQUEST_BYTES = 2 * 1024 * 1024
+const MAX_CALLS_PER_MINUTE = 6000
+
+/** A callable for signed-in users, which reports a `Refusal` as an `HttpsError`. */
+export function createCallable<Result>(
+  options: CallableOptions,
+  handle: (caller: Caller, data: unknown) => Promise<Result>,
+): CallableFunction<unknown, Promise<Result>> {
+  const userLimiter = createRateLimiter(MAX_CALLS_PER_MINUTE)
+
+  return onCall(options, async ({ auth, data, rawRequest }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'Sign in again to continue.')
+    if (!(await userLimiter.tryConsume(auth.uid))) {
+      // Not a refusal: the outbox keeps the command and sends it again later.
+      throw new HttpsError('resource-exhausted', 'Too many requests. Try again in a minute.')
+    }
+    const caller: Caller = {
+      userId: auth.uid,
+      email: normalizeEmail(auth.token.email ?? ''),
+      isEmailVerified: auth.token.email_verified === true,
+      authenticatedAt: auth.token.auth_time * SECOND_MS,
+    }
+    try {
+      if (rawRequest.rawBody.length > MAX_REQUEST_BYTES) {
+        throw new Refusal('invalid-argument', 'The request is larger than 2 MB.')
+      }
+      return await handle(caller, data)
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        logError('A callable request failed', error)
+        throw new HttpsError('internal', 'Internal server error')
+      }
+      // The details tell a refusal from the same status sent by a proxy or by the platform.
+      throw new HttpsError(error.code, error.message, { code: error.code, message: error.message })
+    }
+  })
+}

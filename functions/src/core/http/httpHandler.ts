@@ -1,0 +1,60 @@
+import type { Response } from 'express'
+import type { Request } from 'firebase-functions/https'
+import { Refusal, type RefusalCode } from '@domain/core/refusal'
+import { logError } from '../logError'
+
+export type HttpHandler = (request: Request, response: Response) => Promise<void>
+
+/** An answer with a status for which `Refusal` has no code, such as 401 or 413. */
+export class HttpError extends Error {
+  readonly status: number
+
+  constructor(status: number, message: string) {
+    super(message)
+    this.name = 'HttpError'
+    this.status = status
+  }
+}
+
+const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, number> = {
+  'invalid-argument': 400,
+  'permission-denied': 403,
+  'not-found': 404,
+  'already-exists': 409,
+  'failed-precondition': 409,
+  'resource-exhausted': 429,
+}
+
+/** Answers whatever `handle` throws as JSON: `{ error }`, with `code` for a `Refusal`. */
+export function withErrorResponses(handle: HttpHandler): HttpHandler {
+  return async (request, response) => {
+    try {
+      await handle(request, response)
+    } catch (error) {
+      if (error instanceof Refusal) {
+        const status = STATUS_BY_REFUSAL_CODE[error.code]
+        if (status === 429) response.set('Retry-After', '60')
+        response.status(status).json({ error: error.message, code: error.code })
+      } else if (error instanceof HttpError) {
+        response.status(error.status).json({ error: error.message })
+      } else {
+        logError(`${request.method} request failed`, error)
+        response.status(500).json({ error: 'Internal server error' })
+      }
+    }
+  }
+}
+
+/** Returns the request's bytes, or answers 413 if there are more than `maxBytes`. */
+export function getRequestBody(request: Request, maxBytes: number): Buffer {
+  const body = request.rawBody ?? Buffer.alloc(0)
+  if (body.length > maxBytes) {
+    throw new HttpError(413, `The body has ${body.length} bytes; the limit is ${maxBytes}`)
+  }
+  return body
+}
+
+/** Google's front end appends the peer's address to `X-Forwarded-For`. Earlier ones can be forged. */
+export function getClientAddress(request: Request): string {
+  return request.get('X-Forwarded-For')?.split(',').at(-1)?.trim() ?? 'unknown'
+}

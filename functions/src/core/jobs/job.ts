@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto'
+import { z } from 'zod'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
+import { DAY_MS, timestampSchema } from '@domain/core/values/time'
+import type { Transaction } from '../database/Transaction'
+import type { ServerAdapters } from '../server'
+
+export const JOB_TIMEOUT_SECONDS = 540
+const RETENTION_MS = 30 * DAY_MS
+
+export const jobCollection = defineCollection({
+  name: 'jobs',
+  noun: 'job',
+  isPrivate: true,
+  schema: businessRecordSchema.extend({
+    kind: z.string(),
+    payload: z.unknown(),
+    status: z.enum(['pending', 'running', 'done', 'failed']),
+    attemptCount: z.int(),
+    /** When a pending job is due, or when a running job's claim expires. Null once it has ended. */
+    dueAt: timestampSchema.nullable(),
+    expiresAt: timestampSchema,
+  }),
+})
+export type JobRecord = RecordOf<typeof jobCollection>
+
+export interface JobContext {
+  server: ServerAdapters
+  businessId: string
+  jobId: string
+}
+
+/** Work that follows a commit: a mail, SMS or push delivery, or a cleanup. */
+export interface Job<Payload = unknown> {
+  kind: string
+  /** Keep the payload small: a trigger event holds at most 512 KB. */
+  payloadSchema: z.ZodType<Payload>
+  /** Whether it is safe to run again after a crash. A delivery is not, so it fails instead. */
+  isIdempotent: boolean
+  run(payload: Payload, context: JobContext): Promise<void>
+  /** Runs in the transaction that ends the job. `failureReason` is null after a success. */
+  recordOutcome?(
+    payload: Payload,
+    transaction: Transaction,
+    failureReason: string | null,
+  ): Promise<void>
+}
+
+export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
+  return job
+}
+
+/** A failure of `Job.run` whose message users may see. Any other error counts as temporary. */
+export class JobFailure extends Error {
+  readonly isTemporary: boolean
+
+  constructor(message: string, { isTemporary }: { isTemporary: boolean }) {
+    super(message)
+    this.name = 'JobFailure'
+    this.isTemporary = isTemporary
+  }
+}
+
+/** Stores the job with the transaction's other changes. A trigger runs it after the commit. */
+export function queueJob<Payload>(
+  transaction: Transaction,
+  job: Job<Payload>,
+  payload: NoInfer<Payload>,
+): void {
+  transaction.create(jobCollection, randomUUID(), {
+    kind: job.kind,
+    payload,
+    status: 'pending',
+    attemptCount: 0,
+    dueAt: transaction.now,
+    expiresAt: transaction.now + RETENTION_MS,
+  })
+}

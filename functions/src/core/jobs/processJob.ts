@@ -1,0 +1,101 @@
+import { calculateBackoff } from '@domain/core/values/backoff'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
+import { runTransaction } from '../database/runTransaction'
+import type { Transaction } from '../database/Transaction'
+import { logError } from '../logError'
+import type { ServerAdapters } from '../server'
+import {
+  JOB_TIMEOUT_SECONDS,
+  jobCollection,
+  JobFailure,
+  type Job,
+  type JobContext,
+  type JobRecord,
+} from './job'
+
+const CLAIM_DURATION_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
+const MAX_ATTEMPT_COUNT = 6
+const INTERRUPTED_REASON = 'Sending was interrupted, so the message may not have arrived.'
+
+/** Claims the job, runs it and stores the outcome. Of concurrent calls, one gets the claim. */
+export async function processJob(
+  server: ServerAdapters,
+  jobs: Job[],
+  businessId: string,
+  jobId: string,
+): Promise<void> {
+  const claim = await runTransaction(server.firestore, businessId, async (transaction) => {
+    const record = await transaction.load(jobCollection, jobId)
+    return record && isDue(record, transaction.now)
+      ? claimJob(transaction, getJob(jobs, record), record)
+      : undefined
+  })
+  if (!claim) return
+
+  const job = getJob(jobs, claim)
+  const failure = await runJob(job, claim, { server, businessId, jobId })
+  await runTransaction(server.firestore, businessId, async (transaction) => {
+    const record = await transaction.load(jobCollection, jobId)
+    if (record?.updatedAt !== claim.updatedAt) return
+    if (failure?.isTemporary && record.attemptCount < MAX_ATTEMPT_COUNT) {
+      const dueAt = transaction.now + calculateBackoff(record.attemptCount, MINUTE_MS, HOUR_MS)
+      transaction.update(jobCollection, jobId, { status: 'pending', dueAt })
+    } else {
+      await endJob(transaction, job, record, failure?.message ?? null)
+    }
+  })
+}
+
+function isDue({ attemptCount, dueAt }: JobRecord, now: number): boolean {
+  // A first attempt is always due, because the queueing instance's clock may be ahead.
+  return dueAt !== null && (attemptCount === 0 || dueAt <= now)
+}
+
+function getJob(jobs: Job[], record: JobRecord): Job {
+  const job = jobs.find(({ kind }) => kind === record.kind)
+  if (!job) throw new Error(`Unknown job kind: ${record.kind}`)
+  return job
+}
+
+async function claimJob(
+  transaction: Transaction,
+  job: Job,
+  record: JobRecord,
+): Promise<JobRecord | undefined> {
+  const isRepeatable = job.isIdempotent && record.attemptCount < MAX_ATTEMPT_COUNT
+  if (record.status === 'running' && !isRepeatable) {
+    await endJob(transaction, job, record, INTERRUPTED_REASON)
+    return undefined
+  }
+  return transaction.update(jobCollection, record.id, {
+    status: 'running',
+    attemptCount: record.attemptCount + 1,
+    dueAt: transaction.now + CLAIM_DURATION_MS,
+  })
+}
+
+async function runJob(
+  job: Job,
+  record: JobRecord,
+  context: JobContext,
+): Promise<JobFailure | undefined> {
+  try {
+    await job.run(job.payloadSchema.parse(record.payload), context)
+    return undefined
+  } catch (error) {
+    if (error instanceof JobFailure) return error
+    logError(`Job ${record.id} of kind ${job.kind} failed`, error)
+    return new JobFailure('Something went wrong on the server.', { isTemporary: true })
+  }
+}
+
+async function endJob(
+  transaction: Transaction,
+  job: Job,
+  record: JobRecord,
+  failureReason: string | null,
+): Promise<void> {
+  const status = failureReason === null ? 'done' : 'failed'
+  transaction.update(jobCollection, record.id, { status, dueAt: null })
+  await job.recordOutcome?.(job.payloadSchema.parse(record.payload), transaction, failureReason)
+}

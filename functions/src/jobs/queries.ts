@@ -1,7 +1,0 @@
-import { defineGlobalQuery } from '../../../domain/query/defineQuery'
-import { jobCollection } from './job'
-
-export const dueJobsQuery = defineGlobalQuery(jobCollection, {
-  where: { dueAt: '<=' },
-  orderBy: ['dueAt', 'asc'],
-})

@@ -1,0 +1,89 @@
+import isEqual from 'fast-deep-equal'
+import { Refusal } from '@domain/core/refusal'
+import { emailSchema, normalizeEmail } from '@domain/core/values/email'
+import {
+  createSkippedResult,
+  MAX_CELL_LENGTH,
+  MAX_IMPORT_ROW_COUNT,
+  type ImportRow,
+  type RowResult,
+} from '@domain/dataTransfer/importRows'
+import {
+  decodeUtf8,
+  normalizeLineEnds,
+  parseCsvRows,
+  type CsvRow,
+} from '@domain/dataTransfer/parseCsv'
+import { findHeader, hasEmailColumn, type Header } from './findHeader'
+import { readMemberCells, recognizeColumns } from './memberColumns'
+
+/** A control character, or what an earlier conversion left of a letter that it could not decode. */
+const UNREADABLE_CHARACTER = /[\0-\x08\x0e-\x1f\ufffd]/
+
+export interface MemberFile {
+  header: Header
+  /** Rows with valid, distinct addresses. The server validates their other cells. */
+  rows: ImportRow[]
+  skippedResults: RowResult[]
+}
+
+/** Reads a CSV file of members, or rejects with a `Refusal` that says how to correct the file. */
+export async function readMemberFile(bytes: Uint8Array): Promise<MemberFile> {
+  const text = normalizeLineEnds(await decodeUtf8(bytes))
+  const header = findHeader(text)
+  const rowsByEmail = new Map<string, ImportRow>()
+  const skippedResults: RowResult[] = []
+  let rowCount = 0
+
+  await parseCsvRows(text.slice(header.offset), header, (csvRow) => {
+    const { lineNumber, cells } = csvRow
+    if (isBlank(cells) || isHeaderRow(csvRow, header)) return
+    if (++rowCount > MAX_IMPORT_ROW_COUNT) {
+      const limit = MAX_IMPORT_ROW_COUNT.toLocaleString('en')
+      throw new Refusal(
+        'invalid-argument',
+        `This file has more than ${limit} rows. Split it into smaller files.`,
+      )
+    }
+    const values = readMemberCells(header.columns, cells)
+    const isRagged = cells.length !== header.headings.length
+    const row = { ...values, email: normalizeEmail(values.email), lineNumber, isRagged }
+    const skipReason = isBlank(cells.slice(header.headings.length))
+      ? findSkipReason(row, rowsByEmail.get(row.email))
+      : 'More cells than there are column names'
+    if (skipReason === undefined) rowsByEmail.set(row.email, row)
+    else skippedResults.push(createSkippedResult(row, skipReason))
+  })
+
+  if (rowCount === 0) {
+    throw new Refusal('invalid-argument', 'This file has no rows below its column names.')
+  }
+  return { header, rows: [...rowsByEmail.values()], skippedResults }
+}
+
+function isBlank(cells: string[]): boolean {
+  return cells.every((cell) => cell.trim() === '')
+}
+
+/** True for the header and its repeats in concatenated files. Refuses a header of other columns. */
+function isHeaderRow({ lineNumber, cells }: CsvRow, header: Header): boolean {
+  if (cells.some((cell) => cell.includes('@'))) return false
+  const columns = recognizeColumns(cells)
+  if (isEqual(columns, header.columns)) return true
+  // One such cell alone is data, for example the tag "email".
+  if (columns.length < 2 || !hasEmailColumn(columns)) return false
+  throw new Refusal(
+    'invalid-argument',
+    `Line ${lineNumber} starts a second table with other columns. Save each table as its own file.`,
+  )
+}
+
+function findSkipReason(row: ImportRow, earlierRow: ImportRow | undefined): string | undefined {
+  const text = row.email + row.name + row.phone + row.country + row.tags + row.notes
+  if (row.email === '') return 'No email address'
+  if (!emailSchema.safeParse(row.email).success) return 'Not a valid email address'
+  if (earlierRow) return `Same email address as line ${earlierRow.lineNumber}`
+  if (text.length > MAX_CELL_LENGTH) return 'Too much text'
+  if (UNREADABLE_CHARACTER.test(text)) return 'Has characters that cannot be read'
+  return undefined
+}
