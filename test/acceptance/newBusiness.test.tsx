@@ -28,6 +28,7 @@ const EMPTY_LISTS = [
   { tab: 'Work', section: 'Events', title: 'No events on this day' },
   { tab: 'Work', section: 'AI Center', title: 'No results yet' },
 ]
+const TABS = [...new Set(EMPTY_LISTS.map(({ tab }) => tab))]
 
 beforeEach(async () => {
   await launchApp(await createTestUser())
@@ -47,13 +48,17 @@ it('shows every dashboard figure at zero', async () => {
   await waitForValue('Daily revenue', 'Last 30 days, $0.00, 0 orders', 'slider')
 })
 
-it('shows the empty state of every list', async () => {
-  for (const { tab, section, filter, title } of EMPTY_LISTS) {
+it.each(TABS)('shows the empty state of every list in the %s tab', async (tab) => {
+  for (const { section, filter, title } of EMPTY_LISTS.filter((list) => list.tab === tab)) {
     await openSection(tab, section)
     if (filter) await pressControl(filter, 'radio')
     expect((await screen.findAllByText(title))[0]).toBeOnTheScreen()
   }
+})
+
+it('shows the empty state of the saved replies', async () => {
   await openSavedReplies()
+
   expect(await screen.findByText('No saved replies yet')).toBeOnTheScreen()
 })
 

@@ -37,7 +37,7 @@ it('counts an order that is delivered five times at once on the open dashboard o
   await waitForValue('This month', '$26.00, 2 orders')
 })
 
-it('changes nothing when an older version arrives later', async () => {
+it('changes nothing when an older version is delivered later', async () => {
   await createTestOrder(business, { id: 'A-1' })
 
   await createTestOrder(business, { id: 'A-1', updatedAt: getPastTime(1), total: 9900 })

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { callAuthEmulator, signInUser } from '@dev/client/users'
 import { TEST_PASSWORD } from '@dev/testLogins'
-import { waitUntil } from '@dev/waitUntil'
 import { readStoredMembership } from '../support/accounts'
 import { createTestBusiness, createTestUser } from '../support/builders'
 import { pressAlertButton, fillField, pressControl } from '../support/interactions'
@@ -22,13 +21,14 @@ it('shows the team a name that was changed offline', async () => {
   await renameProfile('Olive Newname')
   await phone.goOnline()
 
-  await waitUntil(
-    async () =>
-      (await readStoredMembership(business, business.owner)).displayName === 'Olive Newname',
+  await waitFor(async () =>
+    expect((await readStoredMembership(business, business.owner)).displayName).toBe(
+      'Olive Newname',
+    ),
   )
 })
 
-it('signs out without a question when everything is saved', async () => {
+it('signs out without a confirmation when everything is saved', async () => {
   await launchApp(await createTestUser())
 
   await openSetting('Sign out')

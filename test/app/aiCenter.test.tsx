@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { readStoredRecord } from '@dev/client/database'
-import { waitUntil } from '@dev/waitUntil'
 import { aiRunCollection } from '@domain/ai/records'
 import { ticketCollection } from '@domain/tickets/records'
 import { createAiBusiness, insertThread, runAiTool, scriptAiResponse } from '../support/ai'
@@ -39,7 +38,7 @@ it('summarises a mail thread that is chosen in the picker', async () => {
   expect(await screen.findByLabelText('Summary')).toHaveDisplayValue('They want a price list.')
 })
 
-it('applies a suggested priority only when the user says so', async () => {
+it('applies a suggested priority only when the user confirms it', async () => {
   const { id } = await insertThread(business, 'ticket', MESSAGES)
   const readPriority = async () => (await readStoredRecord(ticketCollection, id)).priority
   await scriptAiResponse(business, { content: '{"priority":"urgent","reason":"A gift."}' })
@@ -51,7 +50,7 @@ it('applies a suggested priority only when the user says so', async () => {
 
   await pressControl('Set priority to Urgent')
 
-  await waitUntil(async () => (await readPriority()) === 'urgent')
+  await waitFor(async () => expect(await readPriority()).toBe('urgent'))
 })
 
 it('asks before a draft replaces text that was typed into a chat', async () => {
@@ -119,7 +118,7 @@ it('deletes a result from the history', async () => {
   await pressAlertButton('Delete')
 
   expect(await screen.findByText('No results yet')).toBeOnTheScreen()
-  await waitUntil(async () => !(await readStoredRecord(aiRunCollection, id)))
+  await waitFor(async () => expect(await readStoredRecord(aiRunCollection, id)).toBeUndefined())
 })
 
 it('leads the owner to set up a missing connection', async () => {

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
 import { fetchLocal } from '@dev/client/fetchLocal'
-import { waitUntil } from '@dev/waitUntil'
 import { conversationCollection } from '@domain/chat/records'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { inviteCollection } from '@domain/staff/records'
@@ -121,7 +120,7 @@ it('declines an invite', async () => {
   await pressControl('Decline invite to Test Shop')
   await pressAlertButton('Decline')
 
-  await waitUntil(
-    async () => (await listStoredRecords(inviteCollection, { email: user.email })).length === 0,
+  await waitFor(async () =>
+    expect(await listStoredRecords(inviteCollection, { email: user.email })).toEqual([]),
   )
 })

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { readStoredRecord, updateStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
 import { businessCollection } from '@domain/core/tenancy/business'
@@ -26,7 +26,7 @@ it('changes the country through a searchable list', async () => {
   await pressControl('Germany', 'radio')
   await pressControl('Save')
 
-  await waitUntil(async () => (await readBusiness()).country === 'DE')
+  await waitFor(async () => expect((await readBusiness()).country).toBe('DE'))
 })
 
 it('offers no choice of a locked currency', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { updateStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
@@ -20,6 +20,12 @@ beforeEach(async () => {
 
 function buildCustomer(name) {
   return { name, email: `${name}@example.com` }
+}
+
+async function openCart() {
+  await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Carts')
+  await pressControl('Cart of Casey Customer')
 }
 
 it('lists and counts only the carts that were left for an hour', async () => {
@@ -50,14 +56,21 @@ it('shows an old cart as expired before the schedule has run', async () => {
   await waitForValue('Cart of Casey Customer', '$64.00, Left 31d ago, Expired')
 })
 
-it('marks a cart recovered and takes that back', async () => {
+it('marks a cart as recovered', async () => {
   const cartId = await createTestCart(business)
-  await launchIntoBusiness(business.owner)
-  await openSection('Sales', 'Carts')
-  await pressControl('Cart of Casey Customer')
+  await openCart()
 
   await pressControl('Mark recovered')
+
+  await waitFor(async () => expect((await readCart(cartId)).status).toBe('recovered'))
+})
+
+it('reverts a recovered cart to active', async () => {
+  const cartId = await createTestCart(business)
+  await openCart()
+  await pressControl('Mark recovered')
   await waitUntil(async () => (await readCart(cartId)).status === 'recovered')
+
   await pressControl('Mark not recovered')
 
   await waitUntil(async () => (await readCart(cartId)).status === 'active')
@@ -74,9 +87,7 @@ describe('a recovery email that the mail server refuses', () => {
     smtpServer.refusedRecipients = ['casey@example.com']
     await runCommand(business.owner, business.id, 'saveConnection', smtpServer.settings)
     await sendTestRecovery(business, await createTestCart(business))
-    await launchIntoBusiness(business.owner)
-    await openSection('Sales', 'Carts')
-    await pressControl('Cart of Casey Customer')
+    await openCart()
     await screen.findByText(/No such user/)
     expect(screen.getByText('Active')).toBeOnTheScreen()
 

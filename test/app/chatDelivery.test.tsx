@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
-import { waitUntil } from '@dev/waitUntil'
 import { SEND_TIMEOUT_MS } from '@domain/chat/messageCommands'
 import { DAY_MS } from '@domain/core/values/time'
 import { createTestBusiness } from '../support/builders'
@@ -60,7 +59,7 @@ it('sends failed messages in order when the newest is retried after a restart', 
   expect(await listMessageTexts(conversationId)).toEqual(['Question', 'First', 'Second'])
 })
 
-it('holds a new message until the failed one before it is discarded', async () => {
+it('blocks a new message until the failed one before it is discarded', async () => {
   await typeAndSend('Outdated')
   await restartAfterTimeout()
   await phone.goOnline()
@@ -73,7 +72,7 @@ it('holds a new message until the failed one before it is discarded', async () =
   expect(await listMessageTexts(conversationId)).toEqual(['Question', 'Current'])
 })
 
-it('turns a failed message to sent if it did reach the server', async () => {
+it('marks a failed message as sent if it did reach the server', async () => {
   await typeAndSend('Answer')
   const { id, type, payload } = await readQueuedMessage()
   await runCommand(business.owner, business.id, type, payload, id)
@@ -82,7 +81,7 @@ it('turns a failed message to sent if it did reach the server', async () => {
   await phone.goOnline()
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen()
-  await waitUntil(async () => (await readQueuedMessage()) === undefined)
+  await waitFor(async () => expect(await readQueuedMessage()).toBeUndefined())
 })
 
 it('shows new messages last when the phone’s clock is a day behind', async () => {

@@ -36,7 +36,7 @@ it('adds up sent and overdue invoices, as their list does', async () => {
   expect(await screen.findByLabelText('2 invoices: $60.00')).toBeOnTheScreen()
 })
 
-it('counts a ticket that arrives while it is open, as the list does', async () => {
+it('counts a ticket that is created while it is open, as the list does', async () => {
   const ticketId = await submitContactForm('Answered')
   const changes = { status: 'pending' }
   await runCommand(business.owner, business.id, 'updateTicket', { ticketId, changes })

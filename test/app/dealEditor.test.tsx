@@ -15,7 +15,7 @@ import { launchIntoBusiness } from '../support/TestPhone'
 
 let business
 
-function waitForStoredDeals(expectedDeals) {
+function expectStoredDeals(expectedDeals) {
   return waitFor(async () => {
     const deals = await listStoredRecords(dealCollection, { businessId: business.id })
     expect(deals).toMatchObject(expectedDeals)
@@ -40,7 +40,7 @@ it('creates a deal with a member, a value, a stage and a close date', async () =
   await pickDate('Expected close date', new Date('2030-05-01T12:00Z'))
   await pressControl('Save')
 
-  await waitForStoredDeals([
+  await expectStoredDeals([
     { memberId: member.id, value: 123_450, stage: 'proposal', expectedClose: '2030-05-01' },
   ])
 })
@@ -53,7 +53,7 @@ it('changes the value of a deal, and with it the column’s total', async () => 
   await pressControl('Save')
 
   expect(await screen.findByLabelText('Lead, 1 deal, $300.00')).toBeOnTheScreen()
-  await waitForStoredDeals([{ value: 30_000 }])
+  await expectStoredDeals([{ value: 30_000 }])
 })
 
 it('deletes a deal after a confirmation', async () => {
@@ -64,5 +64,5 @@ it('deletes a deal after a confirmation', async () => {
   await pressAlertButton('Delete')
 
   expect(await screen.findByText('No deals yet')).toBeOnTheScreen()
-  await waitForStoredDeals([])
+  await expectStoredDeals([])
 })

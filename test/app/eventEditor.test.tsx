@@ -17,14 +17,14 @@ const CALENDAR_SWITCH = 'Add to my phone’s calendar'
 let business
 let phone
 
-function waitForStoredEvents(expectedEvents) {
+function expectStoredEvents(expectedEvents) {
   return waitFor(async () => {
     const events = await listStoredRecords(eventCollection, { businessId: business.id })
     expect(events).toMatchObject(expectedEvents)
   })
 }
 
-function waitForCalendarEntries(expectedEntries) {
+function expectCalendarEntries(expectedEntries) {
   return waitFor(() => expect(phone.deviceCalendar.listEntries()).toMatchObject(expectedEntries))
 }
 
@@ -33,7 +33,7 @@ async function openEventWithCalendarEntry() {
   await pressControl('Planning')
   await pressControl(CALENDAR_SWITCH, 'switch')
   await pressControl('Save')
-  await waitForCalendarEntries([{ title: 'Planning' }])
+  await expectCalendarEntries([{ title: 'Planning' }])
   await pressControl('Planning')
   await screen.findByRole('switch', { name: CALENDAR_SWITCH, checked: true })
 }
@@ -58,7 +58,7 @@ it('creates an event offline, with attendees and a location', async () => {
   await screen.findByRole('button', { name: 'Photo shoot' })
   await phone.goOnline()
 
-  await waitForStoredEvents([
+  await expectStoredEvents([
     { title: 'Photo shoot', location: 'Studio', attendeeIds: [business.owner.id, agent.id] },
   ])
 })
@@ -78,7 +78,7 @@ it('updates the phone’s calendar entry when the event is saved again', async (
   await fillField('Title', 'Review')
   await pressControl('Save')
 
-  await waitForCalendarEntries([{ title: 'Review' }])
+  await expectCalendarEntries([{ title: 'Review' }])
 })
 
 it('deletes an event together with its calendar entry', async () => {
@@ -87,8 +87,8 @@ it('deletes an event together with its calendar entry', async () => {
   await pressControl('Delete event')
   await pressAlertButton('Delete')
 
-  await waitForStoredEvents([])
-  await waitForCalendarEntries([])
+  await expectStoredEvents([])
+  await expectCalendarEntries([])
 })
 
 it('explains a denied calendar permission', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
 import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
@@ -18,7 +18,15 @@ function waitForThreads(condition) {
   return waitUntil(async () => condition(await listBusinessRecords(business, 'emailThreads')))
 }
 
-it('marks a thread as read when it opens, and as unread on request', async () => {
+it('marks a thread as read when it opens', async () => {
+  await pressControl('Broken mug')
+
+  await waitFor(async () =>
+    expect(await listBusinessRecords(business, 'emailThreads')).toMatchObject([{ unread: false }]),
+  )
+})
+
+it('marks a read thread as unread on request', async () => {
   await pressControl('Broken mug')
   await screen.findByText('From: ana@example.com')
   await waitForThreads(([thread]) => !thread.unread)
@@ -32,7 +40,7 @@ it('marks a thread as read when it opens, and as unread on request', async () =>
   ).toBeOnTheScreen()
 })
 
-it('brings a thread that a swipe action deleted back with Undo', async () => {
+it('restores a thread that a swipe action deleted on Undo', async () => {
   await pressControl('Delete: Broken mug')
   await screen.findByText('Your inbox is empty')
 
@@ -41,7 +49,7 @@ it('brings a thread that a swipe action deleted back with Undo', async () => {
   expect(await screen.findByRole('button', { name: 'Broken mug' })).toBeOnTheScreen()
 })
 
-it('deletes a thread for good from the trash after a confirmation', async () => {
+it('permanently deletes a thread from the trash after a confirmation', async () => {
   await pressControl('Delete: Broken mug')
   await pressControl('Trash', 'radio')
 

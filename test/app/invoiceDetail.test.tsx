@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { updateStoredRecord } from '@dev/client/database'
-import { waitUntil } from '@dev/waitUntil'
 import { invoiceCollection } from '@domain/invoices/records'
 import { shareFile } from '@/services/shareFile'
 import { createTestAgent, createTestBusiness } from '../support/builders'
@@ -73,7 +72,7 @@ it('lets the owner delete an invoice', async () => {
   await pressAlertButton('Delete')
 
   expect(await screen.findByText('No invoices yet')).toBeOnTheScreen()
-  await waitUntil(async () => !(await readInvoice(invoiceId)))
+  await waitFor(async () => expect(await readInvoice(invoiceId)).toBeUndefined())
 })
 
 it('shares the PDF from the server', async () => {

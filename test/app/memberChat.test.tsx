@@ -47,7 +47,7 @@ it('marks a chat as unread again', async () => {
   expect(await screen.findByRole('button', { name: 'Maria Member, 1 unread' })).toBeOnTheScreen()
 })
 
-it('shows the answer in a chat that was started offline', async () => {
+it('shows the member’s reply in a chat that was started offline', async () => {
   const { email } = await createTestMember(business)
   await openChatList()
   await screen.findByText('No member chats yet')
@@ -109,7 +109,7 @@ it('keeps typed text over a restart', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Let me check')
 })
 
-it('shows a colleague’s answer instead of sending a second one', async () => {
+it('shows a colleague’s reply instead of sending a second one', async () => {
   const sender = await createTestAgent(business)
   const conversationId = await receiveChatMessage(business, 'In stock?')
   await openConversation('Maria Member')

@@ -177,5 +177,5 @@ it('adds and chooses a member in the picker when the search finds none', async (
   expect(
     await screen.findByRole('button', { value: { text: 'Zbigniew Kowalski' } }),
   ).toBeOnTheScreen()
-  await waitForMember({ email: 'zk@example.com' })
+  expect((await waitForMember({ email: 'zk@example.com' })).name).toBe('Zbigniew Kowalski')
 })

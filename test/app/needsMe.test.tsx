@@ -123,13 +123,13 @@ describe('a snoozed row', () => {
     await expectRows([])
   })
 
-  it('comes back when the customer writes', async () => {
+  it('reappears when the customer writes', async () => {
     await receiveChatMessage(business, 'Hello', customer)
 
     await expectRows(['Maria Member, Shop A'])
   })
 
-  it('comes back when the user brings it back', async () => {
+  it('reappears when the user cancels the snooze', async () => {
     await pressControl('Snoozed (1)', 'radio')
     await pressControl('Bring back Maria Member')
     await pressControl('Now (1)', 'radio')

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
@@ -87,7 +87,7 @@ it('cancels an order after a confirmation', async () => {
   await pressAlertButton('Mark cancelled')
 
   await waitForValue('Fulfilment status', 'Cancelled')
-  await waitUntil(async () => (await readOrder(orderId)).fulfilment === 'cancelled')
+  await waitFor(async () => expect((await readOrder(orderId)).fulfilment).toBe('cancelled'))
 })
 
 it('still names the customer after the member is deleted', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { insertStoredRecords, readStoredRecord } from '@dev/client/database'
@@ -49,11 +49,11 @@ function findCardInStage(stageLabel) {
   return screen.findByRole('button', { name: 'Hotel order', value })
 }
 
-function waitForStoredStage(stage) {
-  return waitUntil(async () => (await readStoredRecord(dealCollection, dealId)).stage === stage)
+async function readStoredStage() {
+  return (await readStoredRecord(dealCollection, dealId)).stage
 }
 
-/** Holds each command until the result is called, and then sends it with an invalid stage. */
+/** Blocks each command until the returned callback runs, then sends it with an invalid `stage`. */
 function interceptCommands() {
   const realFetch = globalThis.fetch
   let releaseCommands
@@ -79,7 +79,7 @@ it('moves a deal by drag', async () => {
   await dragToQualified()
 
   expect(await screen.findByLabelText('Qualified, 1 deal, $250.00')).toBeOnTheScreen()
-  await waitForStoredStage('qualified')
+  await waitFor(async () => expect(await readStoredStage()).toBe('qualified'))
 })
 
 it('does not move a deal if the system cancels the drag', async () => {
@@ -90,7 +90,7 @@ it('does not move a deal if the system cancels the drag', async () => {
   expect(screen.getByLabelText('Hotel order')).toHaveAccessibilityValue({ text: 'Lead, $250.00' })
 })
 
-it('puts the card back if the server refuses the move', async () => {
+it('reverts the card’s stage if the server refuses the move', async () => {
   await openPipeline()
   const releaseCommands = interceptCommands()
   await dragToQualified()
@@ -111,13 +111,25 @@ it('moves a deal through the accessibility action', async () => {
   )
   await pressControl('Won')
 
-  await waitForStoredStage('won')
+  await waitFor(async () => expect(await readStoredStage()).toBe('won'))
 })
 
-it('counts deals that are not loaded, and moves that are still in the outbox', async () => {
+async function insertOldDeals(dealCount) {
   const fields = { businessId: business.id, title: 'Old', value: 100, stage: 'lead', updatedAt: 1 }
-  const deals = Array.from({ length: 40 }, () => ({ id: randomUUID(), ...fields }))
+  const deals = Array.from({ length: dealCount }, () => ({ id: randomUUID(), ...fields }))
   await insertStoredRecords(dealCollection, deals)
+}
+
+it('counts deals that are not loaded', async () => {
+  await insertOldDeals(40)
+
+  await openPipeline()
+
+  expect(await screen.findByLabelText('Lead, 41 deals, $290.00')).toBeOnTheScreen()
+})
+
+it('counts an offline move once, before and after the outbox sends it', async () => {
+  await insertOldDeals(40)
   const phone = await openPipeline()
   await screen.findByLabelText('Lead, 41 deals, $290.00')
 

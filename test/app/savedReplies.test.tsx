@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { listStoredRecords, readStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
@@ -77,5 +77,7 @@ it('deletes a saved reply after a confirmation', async () => {
   await pressAlertButton('Delete')
 
   expect(await screen.findByText('No saved replies yet')).toBeOnTheScreen()
-  await waitUntil(async () => !(await readStoredRecord(savedReplyCollection, savedReplyId)))
+  await waitFor(async () =>
+    expect(await readStoredRecord(savedReplyCollection, savedReplyId)).toBeUndefined(),
+  )
 })

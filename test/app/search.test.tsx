@@ -63,18 +63,18 @@ it('shows a cached match offline on the keystroke, and no group without matches'
 it.each(['John Smith', 'john.smith@gmail.com', '0151 / 234 567 89'])(
   'opens an old member by %s when each of the words is common',
   async (text) => {
-    const namesakes = buildMembers(business, 40).map((member, index) => ({
+    const similarMembers = buildMembers(business, 40).map((member, index) => ({
       ...member,
       name: 'Johnny Smithson',
       email: `johnny${index}@gmail.com`,
     }))
     const oldMember = {
-      ...namesakes[0],
+      ...similarMembers[0],
       name: 'John Smith',
       email: 'john.smith@gmail.com',
       phone: '+4915123456789',
     }
-    await insertStoredRecords(memberCollection, [oldMember, ...namesakes.slice(1)])
+    await insertStoredRecords(memberCollection, [oldMember, ...similarMembers.slice(1)])
 
     await searchEverything(text)
     await pressControl('John Smith')

@@ -91,7 +91,7 @@ it('does not reveal that an address has no account to reset', async () => {
   expect(await screen.findByText('Check your email')).toBeOnTheScreen()
 })
 
-it('stores the name and sends a verification link at sign-up', async () => {
+it('stores the name at sign-up', async () => {
   const email = createTestEmail()
   await launchApp()
 
@@ -101,6 +101,14 @@ it('stores the name and sends a verification link at sign-up', async () => {
     (await listStoredRecords(userCollection, { email })).at(0),
   )
   expect(profile.displayName).toBe('Nina New')
+})
+
+it('sends a verification link at sign-up', async () => {
+  const email = createTestEmail()
+  await launchApp()
+
+  await signUp('Nina New', email)
+
   expect(await waitForAuthLink(email, 'VERIFY_EMAIL')).toContain('mode=verifyEmail')
 })
 

@@ -26,10 +26,15 @@ it('texts a number that was typed in national form', async () => {
   expect(await listGatewayTexts(customerPhone)).toEqual(['Your order is ready'])
 })
 
-it('offers a segment count and no attachments', async () => {
+it('counts the segments of the typed text', async () => {
   await fillField('Message', 'a'.repeat(161))
 
   expect(screen.getByText('2 segments · 145 left')).toBeOnTheScreen()
+})
+
+it('offers no attachments', async () => {
+  await screen.findByLabelText('Message')
+
   expect(screen.queryByLabelText('Add an attachment')).toBeNull()
 })
 

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { listStoredRecords, readStoredRecord } from '@dev/client/database'
-import { waitUntil } from '@dev/waitUntil'
 import { savedReplyCollection } from '@domain/savedReplies/records'
 import { inviteCollection } from '@domain/staff/records'
 import { createTestInvite, readStoredMembership } from '../support/accounts'
@@ -58,7 +57,9 @@ it('revokes an invite', async () => {
   await pressControl('Revoke invite')
   await pressAlertButton('Revoke')
 
-  await waitUntil(async () => !(await readStoredRecord(inviteCollection, inviteId)))
+  await waitFor(async () =>
+    expect(await readStoredRecord(inviteCollection, inviteId)).toBeUndefined(),
+  )
 })
 
 it('removes an agent', async () => {

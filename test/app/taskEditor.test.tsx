@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { listStoredRecords, readStoredRecord } from '@dev/client/database'
-import { waitUntil } from '@dev/waitUntil'
 import { taskCollection } from '@domain/tasks/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestDeal } from '../support/deals'
@@ -22,7 +21,7 @@ async function openDeal() {
   await pressControl('Hotel order')
 }
 
-function waitForStoredTask(expectedFields) {
+function expectStoredTask(expectedFields) {
   return waitFor(async () => {
     const tasks = await listStoredRecords(taskCollection, { businessId: business.id })
     expect(tasks).toMatchObject([expectedFields])
@@ -58,7 +57,7 @@ it('creates a task with an assignee, a due date and a status', async () => {
   await pressControl('In progress', 'radio')
   await pressControl('Save')
 
-  await waitForStoredTask({
+  await expectStoredTask({
     title: 'Count the stock',
     assigneeId: agent.id,
     dueDate: getRelativeDay(business, 1),
@@ -78,7 +77,7 @@ it('keeps both changes when two users edit different fields, one of them offline
   await runCommand(agent, business.id, 'updateTask', { taskId, changes: { dueDate: '2030-05-01' } })
   await phone.goOnline()
 
-  await waitForStoredTask({ title: 'Order large boxes', dueDate: '2030-05-01' })
+  await expectStoredTask({ title: 'Order large boxes', dueDate: '2030-05-01' })
 })
 
 it('links a task back to the deal from which it was made', async () => {
@@ -120,5 +119,5 @@ it('deletes a task after a confirmation', async () => {
   await pressAlertButton('Delete')
 
   expect(await screen.findByText('No tasks for you')).toBeOnTheScreen()
-  await waitUntil(async () => !(await readStoredRecord(taskCollection, taskId)))
+  await waitFor(async () => expect(await readStoredRecord(taskCollection, taskId)).toBeUndefined())
 })

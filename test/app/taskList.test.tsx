@@ -62,15 +62,15 @@ it('pages through the tasks with a date before those without', async () => {
   const tasks = [...createTasks('Tidy', null), ...createTasks('Pay', '2020-01-01')]
   await insertStoredRecords(taskCollection, tasks)
   const countItems = (title) => listItems().filter((item) => item === title).length
-  const waitForCounts = (expectedCounts) =>
+  const expectCounts = (expectedCounts) =>
     waitFor(() => expect([countItems('Pay'), countItems('Tidy')]).toEqual(expectedCounts))
   await openTasks()
 
-  await waitForCounts([30, 0])
+  await expectCounts([30, 0])
   await pressControl('Load more')
-  await waitForCounts([31, 30])
+  await expectCounts([31, 30])
   await pressControl('Load more')
-  await waitForCounts([31, 31])
+  await expectCounts([31, 31])
 })
 
 it('restores the earlier status when a completion is undone', async () => {

@@ -27,7 +27,7 @@ async function startChatWith(...names) {
   await pressControl('Start chat')
 }
 
-it('keeps each participant’s unread count apart', async () => {
+it('keeps a separate unread count for each participant', async () => {
   const adamsPhone = await launchIntoBusiness(adam)
   await openConversation('Packing, 1 unread', 'Team')
   await typeAndSend('Ordered')

@@ -35,7 +35,7 @@ async function switchBusiness(name) {
   await pressControl(name)
 }
 
-it('answers a raw mail with the right From and threading headers', async () => {
+it('replies to a raw mail with the expected From and threading headers', async () => {
   await pressControl('Send')
 
   const mail = await waitForMail(ticket.customerEmail)
@@ -103,7 +103,7 @@ describe('the draft', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about that!')
   })
 
-  it('comes back after a refusal', async () => {
+  it('is restored after a refusal', async () => {
     await phone.goOffline()
     await pressControl('Send')
     await screen.findByRole('button', { name: 'Reply' })
@@ -115,7 +115,7 @@ describe('the draft', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about that!')
   })
 
-  it('counts once in the question before signing out', async () => {
+  it('counts once in the sign-out confirmation', async () => {
     await phone.restart()
 
     await pressControl('Settings')
@@ -135,7 +135,7 @@ describe('the draft', () => {
   })
 })
 
-describe('the guard against double answers', () => {
+describe('the guard against duplicate replies', () => {
   it('shows a customer’s new message, and sends only after a confirmation', async () => {
     await deliverCustomerReply(business, ticket, { text: 'Never mind, I glued it.' })
     await screen.findByText('Never mind, I glued it.')
@@ -148,7 +148,7 @@ describe('the guard against double answers', () => {
     expect((await waitForMail(ticket.customerEmail)).text).toContain('Sorry about that!')
   })
 
-  it('shows a colleague’s reply that arrived while the app was closed', async () => {
+  it('shows a colleague’s reply that was sent while the app was closed', async () => {
     await phone.quit()
     const agent = await createTestAgent(business)
     await sendTicketReply(business, ticket, { body: 'Refunded in full.' }, agent)

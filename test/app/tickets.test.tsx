@@ -64,12 +64,28 @@ describe('on the ticket screen', () => {
     await openTicket()
   })
 
-  it('changes the status, priority, assignee and subject', async () => {
+  it.each([
+    ['status', 'Status', 'Pending', 'pending'],
+    ['priority', 'Priority', 'Urgent', 'urgent'],
+  ])('changes the %s', async (field, label, option, expectedValue) => {
+    await chooseProperty(label, option)
+
+    await waitFor(async () => expect((await readTicket(ticket.id))[field]).toBe(expectedValue))
+  })
+
+  it('assigns the ticket to an agent', async () => {
     const agent = await createTestAgent(business)
 
+    await chooseProperty('Assignee', 'Adam Agent')
+
+    await waitFor(async () => expect((await readTicket(ticket.id)).assigneeId).toBe(agent.id))
+  })
+
+  it('changes the subject without reverting earlier changes', async () => {
     await chooseProperty('Status', 'Pending')
     await chooseProperty('Priority', 'Urgent')
-    await chooseProperty('Assignee', 'Adam Agent')
+    await chooseProperty('Assignee', 'Olive Owner')
+
     await pressControl('More actions')
     await pressControl('Edit subject')
     await fillField('Subject', 'Cracked mug')
@@ -79,7 +95,7 @@ describe('on the ticket screen', () => {
     expect(await readTicket(ticket.id)).toMatchObject({
       status: 'pending',
       priority: 'urgent',
-      assigneeId: agent.id,
+      assigneeId: business.owner.id,
     })
   })
 
@@ -117,6 +133,6 @@ describe('on the ticket screen', () => {
     await pressAlertButton('Delete')
 
     expect(await screen.findByText('No open tickets')).toBeOnTheScreen()
-    await waitUntil(async () => (await readTicket(ticket.id)) === undefined)
+    await waitFor(async () => expect(await readTicket(ticket.id)).toBeUndefined())
   })
 })

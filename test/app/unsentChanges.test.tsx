@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { readStoredRecord } from '@dev/client/database'
-import { waitUntil } from '@dev/waitUntil'
 import { savedReplyCollection } from '@domain/savedReplies/records'
 import { createTestBusiness } from '../support/builders'
 import { pressAlertButton, fillField, pressControl } from '../support/interactions'
@@ -30,7 +29,7 @@ it('restores a draft after a restart', async () => {
   expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Within 60 days')
 })
 
-it('forgets a draft that the user discards', async () => {
+it('deletes a draft that the user discards', async () => {
   await pressControl('Cancel')
   await pressAlertButton('Discard')
   await pressControl('Returns')
@@ -38,7 +37,7 @@ it('forgets a draft that the user discards', async () => {
   expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Within 30 days')
 })
 
-it('forgets a draft once it is submitted', async () => {
+it('deletes a draft once it is submitted', async () => {
   await pressControl('Save')
   await screen.findByText('Offline · 1 change waiting')
 
@@ -52,9 +51,10 @@ it('sends a change that was queued before a restart', async () => {
 
   await phone.goOnline()
 
-  await waitUntil(
-    async () =>
-      (await readStoredRecord(savedReplyCollection, savedReplyId)).body === 'Within 60 days',
+  await waitFor(async () =>
+    expect((await readStoredRecord(savedReplyCollection, savedReplyId)).body).toBe(
+      'Within 60 days',
+    ),
   )
 })
 
