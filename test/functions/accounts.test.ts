@@ -24,6 +24,10 @@ it('copies a new profile name to each membership', async () => {
 
   const fields = { userId: owner.id, displayName: 'Olive Newname' }
   await waitUntil(async () => (await listStoredRecords(membershipCollection, fields)).length === 2)
+  expect(await listStoredRecords(membershipCollection, { userId: owner.id })).toMatchObject([
+    { displayName: 'Olive Newname' },
+    { displayName: 'Olive Newname' },
+  ])
 })
 
 it('deletes an agent’s sign-in, profile, membership and device tokens', async () => {

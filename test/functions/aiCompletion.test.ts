@@ -14,7 +14,7 @@ const LOOPBACK_POLICY = {
 
 let business
 
-function requestAnswer(settings = {}, timeoutMs = undefined) {
+function requestTestCompletion(settings = {}, timeoutMs = undefined) {
   return requestCompletion(buildAiSettings(business, settings), LOOPBACK_POLICY, PROMPT, timeoutMs)
 }
 
@@ -37,7 +37,7 @@ it.each([
 ])('refuses the response %j with "%s"', async (script, message) => {
   await scriptAiResponse(business, script)
 
-  await expect(requestAnswer()).rejects.toMatchObject({ name: 'Refusal', message })
+  await expect(requestTestCompletion()).rejects.toMatchObject({ name: 'Refusal', message })
 })
 
 it.each(['headers', 'body'])(
@@ -45,7 +45,9 @@ it.each(['headers', 'body'])(
   async (stallsBefore) => {
     await scriptAiResponse(business, { stallsBefore })
 
-    await expect(requestAnswer({}, 300)).rejects.toThrow('The AI server took too long to answer.')
+    await expect(requestTestCompletion({}, 300)).rejects.toThrow(
+      'The AI server took too long to answer.',
+    )
   },
 )
 
@@ -54,7 +56,7 @@ it('reports a server that closes the connection', async () => {
   await once(server.listen(0, LOOPBACK_HOST), 'listening')
   const baseUrl = `http://${LOOPBACK_HOST}:${server.address().port}`
 
-  const attempt = requestAnswer({ baseUrl }).finally(() => server.close())
+  const attempt = requestTestCompletion({ baseUrl }).finally(() => server.close())
 
   await expect(attempt).rejects.toThrow('The AI server could not be reached.')
 })
@@ -62,15 +64,15 @@ it('reports a server that closes the connection', async () => {
 it('does not retry a failed request', async () => {
   await scriptAiResponse(business, { status: 429 })
 
-  await requestAnswer().catch(() => undefined)
+  await requestTestCompletion().catch(() => undefined)
 
   expect(await listAiRequests(business)).toHaveLength(1)
 })
 
-it('removes the reasoning that precedes an answer', async () => {
+it('removes the reasoning that precedes a completion', async () => {
   await scriptAiResponse(business, { content: '<think>They want a refund.</think>\n\nHello' })
 
-  expect(await requestAnswer()).toBe('Hello')
+  expect(await requestTestCompletion()).toBe('Hello')
 })
 
 it.each([
@@ -79,7 +81,7 @@ it.each([
 ])('authorises with the saved key %p, not the environment’s', async (apiKey, authorization) => {
   jest.replaceProperty(process, 'env', { ...process.env, OPENAI_API_KEY: 'environment-key' })
 
-  await requestAnswer({ apiKey })
+  await requestTestCompletion({ apiKey })
 
   expect(await listAiRequests(business)).toMatchObject([{ authorization }])
 })

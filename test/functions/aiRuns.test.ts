@@ -39,7 +39,7 @@ it('stores the run for its author', async () => {
   })
 })
 
-it('reads a fenced priority suggestion, and does not apply it', async () => {
+it('parses a fenced priority suggestion', async () => {
   const link = await insertThread(business, 'ticket', MESSAGES)
   await scriptAiResponse(business, {
     content: '```json\n{"priority":"High","reason":"Damaged."}\n```',
@@ -48,6 +48,14 @@ it('reads a fenced priority suggestion, and does not apply it', async () => {
   const run = await runAiTool(business, 'suggestPriority', link)
 
   expect(run).toMatchObject({ suggestedPriority: 'high', output: 'Damaged.' })
+})
+
+it('does not apply a suggested priority to the ticket', async () => {
+  const link = await insertThread(business, 'ticket', MESSAGES)
+  await scriptAiResponse(business, { content: '{"priority":"High","reason":"Damaged."}' })
+
+  await runAiTool(business, 'suggestPriority', link)
+
   expect((await readStoredRecord(ticketCollection, link.id)).priority).toBe('normal')
 })
 

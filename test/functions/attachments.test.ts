@@ -77,18 +77,33 @@ describe('an upload', () => {
     expect(await (await requestAttachment(owner, business.id, id)).text()).toBe('first')
   })
 
-  it('needs a membership of the business', async () => {
+  it('by a signed-out user gets status 401', async () => {
+    expect((await uploadTestFile(null, business.id)).status).toBe(401)
+  })
+
+  it('by a user of another business gets status 403', async () => {
     const otherBusiness = await createTestBusiness()
 
-    expect((await uploadTestFile(null, business.id)).status).toBe(401)
     expect((await uploadTestFile(otherBusiness.owner, business.id)).status).toBe(403)
   })
 
-  it('is private until a message claims it', async () => {
+  it('cannot be downloaded by a colleague while it is unclaimed', async () => {
     const agent = await createTestAgent(business)
     const id = await uploadFile()
+
     expect(await readDownloadStatus(agent, id)).toBe(403)
+  })
+
+  it('cannot be claimed by a colleague', async () => {
+    const agent = await createTestAgent(business)
+    const id = await uploadFile()
+
     await expect(attachToTicket([id], agent)).rejects.toMatchObject({ code: 'permission-denied' })
+  })
+
+  it('can be downloaded by a colleague once a message claims it', async () => {
+    const agent = await createTestAgent(business)
+    const id = await uploadFile()
 
     await attachToTicket([id])
 

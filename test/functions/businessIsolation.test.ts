@@ -114,7 +114,7 @@ it('gives no role to someone who creates a business with an existing id', async 
 })
 
 it.each(Object.keys(SIGNATURE_HEADERS))(
-  'answers another business’s %s signature like an unknown business',
+  'responds to another business’s %s signature as to an unknown business',
   async (source) => {
     const responses = [
       await sendWebhook(business.id, source, { id: 1 }, { secret: 'secret-of-another-business' }),

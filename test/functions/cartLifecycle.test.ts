@@ -26,14 +26,14 @@ describe.each([
       customer: { email: 'CASEY@example.com' },
     })
 
-  it(`leaves the cart ${expectedStatus} when it arrives second`, async () => {
+  it(`leaves the cart ${expectedStatus} when it is received second`, async () => {
     const cartId = await deliverCart()
     await deliverOrder()
 
     expect((await readCart(cartId)).status).toBe(expectedStatus)
   })
 
-  it(`leaves the cart ${expectedStatus} when it arrives first`, async () => {
+  it(`leaves the cart ${expectedStatus} when it is received first`, async () => {
     await deliverOrder()
     const cartId = await deliverCart()
 
@@ -41,7 +41,7 @@ describe.each([
   })
 })
 
-it('recovers carts that arrive concurrently with their orders', async () => {
+it('recovers carts that are received concurrently with their orders', async () => {
   const customers = ['a', 'b', 'c'].map((name) => ({ email: `${name}@example.com` }))
 
   await Promise.all(

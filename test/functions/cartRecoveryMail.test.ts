@@ -64,7 +64,7 @@ it('refuses mail for the same and for later carts after a POST unsubscribes', as
   await expect(sendTestRecovery(business, laterCartId)).rejects.toThrow(expectedMessage)
 })
 
-it('answers an invalid unsubscribe token with 404', async () => {
+it('responds to an invalid unsubscribe token with 404', async () => {
   const url = `${getEmulatedFunctionsOrigin()}/unsubscribe/not-a-token`
 
   expect((await fetchLocal(url, { method: 'POST' })).status).toBe(404)

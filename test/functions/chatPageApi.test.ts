@@ -82,7 +82,7 @@ it('hides a file from the visitor of another conversation', async () => {
 it.each([
   [10_001, 400],
   [70_000, 413],
-])('answers a text of %i characters with %i', async (length, expectedStatus) => {
+])('responds to a text of %i characters with %i', async (length, expectedStatus) => {
   expect((await sendVisitorMessage(visitor, 'a'.repeat(length))).status).toBe(expectedStatus)
 })
 

@@ -82,13 +82,13 @@ it('accepts only the new secret after a replacement', async () => {
   expect((await sendWebhook(business.id, 'storefront', TEST_EVENT, { secret })).status).toBe(200)
 })
 
-it('answers 401 once the connection is removed', async () => {
+it('responds with 401 once the connection is removed', async () => {
   await runCommand(business.owner, business.id, 'removeConnection', { kind: 'storefront' })
 
   expect((await sendWebhook(business.id, 'storefront', TEST_EVENT)).status).toBe(401)
 })
 
-it('answers 413 to a storefront event of more than 1 MiB', async () => {
+it('responds with 413 to a storefront event of more than 1 MiB', async () => {
   const event = { type: 'order', note: 'x'.repeat(1024 * 1024) }
 
   expect((await sendWebhook(business.id, 'storefront', event)).status).toBe(413)

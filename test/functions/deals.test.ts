@@ -33,7 +33,7 @@ it.each([
 it.each([
   ['a negative value', { value: -1 }, 'invalid-argument'],
   ['a fraction of a minor unit', { value: 10.5 }, 'invalid-argument'],
-  ['a member who does not exist', { memberId: 'nobody' }, 'not-found'],
+  ['a member who does not exist', { memberId: 'unknown-member' }, 'not-found'],
 ])('refuses %s', async (_, overrides, code) => {
   await expect(createTestDeal(business, overrides)).rejects.toMatchObject({ code })
 })

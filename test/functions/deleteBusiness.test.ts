@@ -47,12 +47,17 @@ it('refuses a name that is not the business’s', async () => {
   )
 })
 
-it('ends the access of staff and webhooks with the command', async () => {
+it('ends the access of webhooks with the command', async () => {
+  await deleteBusiness('test shop')
+
+  expect((await sendWebhook(business.id, 'storefront', { type: 'order' })).status).toBe(401)
+})
+
+it('ends the access of staff with the command', async () => {
   const agent = await createTestAgent(business)
 
   await deleteBusiness('test shop')
 
-  expect((await sendWebhook(business.id, 'storefront', { type: 'order' })).status).toBe(401)
   expect(await readStoredMembership(business, agent)).toBeUndefined()
   expect((await readStoredRecord(userCollection, agent.id)).businessIds).toEqual([])
 })

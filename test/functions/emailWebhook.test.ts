@@ -174,6 +174,6 @@ it.each([
   ['a body that is not a mail', 400, '{"from":"ana@example.com"}', {}],
   ['lines that end in CR alone', 400, 'From: ana@example.com\r\rHi', {}],
   ['a body over 30 MiB', 413, Buffer.alloc(30 * 1024 * 1024 + 1), {}],
-])('answers %s with %i', async (_, expectedStatus, source, options) => {
+])('responds to %s with %i', async (_, expectedStatus, source, options) => {
   expect((await sendWebhook(business.id, 'email', source, options)).status).toBe(expectedStatus)
 })

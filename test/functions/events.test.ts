@@ -20,7 +20,7 @@ beforeEach(async () => {
 it.each([
   ['an end before the start', { end: START - 1 }, 'The event cannot end before it starts.'],
   ['more than 366 days', { end: START + 367 * DAY_MS }, 'An event can last at most 366 days.'],
-  ['an attendee who is not staff', { attendeeIds: ['stranger'] }, 'no longer on the team'],
+  ['an attendee who is not staff', { attendeeIds: ['unknown-user'] }, 'no longer on the team'],
 ])('refuses %s', async (_, overrides, expectedMessage) => {
   await expect(createTestEvent(business, { start: START, ...overrides })).rejects.toThrow(
     expectedMessage,

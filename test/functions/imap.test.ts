@@ -46,12 +46,12 @@ function connectMailbox(target = business, overrides = {}) {
   })
 }
 
-function appendSource(source, arrivedAt = Date.now()) {
-  imap.appendMessage('INBOX', [], new Date(arrivedAt), source.toString('latin1'))
+function appendSource(source, receivedAt = Date.now()) {
+  imap.appendMessage('INBOX', [], new Date(receivedAt), source.toString('latin1'))
 }
 
-async function appendMail(text, arrivedAt) {
-  appendSource(await buildTestMail({ text }), arrivedAt)
+async function appendMail(text, receivedAt) {
+  appendSource(await buildTestMail({ text }), receivedAt)
 }
 
 /** Polls the mailboxes, and returns the bodies of all of the business's inbox messages. */
@@ -60,7 +60,7 @@ async function pollBodies() {
   return (await listBusinessRecords(business, 'emailMessages')).map(({ body }) => body)
 }
 
-it('imports only the mail that arrives after the connection', async () => {
+it('imports only the mail that is received after the connection', async () => {
   await appendMail('Before', Date.now() - MINUTE_MS)
   await connectMailbox()
   await appendMail('Before the first poll')
@@ -75,6 +75,14 @@ it('does not import the last old mail when nothing is new', async () => {
   await connectMailbox()
 
   expect(await pollBodies()).toEqual([])
+})
+
+it('records a poll without new mail as the last success', async () => {
+  await appendMail('Old', Date.UTC(2020, 0, 15))
+  await connectMailbox()
+
+  await pollBodies()
+
   expect((await readConnection(business, 'imap')).lastSuccessAt).not.toBeNull()
 })
 
@@ -109,7 +117,7 @@ it('stores a mail once when the webhook delivers it too', async () => {
   expect(await pollBodies()).toEqual(['Line 1\nLine 2'])
 })
 
-it('goes on after messages that cannot be parsed', async () => {
+it('continues after messages that cannot be parsed', async () => {
   await connectMailbox()
   appendSource('Not a mail')
   const parts = '--part\r\n\r\nText\r\n'.repeat(1500)
@@ -124,7 +132,7 @@ it('goes on after messages that cannot be parsed', async () => {
   ])
 })
 
-it('imports mail while another business’s server does not answer', async () => {
+it('imports mail while another business’s server does not respond', async () => {
   const silentServer = createServer().listen(0, LOOPBACK_HOST)
   await once(silentServer, 'listening')
   const connection = once(silentServer, 'connection')
@@ -140,6 +148,7 @@ it('imports mail while another business’s server does not answer', async () =>
   silentServer.close()
   await poll
 
+  expect(await listBusinessRecords(business, 'emailMessages')).toMatchObject([{ body: 'Hi' }])
   expect((await readConnection(otherBusiness, 'imap')).lastError).toContain('could not be reached')
 })
 

@@ -48,7 +48,7 @@ it('keeps a text from a sender name', async () => {
   expect(await listThreads()).toMatchObject([{ phone: null, customerName: 'DHL Express' }])
 })
 
-it('answers 401 to a wrong signature', async () => {
+it('responds with 401 to a wrong signature', async () => {
   const response = await sendSmsEvent(business.id, buildReceivedSms(PHONE, 'Hi'), 'wrong-secret')
 
   expect(response.status).toBe(401)

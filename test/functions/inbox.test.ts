@@ -84,7 +84,7 @@ it('adds a member’s thread to their timeline', async () => {
   ])
 })
 
-it('deletes for good only from the trash', async () => {
+it('deletes permanently only from the trash', async () => {
   const { threadId } = await receiveMail(business)
 
   await expect(

@@ -63,7 +63,21 @@ it('makes the invitee an agent, whatever role the payload asks for', async () =>
     role: 'agent',
     displayName: 'Ines Invitee',
   })
+})
+
+it('adds the business to the profile of an invitee who accepts', async () => {
+  const inviteId = await createTestInvite(business, invitee.email)
+
+  await acceptInvite(invitee, inviteId)
+
   expect((await readStoredRecord(userCollection, invitee.id)).businessIds).toEqual([business.id])
+})
+
+it('deletes an accepted invite', async () => {
+  const inviteId = await createTestInvite(business, invitee.email)
+
+  await acceptInvite(invitee, inviteId)
+
   expect(await listInvites()).toEqual([])
 })
 

@@ -80,7 +80,7 @@ it('waits for the backoff after a temporary failure', async () => {
   expect(listFailureReasons()).toEqual([])
 })
 
-it('gives up after the sixth temporary failure', async () => {
+it('stops retrying after the sixth temporary failure', async () => {
   job.run.mockRejectedValue(new JobFailure('Busy', { isTemporary: true }))
   await storeJob({ attemptCount: 5 })
 

@@ -52,7 +52,7 @@ describe('the outgoing mail', () => {
     expect(source).not.toContain('boss@example.com')
   })
 
-  it('holds nothing of an internal note', async () => {
+  it('contains nothing of an internal note', async () => {
     const { ticketId } = await receiveMail(business, { to: SUPPORT_ADDRESS })
     await sendTestMail(business, 'addTicketNote', { ticketId, body: 'Suspicious' })
 
@@ -179,20 +179,28 @@ describe('a bounce', () => {
     )
   }
 
-  it('marks only the message that it is about, and joins its thread', async () => {
+  it('marks only the message that it is about', async () => {
     const first = await deliverEmail()
     const { threadId } = first
     const second = await waitForDelivery(await sendTestMail(business, 'replyToEmail', { threadId }))
 
-    expect(await receiveBounce(smtp.deliveries[1], 'failed')).toMatchObject({
-      threadId,
-      kind: 'bounce',
-    })
+    await receiveBounce(smtp.deliveries[1], 'failed')
+
     expect((await readMessage(first)).deliveryStatus).toBe('sent')
     expect(await readMessage(second)).toMatchObject({
       deliveryStatus: 'failed',
       deliveryError:
         'It could not be delivered to ana@example.com. The server said: “No such user”',
+    })
+  })
+
+  it('joins the thread of the message that it is about', async () => {
+    const { threadId } = await deliverEmail()
+    await waitForDelivery(await sendTestMail(business, 'replyToEmail', { threadId }))
+
+    expect(await receiveBounce(smtp.deliveries[1], 'failed')).toMatchObject({
+      threadId,
+      kind: 'bounce',
     })
   })
 

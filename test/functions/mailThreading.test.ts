@@ -106,7 +106,7 @@ it('keeps an automatic reply on a resolved ticket without reopening it', async (
   expect(await listBusinessRecords(business, 'tickets')).toMatchObject([{ status: 'resolved' }])
 })
 
-it('puts a mail and its replies in one ticket when they arrive at once', async () => {
+it('puts a mail and its replies in one ticket when they are received concurrently', async () => {
   await Promise.all([
     receiveReply(),
     receiveReply(),
@@ -116,7 +116,7 @@ it('puts a mail and its replies in one ticket when they arrive at once', async (
   expect(await listBusinessRecords(business, 'tickets')).toHaveLength(1)
 })
 
-it('keeps apart two customers who answer the same newsletter', async () => {
+it('opens separate tickets for two customers who reply to the same newsletter', async () => {
   await receiveReply({ from: 'ana@example.com', inReplyTo: '<news@shop.example>' })
   await receiveReply({ from: 'bob@example.com', inReplyTo: '<news@shop.example>' })
 

@@ -108,7 +108,7 @@ it('keeps the history when staff start a chat that exists', async () => {
   })
 })
 
-it('leaves a message unread that arrived after the read count was taken', async () => {
+it('leaves a message unread that was received after the read count was taken', async () => {
   await receiveFromMember('Seen')
   const conversationId = await receiveFromMember('Not seen')
   const payload = { conversationId, readCount: 1 }
@@ -154,7 +154,7 @@ describe('the mailed link', () => {
     })
   })
 
-  it('lets the member answer in the same conversation', async () => {
+  it('lets the member reply in the same conversation', async () => {
     const conversationId = await startChat()
     await sendStaffMessage(business, conversationId, 'Your mug is ready.')
     await sendVisitorMessage(await followMailedLink(), 'On my way')

@@ -24,7 +24,7 @@ function listMembers() {
   return listStoredRecords(memberCollection, { businessId: business.id })
 }
 
-it('keeps the newest name whatever the order of arrival', async () => {
+it('keeps the newest name whatever the delivery order', async () => {
   await deliverMember('2026-03-01', { name: 'Ann' })
   await deliverMember('2026-03-03', { name: 'Ann Newest' })
   await deliverMember('2026-03-02', { name: 'Ann Older' })

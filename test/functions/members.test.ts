@@ -117,5 +117,6 @@ it('deletes the whole timeline of a deleted member, and no other', async () => {
   const countActivities = async ({ id }) =>
     (await listStoredRecords(activityCollection, { memberId: id })).length
   await waitUntil(async () => (await countActivities(member)) === 0)
+  expect(await countActivities(member)).toBe(0)
   expect(await countActivities(otherMember)).toBe(1)
 })

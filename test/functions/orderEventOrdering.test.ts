@@ -10,7 +10,7 @@ import { buildShopifyOrder, buildShopifyRefund, sendShopifyWebhook } from '../su
 
 const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 6, endOnFailure: true }
 
-/** The fields that depend on the business or on the time of arrival. */
+/** The fields that depend on the business or on the time of ingestion. */
 const VOLATILE_FIELDS = ['id', 'businessId', 'memberId', 'refId', 'createdAt', 'updatedAt']
 
 // The value sets are small, so that events often share an order and a time.

@@ -22,7 +22,7 @@ describe('ingestion', () => {
     business = await createTestBusiness()
   })
 
-  it('stores an order with a new member and an activity', async () => {
+  it('stores an order with a new member', async () => {
     const orderId = await createTestOrder(business, { customer: { email: ' New@Example.com ' } })
 
     const [member] = await listStoredRecords(memberCollection, { businessId: business.id })
@@ -33,6 +33,12 @@ describe('ingestion', () => {
       total: 2500,
       fulfilment: 'new',
     })
+  })
+
+  it('adds an order to its member’s timeline', async () => {
+    const orderId = await createTestOrder(business, { customer: { email: ' New@Example.com ' } })
+
+    const [member] = await listStoredRecords(memberCollection, { businessId: business.id })
     expect(await listStoredRecords(activityCollection, { memberId: member.id })).toMatchObject([
       { kind: 'order', refId: orderId, summary: 'Order #1001 for $25.00' },
     ])
@@ -50,7 +56,7 @@ describe('ingestion', () => {
     expect((await readStoredRecord(businessCollection, business.id)).isCurrencyLocked).toBe(true)
   })
 
-  it('leaves the record untouched when an older version arrives', async () => {
+  it('leaves the record untouched when an older version is received', async () => {
     const orderId = await createTestOrder(business, SECOND_VERSION)
     const order = await readOrder(orderId)
 
@@ -141,7 +147,7 @@ describe('validation', () => {
       { lines: [{ name: 'Mug', qty: 0, unitPrice: 1 }] },
       'lines.0.qty: Too small: expected number to be >=1 (received 0)',
     ],
-  ])('answers %j with 400 and stores nothing', async (overrides, expectedError) => {
+  ])('responds to %j with 400 and stores nothing', async (overrides, expectedError) => {
     const response = await sendWebhook(business.id, 'storefront', buildOrderEvent(overrides))
 
     expect(response).toMatchObject({ status: 400, body: { error: expectedError } })

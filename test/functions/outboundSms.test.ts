@@ -59,7 +59,7 @@ function reportDelivery(event, { gatewayMessageId }, details = {}) {
   return sendSmsEvent(business.id, { event, payload: { messageId: gatewayMessageId, ...details } })
 }
 
-it('hands a text to the gateway', async () => {
+it('submits a text to the gateway', async () => {
   const message = await sendAndWait('Your order is ready')
 
   expect(await listGatewayMessages(phone)).toEqual([
@@ -78,7 +78,7 @@ it('matches a new thread to the member with that number', async () => {
   expect(await readConversation(threadId)).toMatchObject({ memberId: member.id })
 })
 
-it('first hands over an earlier text whose job has not run', async () => {
+it('first submits an earlier text whose job has not run', async () => {
   await insertUnsentText()
   await sendAndWait('Message 2')
 

@@ -45,7 +45,7 @@ it('takes today from each business’s time zone', async () => {
   expect(await listStatuses(westernId)).toEqual(['sent'])
 })
 
-it('marks more invoices than one page holds', async () => {
+it('marks more invoices than fit in one page', async () => {
   const businessId = await createBusinessWithInvoices(
     'UTC',
     Array(70).fill({ dueDate: '2020-01-01' }),

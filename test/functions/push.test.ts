@@ -37,10 +37,15 @@ function saveAgentPref(fields, businessId = business.id) {
   return insertStoredRecords(notificationPrefCollection, [pref])
 }
 
-it('sends all staff one push with the payload of the record', async () => {
-  const orderId = await receivePaidOrder()
+it('sends all staff one push', async () => {
+  await receivePaidOrder()
 
   expect(await listPushTypes()).toEqual({ owner: ['paidOrder'], agent: ['paidOrder'] })
+})
+
+it('identifies the record in the payload of a push', async () => {
+  const orderId = await receivePaidOrder()
+
   const [{ payload }] = await listPushesAfterJobs(business.id, agentToken)
   expect(payload).toEqual({ type: 'paidOrder', businessId: business.id, refId: orderId })
 })
@@ -89,7 +94,7 @@ it('sends nothing to a removed agent', async () => {
   expect(await listPushTypes()).toEqual({ owner: ['paidOrder'], agent: [] })
 })
 
-it('removes a dead token', async () => {
+it('removes an unregistered token', async () => {
   await registerTestDevice(agent, `dead-${randomUUID()}`)
 
   await receivePaidOrder()
@@ -101,12 +106,12 @@ it('removes a dead token', async () => {
 })
 
 it('takes a token from its previous user when another user saves it', async () => {
-  const listHolders = () => listStoredRecords(deviceTokenCollection, { token: ownerToken })
+  const listRegistrations = () => listStoredRecords(deviceTokenCollection, { token: ownerToken })
 
   await registerTestDevice(agent, ownerToken)
-  await waitUntil(async () => (await listHolders()).length === 1)
+  await waitUntil(async () => (await listRegistrations()).length === 1)
 
-  expect(await listHolders()).toMatchObject([{ userId: agent.id }])
+  expect(await listRegistrations()).toMatchObject([{ userId: agent.id }])
 })
 
 it('revokes no registration without its token', async () => {

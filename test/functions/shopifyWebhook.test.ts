@@ -69,7 +69,7 @@ it.each([
   expect(await readSalesByDay(business)).toEqual({ '2026-03-10': { orderCount: 1, revenue: 4143 } })
 })
 
-it('applies a refund that arrives concurrently with its order', async () => {
+it('applies a refund that is received concurrently with its order', async () => {
   const [orderId] = await Promise.all([
     deliverTopic('orders/create', buildShopifyOrder()),
     deliverTopic('refunds/create', buildShopifyRefund()),
@@ -95,7 +95,7 @@ it('stores a checkout as a cart', async () => {
   })
 })
 
-it('keeps a completed checkout closed when its first version arrives late', async () => {
+it('keeps a completed checkout closed when its first version is received late', async () => {
   const completion = { updated_at: getPastTime(2.9), completed_at: getPastTime(2.9) }
   const cartId = await deliverTopic('checkouts/update', buildShopifyCheckout(completion))
 

@@ -85,7 +85,7 @@ describe('after an agent is removed', () => {
     await expect(command).rejects.toThrow('You do not have access to this business.')
   })
 
-  it('has taken the business out of their profile', async () => {
+  it('has removed the business from their profile', async () => {
     expect((await readStoredRecord(userCollection, agent.id)).businessIds).toEqual([])
   })
 
@@ -101,7 +101,7 @@ describe('after an agent is removed', () => {
     ['attendeeIds', eventCollection],
     ['participantIds', conversationCollection],
     ['readerIds', attachmentCollection],
-  ])('has taken them out of %s', async (field, collection) => {
+  ])('has removed them from %s', async (field, collection) => {
     expect(await listRecords(collection)).toMatchObject([{ [field]: [business.owner.id] }])
   })
 
@@ -127,6 +127,12 @@ describe('a team of an owner and an agent', () => {
     await runCommand(agent, business.id, 'leaveBusiness', {})
 
     await waitUntil(async () => (await listRecords(taskCollection, { assigneeId: null })).at(0))
+    expect(await listRecords(taskCollection)).toMatchObject([{ title: 'Pack', assigneeId: null }])
+  })
+
+  it('deletes the membership of an agent who leaves', async () => {
+    await runCommand(agent, business.id, 'leaveBusiness', {})
+
     expect(await readStoredMembership(business, agent)).toBeUndefined()
   })
 
@@ -145,7 +151,7 @@ describe('a team of an owner and an agent', () => {
   })
 
   it('refuses a transfer to someone who is not on the team', async () => {
-    await expect(runAsOwner('transferOwnership', { userId: 'stranger' })).rejects.toThrow(
+    await expect(runAsOwner('transferOwnership', { userId: 'unknown-user' })).rejects.toThrow(
       'That person is no longer on the team.',
     )
   })

@@ -42,7 +42,7 @@ it.each([
   ['a blank title', { title: '  ' }, 'invalid-argument'],
   ['a date that does not exist', { dueDate: '2027-02-30' }, 'invalid-argument'],
   ['an unknown status', { status: 'blocked' }, 'invalid-argument'],
-  ['an assignee who is not staff', { assigneeId: 'stranger' }, 'failed-precondition'],
+  ['an assignee who is not staff', { assigneeId: 'unknown-user' }, 'failed-precondition'],
 ])('refuses %s', async (_, overrides, code) => {
   await expect(createTestTask(business, overrides)).rejects.toMatchObject({ code })
 })

@@ -26,9 +26,18 @@ it('gives two people one direct chat, whoever starts it', async () => {
   expect(await listStoredRecords(conversationCollection, { businessId })).toHaveLength(1)
 })
 
-it('refuses every command of a colleague who is not a participant', async () => {
+it.each([
+  'sendChatMessage',
+  'retrySms',
+  'markConversationRead',
+  'markConversationUnread',
+  'renameGroupChat',
+  'leaveGroupChat',
+  'deleteConversation',
+  'startDirectChat',
+])('refuses %s from a colleague who is not a participant', async (type) => {
   const conversationId = await startTestGroup(business, [agent])
-  const outsider = await createTestAgent(business)
+  const nonParticipant = await createTestAgent(business)
   const payload = {
     conversationId,
     messageId: randomUUID(),
@@ -38,29 +47,20 @@ it('refuses every command of a colleague who is not a participant', async () => 
     participantIds: [business.owner.id, agent.id],
   }
 
-  for (const type of [
-    'sendChatMessage',
-    'retrySms',
-    'markConversationRead',
-    'markConversationUnread',
-    'renameGroupChat',
-    'leaveGroupChat',
-    'deleteConversation',
-    'startDirectChat',
-  ]) {
-    await expect(runCommand(outsider, business.id, type, payload)).rejects.toMatchObject({
-      code: 'permission-denied',
-      message: 'You are not in this team chat.',
-    })
-  }
+  await expect(runCommand(nonParticipant, business.id, type, payload)).rejects.toMatchObject({
+    code: 'permission-denied',
+    message: 'You are not in this team chat.',
+  })
 })
 
 it('does not let a colleague join a group by starting it again', async () => {
   const conversationId = await startTestGroup(business, [agent])
-  const outsider = await createTestAgent(business)
-  const payload = { conversationId, participantIds: [outsider.id, agent.id] }
+  const nonParticipant = await createTestAgent(business)
+  const payload = { conversationId, participantIds: [nonParticipant.id, agent.id] }
 
-  await expect(runCommand(outsider, business.id, 'startGroupChat', payload)).rejects.toMatchObject({
+  await expect(
+    runCommand(nonParticipant, business.id, 'startGroupChat', payload),
+  ).rejects.toMatchObject({
     code: 'already-exists',
   })
 })
@@ -91,13 +91,13 @@ it('pushes to the other participants only', async () => {
 })
 
 it('serves an attachment to participants only', async () => {
-  const outsider = await createTestAgent(business)
+  const nonParticipant = await createTestAgent(business)
   const { id } = await uploadTestFile(business.owner, business.id)
   const conversationId = await startTestGroup(business, [agent])
   await sendStaffMessage(business, conversationId, '', { attachmentIds: [id] })
 
   expect((await requestAttachment(agent, business.id, id)).ok).toBe(true)
-  expect((await requestAttachment(outsider, business.id, id)).ok).toBe(false)
+  expect((await requestAttachment(nonParticipant, business.id, id)).ok).toBe(false)
 })
 
 it('writes no activity', async () => {

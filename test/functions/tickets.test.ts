@@ -42,7 +42,7 @@ describe('a contact form', () => {
     ])
   })
 
-  it('does not bring a deleted ticket back', async () => {
+  it('does not restore a deleted ticket', async () => {
     const event = buildContactForm()
     const [id] = await deliverContactForms([event])
     await deleteTestTicket(business, { id })
@@ -98,7 +98,7 @@ describe('an existing ticket', () => {
     ])
   })
 
-  it('loses the link to a deleted follow-up', async () => {
+  it('has no link to a deleted follow-up', async () => {
     await changeTicket(business, ticket, { status: 'closed' })
 
     await deleteTestTicket(business, await deliverCustomerReply(business, ticket))
@@ -106,7 +106,7 @@ describe('an existing ticket', () => {
     expect((await readTicket(ticket.id)).followUpTicketId).toBeNull()
   })
 
-  it('stays open when a queued reply arrives after another customer message', async () => {
+  it('stays open when a queued reply is received after another customer message', async () => {
     await deliverCustomerReply(business, ticket)
 
     const seenCustomerReplyAt = ticket.lastCustomerReplyAt
@@ -145,24 +145,38 @@ describe('an existing ticket', () => {
     ])
   })
 
-  it('loses its activity when it is deleted', async () => {
+  it('has no activity after it is deleted', async () => {
     await deleteTestTicket(business, ticket)
 
     expect(await listRecords(activityCollection)).toEqual([])
   })
 })
 
-it('pushes a new ticket to all staff, and a reply only to the assignee', async () => {
-  const agent = await createTestAgent(business)
-  const tokens = [await registerTestDevice(business.owner), await registerTestDevice(agent)]
-  const ticket = await createTestTicket(business)
-  await changeTicket(business, ticket, { assigneeId: agent.id })
+describe('a push', () => {
+  let agent
+  let tokens
+  let ticket
 
-  await deliverCustomerReply(business, ticket)
+  beforeEach(async () => {
+    agent = await createTestAgent(business)
+    tokens = [await registerTestDevice(business.owner), await registerTestDevice(agent)]
+    ticket = await createTestTicket(business)
+  })
 
-  const pushes = await Promise.all(tokens.map((token) => listPushesAfterJobs(business.id, token)))
-  expect(pushes.map((list) => list.map(({ payload }) => payload.type).sort())).toEqual([
-    ['newTicket'],
-    ['customerReply', 'newTicket'],
-  ])
+  async function listPushTypes() {
+    const pushes = await Promise.all(tokens.map((token) => listPushesAfterJobs(business.id, token)))
+    return pushes.map((list) => list.map(({ payload }) => payload.type).sort())
+  }
+
+  it('is sent to all staff for a new ticket', async () => {
+    expect(await listPushTypes()).toEqual([['newTicket'], ['newTicket']])
+  })
+
+  it('is sent only to the assignee for a customer’s reply', async () => {
+    await changeTicket(business, ticket, { assigneeId: agent.id })
+
+    await deliverCustomerReply(business, ticket)
+
+    expect(await listPushTypes()).toEqual([['newTicket'], ['customerReply', 'newTicket']])
+  })
 })

@@ -59,7 +59,7 @@ it('ignores a checkout draft', async () => {
   expect((await sendWooWebhook(business, 'order.created', order)).body).toEqual({ ignored: true })
 })
 
-it('answers the unsigned ping with 200', async () => {
+it('responds to the unsigned ping with 200', async () => {
   const url = `${getEmulatedFunctionsOrigin()}/webhooks/${business.id}/woocommerce`
   const headers = { 'Content-Type': 'application/x-www-form-urlencoded' }
 

@@ -8,7 +8,7 @@ import { startSync } from '@/store/session/startSync'
 import { MemoryStorage } from '../support/MemoryStorage'
 import { TestNetwork } from '../support/TestNetwork'
 
-/** The real session, outbox and backend of one user, over a connection that loses messages. */
+/** The real session, outbox and backend of one user, over a connection that drops messages. */
 export class SimulatedClient {
   storage = new MemoryStorage()
   network = new TestNetwork()
@@ -16,7 +16,7 @@ export class SimulatedClient {
   queuedIds = []
   /** The ids of the commands that the user saw as refused. */
   shownRefusalIds = new Set()
-  /** By command id: the request, and each answer of the server, also one that was then dropped. */
+  /** By command id: the request, and each response of the server, also one that was then dropped. */
   exchanges = new Map()
   #requests = new Set()
   #stopTasks = []
@@ -63,7 +63,7 @@ export class SimulatedClient {
     return this.session.outbox.listEntries().length
   }
 
-  /** Works off the outbox. A reconnect ends each backoff, which would otherwise take seconds. */
+  /** Drains the outbox. A reconnect ends each backoff, which would otherwise take seconds. */
   async drainOutbox(maxPendingCount) {
     while (this.countPending() > maxPendingCount) {
       this.network.setConnected(false)
@@ -80,16 +80,16 @@ export class SimulatedClient {
   async #sendWithFaults(request) {
     const fault = this.faults.next().value
     if (fault === 'dropRequest') throw new UnreachableError()
-    const response = this.backend.runCommand(request).catch((error) => error)
-    this.#requests.add(response)
-    const answer = await response
-    this.#requests.delete(response)
-    if (answer instanceof Refusal || !(answer instanceof Error)) {
-      const answers = [...(this.exchanges.get(request.id)?.answers ?? []), answer]
-      this.exchanges.set(request.id, { request, answers })
+    const pendingResponse = this.backend.runCommand(request).catch((error) => error)
+    this.#requests.add(pendingResponse)
+    const response = await pendingResponse
+    this.#requests.delete(pendingResponse)
+    if (response instanceof Refusal || !(response instanceof Error)) {
+      const responses = [...(this.exchanges.get(request.id)?.responses ?? []), response]
+      this.exchanges.set(request.id, { request, responses })
     }
     if (fault === 'dropResponse') throw new UnreachableError()
-    if (answer instanceof Error) throw answer
-    return answer
+    if (response instanceof Error) throw response
+    return response
   }
 }

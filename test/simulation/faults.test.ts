@@ -23,12 +23,12 @@ beforeAll(
 
 afterAll(() => simulation.stop())
 
-function isRefused({ answers }) {
-  return answers.every((answer) => answer instanceof Refusal)
+function isRefused({ responses }) {
+  return responses.every((response) => response instanceof Refusal)
 }
 
-function listOutcomes({ answers }) {
-  return answers.filter((answer) => !(answer instanceof Refusal))
+function listOutcomes({ responses }) {
+  return responses.filter((response) => !(response instanceof Refusal))
 }
 
 async function readServerRecords(query) {
@@ -61,14 +61,14 @@ function replayAcceptedCommands() {
   return recordsById
 }
 
-it('gets an answer to every queued command', () => {
+it('receives a response to every queued command', () => {
   const queuedIds = simulation.clients.flatMap((client) => client.queuedIds)
 
   expect(queuedIds).toHaveLength(commandCount)
   expect(exchanges.map(({ request }) => request.id).sort()).toEqual(queuedIds.sort())
 })
 
-it('answers every repeat of an accepted command with its first outcome', () => {
+it('responds to every repeat of an accepted command with its first outcome', () => {
   const repeats = exchanges.map(listOutcomes).filter((outcomes) => outcomes.length > 1)
 
   expect(repeats.length).toBeGreaterThan(0)

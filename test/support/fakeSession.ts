@@ -19,7 +19,7 @@ export function listVisibleReplies(session, query = REPLIES_QUERY) {
   return selectPage(session.getView(query.businessId, savedReplyCollection), query).records
 }
 
-/** A real session over a backend whose commands stay in `requests` until the test settles them. */
+/** A real session whose commands stay in `requests` until the test resolves or rejects them. */
 export async function openFakeSession({ storage = new MemoryStorage(), isConnected = true } = {}) {
   const requests = []
   const notices = []

@@ -25,7 +25,7 @@ export function buildTestMail(overrides = {}) {
 /** Posts `source` to the email webhook, and returns the stored message. */
 export async function receiveRawMail(business, source) {
   const { status, body } = await sendWebhook(business.id, 'email', source)
-  if (!body.id) throw new Error(`The webhook answered ${status}: ${JSON.stringify(body)}`)
+  if (!body.id) throw new Error(`The webhook returned ${status}: ${JSON.stringify(body)}`)
   return readStoredRecord(getCollection(body.collection), body.id)
 }
 

@@ -9,7 +9,7 @@ setLogLevel('silent')
 
 beforeEach(() => {
   jest.spyOn(Alert, 'alert').mockClear()
-  // Snapshots from the real backend arrive at any time, so they cannot be wrapped in `act`.
+  // The real backend emits snapshots at any time, so they cannot be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
 })
 
