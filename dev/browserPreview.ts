@@ -1,7 +1,7 @@
 import { Alert } from 'react-native'
 import type { NetworkMonitor } from '@/services/networkMonitor'
 
-/** Fills in what a phone provides and react-native-web does not. */
+/** Polyfills the native APIs that react-native-web does not implement. */
 export function setUpBrowserPreview(): void {
   // OK presses the dialog's last button, and Cancel its first.
   Alert.alert = (title, message = '', buttons = []) => {

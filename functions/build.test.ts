@@ -22,7 +22,7 @@ it('imports exactly the packages that a deployment installs', () => {
   )
 })
 
-it('holds nothing from dev/', () => {
+it('contains no module from dev/', () => {
   expect(bundle.match(/^\/\/ (\.\.\/)?dev\/.*/gm)).toBeNull()
 })
 

@@ -23,7 +23,9 @@ export function isPortInUse(port: number): Promise<boolean> {
 export async function requireFreePorts(portsByService: Record<string, number>): Promise<void> {
   for (const [service, port] of Object.entries(portsByService)) {
     if (await isPortInUse(port)) {
-      throw new SetupError(`Port ${port} (${service}) is in use. Stop the program that holds it.`)
+      throw new SetupError(
+        `Port ${port} (${service}) is in use. Stop the process that listens on it.`,
+      )
     }
   }
 }

@@ -7,7 +7,7 @@ import { addCleanup } from './runScript'
 export async function runSchedule(name = ''): Promise<void> {
   const url = `${getEmulatedFunctionsOrigin()}/runSchedule/${name}`
   const response = await fetchLocal(url, { method: 'POST' })
-  if (!response.ok) throw new Error(`POST ${url} answered with status ${response.status}`)
+  if (!response.ok) throw new Error(`POST ${url} responded with status ${response.status}`)
 }
 
 /** Stands in for Cloud Scheduler. */

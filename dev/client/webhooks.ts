@@ -50,6 +50,6 @@ export async function deliverWebhook(
 ): Promise<string> {
   const { status, body } = await sendWebhook(...parameters)
   if (body.id === undefined)
-    throw new Error(`The webhook answered ${status}: ${JSON.stringify(body)}`)
+    throw new Error(`The webhook responded with status ${status}: ${JSON.stringify(body)}`)
   return body.id
 }

@@ -27,8 +27,9 @@ const useAliasRule = {
     visitImports(context, ({ node, filePath, targetPath }) => {
       const [prefix, directory] = ALIASES.find((alias) => targetPath.startsWith(alias[1])) ?? []
       const [area] = filePath.match(AREA_PATTERN) ?? []
-      const isNearby = area && targetPath.startsWith(area) && !node.value.startsWith('../../../')
-      if (!node.value.startsWith('.') || !prefix || isNearby) return
+      const isWithinArea =
+        area && targetPath.startsWith(area) && !node.value.startsWith('../../../')
+      if (!node.value.startsWith('.') || !prefix || isWithinArea) return
       const specifier = `'${targetPath.replace(directory, prefix)}'`
       context.report({
         node,

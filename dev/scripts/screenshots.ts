@@ -37,7 +37,7 @@ runScript(async () => {
 
   const browser = await launchBrowser()
   addCleanup(() => browser.close())
-  // A running backend is shared, so its own sample data is left alone.
+  // A running backend is shared, so its own sample data is not modified.
   const isBackendRunning = await isPortInUse(BACKEND_PORTS.functions)
   const suffix = isBackendRunning ? `-${randomUUID().slice(0, 4)}` : ''
   if (!isBackendRunning) await startBackend()

@@ -75,12 +75,12 @@ runScript(async () => {
   const content = await buildBody(parsedArguments)
   const source = Buffer.isBuffer(content) ? 'email' : 'storefront'
   const { status, body } = await sendWebhook(business, source, content, { secret }).catch(() => {
-    throw new SetupError('The local backend did not answer. Start it with `npm run dev`.')
+    throw new SetupError('The local backend did not respond. Start it with `npm run dev`.')
   })
   if (status === 401) {
     throw new SetupError(`Business ${business} has no ${source} connection with that secret.`)
   }
-  if (status !== 200) throw new SetupError(`The webhook answered ${status}: ${body.error}`)
+  if (status !== 200) throw new SetupError(`The webhook returned HTTP ${status}: ${body.error}`)
   console.log(`Stored ${body.collection}/${body.id}`)
   return 0
 })

@@ -1,6 +1,6 @@
 import { Router } from 'express'
 import { z } from 'zod'
-import { composeAnswer } from './aiCompletions'
+import { composeCompletion } from './aiCompletions'
 
 const MAX_RECORDED_REQUEST_COUNT = 500
 
@@ -12,7 +12,7 @@ const completionRequestSchema = z.object({
 
 const scriptSchema = z.object({
   status: z.int().default(200),
-  /** Replaces the answer inside a well-formed completion. */
+  /** Replaces the message content inside a well-formed completion. */
   content: z.string().optional(),
   /** Replaces the whole response body. */
   body: z.string().optional(),
@@ -26,7 +26,7 @@ let requests: RecordedRequest[] = []
 const scriptsByModel = new Map<string, z.infer<typeof scriptSchema>>()
 
 /**
- * Speaks the OpenAI chat-completions protocol without a model. A test connects its business under
+ * Implements the OpenAI chat-completions API without a model. A test connects its business under
  * a model name of its own, by which it scripts the response and reads the requests back.
  */
 export const aiStandIn = Router()
@@ -40,7 +40,7 @@ aiStandIn.post('/v1/chat/completions', (request, response) => {
   if (script.stallsBefore === 'headers') return
   response.status(script.status).type('json').flushHeaders()
   if (script.stallsBefore === 'body') return
-  const content = script.content ?? composeAnswer(messages[0].content, messages[1].content)
+  const content = script.content ?? composeCompletion(messages[0].content, messages[1].content)
   const choice = { index: 0, message: { role: 'assistant', content }, finish_reason: 'stop' }
   response.end(
     script.body ?? JSON.stringify({ object: 'chat.completion', model, choices: [choice] }),

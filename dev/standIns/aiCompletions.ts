@@ -32,7 +32,7 @@ const digestDataSchema = z.object({
 const PROBLEM_WORDS = /broken|cracked|chipped|damaged|twice|missing|wrong|not arrived/i
 
 /** Fills a template from the prompt, so that the screens can be tried without a model. */
-export function composeAnswer(instructions: string, dataJson: string): string {
+export function composeCompletion(instructions: string, dataJson: string): string {
   const data: unknown = JSON.parse(dataJson)
   switch (aiToolSchema.options.find((tool) => getInstructions(tool) === instructions)) {
     case 'draftReply':
@@ -48,7 +48,7 @@ export function composeAnswer(instructions: string, dataJson: string): string {
   }
 }
 
-function reportsProblem({ thread }: ThreadData): boolean {
+function hasProblemKeyword({ thread }: ThreadData): boolean {
   return thread.messages.some(({ text }) => PROBLEM_WORDS.test(text))
 }
 
@@ -56,7 +56,7 @@ function composeDraft(data: ThreadData): string {
   const { thread, recentOrders, staffName, businessName } = data
   const greeting = `Hi ${getFirstName(thread.customerName) || 'there'},`
   const topic = recentOrders[0] ? `your order ${recentOrders[0].reference}` : 'this'
-  const opening = reportsProblem(data) ? 'I’m sorry about this.' : 'I’m glad you got in touch.'
+  const opening = hasProblemKeyword(data) ? 'I’m sorry about this.' : 'I’m glad you got in touch.'
   const body = `${opening} I’m looking into ${topic} now and will write again as soon as I know more.`
   if (thread.channel !== 'ticket') return `${greeting} ${body}`
   return `${greeting}\n\n${body}\n\nBest wishes,\n${staffName}\n${businessName}`
@@ -64,17 +64,17 @@ function composeDraft(data: ThreadData): string {
 
 function composeSummary({ thread: { customerName, messages } }: ThreadData): string {
   const [first] = messages
-  const isAnswered = messages.at(-1)?.type === 'staff'
+  const isLastMessageFromStaff = messages.at(-1)?.type === 'staff'
   return [
     `${first?.authorName || customerName || 'The sender'} wrote: “${createPreview(first?.text ?? '')}”`,
     `The thread has ${formatCount(messages.length, 'message')}.`,
-    isAnswered ? 'The team wrote last.' : 'Still open: an answer from the team.',
+    isLastMessageFromStaff ? 'The team wrote last.' : 'Still open: an answer from the team.',
   ].join('\n\n')
 }
 
 function composeSuggestion(data: ThreadData): string {
   return JSON.stringify(
-    reportsProblem(data)
+    hasProblemKeyword(data)
       ? {
           priority: 'high',
           reason: 'Something went wrong with an order that the customer paid for.',

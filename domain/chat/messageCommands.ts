@@ -79,7 +79,7 @@ export const sendChatMessage = defineCommand({
   },
 })
 
-/** Hands a stored text message whose delivery failed to the gateway again. */
+/** Resubmits a stored text message whose delivery failed to the gateway. */
 export const retrySms = defineCommand({
   type: 'retrySms',
   permission: 'editRecords',

@@ -16,7 +16,7 @@ it('keeps the stored key when only the model changes', () => {
   expect(settings).toMatchObject({ model: 'large', apiKey: 'first-key' })
 })
 
-it('takes a new password for a new host', () => {
+it('accepts a new password for a new host', () => {
   const settings = { ...SMTP, host: 'smtp.other.example', password: 'new' }
 
   expect(resolveStoredSecrets(settings, SMTP).password).toBe('new')

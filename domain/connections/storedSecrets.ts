@@ -4,7 +4,7 @@ import { connectionSettingsSchema, SECRET_SETTINGS, type ConnectionSettings } fr
 /** As the value of a secret setting in `saveConnection`, it keeps the stored value. */
 export const STORED_SECRET = '<stored secret>'
 
-/** These decide who receives a secret, and whether it travels encrypted. */
+/** These decide who receives a secret, and whether it is encrypted in transit. */
 const DESTINATION_SETTINGS = ['host', 'port', 'security', 'baseUrl', 'username']
 
 type SettingValues = Record<string, unknown>

@@ -88,7 +88,7 @@ export const updateEmailThreads = defineCommand({
   }),
   listTargets: ({ threadIds }) => listThreadTargets(threadIds),
   apply({ threadIds, changes }, { records }) {
-    // One thread that a colleague has deleted or converted does not hold up the others.
+    // One thread that a colleague has deleted or converted does not block the others.
     const existingIds = threadIds.filter((id) => records.find(emailThreadCollection, id))
     for (const id of existingIds) records.update(emailThreadCollection, id, changes)
   },

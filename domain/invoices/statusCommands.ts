@@ -126,7 +126,7 @@ function startDelivery(records: ChangeSet, invoice: Invoice, kind: InvoiceDelive
   })
 }
 
-/** Drops a mail that has not gone out yet. Its job then finds nothing to send. */
+/** Drops a mail that has not been sent yet. Its job then finds nothing to send. */
 function cancelDelivery(records: ChangeSet, invoice: Invoice): void {
   if (invoice.delivery?.status === 'sent') return
   records.update(invoiceCollection, invoice.id, { delivery: null })

@@ -9,7 +9,7 @@ const MESSAGE = {
   cc: ['cleo@example.com'],
 }
 
-it('answers from the address that received the mail, with the other recipients on Cc', () => {
+it('replies from the address that received the mail, with the other recipients on Cc', () => {
   expect(getReplyAddresses(MESSAGE, BUSINESS)).toEqual({
     from: 'hello@shop.example',
     to: ['ana@example.com'],
@@ -17,7 +17,7 @@ it('answers from the address that received the mail, with the other recipients o
   })
 })
 
-it('answers to Reply-To', () => {
+it('replies to Reply-To', () => {
   const message = { ...MESSAGE, replyTo: 'ana@home.example' }
 
   expect(getReplyAddresses(message, BUSINESS).to).toEqual(['ana@home.example'])

@@ -11,7 +11,7 @@ import { inviteCollection, type Invite } from './records'
 
 const inviteReferenceSchema = z.object({ inviteId: idSchema })
 
-function createInviteTerms({
+function createInviteFields({
   records,
   userId,
 }: CommandContext): Pick<Invite, 'businessName' | 'inviterName' | 'expiresAt'> {
@@ -31,7 +31,7 @@ export const inviteStaff = defineCommand({
   listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ inviteId, email }, context) {
-    context.records.create(inviteCollection, inviteId, { email, ...createInviteTerms(context) })
+    context.records.create(inviteCollection, inviteId, { email, ...createInviteFields(context) })
   },
 })
 
@@ -44,7 +44,7 @@ export const renewInvite = defineCommand({
   listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ inviteId }, context) {
-    context.records.update(inviteCollection, inviteId, createInviteTerms(context))
+    context.records.update(inviteCollection, inviteId, createInviteFields(context))
   },
 })
 

@@ -4,7 +4,7 @@ import { basePath, getToken } from './session'
 const REQUEST_TIMEOUT_MS = 30_000
 const FALLBACK_MESSAGE = 'Something went wrong.'
 
-/** A failed request, with a message for the visitor. `status` is undefined without an answer. */
+/** A failed request, with a message for the visitor. `status` is undefined without a response. */
 export class RequestError extends Error {
   readonly status: number | undefined
 

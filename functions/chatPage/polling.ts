@@ -2,7 +2,7 @@ import { getErrorMessage, RequestError } from './api'
 import { clearHistory, loadNewMessages } from './history'
 import { listShownMessages } from './messageLog'
 import { isPanelOpen, reportUnreadCount } from './panel'
-import { forgetToken, getToken } from './session'
+import { clearToken, getToken } from './session'
 import { showCurrentView, showNotice } from './view'
 
 const ACTIVE_INTERVAL_MS = 3000
@@ -27,7 +27,7 @@ export function recordActivity(): void {
 
 function handlePollError(error: unknown): void {
   if (error instanceof RequestError && error.status === 401) {
-    forgetToken()
+    clearToken()
     clearHistory()
     showCurrentView()
     showNotice(`${error.message} You can start a new one.`)

@@ -7,7 +7,7 @@ import { showMessages } from './messageLog'
 import { recordActivity } from './polling'
 import { getElement, scrollToEnd } from './view'
 
-/** Each request waits for the one before it, so that the messages arrive in order. */
+/** Requests are serialised, so that the server receives the messages in order. */
 let lastRequest = Promise.resolve()
 
 /** Shows a text or a file at once, and sends it. A retry keeps the id, so it makes no duplicate. */

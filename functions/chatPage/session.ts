@@ -16,7 +16,7 @@ export function saveToken(newToken: string): void {
   settings.write('token', token)
 }
 
-export function forgetToken(): void {
+export function clearToken(): void {
   if (token === settings.read('token')) settings.write('token', '')
   history.replaceState(null, '', basePath + location.search)
   token = ''

@@ -1,4 +1,4 @@
-/** Texts in `localStorage`. An empty text stands for an absent one. */
+/** Strings in `localStorage`. An empty string represents a missing key. */
 export interface Settings {
   read(name: string): string
   write(name: string, value: string): void

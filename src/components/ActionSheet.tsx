@@ -18,7 +18,7 @@ interface ActionSheetProps extends Pick<SheetProps, 'title' | 'isOpen' | 'onClos
   actions: SheetAction[]
 }
 
-/** A menu. The chosen action runs once the sheet is gone, so it may open a picker or a dialog. */
+/** A menu. The chosen action runs after the sheet closes, so it may open a picker or a dialog. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   const { closeAndRun, onDismissed } = useAfterDismissal(sheetProps.onClose)
   return (

@@ -17,7 +17,7 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
 
 export interface ButtonProps {
   label: string
-  /** If it returns a promise, the button shows progress until that settles. */
+  /** If it returns a promise, the button shows progress while that is pending. */
   onPress: PressHandler
   variant?: ButtonVariant
   icon?: IconName

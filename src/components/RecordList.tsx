@@ -9,7 +9,7 @@ import { ListPlaceholder } from './ListPlaceholder'
 import { useRefreshControl } from './useRefreshControl'
 
 const INITIAL_ROW_COUNT = 8
-/** An arriving message does not move the history, unless the reader is at the newest one. */
+/** A new message does not scroll the history, unless the reader is at the newest one. */
 const THREAD_SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: sizes.logo }
 
 interface RowSlotProps {

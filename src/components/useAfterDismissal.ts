@@ -9,7 +9,7 @@ interface AfterDismissal {
   onDismissed: () => void
 }
 
-/** Runs an action once a sheet is gone. Until then, iOS cannot present a modal, picker or dialog. */
+/** Runs an action once a sheet closes. Until then, iOS cannot present a modal, picker or dialog. */
 export function useAfterDismissal(closeSheet: () => void): AfterDismissal {
   const pendingAction = useRef<PressHandler>(undefined)
 

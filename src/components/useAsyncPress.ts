@@ -12,7 +12,7 @@ interface AsyncPress {
 /** Guards `onPress` against double taps, and shows the error if its promise rejects. */
 export function useAsyncPress(onPress: PressHandler): AsyncPress {
   const [isBusy, setIsBusy] = useState(false)
-  // State alone would miss a second tap that arrives before the next render.
+  // State alone would miss a second tap that occurs before the next render.
   const isRunning = useRef(false)
 
   function setRunning(value: boolean): void {

@@ -6,7 +6,7 @@ import { useIsOnline, useSession } from '@/store/hooks/useSession'
 import type { Session } from '@/store/session/Session'
 import { AREAS } from './areas'
 
-/** Leaves the network to the dashboard first. */
+/** Delays the prefetch, so that the dashboard's requests run first. */
 const PREFETCH_DELAY_MS = SECOND_MS
 
 async function prefetchLists(session: Session, access: BusinessAccess): Promise<void> {

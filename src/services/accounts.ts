@@ -70,7 +70,7 @@ export async function sendVerificationLink(client: FirebaseClient): Promise<void
   await sendEmailVerification(await getCurrentUser(client)).catch(throwAuthError)
 }
 
-/** Resolves with whether the address is verified, and makes the ID token say so if it is. */
+/** Resolves with whether the address is verified, and refreshes the ID token if it is. */
 export async function refreshVerification(client: FirebaseClient): Promise<boolean> {
   const user = await getCurrentUser(client)
   if (!user.emailVerified) await user.reload().catch(throwAuthError)
@@ -81,7 +81,7 @@ export async function refreshVerification(client: FirebaseClient): Promise<boole
   return true
 }
 
-/** Proves that the account's owner holds the phone, before a sensitive change. */
+/** Reauthenticates the user before a sensitive change. */
 export async function confirmPassword(client: FirebaseClient, password: string): Promise<void> {
   const user = await getCurrentUser(client)
   const credential = EmailAuthProvider.credential(user.email ?? '', password)

@@ -7,7 +7,7 @@ const refusalDetailsSchema = z.object({
   details: z.object({ code: refusalCodeSchema, message: z.string() }),
 })
 
-/** None of these says anything about the request itself, so it is sent again. */
+/** These failures are transient, so the request is retried. */
 const UNREACHABLE_CODES = [
   'auth/network-request-failed',
   'functions/deadline-exceeded',

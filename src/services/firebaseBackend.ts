@@ -66,7 +66,7 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
     watchReachability: (listener) =>
       onSnapshot(doc(firestore, userCollection.name, userId), LISTEN_OPTIONS, {
         next: (snapshot) => listener(!snapshot.metadata.fromCache),
-        // A refusal is an answer from the server too.
+        // A refusal is a response from the server too.
         error: () => listener(true),
       }),
     fetchQuery: (query) =>

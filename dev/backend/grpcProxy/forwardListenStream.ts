@@ -12,7 +12,7 @@ const CLOSE_DELAY_MS = 10_000
  *
  * - It sometimes interleaves two responses, after which the SDK backs off for a minute. The client's
  *   stream is ended instead, so the SDK resumes at once.
- * - A commit that notifies a stream while it closes is applied, but answered with an error. The
+ * - A commit that notifies a stream while it closes is applied, but returns an error. The
  *   emulator's stream is therefore closed only after its targets have been removed.
  */
 export function forwardListenStream(client: Duplex, upstream: Duplex): void {

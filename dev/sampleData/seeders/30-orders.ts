@@ -13,7 +13,7 @@ const DAILY_ORDER_COUNTS = [...'322131221112011211101211011101'].map(Number)
 
 const { hotel, ...regularCustomers } = SAMPLE_CUSTOMERS
 
-/** What sets an order apart from a paid and shipped one, by its index from the newest. */
+/** Overrides of the default paid and shipped order, by index from the newest. */
 function listExceptions({ products }: SampleBusiness): Record<number, object> {
   return {
     0: { fulfilment: 'new', trackingNumber: null },

@@ -42,7 +42,7 @@ async function sendReply(business: SampleBusiness, reply: object): Promise<void>
   })
 }
 
-async function seedAnsweredTickets(business: SampleBusiness): Promise<void> {
+async function seedRepliedTickets(business: SampleBusiness): Promise<void> {
   await sendReply(business, {
     ticketId: await receiveContactForm(business, jonas, {
       subject: 'Do you ship to Austria?',
@@ -93,6 +93,6 @@ async function seedOpenTickets(business: SampleBusiness): Promise<void> {
 }
 
 export const seed: Seeder = async (business) => {
-  await seedAnsweredTickets(business)
+  await seedRepliedTickets(business)
   await seedOpenTickets(business)
 }

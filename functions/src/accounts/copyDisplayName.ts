@@ -4,7 +4,7 @@ import { membershipCollection } from '@domain/core/tenancy/membership'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { readUserMemberships } from './readUserMemberships'
 
-/** Copies the name that the profile has now, because trigger events arrive in any order. */
+/** Copies the name that the profile has now, because trigger events are unordered. */
 export async function copyDisplayName(firestore: Firestore, userId: string): Promise<void> {
   for (const { id, businessId } of await readUserMemberships(firestore, userId)) {
     await runTransaction(firestore, businessId, async (transaction) => {

@@ -14,7 +14,7 @@ import { readUserMemberships } from './readUserMemberships'
 
 const MAX_AUTHENTICATION_AGE_MS = 5 * MINUTE_MS
 
-/** The sign-in goes last, so that the user can repeat a deletion that was interrupted. */
+/** The Auth user is deleted last, so that the user can retry an interrupted deletion. */
 export const deleteAccountHandler = handleAction(deleteAccount, async (_, { caller, server }) => {
   const { firestore } = server
   const { userId } = caller

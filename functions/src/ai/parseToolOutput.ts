@@ -13,17 +13,17 @@ const suggestionSchema = z.object({
 
 export type ToolOutput = Pick<AiRun, 'output' | 'suggestedPriority'>
 
-export function parseToolOutput(tool: AiTool, answer: string): ToolOutput {
-  const suggestion = tool === 'suggestPriority' ? parseSuggestion(answer) : undefined
+export function parseToolOutput(tool: AiTool, responseText: string): ToolOutput {
+  const suggestion = tool === 'suggestPriority' ? parseSuggestion(responseText) : undefined
   return {
-    output: truncateText(suggestion?.reason ?? answer, MAX_OUTPUT_LENGTH),
+    output: truncateText(suggestion?.reason ?? responseText, MAX_OUTPUT_LENGTH),
     suggestedPriority: suggestion?.priority ?? null,
   }
 }
 
 /** Accepts a code fence or a sentence around the JSON object, which small models often add. */
-function parseSuggestion(answer: string): z.infer<typeof suggestionSchema> {
-  const json = answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1)
+function parseSuggestion(responseText: string): z.infer<typeof suggestionSchema> {
+  const json = responseText.slice(responseText.indexOf('{'), responseText.lastIndexOf('}') + 1)
   try {
     return suggestionSchema.parse(JSON.parse(json))
   } catch {

@@ -8,7 +8,7 @@ import { createAiRefusal, createStatusRefusal } from './refusals'
 
 /** Less than the action's own timeout, so that the user gets this module's message. */
 const DEFAULT_TIMEOUT_MS = 120 * SECOND_MS
-/** The reasoning that some models put before their answer. It may be cut off. */
+/** The reasoning that some models put before their response. It may be truncated. */
 const REASONING_BLOCK = /^\s*<think>[\s\S]*?(<\/think>|$)/
 
 const completionSchema = z.object({
@@ -57,13 +57,13 @@ export async function requestCompletion(
       if (error.cause instanceof Refusal) throw error.cause
       throw error.status ? createStatusRefusal(error.status) : createAiRefusal('unreachable')
     })
-  return parseAnswer(response)
+  return parseResponseText(response)
 }
 
-function parseAnswer(response: unknown): string {
+function parseResponseText(response: unknown): string {
   const completion = completionSchema.safeParse(response).data
   if (!completion) throw createAiRefusal('malformed')
-  const answer = completion.choices[0]?.message.content?.replace(REASONING_BLOCK, '').trim()
-  if (!answer) throw createAiRefusal('empty')
-  return answer
+  const responseText = completion.choices[0]?.message.content?.replace(REASONING_BLOCK, '').trim()
+  if (!responseText) throw createAiRefusal('empty')
+  return responseText
 }

@@ -39,7 +39,7 @@ export const runAiToolHandler = handleAction(runAiTool, async ({ tool, link }, h
 
   const prompt = { instructions: getInstructions(tool), data }
   const output = await requestCompletion(settings, server.hostPolicy, prompt)
-    .then((answer) => parseToolOutput(tool, answer))
+    .then((responseText) => parseToolOutput(tool, responseText))
     .catch(async (error: unknown) => {
       if (error instanceof Refusal) {
         await recordConnectionStatus(server, businessId, 'ai', error.message)

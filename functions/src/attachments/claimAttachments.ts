@@ -21,7 +21,7 @@ export interface AttachmentClaim {
   canForward?: boolean
 }
 
-/** Gives the attachments to one new message, or refuses. */
+/** Assigns the attachments to one new message, or refuses. */
 export async function claimAttachments(
   transaction: Transaction,
   attachmentIds: string[],
@@ -52,7 +52,7 @@ function mergeReaderIds(first: string[] | null, second: string[] | null): string
   return first && second && [...new Set([...first, ...second])]
 }
 
-/** Takes the attachments from one deleted message, and deletes those that no other one lists. */
+/** Releases the attachments of one deleted message, and deletes those that no other one lists. */
 export async function releaseAttachments(
   transaction: Transaction,
   attachmentIds: string[],

@@ -3,7 +3,7 @@ import { BINARY_MIME, isImageMime } from '@domain/attachments/fileMetadata'
 import type { Attachment } from '@domain/attachments/records'
 import type { ServerAdapters } from '@functions/core/server'
 
-/** Answers with the file as a download that a browser cannot run. The caller has checked access. */
+/** Responds with the file as a non-executable download. The caller has checked access. */
 export async function sendAttachment(
   server: ServerAdapters,
   response: Response,

@@ -43,7 +43,7 @@ export const updateBusinessHandler = handleCommand(
   },
 )
 
-/** Everything that grants access goes in this commit: memberships, invites and webhook secrets. */
+/** This commit deletes everything that grants access: memberships, invites and webhook secrets. */
 export const deleteBusinessHandler = handleCommand(deleteBusiness, async (_, { transaction }) => {
   const { staff, invites } = await loadTeam(transaction)
   for (const { id } of staff) transaction.delete(membershipCollection, id)

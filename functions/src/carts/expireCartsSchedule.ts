@@ -8,7 +8,7 @@ import type { ServerAdapters } from '@functions/core/server'
 
 function expireCart({ firestore }: ServerAdapters, { businessId, id }: Cart): Promise<void> {
   return runTransaction(firestore, businessId, async (transaction) => {
-    // An order or new activity may have arrived since the page was read.
+    // An order or new activity may have been stored since the page was read.
     const cart = await transaction.load(cartCollection, id)
     if (cart && cart.status !== 'expired' && getCartStatus(cart, transaction.now) === 'expired') {
       transaction.update(cartCollection, id, { status: 'expired' })

@@ -24,7 +24,7 @@ export interface CartEvent {
   isCheckedOut: boolean
 }
 
-/** Stores a cart and matches it with the orders that have arrived. A recovered cart is final. */
+/** Stores a cart and matches it with the orders already received. A recovered cart is final. */
 export async function ingestCart(
   transaction: Transaction,
   event: CartEvent,

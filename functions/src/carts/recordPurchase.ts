@@ -30,7 +30,7 @@ export function checkOutCart(
   )
 }
 
-/** Applies an order to the shopper's carts, and remembers it for a cart that arrives later. */
+/** Applies an order to the shopper's carts, and stores it for a cart that is received later. */
 export async function recordPurchase(
   transaction: Transaction,
   shopperId: string,

@@ -14,7 +14,7 @@ export type Purchase = z.infer<typeof purchaseSchema>
 
 /**
  * Joins the carts and orders of one person. Cart events and order events both write it, so of two
- * that arrive concurrently, one runs again and sees the other.
+ * concurrent transactions, one is retried and reads the other's write.
  */
 export const shopperCollection = defineCollection({
   name: 'shoppers',

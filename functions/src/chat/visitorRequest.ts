@@ -20,7 +20,7 @@ interface VisitorAccess {
   conversation: Conversation | undefined
 }
 
-/** Checks the request's bearer token, or answers 401. */
+/** Checks the request's bearer token, or responds with 401. */
 export async function authenticateVisitor(chatRequest: ChatRequest): Promise<VisitorAccess> {
   const { server, businessId, request } = chatRequest
   const token = request.get('Authorization')?.replace(/^Bearer /, '') ?? ''

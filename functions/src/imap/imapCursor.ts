@@ -19,9 +19,9 @@ export const imapCursorCollection = defineCollection({
   schema: businessRecordSchema.extend({
     account: z.string(),
     connectionCreatedAt: timestampSchema,
-    /** Mail that arrived earlier is never imported. */
+    /** Mail received before this time is never imported. */
     startedAt: timestampSchema,
-    /** The arrival time of the newest imported mail. */
+    /** The INTERNALDATE of the newest imported mail. */
     lastArrivalAt: timestampSchema,
     /** Null until the mailbox has been opened. The UIDs below are valid only with this value. */
     uidValidity: z.string().nullable(),
@@ -47,7 +47,7 @@ export function openImapCursor(
     if (isSameConnection && cursor.account === account) return cursor
 
     const savedAt = isSameConnection ? connection.updatedAt : connection.createdAt
-    // IMAP reports arrival times in whole seconds.
+    // IMAP reports INTERNALDATE in whole seconds.
     const startedAt = savedAt - (savedAt % SECOND_MS)
     return transaction.upsert(imapCursorCollection, connection.id, {
       account,

@@ -34,14 +34,14 @@ export async function syncMailbox(
     })
     cursor = await saveImapCursor(server, cursor, {
       lastUid: Math.max(cursor.lastUid, message.uid),
-      lastArrivalAt: Math.max(cursor.lastArrivalAt, Math.min(getArrivalTime(message), Date.now())),
+      lastArrivalAt: Math.max(cursor.lastArrivalAt, Math.min(getReceivedAt(message), Date.now())),
       retryUids: retryUids.slice(-MAX_RETRY_UID_COUNT),
     })
     if (!client.usable) throw new Error(`The connection closed at message ${message.uid}`)
   }
 }
 
-/** Finds the position by arrival time, when UIDs are unknown. Ingestion drops what it repeats. */
+/** Finds the position by INTERNALDATE, when UIDs are unknown. Ingestion drops duplicates. */
 async function repositionCursor(
   server: ServerAdapters,
   client: ImapFlow,
@@ -70,11 +70,11 @@ async function listPendingMessages(
   const newMessages = messages
     // `N:*` returns the last message even if its UID is below N.
     .filter(({ uid }) => uid > lastUid)
-    .filter((message) => message.uid >= initialUidNext || getArrivalTime(message) >= startedAt)
+    .filter((message) => message.uid >= initialUidNext || getReceivedAt(message) >= startedAt)
     .sort((first, second) => first.uid - second.uid)
   return [...newMessages, ...messages.filter(({ uid }) => retryUids.includes(uid))]
 }
 
-function getArrivalTime({ internalDate }: FetchMessageObject): number {
+function getReceivedAt({ internalDate }: FetchMessageObject): number {
   return internalDate instanceof Date ? internalDate.getTime() : 0
 }

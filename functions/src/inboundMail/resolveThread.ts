@@ -9,7 +9,7 @@ import type { InboundMail } from './parsing/parseMail'
 /*
  * Each Message-ID has two keys. The shared key lets anyone, such as a person on Cc, reply to a
  * stored message. The sender's key comes first, and also covers ids that no stored message has: two
- * customers who answer the same newsletter, or reuse one Message-ID, stay in separate threads.
+ * customers who reply to the same newsletter, or reuse one Message-ID, stay in separate threads.
  */
 
 function getSenderKeyId(transaction: Transaction, mail: InboundMail, id: string): string {
@@ -34,7 +34,7 @@ export async function resolveThread(
   const ownKeyIds = mail.internetMessageId === null ? [] : listKeyIds(mail.internetMessageId)
   await transaction.loadAll([...keyIds, ...ownKeyIds].map((id) => [threadKeyCollection, id]))
 
-  // A key without a message means that a reply to `mail` arrived before it.
+  // A key without a message means that a reply to `mail` was received before it.
   const awaitedKeyIds = ownKeyIds.filter(
     (id) => transaction.find(threadKeyCollection, id)?.messageId === null,
   )

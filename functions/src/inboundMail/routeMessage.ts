@@ -11,7 +11,7 @@ import { openTicket } from '@functions/tickets/openTicket'
 import type { InboundMail } from './parsing/parseMail'
 import { resolveThread } from './resolveThread'
 
-/** Stores the message in the thread that it answers, a new ticket or the inbox, and returns which. */
+/** Stores the message in its parent's thread, a new ticket or the inbox, and returns which. */
 export async function routeMessage(
   transaction: Transaction,
   mail: InboundMail,

@@ -3,7 +3,7 @@ import { businessRecordSchema, defineCollection } from '@domain/core/records/col
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
 
-/** Leads from a converted thread, which no longer exists, to its ticket. */
+/** Maps a converted thread, which no longer exists, to its ticket. */
 export const conversionCollection = defineCollection({
   name: 'emailThreadConversions',
   noun: 'conversation',

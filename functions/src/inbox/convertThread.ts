@@ -38,7 +38,7 @@ async function moveMessagePage(
   const messages = await transaction.loadQuery(query)
   for (const message of messages) {
     transaction.delete(emailMessageCollection, message.id)
-    // Written past `transaction.create`, which would replace `createdAt`, the order of a thread.
+    // Bypasses `transaction.create`, which would replace `createdAt`, the order of a thread.
     const moved = ticketMessageCollection.schema.parse({ ...message, ticketId })
     const document = firestore.collection(ticketMessageCollection.name).doc(message.id)
     transaction.addWrite((writer) =>

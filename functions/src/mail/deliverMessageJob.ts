@@ -54,7 +54,7 @@ export const deliverMessageJob = defineJob({
 
   async recordOutcome(link, transaction, failureReason) {
     const message = await loadMessage(transaction, link)
-    // A bounce can arrive before the job ends.
+    // A bounce can be received before the job ends.
     if (message?.deliveryStatus !== 'sending') return
     transaction.update(
       getMessageCollection(message),

@@ -5,7 +5,7 @@ import type { ServerAdapters } from '@functions/core/server'
 
 interface AttachmentSelection {
   loaded: (Attachment & { content: Buffer })[]
-  /** Those that did not fit. */
+  /** The attachments that exceeded the size limit. */
   omitted: Attachment[]
 }
 

@@ -8,7 +8,7 @@ import type { HostPolicy } from '@functions/core/network/hostPolicy'
 import { resolveSocketOptions } from './mailServer'
 import { createSmtpFailure } from './smtpFailure'
 
-/** Bounds a server that answers too slowly to finish, but too often for the socket timeout. */
+/** Bounds a server that responds too slowly to finish, but too often for the socket timeout. */
 const SESSION_TIMEOUT_MS = 150 * SECOND_MS
 
 /** Connects, signs in, runs `task` and disconnects. It rejects with nodemailer's own errors. */

@@ -45,7 +45,7 @@ export async function saveThreadKey(
   transaction.upsert(threadKeyCollection, keyId, { thread, messageId: message.id })
 }
 
-/** A second id of an outgoing message. It travels in References, which providers leave alone. */
+/** A second id of an outgoing message. It is sent in References, which providers preserve. */
 export function getBackupMessageId(internetMessageId: string): string {
   return internetMessageId.replace('<', '<ref.')
 }

@@ -42,9 +42,12 @@ export async function preloadMembersByEmail(
  * Concurrent claims conflict on the entry, so only one of them commits.
  */
 export async function claimMemberEmail(transaction: Transaction, member: Member): Promise<void> {
-  const holder = await findMemberByEmail(transaction, member.email)
-  if (holder && holder.id !== member.id) {
-    throw new Refusal('already-exists', `${holder.name} already has the address ${member.email}.`)
+  const memberWithEmail = await findMemberByEmail(transaction, member.email)
+  if (memberWithEmail && memberWithEmail.id !== member.id) {
+    throw new Refusal(
+      'already-exists',
+      `${memberWithEmail.name} already has the address ${member.email}.`,
+    )
   }
   const entryId = getMemberEmailId(transaction.businessId, member.email)
   transaction.upsert(memberEmailCollection, entryId, { memberId: member.id })

@@ -20,7 +20,7 @@ it.each([
   },
 )
 
-it('takes a refunded order without a stated amount as refunded in full', () => {
+it('treats a refunded order without a stated amount as refunded in full', () => {
   const order = { paymentStatus: 'refunded', currency: 'USD', total: 5000 }
 
   expect(calculateOrderAmounts(order, NO_REFUNDS, 'USD').refundedAmount).toBe(5000)

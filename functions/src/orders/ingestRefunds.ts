@@ -19,7 +19,7 @@ export function mergeRefunds(stored: Refund[], reported: Refund[]): Refund[] {
   }, stored)
 }
 
-/** Stores the refunds that are new, whether or not their order has arrived. */
+/** Stores the refunds that are new, whether or not their order has been received. */
 export async function ingestRefunds(
   transaction: Transaction,
   orderId: string,

@@ -15,8 +15,8 @@ const refundSchema = z.object({
 export type Refund = z.infer<typeof refundSchema>
 
 /**
- * What ingestion remembers of an order, under the order's id. Order events and refund events both
- * write it, which serialises them, and it holds a refund that arrives before its order.
+ * The ingestion state of an order, under the order's id. Order events and refund events both
+ * write it, which serialises them, and it stores a refund that is received before its order.
  */
 export const orderSyncStateCollection = defineCollection({
   name: 'orderSyncStates',

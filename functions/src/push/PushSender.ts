@@ -1,7 +1,7 @@
 import type { PushMessage } from '@domain/push/payload'
 import type { DeviceToken } from '@domain/push/records'
 
-/** `unregistered` means that the token is dead. Any other failure rejects. */
+/** `unregistered` means that the token is no longer valid. Any other failure rejects. */
 export type PushResult = 'sent' | 'unregistered'
 
 export interface PushSender {

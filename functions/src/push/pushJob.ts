@@ -66,7 +66,7 @@ async function listRecipientDevices(
   return (await Promise.all(deviceLists)).flat()
 }
 
-/** Resolves with false if the push service failed. A dead token is removed. */
+/** Resolves with false if the push service failed. An unregistered token is removed. */
 async function sendPush(
   server: ServerAdapters,
   device: DeviceToken,

@@ -9,14 +9,14 @@ const MESSAGE = {
   payload: { type: 'chat', businessId: 'b1', refId: 'c1' },
 }
 
-function sendThrough(createSender, send) {
+function sendTestPush(createSender, send) {
   return createSender(async () => ({ send })).send('token-1', MESSAGE)
 }
 
 it('sends FCM the data message that expo-notifications reads', async () => {
   const send = jest.fn()
 
-  await sendThrough(createFcmSender, send)
+  await sendTestPush(createFcmSender, send)
 
   expect(send).toHaveBeenCalledWith({
     token: 'token-1',
@@ -33,7 +33,7 @@ it('sends FCM the data message that expo-notifications reads', async () => {
 it('sends APNs an alert with the payload under body', async () => {
   const send = jest.fn()
 
-  await sendThrough(createApnsSender, send)
+  await sendTestPush(createApnsSender, send)
 
   const [notification] = send.mock.lastCall
   expect(notification.deviceToken).toBe('token-1')
@@ -54,8 +54,8 @@ it.each([
     createApnsSender,
     new ApnsError({ statusCode: 410, response: { reason: 'Unregistered' } }),
   ],
-])('reports a dead %s token', async (_, createSender, error) => {
-  expect(await sendThrough(createSender, () => Promise.reject(error))).toBe('unregistered')
+])('reports an unregistered %s token', async (_, createSender, error) => {
+  expect(await sendTestPush(createSender, () => Promise.reject(error))).toBe('unregistered')
 })
 
 it.each([
@@ -65,6 +65,6 @@ it.each([
     createApnsSender,
     new ApnsError({ statusCode: 503, response: { reason: 'ServiceUnavailable' } }),
   ],
-])('does not take an outage of %s for a dead token', async (_, createSender, error) => {
-  await expect(sendThrough(createSender, () => Promise.reject(error))).rejects.toBe(error)
+])('does not treat an outage of %s as an unregistered token', async (_, createSender, error) => {
+  await expect(sendTestPush(createSender, () => Promise.reject(error))).rejects.toBe(error)
 })

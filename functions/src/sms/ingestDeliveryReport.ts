@@ -6,7 +6,7 @@ import { gatewayMessageQuery } from './queries'
 import { recordSmsFailure } from './recordSmsFailure'
 import type { ReportEvent } from './smsEvents'
 
-/** Stores what became of a text message after the gateway accepted it. */
+/** Stores the delivery status of a text message after the gateway accepted it. */
 export async function ingestDeliveryReport(
   transaction: Transaction,
   { event, payload }: ReportEvent,
@@ -21,7 +21,7 @@ export async function ingestDeliveryReport(
     const detail = createPreview(payload.reason ?? '') || 'no reason was given'
     const failureReason = `The gateway’s phone could not deliver this: ${detail}`
     await recordSmsFailure(transaction, message, failureReason)
-    // The gateway would take a retry under the same id for a duplicate.
+    // The gateway would treat a retry under the same id as a duplicate.
     transaction.update(chatMessageCollection, message.id, { gatewayMessageId: null })
   } else if (message.deliveredAt === null) {
     const changes = { status: 'sent', failureReason: null, deliveredAt: now } as const

@@ -16,7 +16,7 @@ export async function ingestSms(
 ): Promise<WebhookResult> {
   if (text === '') return { ignored: true }
   const { businessId } = transaction
-  // Null for a short code or a sender name, which cannot be answered.
+  // Null for a short code or a sender name, which cannot receive a reply.
   const phone = parsePhone(sender, (await transaction.loadBusiness()).country)
   const conversationId =
     phone === null ? deriveId(businessId, 'smsSender', sender) : getSmsThreadId(businessId, phone)

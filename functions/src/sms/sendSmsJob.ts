@@ -27,7 +27,7 @@ export const sendSmsJob = defineJob({
   },
   async recordOutcome({ messageId, gatewayMessageId }, transaction, failureReason) {
     const message = await transaction.load(chatMessageCollection, messageId)
-    // A delivery report may have arrived first.
+    // A delivery report may have been received first.
     if (message?.status !== 'sending' || message.gatewayMessageId !== gatewayMessageId) return
     if (failureReason !== null) return recordSmsFailure(transaction, message, failureReason)
     transaction.update(chatMessageCollection, messageId, { status: 'sent' })
@@ -58,7 +58,7 @@ async function deliverMessage(message: ChatMessage, context: JobContext): Promis
   if (!settings) throw new JobFailure(NO_GATEWAY_REASON, { isTemporary: false })
 
   const gateway = new SmsGateway(settings, server.hostPolicy)
-  // Jobs run in any order, so each one first hands over the unsent messages before its own.
+  // Jobs run in any order, so each one first submits the unsent messages before its own.
   for (const { id, gatewayMessageId, text } of [...earlierMessages, message]) {
     try {
       if (gatewayMessageId) await gateway.sendMessage(gatewayMessageId, thread.phone, text)

@@ -81,8 +81,8 @@ async function changeEmail(
   member: Member,
   email: string,
 ): Promise<Member> {
-  const holder = await findMemberByEmail(transaction, email)
-  if (holder) return holder
+  const memberWithEmail = await findMemberByEmail(transaction, email)
+  if (memberWithEmail) return memberWithEmail
   const changedMember = transaction.update(memberCollection, member.id, { email })
   await claimMemberEmail(transaction, changedMember)
   await releaseMemberEmail(transaction, member)

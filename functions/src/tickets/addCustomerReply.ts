@@ -8,7 +8,7 @@ import { openTicket, type InboundTicketMessage } from './openTicket'
 import { saveTicketActivity } from './saveTicketActivity'
 
 /**
- * Stores a mail that answers `ticket`, which the transaction has loaded, and returns the ticket that
+ * Stores a reply mail to `ticket`, which the transaction has loaded, and returns the ticket that
  * holds it. That is a follow-up if `ticket` is closed. Automatic mail changes nothing else.
  */
 export async function addCustomerReply(

@@ -9,7 +9,7 @@ import type { WebhookKind, WebhookRequest } from './webhookSource'
 const TEST_BODY = '{"type":"connectionTest"}'
 const TEST_TIMEOUT_MS = 60 * SECOND_MS
 
-/** Every source answers this body, once its signature is verified, without writing anything. */
+/** Every source responds to this body, once its signature is verified, without any write. */
 export function isTestRequest({ body }: WebhookRequest): boolean {
   return body.equals(Buffer.from(TEST_BODY))
 }

@@ -44,26 +44,26 @@ function parseAmount(text: string, currency: string): { amount: number } | { err
   if (/^[-−]/.test(numberText)) return { error: 'The amount cannot be negative' }
   if (!/\d/.test(numberText)) return { error: 'Enter an amount' }
 
-  const readings = NOTATIONS.flatMap((notation) => {
+  const candidates = NOTATIONS.flatMap((notation) => {
     const [, whole, fraction = ''] = notation.exec(numberText) ?? []
     return whole === undefined ? [] : [{ whole: whole.replace(/\D/g, ''), fraction }]
   })
   // One separator before three digits (1.234) is a decimal mark in one notation and a thousands
   // separator in the other. The exponent decides, except for currencies with two decimals.
-  const hasTwoReadings = new Set(readings.map(({ whole }) => whole)).size > 1
-  if (hasTwoReadings && exponent === 2) {
+  const isAmbiguous = new Set(candidates.map(({ whole }) => whole)).size > 1
+  if (isAmbiguous && exponent === 2) {
     const digits = numberText.replace(/\D/g, '')
     return { error: `${numberText} can be read two ways. Type ${digits}, or use two decimals` }
   }
-  const [reading] = readings
+  const [candidate] = candidates
     .filter(({ fraction }) =>
-      hasTwoReadings ? fraction.length <= exponent : /^0*$/.test(fraction.slice(exponent)),
+      isAmbiguous ? fraction.length <= exponent : /^0*$/.test(fraction.slice(exponent)),
     )
     .sort((first, second) => second.fraction.length - first.fraction.length)
-  if (reading !== undefined) {
-    const fraction = reading.fraction.slice(0, exponent).padEnd(exponent, '0')
-    return { amount: Number(reading.whole + fraction) }
+  if (candidate !== undefined) {
+    const fraction = candidate.fraction.slice(0, exponent).padEnd(exponent, '0')
+    return { amount: Number(candidate.whole + fraction) }
   }
-  if (readings.length === 0) return { error: 'Enter an amount such as 12.50' }
+  if (candidates.length === 0) return { error: 'Enter an amount such as 12.50' }
   return { error: `${currency} amounts have ${exponent === 0 ? 'no' : exponent} decimals` }
 }

@@ -10,7 +10,7 @@ export interface AwaitedSubmit {
   errorMessage: string | undefined
 }
 
-/** Submits a form whose request needs the server's answer. A failure keeps the typed values. */
+/** Submits a form whose request needs the server's response. A failure keeps the typed values. */
 export function useAwaitedSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   sendRequest: (values: Output) => Promise<void>,

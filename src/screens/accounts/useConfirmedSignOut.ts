@@ -8,15 +8,15 @@ export function useConfirmedSignOut(): () => Promise<void> {
   return async () => {
     const changeCount = session.outbox.listEntries().length
     const draftCount = session.drafts.state.getState().drafts.size
-    const losses = [
+    const unsyncedDataLabels = [
       ...(changeCount > 0 ? [formatCount(changeCount, 'unsent change')] : []),
       ...(draftCount > 0 ? [formatCount(draftCount, 'draft')] : []),
     ]
     const isConfirmed =
-      losses.length === 0 ||
+      unsyncedDataLabels.length === 0 ||
       (await confirmAction({
         title: 'Sign out anyway?',
-        message: `You will lose ${losses.join(' and ')} on this phone.`,
+        message: `You will lose ${unsyncedDataLabels.join(' and ')} on this phone.`,
         confirmLabel: 'Sign out',
       }))
     if (isConfirmed) await signOut()

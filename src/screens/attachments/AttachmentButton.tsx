@@ -20,8 +20,8 @@ export function AttachmentButton(props: ResolvedAttachment): ReactElement {
   const navigation = useAppNavigation()
   const share = useAsyncPress(useShareAttachment(props))
   const uploadPercent = useStore(uploadProgress, (percents) => percents[id])
-  const restingText = share.isBusy ? 'Opening…' : formatFileSize(attachment.sizeBytes)
-  const statusText = uploadPercent === undefined ? restingText : `Uploading ${uploadPercent}%`
+  const idleText = share.isBusy ? 'Opening…' : formatFileSize(attachment.sizeBytes)
+  const statusText = uploadPercent === undefined ? idleText : `Uploading ${uploadPercent}%`
 
   function openViewer(): void {
     navigation.navigate('AttachmentViewer', {

@@ -27,7 +27,7 @@ export function AttachmentImage({
   useEffect(() => {
     if (isLocal) return undefined
     let isCurrent = true
-    // Offline there may be no valid token, but the disk cache still answers for `cacheKey`.
+    // Offline there may be no valid token, but the disk cache can still serve `cacheKey`.
     void backend
       .getIdToken()
       .catch(() => '')

@@ -8,7 +8,7 @@ import { colors, radii, sizes, spacing } from '@/theme'
 import { AttachmentButton } from './AttachmentButton'
 import { useAttachment, type AttachmentUnavailableStatus } from './useAttachment'
 
-const ABSENCE_TEXTS: Record<AttachmentUnavailableStatus, string> = {
+const UNAVAILABLE_TEXTS: Record<AttachmentUnavailableStatus, string> = {
   loading: 'Loading attachment…',
   offline: 'Attachment not available offline',
   missing: 'Attachment no longer available',
@@ -26,19 +26,19 @@ export function AttachmentItem({
   onRemove,
 }: AttachmentItemProps): ReactElement {
   const result = useAttachment(id, localAttachment)
-  const isAbsent = typeof result === 'string'
+  const isUnavailable = typeof result === 'string'
   return (
     <Row gap="none" style={styles.item}>
-      {isAbsent ? (
-        <Text color="secondary" isFlexible style={styles.absence}>
-          {ABSENCE_TEXTS[result]}
+      {isUnavailable ? (
+        <Text color="secondary" isFlexible style={styles.unavailableText}>
+          {UNAVAILABLE_TEXTS[result]}
         </Text>
       ) : (
         <AttachmentButton {...result} />
       )}
       {onRemove && (
         <IconButton
-          label={`Remove ${isAbsent ? 'attachment' : result.attachment.fileName}`}
+          label={`Remove ${isUnavailable ? 'attachment' : result.attachment.fileName}`}
           icon="close"
           color="secondary"
           onPress={() => onRemove(id)}
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
-  absence: { paddingHorizontal: spacing.md },
+  unavailableText: { paddingHorizontal: spacing.md },
 })

@@ -24,7 +24,7 @@ export function useAttachment(
   const session = useSession()
   const isOnline = useIsOnline()
   const businessId = useBusiness().id
-  const [answeredId, setAnsweredId] = useState<string>()
+  const [fetchedId, setFetchedId] = useState<string>()
   const stored = useStore(session.records.state, () =>
     session.records.findRecord(businessId, attachmentCollection, id),
   )
@@ -32,12 +32,12 @@ export function useAttachment(
     entries.flatMap((entry) => entry.uploads).find((upload) => upload.id === id),
   )
   const attachment = stored ?? queued ?? draftAttachment
-  const shouldLoad = attachment === undefined && answeredId !== id
+  const shouldLoad = attachment === undefined && fetchedId !== id
 
   useEffect(() => {
     if (!shouldLoad) return undefined
-    const markAnswered = (): void => setAnsweredId(id)
-    const observer = { next: markAnswered, error: markAnswered }
+    const markFetched = (): void => setFetchedId(id)
+    const observer = { next: markFetched, error: markFetched }
     return session.watchRecord(businessId, attachmentCollection, id, observer)
   }, [session, businessId, id, shouldLoad])
 

@@ -30,7 +30,7 @@ export function NewBusinessScreen(): ReactElement {
     try {
       await session.executeCommand(businessId, createBusiness, payload, businessId)
     } catch (error) {
-      // The server would answer the same command id with the same refusal.
+      // The server would respond to the same command id with the same refusal.
       if (error instanceof Refusal) setBusinessId(createId())
       throw error
     }

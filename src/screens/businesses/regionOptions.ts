@@ -8,11 +8,11 @@ const NON_TENDER_CODE = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|CG|OF|P
 
 /** Sorts by label, with `current` first. It is added if `options` lack its value. */
 function sortOptions(options: Option<string>[], current?: Option<string>): Option<string>[] {
-  const others = options
+  const otherOptions = options
     .filter(({ value }) => value !== current?.value)
     .sort((first, second) => (first.label < second.label ? -1 : 1))
-  if (!current) return others
-  return [options.find(({ value }) => value === current.value) ?? current, ...others]
+  if (!current) return otherOptions
+  return [options.find(({ value }) => value === current.value) ?? current, ...otherOptions]
 }
 
 export function listCurrencyOptions(currentCode: string): Option<string>[] {

@@ -30,7 +30,7 @@ export function MessageBubble({ message, kind }: MessageBubbleProps): ReactEleme
   const { label, icon, color } = STATUS_DETAILS[status]
   const { text, senderName, isFromCustomer } = message
   const isOwn = !isFromCustomer && message.senderId === userId
-  // Facing a customer, all staff are on one side.
+  // In a customer conversation, all staff messages have the same alignment.
   const isOutgoing = kind === 'team' ? isOwn : !isFromCustomer
   const time = formatTime(message.sentAt)
 

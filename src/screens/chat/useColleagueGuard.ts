@@ -7,7 +7,7 @@ import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
 
 /**
- * Guards a customer conversation against a second answer. Only colleagues' messages count: a
+ * Guards a customer conversation against a duplicate reply. Only colleagues' messages count: a
  * customer often writes several lines in a row, and each appears right above the composer.
  */
 export function useColleagueGuard(
@@ -16,7 +16,7 @@ export function useColleagueGuard(
   { records, status }: ListState<ChatMessage>,
 ): DuplicateReplyGuard {
   const { userId } = useSession()
-  const answers = records
+  const colleagueReplies = records
     .filter(({ isFromCustomer, senderId }) => !isFromCustomer && senderId !== userId)
     .map(({ id, senderName, text, sentAt }) => ({
       id,
@@ -26,7 +26,7 @@ export function useColleagueGuard(
     }))
   return useDuplicateReplyGuard({
     draftKey,
-    messages: kind !== 'team' && status === 'ready' ? answers : undefined,
+    messages: kind !== 'team' && status === 'ready' ? colleagueReplies : undefined,
     isThreadVisible: true,
   })
 }

@@ -17,7 +17,7 @@ import { useSession } from '@/store/hooks/useSession'
 
 export type CustomerKind = Exclude<ConversationKind, 'team'>
 
-/** Each function replaces the current screen with the conversation, which it starts if need be. */
+/** Each function replaces the current screen with the conversation, which it creates if missing. */
 interface ConversationStarter {
   openMemberChat: (memberId: string) => Promise<void>
   openSmsThread: (phone: string, memberId?: string) => Promise<void>

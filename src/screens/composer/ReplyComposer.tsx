@@ -41,7 +41,7 @@ interface ReplyComposerProps {
   isBodyOptional?: boolean
   /** For the variables of saved replies. */
   customerName: string
-  /** The thread that the mail answers, for the guard against double answers. */
+  /** The thread that the mail replies to, for the duplicate reply guard. */
   thread?: MailThread
   suggestion?: Suggestion
   footer?: ReactNode

@@ -38,7 +38,7 @@ function saveSeenAt(drafts: DraftStore, scope: string, draftKey: string, seenAt?
 }
 
 /**
- * Finds the messages that arrived since a draft was begun. The time of the last seen message is
+ * Finds the messages received since a draft was created. The time of the last seen message is
  * stored with the draft, so it survives a restart.
  */
 export function useDuplicateReplyGuard({

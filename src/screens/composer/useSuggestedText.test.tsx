@@ -18,7 +18,7 @@ it.each([
   ['Keep mine', 'Typed'],
   ['Add below', 'Typed\n\nSuggested'],
   ['Replace', 'Suggested'],
-])('asks before it changes typed text, and obeys "%s"', async (buttonText, expectedText) => {
+])('asks before it changes typed text, and applies "%s"', async (buttonText, expectedText) => {
   const field = offerSuggestion('Typed')
 
   await pressAlertButton(buttonText)

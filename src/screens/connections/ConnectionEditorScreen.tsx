@@ -58,7 +58,7 @@ function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
     if (isConfirmed) navigation.dispatch(data.action)
   })
 
-  // An effect, so that it runs after the guard above has been lifted.
+  // An effect, so that it runs after the guard above has been disabled.
   useEffect(() => {
     if (isSaved) navigation.popTo('ConnectionDetail', { kind })
   }, [isSaved, navigation, kind])

@@ -11,7 +11,7 @@ import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
 
 const RECENT_ACTIVITY_COUNT = 6
 
-/** A figure is undefined until the server has answered once on this phone. */
+/** A figure is undefined until the server has responded once on this phone. */
 export interface Dashboard {
   sales: SalesSummary | undefined
   unpaidInvoices: Aggregate | undefined

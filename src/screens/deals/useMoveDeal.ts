@@ -7,7 +7,7 @@ import { STAGE_LABELS } from './stageLabels'
 
 export type MoveDeal = (deal: Deal, stage: DealStage) => void
 
-/** Returns the function behind both the drag and the "Move to" menu. It offers Undo. */
+/** Returns the handler for both the drag and the "Move to" menu. It offers Undo. */
 export function useMoveDeal(): MoveDeal {
   const queueCommand = useQueueCommand()
   return useCallback<MoveDeal>(

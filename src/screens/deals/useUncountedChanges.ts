@@ -15,7 +15,7 @@ interface TrackedDeal {
 
 /**
  * This phone's changes to deals that an aggregate's latest result does not include: those in the
- * outbox, and those acknowledged since. `resultCount` changes whenever a result arrives.
+ * outbox, and those acknowledged since. `resultCount` changes with each new result.
  */
 export function useUncountedChanges(resultCount: number): DealChanges {
   const { records, pending } = useSession()

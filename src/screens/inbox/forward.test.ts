@@ -29,7 +29,7 @@ it('forwards attached and embedded files', () => {
   expect(createForward(MESSAGE, 'UTC').forwardedAttachmentIds).toEqual(['label', 'photo'])
 })
 
-it('says so when the text is too long to quote whole', () => {
+it('adds a truncation notice when the text is too long to quote', () => {
   const { body } = createForward({ ...MESSAGE, body: 'a'.repeat(60_000) }, 'UTC')
 
   expect(body).toContain('[The message below is shortened.]')

@@ -20,7 +20,7 @@ interface ThreadActions {
   mark: ThreadAction
   /** Archives, or moves back to the inbox from Archive and Trash. */
   move: ThreadAction
-  /** Moves to Trash, or deletes for good from there. */
+  /** Moves to Trash, or deletes permanently from there. */
   remove: ThreadAction
 }
 

@@ -24,13 +24,13 @@ export function MemberField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name })
   const sheet = useDisclosure()
   const { record: member, status } = useRecord(memberCollection, field.value)
-  const absentName = status === 'missing' ? 'Deleted member' : 'Selected member'
+  const fallbackName = status === 'missing' ? 'Deleted member' : 'Selected member'
   return (
     <>
       <PickerButton
         {...buttonProps}
         icon="person-outline"
-        valueText={field.value ? (member?.name ?? absentName) : undefined}
+        valueText={field.value ? (member?.name ?? fallbackName) : undefined}
         placeholder="Choose a member"
         error={fieldState.error?.message}
         onPress={sheet.onOpen}

@@ -24,15 +24,15 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
   const { aggregate: paidInvoices } = useAggregate(
     memberInvoicesQuery({ businessId, memberId, status: 'paid' }),
   )
-  const absentText = isOnline && !hasError ? 'Loading…' : 'Not available'
+  const placeholderText = isOnline && !hasError ? 'Loading…' : 'Not available'
   return (
     <Card>
       <DetailRow
         label="Total spent"
-        value={orders ? formatMoney(orders.sum, currency) : absentText}
+        value={orders ? formatMoney(orders.sum, currency) : placeholderText}
         isEmphasized
       />
-      <DetailRow label="Orders" value={orders ? orders.count.toLocaleString() : absentText} />
+      <DetailRow label="Orders" value={orders ? orders.count.toLocaleString() : placeholderText} />
       {paidInvoices && paidInvoices.count > 0 && (
         <DetailRow label="Paid by invoice" value={formatMoney(paidInvoices.sum, currency)} />
       )}

@@ -9,8 +9,8 @@ import type { Order } from '@domain/orders/records'
 import type { Task } from '@domain/tasks/records'
 import type { Ticket } from '@domain/tickets/records'
 
-/** Why a record needs the user, from most to least urgent. */
-export const NEED_REASONS = [
+/** Why a record is in the user's queue, from most to least urgent. */
+export const QUEUE_REASONS = [
   'urgentTicket',
   'customerChat',
   'highTicket',
@@ -22,14 +22,14 @@ export const NEED_REASONS = [
   'lowTicket',
   'overdueInvoice',
 ] as const
-export type QueueReason = (typeof NEED_REASONS)[number]
+export type QueueReason = (typeof QUEUE_REASONS)[number]
 
-export interface Need extends RecordLink {
+export interface QueueItem extends RecordLink {
   reason: QueueReason
   title: string
   detail: string
   status: string
-  /** Orders the needs that share a reason: the earliest comes first. */
+  /** Orders the items that share a `reason`: the earliest comes first. */
   since: number
   /** When the other party last wrote. A later message ends a snooze. */
   customerMessageAt: number | null
@@ -43,7 +43,7 @@ function formatOverdue(dueDate: string, today: string): string {
   return `${formatDuration(Date.parse(today) - Date.parse(dueDate))} overdue`
 }
 
-export function describeTicket(ticket: Ticket, now: number): Need {
+export function describeTicket(ticket: Ticket, now: number): QueueItem {
   const since = ticket.lastCustomerReplyAt ?? ticket.createdAt
   return {
     kind: 'ticket',
@@ -65,7 +65,7 @@ export function describeConversation(
   conversation: Conversation,
   userId: string,
   unreadCount: number,
-): Need {
+): QueueItem {
   const since = conversation.lastCustomerMessageAt ?? conversation.lastMessageAt
   return {
     kind: 'chat',
@@ -79,7 +79,7 @@ export function describeConversation(
   }
 }
 
-export function describeTask(task: Task, today: string): Need {
+export function describeTask(task: Task, today: string): QueueItem {
   const dueDate = task.dueDate ?? today
   const isOverdue = dueDate < today
   return {
@@ -94,7 +94,7 @@ export function describeTask(task: Task, today: string): Need {
   }
 }
 
-export function describeOrder(order: Order, now: number): Need {
+export function describeOrder(order: Order, now: number): QueueItem {
   return {
     kind: 'order',
     id: order.id,
@@ -107,7 +107,7 @@ export function describeOrder(order: Order, now: number): Need {
   }
 }
 
-export function describeInvoice(invoice: Invoice, currency: string, today: string): Need {
+export function describeInvoice(invoice: Invoice, currency: string, today: string): QueueItem {
   return {
     kind: 'invoice',
     id: invoice.id,

@@ -10,12 +10,12 @@ import {
   describeOrder,
   describeTask,
   describeTicket,
-  NEED_REASONS,
-  type Need,
+  QUEUE_REASONS,
+  type QueueItem,
 } from './describeQueueItems'
 import { createNeedsMeSources } from './sources'
 
-export interface NeedsMeItem extends Need {
+export interface NeedsMeItem extends QueueItem {
   businessId: string
   businessName: string
   /** Null unless the user has snoozed the item. */
@@ -24,7 +24,7 @@ export interface NeedsMeItem extends Need {
 
 type SelectRecords = <R extends StoredRecord>(query: Query<R>) => R[]
 
-/** What needs `userId` in all of `businesses`, most urgent first, snoozed items included. */
+/** The queue items of `userId` in all `businesses`, most urgent first, snoozed ones included. */
 export function listQueueItems(
   businesses: Business[],
   userId: string,
@@ -36,8 +36,8 @@ export function listQueueItems(
     .sort(compareUrgency)
 }
 
-function compareUrgency(first: Need, second: Need): number {
-  const rankDifference = NEED_REASONS.indexOf(first.reason) - NEED_REASONS.indexOf(second.reason)
+function compareUrgency(first: QueueItem, second: QueueItem): number {
+  const rankDifference = QUEUE_REASONS.indexOf(first.reason) - QUEUE_REASONS.indexOf(second.reason)
   return rankDifference || first.since - second.since
 }
 
@@ -51,7 +51,7 @@ function listBusinessQueueItems(
   const sources = createNeedsMeSources(business.id, userId, today)
   const readMarkers = select(sources.readMarkers)
   const snoozes = select(sources.snoozes)
-  const needs = [
+  const items = [
     ...sources.tickets.flatMap(select).map((ticket) => describeTicket(ticket, now)),
     ...[sources.customerConversations, sources.teamChats]
       .flatMap(select)
@@ -65,19 +65,19 @@ function listBusinessQueueItems(
       describeInvoice(invoice, business.currency, today),
     ),
   ]
-  return needs.map((need) => ({
-    ...need,
+  return items.map((item) => ({
+    ...item,
     businessId: business.id,
     businessName: business.name,
-    snoozedUntil: snoozes.find((snooze) => isSnoozed(need, snooze, now))?.expiresAt ?? null,
+    snoozedUntil: snoozes.find((snooze) => isSnoozed(item, snooze, now))?.expiresAt ?? null,
   }))
 }
 
 /** Both message times come from the server, so the phone's clock cannot hide a new message. */
-function isSnoozed(need: Need, snooze: Snooze, now: number): boolean {
+function isSnoozed(item: QueueItem, snooze: Snooze, now: number): boolean {
   return (
-    snooze.refId === need.id &&
+    snooze.refId === item.id &&
     snooze.expiresAt > now &&
-    (need.customerMessageAt ?? 0) <= (snooze.customerMessageAt ?? 0)
+    (item.customerMessageAt ?? 0) <= (snooze.customerMessageAt ?? 0)
   )
 }

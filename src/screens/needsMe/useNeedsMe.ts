@@ -12,7 +12,7 @@ import { listQueueItems, type NeedsMeItem } from './listQueueItems'
 
 export interface NeedsMe {
   items: NeedsMeItem[]
-  /** False until the server has answered each query once. */
+  /** False until the server has responded to each query once. */
   isLoaded: boolean
   /** Whether a query reached its limit, so that more items follow as these are dealt with. */
   isPartial: boolean
@@ -48,7 +48,7 @@ function createSelector(
   }
 }
 
-/** What needs the user across all of their businesses, from the store. */
+/** The user's queue items across all of their businesses, from the store. */
 export function useNeedsMe(): NeedsMe {
   const session = useSession()
   const { businesses } = useBusinesses()

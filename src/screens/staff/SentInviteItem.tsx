@@ -21,7 +21,7 @@ export function SentInviteItem({ invite }: SentInviteItemProps): ReactElement {
   const menu = useDisclosure()
   const isExpired = isInviteExpired(invite, useNow())
 
-  async function sendAgain(): Promise<void> {
+  async function resendInvite(): Promise<void> {
     if (await queueCommand(renewInvite, { inviteId: invite.id })) showSuccess('Invite renewed')
   }
 
@@ -53,7 +53,7 @@ export function SentInviteItem({ invite }: SentInviteItemProps): ReactElement {
             label: 'Invite again',
             description: `Valid for ${INVITE_LIFETIME_DAYS} days from now`,
             icon: 'refresh-outline',
-            onPress: sendAgain,
+            onPress: resendInvite,
           },
           {
             label: 'Revoke invite',

@@ -7,7 +7,7 @@ import { parseStoredJson } from '@/store/UserStorage'
 import { getLocalFile } from './localFiles'
 import { getUploadUrl } from './urls'
 
-/** None of these says anything about the file itself, so it is sent again. */
+/** These failures are transient, so the upload is retried. */
 const UNREACHABLE_STATUSES = [401, 408, 429, 502, 503, 504]
 
 const refusalSchema = z.object({ code: refusalCodeSchema, error: z.string() })

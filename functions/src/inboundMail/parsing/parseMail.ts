@@ -61,7 +61,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
 }
 
 async function parseMime(source: Buffer): Promise<ParsedMail> {
-  // mailparser would take all of such a mail for one header.
+  // mailparser would parse all of such a mail as one header.
   if (!source.includes('\n') && source.includes('\r')) {
     throw new Refusal(
       'invalid-argument',

@@ -46,7 +46,7 @@ export function buildInvoiceDocument(
     }),
     content: [
       { columns: ['Invoice', { text: '', ...stamp, alignment: 'right' }], style: 'title' },
-      buildFactTable(invoice),
+      buildMetadataTable(invoice),
       {
         columns: [
           buildParty('From', seller.legalName, listSellerLines(seller)),
@@ -63,14 +63,14 @@ export function buildInvoiceDocument(
   }
 }
 
-function buildFactTable({ number, issueDate, dueDate, paidDate }: Invoice): Content {
-  const facts = {
+function buildMetadataTable({ number, issueDate, dueDate, paidDate }: Invoice): Content {
+  const valuesByLabel = {
     'Invoice number': number,
     'Date of issue': issueDate && formatDay(issueDate),
     'Date due': formatDay(dueDate),
     'Date paid': paidDate && formatDay(paidDate),
   }
-  const rows = Object.entries(facts).flatMap(([label, value]): Content[] =>
+  const rows = Object.entries(valuesByLabel).flatMap(([label, value]): Content[] =>
     value
       ? [{ columns: [{ text: label, style: 'secondary', width: 84 }, value], marginTop: 2 }]
       : [],
