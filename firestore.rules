@@ -119,6 +119,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId) && isStaff(resource.data.businessId);
     }
 
+    match /failures/{failureId} {
+      allow read: if isUser(resource.data.userId) && isStaff(resource.data.businessId);
+    }
+
     match /users/{userId} {
       function isValidProfile(profile) {
         let storedBusinessIds = resource == null ? [] : resource.data.get('businessIds', []);
@@ -146,13 +150,14 @@ service cloud.firestore {
         return prefId == pref.businessId + '_' + pref.userId
           && hasOnlyFields(pref, prefId, [
             'businessId', 'userId', 'chat', 'newTicket', 'customerReply', 'paidOrder',
-            'taskAssigned', 'quietHours'
+            'taskAssigned', 'deliveryFailure', 'quietHours'
           ])
           && pref.get('chat', true) is bool
           && pref.get('newTicket', true) is bool
           && pref.get('customerReply', true) is bool
           && pref.get('paidOrder', true) is bool
           && pref.get('taskAssigned', true) is bool
+          && pref.get('deliveryFailure', true) is bool
           && isValidQuietHours(pref.get('quietHours', null))
           && isStaff(pref.businessId);
       }

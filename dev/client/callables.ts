@@ -7,7 +7,9 @@ import type { DevUser } from './users'
 
 const responseSchema = z.object({
   result: z.unknown().optional(),
-  error: z.object({ status: z.string(), message: z.string() }).optional(),
+  error: z
+    .object({ status: z.string(), message: z.string(), details: z.unknown().optional() })
+    .optional(),
 })
 
 /** Rejects with an error whose `code` is the callable's, such as `permission-denied`. */
@@ -23,7 +25,7 @@ async function callFunction(user: DevUser | null, name: string, data: object): P
   const { result, error } = responseSchema.parse(JSON.parse(await response.text()))
   if (!error) return result
   const code = error.status.toLowerCase().replaceAll('_', '-')
-  throw Object.assign(new Error(error.message), { code })
+  throw Object.assign(new Error(error.message), { code, details: error.details })
 }
 
 export async function runCommand(

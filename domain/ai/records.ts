@@ -28,5 +28,6 @@ export const aiRunCollection = defineCollection({
     userId: z.string(),
     at: timestampSchema,
   }),
+  isReadableBy: (run, { userId }) => run.userId === userId,
 })
 export type AiRun = RecordOf<typeof aiRunCollection>

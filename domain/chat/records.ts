@@ -46,6 +46,8 @@ export const conversationCollection = defineCollection({
     linkRecipient: z.string().nullable().default(null),
     linkFailureReason: z.string().nullable().default(null),
   }),
+  isReadableBy: ({ kind, participantIds }, { userId }) =>
+    kind !== 'team' || participantIds.includes(userId),
 })
 export type Conversation = RecordOf<typeof conversationCollection>
 

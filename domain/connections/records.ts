@@ -18,6 +18,7 @@ export const connectionCollection = defineCollection({
     lastErrorAt: timestampSchema.nullable().default(null),
     lastError: z.string().nullable().default(null),
   }),
+  isReadableBy: (_, { role }) => role === 'owner',
 })
 export type Connection = RecordOf<typeof connectionCollection>
 

@@ -10,15 +10,51 @@ export const refusalCodeSchema = z.enum([
 ])
 export type RefusalCode = z.infer<typeof refusalCodeSchema>
 
+/** One thing that changed since a command's author last looked, in the words of the app. */
+const conflictDetailSchema = z.object({
+  label: z.string(),
+  text: z.string(),
+  /** Staff whose names the app shows before `text`. */
+  userIds: z.array(z.string()).optional(),
+})
+export type ConflictDetail = z.infer<typeof conflictDetailSchema>
+
+export const conflictSchema = z.object({
+  details: z.array(conflictDetailSchema),
+  /** The payload fields with which "Send anyway" accepts `details`. Null if it is not offered. */
+  override: z.record(z.string(), z.unknown()).nullable(),
+})
+export type Conflict = z.infer<typeof conflictSchema>
+
+/** A refusal as a callable's error details carry it. */
+export const refusalSchema = z.object({
+  code: refusalCodeSchema,
+  message: z.string(),
+  conflict: conflictSchema.nullish(),
+  /** The record that the command would create exists. Queued commands use it instead. */
+  duplicate: z.object({ newId: z.string(), existingId: z.string() }).nullish(),
+})
+type RefusalRepair = Pick<z.infer<typeof refusalSchema>, 'conflict' | 'duplicate'>
+
 /** An expected rejection of a request. The app shows `message` to the user as it is. */
 export class Refusal extends Error {
   readonly code: RefusalCode
+  readonly repair: RefusalRepair
 
-  constructor(code: RefusalCode, message: string) {
+  constructor(code: RefusalCode, message: string, repair: RefusalRepair = {}) {
     super(message)
     this.name = 'Refusal'
     this.code = code
+    this.repair = repair
   }
+}
+
+/**
+ * The refusal of a command whose author saw an earlier state. Its receipt stores `message`, so
+ * personal data belongs in `conflict` only.
+ */
+export function createConflict(message: string, conflict: Conflict): Refusal {
+  return new Refusal('failed-precondition', message, { conflict })
 }
 
 const MAX_QUOTED_LENGTH = 60

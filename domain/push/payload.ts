@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { RecordKind, RecordLink } from '@domain/core/records/recordLink'
+import { itemLinkSchema, type ItemLink, type RecordKind } from '@domain/core/records/recordLink'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { pushTypeSchema, type PushType } from './records'
 
@@ -9,6 +9,8 @@ export const pushPayloadSchema = z.object({
   type: pushTypeSchema,
   businessId: newIdSchema,
   refId: idSchema,
+  /** The kind of item that a `deliveryFailure` is about. */
+  refKind: itemLinkSchema.shape.kind.optional(),
 })
 export type PushPayload = z.infer<typeof pushPayloadSchema>
 
@@ -25,8 +27,9 @@ const RECORD_KIND_BY_TYPE: Record<PushType, RecordKind> = {
   customerReply: 'ticket',
   paidOrder: 'order',
   taskAssigned: 'task',
+  deliveryFailure: 'ticket',
 }
 
-export function getPushLink({ type, refId }: PushPayload): RecordLink {
-  return { kind: RECORD_KIND_BY_TYPE[type], id: refId }
+export function getPushLink({ type, refKind, refId }: PushPayload): ItemLink {
+  return { kind: refKind ?? RECORD_KIND_BY_TYPE[type], id: refId }
 }

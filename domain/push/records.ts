@@ -8,6 +8,7 @@ export const pushTypeSchema = z.enum([
   'customerReply',
   'paidOrder',
   'taskAssigned',
+  'deliveryFailure',
 ])
 export type PushType = z.infer<typeof pushTypeSchema>
 
@@ -23,6 +24,7 @@ export const notificationPrefCollection = defineCollection({
     customerReply: z.boolean().default(true),
     paidOrder: z.boolean().default(true),
     taskAssigned: z.boolean().default(true),
+    deliveryFailure: z.boolean().default(true),
     /** `from` and `to` are `HH:mm` times in `timeZone`. */
     quietHours: z
       .object({ from: z.string(), to: z.string(), timeZone: z.string() })

@@ -13,6 +13,7 @@ import { businessCollection } from '@domain/core/tenancy/business'
 import { membershipCollection } from '@domain/core/tenancy/membership'
 import { dealCollection } from '@domain/deals/records'
 import { eventCollection } from '@domain/events/records'
+import { failureCollection } from '@domain/failures/records'
 import { emailMessageCollection, emailThreadCollection } from '@domain/inbox/records'
 import { invoiceCollection } from '@domain/invoices/records'
 import { activityCollection, memberCollection } from '@domain/members/records'
@@ -39,6 +40,7 @@ export const CLIENT_COLLECTIONS: Collection[] = [
   emailMessageCollection,
   emailThreadCollection,
   eventCollection,
+  failureCollection,
   inviteCollection,
   invoiceCollection,
   memberCollection,

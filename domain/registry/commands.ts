@@ -6,6 +6,7 @@ import { connectionCommands } from '@domain/connections/commands'
 import type { Command } from '@domain/core/commands/command'
 import { dealCommands } from '@domain/deals/commands'
 import { eventCommands } from '@domain/events/commands'
+import { failureCommands } from '@domain/failures/commands'
 import { inboxCommands } from '@domain/inbox/commands'
 import { invoiceCommands } from '@domain/invoices/commands'
 import { mailCommands } from '@domain/mailThreads/commands'
@@ -25,6 +26,7 @@ export const COMMANDS: Command[] = [
   ...connectionCommands,
   ...dealCommands,
   ...eventCommands,
+  ...failureCommands,
   ...inboxCommands,
   ...invoiceCommands,
   ...mailCommands,

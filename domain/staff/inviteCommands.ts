@@ -44,7 +44,10 @@ export const renewInvite = defineCommand({
   listTargets: ({ inviteId }) => [[inviteCollection, inviteId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ inviteId }, context) {
-    context.records.update(inviteCollection, inviteId, createInviteFields(context))
+    context.records.update(inviteCollection, inviteId, {
+      ...createInviteFields(context),
+      deliveryError: null,
+    })
   },
 })
 

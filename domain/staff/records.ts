@@ -13,7 +13,10 @@ export const inviteCollection = defineCollection({
     email: z.string(),
     businessName: z.string(),
     inviterName: z.string().default(''),
+    /** Why the latest invite mail was not delivered. */
+    deliveryError: z.string().nullable().default(null),
     expiresAt: timestampSchema,
   }),
+  isReadableBy: (_, { role }) => role === 'owner',
 })
 export type Invite = RecordOf<typeof inviteCollection>

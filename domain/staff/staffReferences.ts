@@ -1,6 +1,6 @@
 import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import type { RecordReference } from '@domain/core/records/collection'
-import { Refusal } from '@domain/core/refusal'
+import { Refusal, type ConflictDetail } from '@domain/core/refusal'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 
 type OptionalUserId = string | null | undefined
@@ -23,4 +23,8 @@ export function requireStaff(records: ChangeSet, userIds: OptionalUserId[]): voi
       throw new Refusal('failed-precondition', 'That person is no longer on the team.')
     }
   }
+}
+
+export function describeAssignee(assigneeId: string | null): ConflictDetail {
+  return { label: 'Assignee', text: '', userIds: assigneeId === null ? [] : [assigneeId] }
 }

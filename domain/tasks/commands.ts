@@ -1,13 +1,15 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import type { RecordReference } from '@domain/core/records/collection'
 import { recordLinkSchema, type RecordLink } from '@domain/core/records/recordLink'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createLineSchema, MAX_SUBJECT_LENGTH } from '@domain/core/values/text'
 import { daySchema } from '@domain/core/values/time'
-import { listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
+import { formatDay } from '@domain/core/values/timeFormat'
+import { describeAssignee, listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
 import { LINK_TARGETS } from './linkTargets'
-import { taskCollection, taskStatusSchema } from './records'
+import { TASK_STATUS_LABELS, taskCollection, taskStatusSchema } from './records'
 
 export const taskFieldsSchema = z.object({
   title: createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a title'),
@@ -40,14 +42,25 @@ export const createTask = defineCommand({
 export const updateTask = defineCommand({
   type: 'updateTask',
   permission: 'editRecords',
-  payloadSchema: z.object({ taskId: idSchema, changes: taskFieldsSchema.partial() }),
+  payloadSchema: z.object({
+    taskId: idSchema,
+    changes: taskFieldsSchema.partial(),
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({
     title: changes.status === 'done' ? 'Complete task' : 'Edit task',
     text: changes.title,
   }),
   listTargets: ({ taskId }) => [[taskCollection, taskId]],
   listReads: ({ changes }, businessId) => listStaffReferences(businessId, [changes.assigneeId]),
-  apply({ taskId, changes }, { records }) {
+  apply({ taskId, changes, previous }, { records }) {
+    const task = records.get(taskCollection, taskId)
+    requireUnchangedFields(task, { changes, previous }, () => ({
+      title: { label: 'Title', text: task.title },
+      assigneeId: describeAssignee(task.assigneeId),
+      dueDate: { label: 'Due date', text: task.dueDate ? formatDay(task.dueDate) : '' },
+      status: { label: 'Status', text: TASK_STATUS_LABELS[task.status] },
+    }))
     requireStaff(records, [changes.assigneeId])
     records.update(taskCollection, taskId, changes)
   },

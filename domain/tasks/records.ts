@@ -11,6 +11,12 @@ export type TaskStatus = z.infer<typeof taskStatusSchema>
 
 export const OPEN_TASK_STATUSES: TaskStatus[] = ['todo', 'doing']
 
+export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
+  todo: 'To do',
+  doing: 'In progress',
+  done: 'Done',
+}
+
 export const taskCollection = defineCollection({
   name: 'tasks',
   noun: 'task',

@@ -2,12 +2,14 @@ import { onDocumentCreated } from 'firebase-functions/firestore'
 import { onRequest } from 'firebase-functions/https'
 import { onSchedule } from 'firebase-functions/scheduler'
 import { ACTION_TIMEOUT_SECONDS } from '@domain/core/commands/action'
+import { CLIENT_COLLECTIONS } from '@domain/registry/collections'
 import { COMMANDS } from '@domain/registry/commands'
 import { AREAS } from './areas'
 import { createTestConnectionHandler } from './connections/connectionTest'
 import { createCallable } from './core/commands/createCallable'
 import { runAction } from './core/commands/runAction'
 import { runCommand } from './core/commands/runCommand'
+import { createBackfillSchedule } from './core/jobs/backfill'
 import { JOB_TIMEOUT_SECONDS, jobCollection } from './core/jobs/job'
 import { processJob } from './core/jobs/processJob'
 import { createRetrySchedule } from './core/jobs/retrySchedule'
@@ -18,6 +20,7 @@ import { createStorefrontSource } from './webhooks/storefrontSource'
 
 const commandRegistry = {
   commands: COMMANDS,
+  collections: CLIENT_COLLECTIONS,
   handlers: AREAS.flatMap((area) => area.commandHandlers ?? []),
 }
 const actionHandlers = [
@@ -32,6 +35,7 @@ const jobs = AREAS.flatMap((area) => area.jobs ?? [])
 
 export const SCHEDULES: Schedule[] = [
   createRetrySchedule(jobs),
+  createBackfillSchedule(AREAS.flatMap((area) => area.backfills ?? [])),
   ...AREAS.flatMap((area) => area.schedules ?? []),
 ]
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Alert } from 'react-native'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { Button } from './Button'
+import { RestoredDraftBanner } from './form/RestoredDraftBanner'
 import type { DraftControls } from './form/useDraftForm'
 import { Screen } from './Screen'
 import { ScrollContent } from './ScrollContent'
@@ -49,7 +50,10 @@ export function EditorScreen({
       leading={<Button variant="plain" label="Cancel" onPress={requestClose} />}
       actions={<Button variant="plain" label={submitLabel} onPress={onSubmit} />}
     >
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent>
+        <RestoredDraftBanner draft={draft} />
+        {children}
+      </ScrollContent>
     </Screen>
   )
 }

@@ -5,7 +5,6 @@ import { BusinessContext, createStaffQuery, type BusinessAccess } from '@/store/
 import { useSession } from '@/store/hooks/useSession'
 import { AppStack } from './AppStack'
 import { AREAS } from './areas'
-import { createSectionParams, RECORD_KINDS } from './links'
 import { useBannerFilter } from './notificationRouting'
 import type { Routes } from './routes'
 import { TabNavigator } from './TabNavigator'
@@ -27,8 +26,8 @@ export function BusinessNavigator({ access }: BusinessNavigatorProps): ReactElem
   const businessId = access.business.id
   const navigationRef = useNavigationContainerRef<Routes>()
   const [isReady, setIsReady] = useState(false)
-  const requestedLink = useStore(session.state, (state) =>
-    state.selectedBusinessId === businessId ? state.requestedLink : null,
+  const requestedRoutes = useStore(session.state, (state) =>
+    state.selectedBusinessId === businessId ? state.requestedRoutes : null,
   )
 
   usePrefetch(access)
@@ -37,18 +36,10 @@ export function BusinessNavigator({ access }: BusinessNavigatorProps): ReactElem
   useEffect(() => session.watchList(createStaffQuery(businessId)), [session, businessId])
 
   useEffect(() => {
-    if (!isReady || !requestedLink) return
-    session.state.setState({ requestedLink: null })
-    const { routeName, sectionId } = RECORD_KINDS[requestedLink.kind]
-    // Back leads from the record to its list.
-    navigationRef.resetRoot({
-      index: 1,
-      routes: [
-        { name: 'Tabs', params: createSectionParams(sectionId) },
-        { name: routeName, params: { id: requestedLink.id } },
-      ],
-    })
-  }, [session, navigationRef, isReady, requestedLink])
+    if (!isReady || !requestedRoutes) return
+    session.state.setState({ requestedRoutes: null })
+    navigationRef.resetRoot({ index: requestedRoutes.length - 1, routes: requestedRoutes })
+  }, [session, navigationRef, isReady, requestedRoutes])
 
   return (
     <BusinessContext value={access}>

@@ -21,8 +21,11 @@ export function SignedInNavigator(): ReactElement {
   useNotificationTaps()
 
   useEffect(() => {
-    // The system may end a backgrounded app before the next scheduled save.
-    const subscription = AppState.addEventListener('change', () => session.cache.save())
+    // The system may end a backgrounded app before the next scheduled save or send.
+    const subscription = AppState.addEventListener('change', () => {
+      session.cache.save()
+      session.outbox.releaseHolds()
+    })
     return () => subscription.remove()
   }, [session])
 

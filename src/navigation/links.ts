@@ -1,7 +1,8 @@
 import { StackActions } from '@react-navigation/native'
-import type { RecordKind, RecordLink } from '@domain/core/records/recordLink'
+import type { ItemLink, RecordKind, RecordLink } from '@domain/core/records/recordLink'
 import type { IconName } from '@/components/Icon'
 import { createId } from '@/services/createId'
+import type { ScreenRoute } from '@/store/outbox/outboxEntry'
 import type { Tone } from '@/theme'
 import type { Routes } from './routes'
 import { getSectionTab, type SectionId } from './tabs'
@@ -109,4 +110,18 @@ export function openSection(
   filter?: string,
 ): void {
   navigation.dispatch(StackActions.popTo('Tabs', createSectionParams(sectionId, filter)))
+}
+
+export function getItemRoute({ kind, id }: ItemLink): ScreenRoute {
+  if (kind === 'invite') return { name: 'Staff' }
+  if (kind === 'connection') return { name: 'ConnectionDetail', params: { kind: id } }
+  return { name: RECORD_KINDS[kind].routeName, params: { id } }
+}
+
+/** The stack for `session.selectBusiness` that shows an item. Back leads from it to its list. */
+export function listItemRoutes(link: ItemLink): ScreenRoute[] {
+  const { kind } = link
+  const sectionId =
+    kind === 'invite' || kind === 'connection' ? 'needsMe' : RECORD_KINDS[kind].sectionId
+  return [{ name: 'Tabs', params: createSectionParams(sectionId) }, getItemRoute(link)]
 }

@@ -9,6 +9,7 @@ import { ACCOUNT_SCOPE } from '@/store/records/cachedCollection'
 import { selectPage } from '@/store/records/selectRecords'
 import type { Session } from '@/store/session/Session'
 import { createMembershipsQuery } from '@/store/session/watchMemberships'
+import { listItemRoutes } from './links'
 import type { Routes } from './routes'
 
 async function openNotification(session: Session, payload: PushPayload): Promise<void> {
@@ -18,7 +19,7 @@ async function openNotification(session: Session, payload: PushPayload): Promise
       (membership) => membership.businessId === payload.businessId,
     )
   if (!hasAccess()) await session.refreshList(query)
-  if (hasAccess()) session.selectBusiness(payload.businessId, getPushLink(payload))
+  if (hasAccess()) session.selectBusiness(payload.businessId, listItemRoutes(getPushLink(payload)))
   else showWarning('You no longer have access to that business.')
 }
 

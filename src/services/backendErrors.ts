@@ -1,10 +1,10 @@
 import { FirebaseError } from 'firebase/app'
 import { z } from 'zod'
-import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
+import { Refusal, refusalSchema } from '@domain/core/refusal'
 import { UnreachableError } from '@/store/Backend'
 
 const refusalDetailsSchema = z.object({
-  details: z.object({ code: refusalCodeSchema, message: z.string() }),
+  details: refusalSchema,
 })
 
 /** These failures are transient, so the request is retried. */
@@ -23,7 +23,10 @@ const UNREACHABLE_CODES = [
 export function translateBackendError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error
   const refusal = refusalDetailsSchema.safeParse(error).data?.details
-  if (refusal) return new Refusal(refusal.code, refusal.message)
+  if (refusal) {
+    const { code, message, ...repair } = refusal
+    return new Refusal(code, message, repair)
+  }
   if (error.code === 'permission-denied') {
     return new Refusal('permission-denied', 'You do not have access to this.')
   }

@@ -5,7 +5,8 @@ import { UnreachableError } from '@/store/Backend'
 import { StorageFullError } from '@/store/UserStorage'
 
 const SHORT_NOTICE_MS = 3000
-const LONG_NOTICE_MS = 6000
+const ERROR_NOTICE_MS = 6000
+export const ACTION_NOTICE_MS = 5000
 
 export interface NoticeAction {
   label: string
@@ -23,7 +24,8 @@ export function getErrorMessage(error: unknown): string {
 }
 
 function showToast(type: 'success' | 'error', message: string, action?: NoticeAction): void {
-  const visibilityTime = type === 'error' || action ? LONG_NOTICE_MS : SHORT_NOTICE_MS
+  const visibilityTime =
+    type === 'error' ? ERROR_NOTICE_MS : action ? ACTION_NOTICE_MS : SHORT_NOTICE_MS
   Toast.show({ type, text1: message, visibilityTime, props: { action } })
   AccessibilityInfo.announceForAccessibility(message)
 }

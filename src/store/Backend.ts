@@ -56,7 +56,7 @@ export interface Backend {
   setNetworkEnabled(isEnabled: boolean): Promise<void>
 }
 
-/** The request got no answer, so it may or may not have taken effect. */
+/** The request got no response, so it may or may not have taken effect. */
 export class UnreachableError extends Error {
   constructor() {
     super('The backend is unreachable')

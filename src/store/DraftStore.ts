@@ -3,19 +3,27 @@ import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { parseStoredJson, type UserStorage } from './UserStorage'
 
-export const DRAFT_FORMAT_VERSION = 1
+export const DRAFT_FORMAT_VERSION = 2
 
-/** The form fields that the user has changed, as typed. They need not be valid. */
-export const draftValuesSchema = z.record(z.string(), z.unknown())
+/** A form's fields as typed. They need not be valid. */
+const draftValuesSchema = z.record(z.string(), z.unknown())
 export type DraftValues = z.infer<typeof draftValuesSchema>
 
-const storedDraftSchema = z.object({
-  formatVersion: z.literal(DRAFT_FORMAT_VERSION),
+export const draftSchema = z.object({
+  /** The whole form. Without `initialValues`, as in version 1, only the changed fields. */
   values: draftValuesSchema,
+  /** The form as its author first saw it. */
+  initialValues: draftValuesSchema.optional(),
+  /** The outbox entry that the draft came back from, and that it replaces when it is submitted. */
+  entryId: z.string().optional(),
   /** For a reply, the time of the thread's latest message that its author has seen. */
   seenAt: z.number().optional(),
 })
-type Draft = z.infer<typeof storedDraftSchema>
+export type Draft = z.infer<typeof draftSchema>
+
+const storedDraftSchema = draftSchema.extend({
+  formatVersion: z.literal([1, DRAFT_FORMAT_VERSION]),
+})
 
 /** Unfinished forms, by business and draft key. */
 export class DraftStore {
@@ -37,35 +45,25 @@ export class DraftStore {
     this.state.setState({ drafts })
   }
 
-  find(scope: string, key: string): DraftValues | undefined {
-    return this.state.getState().drafts.get(`${scope}/${key}`)?.values
+  find(scope: string, key: string): Draft | undefined {
+    return this.state.getState().drafts.get(`${scope}/${key}`)
   }
 
-  findSeenAt(scope: string, key: string): number | undefined {
-    return this.state.getState().drafts.get(`${scope}/${key}`)?.seenAt
+  /** A draft stays in memory even if storage rejects it. */
+  async save(scope: string, key: string, draft: Draft): Promise<void> {
+    const text = JSON.stringify({ ...draft, formatVersion: DRAFT_FORMAT_VERSION })
+    // A copy, because forms mutate nested values in place.
+    const copy = storedDraftSchema.parse(JSON.parse(text))
+    if (isEqual(copy, this.find(scope, key))) return
+    const write = this.storage.write('drafts', `${scope}/${key}`, text)
+    this.state.setState(({ drafts }) => ({ drafts: new Map(drafts).set(`${scope}/${key}`, copy) }))
+    await write
   }
 
-  /** Empty `values` remove the draft. A draft stays in memory even if storage rejects it. */
-  async save(
-    scope: string,
-    key: string,
-    values: DraftValues,
-    seenAt = this.findSeenAt(scope, key),
-  ): Promise<void> {
-    const hasSameValues = isEqual(values, this.find(scope, key) ?? {})
-    if (hasSameValues && seenAt === this.findSeenAt(scope, key)) return
-    const storageKey = `${scope}/${key}`
+  async remove(scope: string, key: string): Promise<void> {
     const drafts = new Map(this.state.getState().drafts)
-    let write: Promise<void>
-    if (Object.keys(values).length === 0) {
-      drafts.delete(storageKey)
-      write = this.storage.remove('drafts', storageKey)
-    } else {
-      const text = JSON.stringify({ formatVersion: DRAFT_FORMAT_VERSION, values, seenAt })
-      // A copy, because forms mutate nested values in place.
-      drafts.set(storageKey, storedDraftSchema.parse(JSON.parse(text)))
-      write = this.storage.write('drafts', storageKey, text)
-    }
+    if (!drafts.delete(`${scope}/${key}`)) return
+    const write = this.storage.remove('drafts', `${scope}/${key}`)
     this.state.setState({ drafts })
     await write
   }

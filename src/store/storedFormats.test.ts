@@ -24,13 +24,15 @@ it('sends an outbox entry of format version 1', async () => {
 it('opens a draft of format version 1', async () => {
   const { session } = await openWithEntries({ 'user/drafts/shop/savedReply/new': DRAFT_VERSION_1 })
 
-  expect(session.drafts.find(BUSINESS_ID, 'savedReply/new')).toEqual({ body: 'Half a sentence' })
+  expect(session.drafts.find(BUSINESS_ID, 'savedReply/new').values).toEqual({
+    body: 'Half a sentence',
+  })
 })
 
 it('opens a reply draft of format version 1 with the time of its last seen message', async () => {
   const { session } = await openWithEntries({ 'user/drafts/shop/chat/c1': REPLY_DRAFT_VERSION_1 })
 
-  expect(session.drafts.findSeenAt(BUSINESS_ID, 'chat/c1')).toBe(1799000000000)
+  expect(session.drafts.find(BUSINESS_ID, 'chat/c1').seenAt).toBe(1799000000000)
 })
 
 it('shows the text of a corrupt outbox entry, and sends the others', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createTestBusiness, createTestEmail } from '../support/builders'
 import { createTestCart } from '../support/carts'
-import { waitForValue } from '../support/dashboard'
+import { expectAccessibilityValue } from '../support/dashboard'
 import { fillField, openSection, pressControl } from '../support/interactions'
 import { waitForMail } from '../support/mailCatcher'
 import { createTestOrder } from '../support/orders'
@@ -30,5 +30,5 @@ it('marks a cart contacted after a recovery email, and recovered after a later o
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen()
   await pressControl('Back')
-  await waitForValue('Value recovered', '$64.00, 1 cart')
+  await expectAccessibilityValue('Value recovered', '$64.00, 1 cart')
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { createTestUser } from '../support/builders'
-import { waitForValue } from '../support/dashboard'
+import { expectAccessibilityValue } from '../support/dashboard'
 import { fillField, openSection, pressControl } from '../support/interactions'
 import { openSavedReplies } from '../support/savedReplies'
 import { launchApp } from '../support/TestPhone'
@@ -39,13 +39,13 @@ beforeEach(async () => {
 })
 
 it('shows every dashboard figure at zero', async () => {
-  await waitForValue('Today', '$0.00, 0 orders')
-  await waitForValue('This month', '$0.00, 0 orders')
-  await waitForValue('Unpaid invoices', '$0.00, 0 invoices')
-  await waitForValue('Active carts', '$0.00, 0 carts')
-  await waitForValue('Open tickets', '0, Nobody is waiting')
-  await waitForValue('Overdue tasks', '0, Nothing is late')
-  await waitForValue('Daily revenue', 'Last 30 days, $0.00, 0 orders', 'slider')
+  await expectAccessibilityValue('Today', '$0.00, 0 orders')
+  await expectAccessibilityValue('This month', '$0.00, 0 orders')
+  await expectAccessibilityValue('Unpaid invoices', '$0.00, 0 invoices')
+  await expectAccessibilityValue('Active carts', '$0.00, 0 carts')
+  await expectAccessibilityValue('Open tickets', '0, Nobody is waiting')
+  await expectAccessibilityValue('Overdue tasks', '0, Nothing is late')
+  await expectAccessibilityValue('Daily revenue', 'Last 30 days, $0.00, 0 orders', 'slider')
 })
 
 it.each(TABS)('shows the empty state of every list in the %s tab', async (tab) => {

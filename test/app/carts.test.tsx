@@ -6,7 +6,7 @@ import { cartCollection } from '@domain/carts/records'
 import { DAY_MS } from '@domain/core/values/time'
 import { createTestBusiness } from '../support/builders'
 import { createTestCart, getPastTime, readCart, sendTestRecovery } from '../support/carts'
-import { listRowLabels, waitForValue } from '../support/dashboard'
+import { listRowLabels, expectAccessibilityValue } from '../support/dashboard'
 import { openSection, pressControl } from '../support/interactions'
 import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -36,10 +36,10 @@ it('lists and counts only the carts that were left for an hour', async () => {
   await createTestOrder(business, { customer: buyer, createdAt: getPastTime(2.5) })
   await launchIntoBusiness(business.owner)
 
-  await waitForValue('Active carts', '$64.00, 1 cart')
+  await expectAccessibilityValue('Active carts', '$64.00, 1 cart')
   await openSection('Sales', 'Carts')
 
-  await waitForValue('Cart of Gone', '$64.00, Left 2h ago, Active')
+  await expectAccessibilityValue('Cart of Gone', '$64.00, Left 2h ago, Active')
   expect(listRowLabels(/^Cart of/)).toEqual(['Cart of Gone'])
 })
 
@@ -48,12 +48,12 @@ it('shows an old cart as expired before the schedule has run', async () => {
   await updateStoredRecord(cartCollection, cartId, { abandonedAt: Date.now() - 31 * DAY_MS })
   await launchIntoBusiness(business.owner)
 
-  await waitForValue('Active carts', '$0.00, 0 carts')
+  await expectAccessibilityValue('Active carts', '$0.00, 0 carts')
   await pressControl('Active carts')
   await screen.findByText('No active carts')
   await pressControl('Expired', 'radio')
 
-  await waitForValue('Cart of Casey Customer', '$64.00, Left 31d ago, Expired')
+  await expectAccessibilityValue('Cart of Casey Customer', '$64.00, Left 31d ago, Expired')
 })
 
 it('marks a cart as recovered', async () => {

@@ -3,7 +3,7 @@ import { runCommand } from '@dev/client/callables'
 import { deliverWebhook } from '@dev/client/webhooks'
 import { createTestBusiness } from '../support/builders'
 import { getPastTime } from '../support/carts'
-import { listRowLabels, waitForValue } from '../support/dashboard'
+import { listRowLabels, expectAccessibilityValue } from '../support/dashboard'
 import { pressControl } from '../support/interactions'
 import { createTestInvoice } from '../support/invoices'
 import { getMiddayTimeZone } from '../support/middayTimeZone'
@@ -30,7 +30,7 @@ it('adds up sent and overdue invoices, as their list does', async () => {
   await createTestInvoice(business, { status: 'draft' })
   await launchIntoBusiness(business.owner)
 
-  await waitForValue('Unpaid invoices', '$60.00, 2 invoices')
+  await expectAccessibilityValue('Unpaid invoices', '$60.00, 2 invoices')
   await pressControl('Unpaid invoices')
 
   expect(await screen.findByLabelText('2 invoices: $60.00')).toBeOnTheScreen()
@@ -41,11 +41,11 @@ it('counts a ticket that is created while it is open, as the list does', async (
   const changes = { status: 'pending' }
   await runCommand(business.owner, business.id, 'updateTicket', { ticketId, changes })
   await launchIntoBusiness(business.owner)
-  await waitForValue('Open tickets', '0, Nobody is waiting')
+  await expectAccessibilityValue('Open tickets', '0, Nobody is waiting')
 
   await submitContactForm('Unanswered')
 
-  await waitForValue('Open tickets', '1, Awaiting a reply')
+  await expectAccessibilityValue('Open tickets', '1, Awaiting a reply')
   await pressControl('Open tickets')
   await screen.findByRole('button', { name: 'Ticket #2: Unanswered' })
   expect(listRowLabels(/^Ticket #\d:/)).toEqual(['Ticket #2: Unanswered'])
@@ -58,7 +58,7 @@ it('counts everyone’s overdue tasks, as their list does', async () => {
   await createTestTask(business, { title: 'Task due', dueDate: getRelativeDay(business, 0) })
   await launchIntoBusiness(business.owner)
 
-  await waitForValue('Overdue tasks', '1, Across the team')
+  await expectAccessibilityValue('Overdue tasks', '1, Across the team')
   await pressControl('Overdue tasks')
 
   await screen.findByRole('button', { name: 'Task late' })
@@ -75,7 +75,7 @@ it('keeps an order on its day after a change of time zone, as the list does', as
   await createTestOrder(business, { number: 2, total: 2500 })
   await launchIntoBusiness(business.owner)
 
-  await waitForValue('Today', '$25.00, 1 order')
+  await expectAccessibilityValue('Today', '$25.00, 1 order')
   await pressControl('Today')
 
   await screen.findByRole('button', { name: 'Order #2' })
@@ -87,7 +87,7 @@ it('shows the figures of the touched day', async () => {
   await createTestOrder(business, { total: 1000, createdAt: getPastTime(24) })
   await createTestOrder(business, { total: 2500 })
   await launchIntoBusiness(business.owner)
-  await waitForValue('Daily revenue', 'Last 30 days, $35.00, 2 orders', 'slider')
+  await expectAccessibilityValue('Daily revenue', 'Last 30 days, $35.00, 2 orders', 'slider')
   const plot = screen.getByRole('slider')
 
   await act(async () => {
@@ -95,7 +95,7 @@ it('shows the figures of the touched day', async () => {
     fireEvent(plot, 'responderGrant', { nativeEvent: { locationX: 285 } })
   })
 
-  await waitForValue('Daily revenue', /, \$10\.00, 1 order$/, 'slider')
+  await expectAccessibilityValue('Daily revenue', /, \$10\.00, 1 order$/, 'slider')
 })
 
 it('opens Needs me from the attention count', async () => {
@@ -111,12 +111,12 @@ it('keeps its figures after a restart offline', async () => {
   await createTestOrder(business)
   await submitContactForm('Unanswered')
   const phone = await launchIntoBusiness(business.owner)
-  await waitForValue('Today', '$25.00, 1 order')
-  await waitForValue('Open tickets', '1, Awaiting a reply')
+  await expectAccessibilityValue('Today', '$25.00, 1 order')
+  await expectAccessibilityValue('Open tickets', '1, Awaiting a reply')
 
   await phone.goOffline()
   await phone.restart()
 
-  await waitForValue('Today', '$25.00, 1 order')
-  await waitForValue('Open tickets', '1, Awaiting a reply')
+  await expectAccessibilityValue('Today', '$25.00, 1 order')
+  await expectAccessibilityValue('Open tickets', '1, Awaiting a reply')
 })

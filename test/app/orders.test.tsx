@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { waitUntil } from '@dev/waitUntil'
 import { createTestBusiness } from '../support/builders'
-import { listRowLabels, waitForValue } from '../support/dashboard'
+import { listRowLabels, expectAccessibilityValue } from '../support/dashboard'
 import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { createTestOrder, readOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
@@ -72,7 +72,7 @@ it('ships an order with a tracking number offline, and sends it on reconnect', a
   await pressControl('Mark shipped')
   await fillField('Tracking number', ' 1Z999 ')
   await pressControl('Save')
-  await waitForValue('Edit tracking number', '1Z999')
+  await expectAccessibilityValue('Edit tracking number', '1Z999')
   await phone.goOnline()
 
   await waitUntil(async () => (await readOrder(orderId)).fulfilment === 'shipped')
@@ -86,7 +86,7 @@ it('cancels an order after a confirmation', async () => {
   await pressControl('Cancel order')
   await pressAlertButton('Mark cancelled')
 
-  await waitForValue('Fulfilment status', 'Cancelled')
+  await expectAccessibilityValue('Fulfilment status', 'Cancelled')
   await waitFor(async () => expect((await readOrder(orderId)).fulfilment).toBe('cancelled'))
 })
 

@@ -11,7 +11,12 @@ import { AREAS } from '@functions/areas'
 import { readStoredMembership } from '../support/accounts'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { CLIENT_COLLECTION_NAMES } from '../support/collectionNames'
-import { createIdField, createValidPayload, RECORD_ID_FIELDS } from '../support/commandPayloads'
+import {
+  createIdField,
+  createValidPayload,
+  OWNER_TYPES,
+  RECORD_ID_FIELDS,
+} from '../support/commandPayloads'
 
 const ACTIONS = [
   testConnection,
@@ -54,24 +59,7 @@ it('requires a membership for all but four requests', () => {
 })
 
 it('reserves settings, staff, deletions and data transfer for the owner', () => {
-  expect(OWNER_REQUESTS.map(({ type }) => type).sort()).toEqual([
-    'deleteBusiness',
-    'deleteInvoice',
-    'deleteMember',
-    'exportRecords',
-    'importMembers',
-    'inviteStaff',
-    'removeConnection',
-    'removeStaff',
-    'renewInvite',
-    'revokeInvite',
-    'saveConnection',
-    'setSenderAddresses',
-    'testConnection',
-    'transferOwnership',
-    'updateBusiness',
-    'updateSellerDetails',
-  ])
+  expect(OWNER_REQUESTS.map(({ type }) => type).sort()).toEqual(OWNER_TYPES)
 })
 
 it.each(STAFF_REQUESTS)('refuses $type from the owner of another business', async (request) => {

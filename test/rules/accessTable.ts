@@ -65,10 +65,12 @@ export const ACCESS_TABLE = [
   createRow('attachments', { data: { readerIds: null }, get: STAFF }),
   createReadOnlyRow('connections', ['owner'], { id: 'shop_smtp' }),
   createReadOnlyRow('invites', ['owner'], { data: { email: 'invitee@example.com' } }),
-  createReadOnlyRow('aiRuns', ['agent'], {
-    data: { userId: 'agent' },
-    filters: [BUSINESS_FILTER, AGENT_FILTER],
-  }),
+  ...['aiRuns', 'failures'].map((name) =>
+    createReadOnlyRow(name, ['agent'], {
+      data: { userId: 'agent' },
+      filters: [BUSINESS_FILTER, AGENT_FILTER],
+    }),
+  ),
   {
     name: 'users',
     id: 'agent',

@@ -1,4 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import { loadModules } from '@dev/loadModules'
+
+/** An area's file may export `RECORD_ID_FIELDS`, `FIELDS_BY_TYPE` and `OWNER_TYPES`. */
+const AREA_PAYLOADS = loadModules(['test/support/payloads/*.ts'])
+
+/** The commands and actions that only the owner may use. */
+export const OWNER_TYPES = AREA_PAYLOADS.flatMap((area) => area.OWNER_TYPES ?? []).sort()
 
 /** The payload fields that name records of a business, as opposed to users. */
 export const RECORD_ID_FIELDS = [
@@ -8,6 +15,7 @@ export const RECORD_ID_FIELDS = [
   'conversationId',
   'dealId',
   'eventId',
+  'failureId',
   'inviteId',
   'invoiceId',
   'memberId',
@@ -18,6 +26,7 @@ export const RECORD_ID_FIELDS = [
   'threadId',
   'threadIds',
   'ticketId',
+  ...AREA_PAYLOADS.flatMap((area) => area.RECORD_ID_FIELDS ?? []),
 ]
 
 /** A valid value for each other required field of any command or action. */
@@ -64,10 +73,7 @@ const COMMON_FIELDS = {
   value: 100,
 }
 
-const OVERRIDES_BY_TYPE = {
-  createTask: { status: 'todo' },
-  exportRecords: { kind: 'members' },
-}
+const FIELDS_BY_TYPE = Object.assign({}, ...AREA_PAYLOADS.map((area) => area.FIELDS_BY_TYPE))
 
 export function createIdField(field, id) {
   return { [field]: field.endsWith('Ids') ? [id] : id }
@@ -76,5 +82,5 @@ export function createIdField(field, id) {
 /** A payload that passes the schema of the command or action, and names no existing record. */
 export function createValidPayload({ type, payloadSchema }) {
   const idFields = RECORD_ID_FIELDS.map((field) => createIdField(field, randomUUID()))
-  return payloadSchema.parse(Object.assign({}, COMMON_FIELDS, ...idFields, OVERRIDES_BY_TYPE[type]))
+  return payloadSchema.parse(Object.assign({}, COMMON_FIELDS, ...idFields, FIELDS_BY_TYPE[type]))
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 /** Waits until the card or row `label` announces `expectedText` as its value. */
-export function waitForValue(label, expectedText, role = 'button') {
+export function expectAccessibilityValue(label, expectedText, role = 'button') {
   return waitFor(() =>
     expect(screen.getByRole(role, { name: label })).toHaveAccessibilityValue({
       text: expectedText,

@@ -85,6 +85,19 @@ export class ChangeSet {
     return current ? this.merge(collection, current, fields) : this.create(collection, id, fields)
   }
 
+  /** Like `update`, but the record does not count as recently changed. */
+  migrate<R extends StoredRecord>(
+    collection: Collection<R>,
+    id: string,
+    fields: NoInfer<Partial<RecordFields<R>>>,
+  ): R {
+    const { updatedAt } = this.get(collection, id)
+    return this.put(collection, {
+      ...this.update(collection, id, fields),
+      updatedAt: updatedAt + 1,
+    })
+  }
+
   /** Does nothing if the record does not exist. */
   delete(collection: Collection, id: string): void {
     const path = this.getWritablePath(collection, id)

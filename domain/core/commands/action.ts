@@ -3,7 +3,7 @@ import type { Permission } from '../tenancy/permissions'
 import { newIdSchema } from '../values/ids'
 
 /**
- * A request for an answer from the server, such as a connection test or an AI draft. Unlike a
+ * A request for a result from the server, such as a connection test or an AI draft. Unlike a
  * command, it is never queued or repeated, and its handler may call outside services.
  */
 export interface Action<Payload = unknown, Input = unknown, Result = unknown> {

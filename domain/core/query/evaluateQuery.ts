@@ -4,14 +4,18 @@ import { getCursor, type Cursor, type Filter, type Query } from './query'
 
 /** The records that match `query`, in Firestore's order. `query.limit` is not applied. */
 export function evaluateQuery<R extends StoredRecord>(query: Query<R>, records: R[]): R[] {
-  const { startAfter, endAt } = query
   return records
     .filter((record) => matchesFilters(query, record))
     .map((record) => ({ record, cursor: getCursor(query, record) }))
-    .filter(({ cursor }) => !startAfter || compareCursors(query, cursor, startAfter) > 0)
-    .filter(({ cursor }) => !endAt || compareCursors(query, cursor, endAt) <= 0)
+    .filter(({ cursor }) => isWithinCursors(query, cursor))
     .sort((first, second) => compareCursors(query, first.cursor, second.cursor))
     .map(({ record }) => record)
+}
+
+export function isWithinCursors(query: Query, cursor: Cursor): boolean {
+  const { startAfter, endAt } = query
+  if (startAfter && compareCursors(query, cursor, startAfter) <= 0) return false
+  return !endAt || compareCursors(query, cursor, endAt) <= 0
 }
 
 export function matchesFilters(

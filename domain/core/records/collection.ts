@@ -21,6 +21,8 @@ interface CollectionDefinition<R extends StoredRecord, Input> {
   schema: z.ZodType<R, Input>
   /** A server-only collection. Its records are never returned to a client. */
   isPrivate?: boolean
+  /** Mirrors `firestore.rules` for a record that only some of the business's staff may read. */
+  isReadableBy?(record: R, reader: { userId: string; role: string }): boolean
   /** Makes the collection searchable by these values. */
   getSearchFields?(record: R): (string | null)[]
 }

@@ -19,3 +19,9 @@ export const recordLinkSchema = z.object({
 })
 export type RecordLink = z.infer<typeof recordLinkSchema>
 export type RecordKind = RecordLink['kind']
+
+/** Points to a record, or to a setting: an invite by its id, or a connection by its kind. */
+export const itemLinkSchema = recordLinkSchema.extend({
+  kind: z.enum([...recordLinkSchema.shape.kind.options, 'invite', 'connection']),
+})
+export type ItemLink = z.infer<typeof itemLinkSchema>

@@ -3,8 +3,8 @@ import { recoveryMailFieldsSchema } from '@domain/carts/commands'
 import { cartCollection } from '@domain/carts/records'
 import { findRecoveryRefusal } from '@domain/carts/recoveryMail'
 import { readRecord } from '@functions/core/database/readRecords'
-import { defineJob, JobFailure, type JobContext } from '@functions/core/jobs/job'
-import { sendMail } from '@functions/mail/sendMail'
+import { JobFailure, type JobContext } from '@functions/core/jobs/job'
+import { defineMailDelivery } from '@functions/mail/mailDelivery'
 import { getShopperId, shopperCollection } from './shoppers'
 import { createUnsubscribeUrl } from './unsubscribeLinks'
 
@@ -23,12 +23,11 @@ async function readRecipient(
   return { email: cart.email, recoveryUrl: cart.recoveryUrl }
 }
 
-export const recoveryMailJob = defineJob({
+export const recoveryMailJob = defineMailDelivery({
   kind: 'cartRecoveryMail',
   payloadSchema: recoveryMailFieldsSchema.extend({ cartId: z.string(), queuedAt: z.int() }),
-  isIdempotent: false,
 
-  async run({ cartId, from, subject, body }, context) {
+  async buildMail({ cartId, from, subject, body }, context) {
     const { server, businessId } = context
     const { email, recoveryUrl } = await readRecipient(context, cartId)
     const unsubscribeUrl = createUnsubscribeUrl(server, { businessId, email })
@@ -37,7 +36,7 @@ export const recoveryMailJob = defineJob({
       recoveryUrl && !body.includes(recoveryUrl) && `Your cart:\n${recoveryUrl}`,
       `Unsubscribe from cart reminders:\n${unsubscribeUrl}`,
     ]
-    await sendMail(context, {
+    return {
       from,
       to: [email],
       subject,
@@ -46,15 +45,15 @@ export const recoveryMailJob = defineJob({
         'List-Unsubscribe': `<${unsubscribeUrl}>`,
         'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
       },
-    })
+    }
   },
 
-  async recordOutcome({ cartId, queuedAt }, transaction, deliveryError) {
+  async markRecord({ cartId, queuedAt }, transaction, { status, reason: deliveryError }) {
     const cart = await transaction.load(cartCollection, cartId)
-    if (!cart) return
+    if (!cart || status === 'delayed') return undefined
     const isSent = deliveryError === null
     if (isSent) transaction.update(cartCollection, cartId, { contactedAt: transaction.now })
-    if (cart.recoveryMail?.queuedAt !== queuedAt) return
+    if (cart.recoveryMail?.queuedAt !== queuedAt) return undefined
     const isUncontacted = !isSent && cart.status === 'contacted' && cart.contactedAt === null
     transaction.update(cartCollection, cartId, {
       status: isUncontacted ? 'active' : cart.status,
@@ -64,5 +63,10 @@ export const recoveryMailJob = defineJob({
         deliveryError,
       },
     })
+    return {
+      link: { kind: 'cart', id: cartId },
+      title: 'A recovery email was not delivered',
+      authorId: null,
+    }
   },
 })

@@ -7,8 +7,8 @@ import { HOUR_MS } from '@domain/core/values/time'
 import { getCustomerFields } from '@domain/members/customer'
 import { memberCollection } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { defineJob, queueJob } from '@functions/core/jobs/job'
-import { sendMail } from '@functions/mail/sendMail'
+import { queueJob } from '@functions/core/jobs/job'
+import { defineMailDelivery } from '@functions/mail/mailDelivery'
 import { getPublicName } from './visitorMessage'
 import { createVisitorToken } from './visitorToken'
 
@@ -16,7 +16,7 @@ import { createVisitorToken } from './visitorToken'
 const LINK_MAIL_INTERVAL_MS = HOUR_MS
 
 /** Mails a member a reply from staff, with a link that opens their chat on the chat page. */
-export const mailChatLinkJob = defineJob({
+export const mailChatLinkJob = defineMailDelivery({
   kind: 'mailChatLink',
   payloadSchema: z.object({
     conversationId: z.string(),
@@ -25,8 +25,7 @@ export const mailChatLinkJob = defineJob({
     subject: z.string(),
     introduction: z.string(),
   }),
-  isIdempotent: false,
-  async run({ conversationId, from, to, subject, introduction }, context) {
+  async buildMail({ conversationId, from, to, subject, introduction }, context) {
     const { server, businessId } = context
     const token = createVisitorToken(server, businessId, {
       kind: 'member',
@@ -35,21 +34,27 @@ export const mailChatLinkJob = defineJob({
     })
     // A fragment never reaches a server's log.
     const link = `${getChatPageUrl(server.getFunctionsOrigin(), businessId)}#${token}`
-    await sendMail(context, {
+    return {
       from,
       to: [to],
       subject,
       text: `${introduction}\n\nRead the whole conversation and reply:\n${link}\n\nAnyone with this link can read the conversation, so please keep it to yourself.`,
       headers: { 'Auto-Submitted': 'auto-generated' },
-    })
+    }
   },
-  async recordOutcome({ conversationId }, transaction, linkFailureReason) {
-    if (linkFailureReason === null) return
-    if (!(await transaction.load(conversationCollection, conversationId))) return
-    transaction.update(conversationCollection, conversationId, {
-      linkFailureReason,
-      linkMailedAt: null,
-    })
+  async markRecord({ conversationId }, transaction, { status, reason: linkFailureReason }) {
+    const conversation = await transaction.load(conversationCollection, conversationId)
+    if (!conversation || status === 'delayed') return undefined
+    if (status !== 'sent')
+      transaction.update(conversationCollection, conversationId, {
+        linkFailureReason,
+        linkMailedAt: null,
+      })
+    return {
+      link: { kind: 'chat', id: conversationId },
+      title: 'A chat reply was not emailed',
+      authorId: conversation.lastSenderId,
+    }
   },
 })
 

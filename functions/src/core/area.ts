@@ -1,5 +1,6 @@
 import type { Collection } from '@domain/core/records/collection'
 import type { ActionHandler, CommandHandler } from './commands/handlers'
+import type { Backfill } from './jobs/backfill'
 import type { Job } from './jobs/job'
 import type { Schedule } from './jobs/schedule'
 import type { ServerAdapters } from './server'
@@ -15,6 +16,7 @@ export interface ServerArea {
   actionHandlers?: ActionHandler[]
   jobs?: Job[]
   schedules?: Schedule[]
+  backfills?: Backfill[]
   /** Further Cloud Functions, by deployed name. */
   createFunctions?(server: ServerAdapters): Record<string, unknown>
 }

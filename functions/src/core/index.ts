@@ -1,9 +1,17 @@
 import type { ServerArea } from './area'
-import { receiptCollection } from './commands/receipts'
+import { receiptBackfill, receiptCollection } from './commands/receipts'
 import { counterCollection } from './database/allocateNumber'
+import { backfillProgressCollection } from './jobs/backfill'
 import { jobCollection } from './jobs/job'
 import { quotaCollection } from './limits/quota'
 
 export const coreArea: ServerArea = {
-  collections: [counterCollection, jobCollection, quotaCollection, receiptCollection],
+  backfills: [receiptBackfill],
+  collections: [
+    backfillProgressCollection,
+    counterCollection,
+    jobCollection,
+    quotaCollection,
+    receiptCollection,
+  ],
 }

@@ -13,9 +13,9 @@ import type { ServerAdapters } from '@functions/core/server'
 import { loadMessage } from '@functions/mail/loadMessage'
 import { getOriginMarker } from '@functions/mail/ownHeaders'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
-import { markBouncedMessage } from './markBouncedMessage'
 import { parseMail } from './parsing/parseMail'
 import { prepareMessage } from './prepareMessage'
+import { recordBounce } from './recordBounce'
 import { claimThreadKeys } from './resolveThread'
 import { routeMessage } from './routeMessage'
 
@@ -60,7 +60,7 @@ export async function ingestMail(
 
     for (const file of storedFiles) createAttachment(transaction, file)
     const thread = await routeMessage(transaction, mail, id, fields)
-    if (mail.bounce?.isFailure) await markBouncedMessage(transaction, mail.bounce)
+    if (mail.bounce?.isFailure) await recordBounce(transaction, mail.bounce)
     await claimThreadKeys(transaction, mail, thread, id)
     transaction.create(mailReceiptCollection, id, { threadKind: thread.kind })
     return { collection: MESSAGE_COLLECTIONS[thread.kind].name, id }

@@ -4,7 +4,6 @@ import { formatDate } from '@domain/core/values/timeFormat'
 import type { MailMessage } from '@domain/mail/records'
 import { createDownloadLink } from '@functions/attachments/downloadLinks'
 import type { ServerAdapters } from '@functions/core/server'
-import { MESSAGE_ID_COPY_HEADER } from './ownHeaders'
 import { readAttachments } from './readAttachments'
 import type { Mail } from './sendMail'
 import { getBackupMessageId } from './threadKeys'
@@ -43,7 +42,6 @@ function createThreadingHeaders({ internetMessageId, references }: MailMessage):
   const parentId = references.at(-1)
   return {
     'Message-ID': internetMessageId,
-    [MESSAGE_ID_COPY_HEADER]: internetMessageId,
     // A client that shortens References keeps its first id.
     References: [getBackupMessageId(internetMessageId), ...references].join(' '),
     ...(parentId !== undefined && { 'In-Reply-To': parentId }),

@@ -1,79 +1,63 @@
 import {
   getMessageCollection,
+  getThreadLink,
   messageLinkSchema,
-  type MessageLink,
   type ThreadMessage,
 } from '@domain/mailThreads/threadMessage'
 import { runTransaction } from '@functions/core/database/runTransaction'
-import type { Transaction } from '@functions/core/database/Transaction'
-import { defineJob, JobFailure, type JobContext } from '@functions/core/jobs/job'
-import { logError } from '@functions/core/logError'
 import { buildMessageMail } from './buildMessageMail'
 import { loadMessage } from './loadMessage'
-import { sendMail } from './sendMail'
+import { defineMailDelivery, type DeliveryOutcome } from './mailDelivery'
 import { saveThreadKey } from './threadKeys'
 
-export const deliverMessageJob = defineJob({
+export const deliverMessageJob = defineMailDelivery({
   kind: 'deliverMailMessage',
   payloadSchema: messageLinkSchema,
-  isIdempotent: false,
 
-  async run(link, context) {
-    const message = await runTransaction(
-      context.server.firestore,
-      context.businessId,
-      (transaction) => loadMessage(transaction, link),
+  async buildMail(link, { server, businessId }) {
+    const message = await runTransaction(server.firestore, businessId, (transaction) =>
+      loadMessage(transaction, link),
     )
-    if (message?.deliveryStatus !== 'sending') return
-
-    const mail = await buildMessageMail(context.server, message)
-    const result = await sendMail(context, mail).catch(async (error: unknown) => {
-      if (error instanceof JobFailure && error.isTemporary) {
-        await recordAttempt(context, link, async (transaction, current) => {
-          const changes = { deliveryError: error.message }
-          transaction.update(getMessageCollection(current), current.id, changes)
-        })
-      }
-      throw error
-    })
-
-    const { rejectedRecipients, rejectionReply, providerMessageId } = result
-    if (providerMessageId) {
-      await recordAttempt(context, link, (transaction, current) =>
-        saveThreadKey(transaction, providerMessageId, current),
-      )
-    }
-    if (rejectedRecipients.length === 0) return
-    await recordAttempt(context, link, async (transaction, current) => {
-      const changes = { undeliveredRecipients: rejectedRecipients }
-      transaction.update(getMessageCollection(current), current.id, changes)
-    })
-    const reason = `Sent to everyone except ${rejectedRecipients.join(', ')}.${rejectionReply}`
-    throw new JobFailure(reason, { isTemporary: false })
+    return message?.deliveryStatus === 'sending' ? buildMessageMail(server, message) : undefined
   },
 
-  async recordOutcome(link, transaction, failureReason) {
+  async markRecord(link, transaction, outcome) {
     const message = await loadMessage(transaction, link)
-    // A bounce can be received before the job ends.
-    if (message?.deliveryStatus !== 'sending') return
+    if (!message) return undefined
+    if (outcome.providerMessageId)
+      await saveThreadKey(transaction, outcome.providerMessageId, message)
+    // A bounce can arrive before the job ends.
+    if (outcome.status !== 'bounced' && message.deliveryStatus !== 'sending') return undefined
     transaction.update(
       getMessageCollection(message),
       message.id,
-      failureReason === null
-        ? { deliveryStatus: 'sent', deliveryError: null, undeliveredRecipients: [] }
-        : { deliveryStatus: 'failed', deliveryError: failureReason },
+      getDeliveryFields(message, outcome),
     )
+    return {
+      link: getThreadLink(message),
+      partId: message.id,
+      title: `Email “${message.subject}” was not delivered`,
+      authorId: message.authorId,
+    }
   },
 })
 
-/** Never rejects: an unexpected error after a send would make the job send the mail again. */
-async function recordAttempt(
-  { server, businessId, jobId }: JobContext,
-  link: MessageLink,
-  update: (transaction: Transaction, message: ThreadMessage) => Promise<void>,
-): Promise<void> {
-  await runTransaction(server.firestore, businessId, async (transaction) => {
-    const message = await loadMessage(transaction, link)
-    if (message) await update(transaction, message)
-  }).catch((error: unknown) => logError(`The attempt of job ${jobId} was not recorded`, error))
+function getDeliveryFields(
+  message: ThreadMessage,
+  { status, reason, failedRecipients }: DeliveryOutcome,
+): Partial<ThreadMessage> {
+  if (status === 'sent')
+    return { deliveryStatus: 'sent', deliveryError: null, undeliveredRecipients: [] }
+  if (status === 'delayed') return { deliveryError: reason }
+  const isCumulative = message.deliveryStatus === 'failed' || failedRecipients.length === 0
+  const failedAddresses = [
+    ...(isCumulative ? message.undeliveredRecipients : []),
+    ...failedRecipients,
+  ]
+  const recipients = [...new Set([...message.to, ...message.cc, ...message.bcc])]
+  return {
+    deliveryStatus: 'failed',
+    deliveryError: reason,
+    undeliveredRecipients: recipients.filter((address) => failedAddresses.includes(address)),
+  }
 }

@@ -3,12 +3,13 @@ import type { ServerArea } from '@functions/core/area'
 import { handleCommand } from '@functions/core/commands/handlers'
 import { queueJob } from '@functions/core/jobs/job'
 import { deliverMessageJob } from './deliverMessageJob'
+import { sentMailCollection } from './mailDelivery'
 import { readMailBodyHandler } from './readMailBodyHandler'
 import { smtpConnectionTest } from './smtpConnection'
 import { threadKeyCollection } from './threadKeys'
 
 export const mailArea: ServerArea = {
-  collections: [threadKeyCollection],
+  collections: [sentMailCollection, threadKeyCollection],
   commandHandlers: [
     handleCommand(retryMailDelivery, (link, { transaction }) =>
       queueJob(transaction, deliverMessageJob, link),

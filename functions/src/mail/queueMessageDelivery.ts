@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { domainToASCII } from 'node:url'
 import type { Query } from '@domain/core/query/query'
 import { emailMessagesQuery } from '@domain/inbox/queries'
 import {
@@ -12,6 +11,7 @@ import { readPages } from '@functions/core/database/readRecords'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { queueJob } from '@functions/core/jobs/job'
 import { deliverMessageJob } from './deliverMessageJob'
+import { createMessageId } from './mailDelivery'
 import { getBackupMessageId, limitReferences, saveThreadKey } from './threadKeys'
 
 const PARENT_PAGE_SIZE = 5
@@ -21,8 +21,7 @@ export async function queueMessageDelivery(
   transaction: Transaction,
   message: ThreadMessage,
 ): Promise<void> {
-  const domain = domainToASCII(message.from.slice(message.from.lastIndexOf('@') + 1))
-  const internetMessageId = `<${randomUUID()}@${domain}>`
+  const internetMessageId = createMessageId(randomUUID(), message.from)
   const [references] = await Promise.all([
     readReferences(transaction, message),
     saveThreadKey(transaction, internetMessageId, message),

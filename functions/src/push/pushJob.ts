@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { businessCollection } from '@domain/core/tenancy/business'
-import type { PushMessage } from '@domain/push/payload'
+import { pushPayloadSchema, type PushMessage } from '@domain/push/payload'
 import { getNotificationPrefId, isPushAllowed } from '@domain/push/preferences'
 import {
   deviceTokenCollection,
@@ -18,6 +18,7 @@ import { userDeviceTokensQuery } from './queries'
 const pushEventSchema = z.object({
   type: pushTypeSchema,
   refId: z.string(),
+  refKind: pushPayloadSchema.shape.refKind,
   title: z.string(),
   body: z.string(),
   /** Null for all staff. */
@@ -39,7 +40,7 @@ export const pushJob = defineJob({
     const message = {
       title: `${event.title} · ${business.name}`,
       body: event.body,
-      payload: { type: event.type, businessId, refId: event.refId },
+      payload: { type: event.type, businessId, refId: event.refId, refKind: event.refKind },
     }
     const results = await Promise.all(devices.map((device) => sendPush(server, device, message)))
     // After a partial failure, a retry would notify the other devices twice.

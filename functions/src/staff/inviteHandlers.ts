@@ -1,6 +1,12 @@
 import { Refusal } from '@domain/core/refusal'
 import { DAY_MS } from '@domain/core/values/time'
-import { acceptInvite, declineInvite, inviteStaff, renewInvite } from '@domain/staff/inviteCommands'
+import {
+  acceptInvite,
+  declineInvite,
+  inviteStaff,
+  renewInvite,
+  revokeInvite,
+} from '@domain/staff/inviteCommands'
 import { findInviteRefusal, isInviteExpired } from '@domain/staff/invites'
 import { inviteCollection, type Invite } from '@domain/staff/records'
 import {
@@ -10,6 +16,7 @@ import {
 } from '@functions/core/commands/handlers'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { consumeQuota, type Quota } from '@functions/core/limits/quota'
+import { clearFailure } from '@functions/failures/failures'
 import { addMembership } from './addMembership'
 import { queueInviteMail } from './inviteMail'
 import { loadTeam } from './loadTeam'
@@ -62,4 +69,10 @@ export const inviteHandlers: CommandHandler[] = [
   handleCommand(declineInvite, ({ inviteId }, context) => {
     consumeInvite(inviteId, context)
   }),
+
+  ...[renewInvite, revokeInvite, acceptInvite, declineInvite].map((command) =>
+    handleCommand(command, ({ inviteId }, { transaction }) =>
+      clearFailure(transaction, { link: { kind: 'invite', id: inviteId } }),
+    ),
+  ),
 ]

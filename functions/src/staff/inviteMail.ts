@@ -3,24 +3,32 @@ import { findInviteSender, INVITE_LIFETIME_DAYS } from '@domain/staff/invites'
 import { inviteCollection, type Invite } from '@domain/staff/records'
 import { readRecord } from '@functions/core/database/readRecords'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { defineJob, queueJob } from '@functions/core/jobs/job'
-import { sendMail } from '@functions/mail/sendMail'
+import { queueJob } from '@functions/core/jobs/job'
+import { defineMailDelivery } from '@functions/mail/mailDelivery'
 
-export const inviteMailJob = defineJob({
+export const inviteMailJob = defineMailDelivery({
   kind: 'inviteMail',
   payloadSchema: z.object({ inviteId: z.string(), from: z.string() }),
-  isIdempotent: false,
-  async run({ inviteId, from }, context) {
-    const { server, businessId } = context
+  async buildMail({ inviteId, from }, { server, businessId }) {
     const invite = await readRecord(server.firestore, businessId, inviteCollection, inviteId)
-    if (!invite) return
-    await sendMail(context, {
+    if (!invite) return undefined
+    return {
       from,
       to: [invite.email],
       subject: `Join ${invite.businessName} on Tilldesk`,
       text: formatInviteText(invite),
       headers: { 'Auto-Submitted': 'auto-generated' },
-    })
+    }
+  },
+  async markRecord({ inviteId }, transaction, { status, reason }) {
+    const invite = await transaction.load(inviteCollection, inviteId)
+    if (!invite || status === 'sent' || status === 'delayed') return undefined
+    transaction.update(inviteCollection, inviteId, { deliveryError: reason })
+    return {
+      link: { kind: 'invite', id: inviteId },
+      title: `The invite to ${invite.email} was not delivered`,
+      authorId: null,
+    }
   },
 })
 

@@ -30,7 +30,7 @@ export function AiRunScreen({ route, navigation }: ScreenProps<'AiRun'>): ReactE
     })
     if (!isConfirmed || !(await queueCommand(deleteAiRun, { aiRunId: id }))) return
     navigation.goBack()
-    await drafts.save(businessId, getOutputDraftKey(id), {})
+    await drafts.remove(businessId, getOutputDraftKey(id))
   }
 
   return (

@@ -19,7 +19,7 @@ function saveReadCount(
   session: Session,
   { id: conversationId, businessId, kind }: Conversation,
   readCount: number,
-): Promise<void> {
+): Promise<unknown> {
   const { userId, outbox } = session
   if (kind !== 'team') {
     return outbox.enqueue(businessId, markConversationRead, { conversationId, readCount })

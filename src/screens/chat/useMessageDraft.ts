@@ -49,7 +49,7 @@ export function useMessageDraft({ id: conversationId, kind }: Conversation): Mes
     const submittedLength = form.getValues('text').length
     const attachmentIds = attachments.map(({ id }) => id)
     const payload = { conversationId, messageId: createId(), text, attachmentIds }
-    await submitCommand(sendChatMessage, payload, attachments)
+    await submitCommand(sendChatMessage, payload, { uploads: attachments })
     // What the user typed while the message was being stored begins the next one.
     form.reset({ text: form.getValues('text').slice(submittedLength), attachments: [] })
   })

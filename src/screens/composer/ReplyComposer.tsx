@@ -89,7 +89,7 @@ export function ReplyComposer(props: ReplyComposerProps): ReactElement {
     }
     if (guard.showUnseenMessages()) return
     await props.onSend({ ...fields, messageId: createId(), attachmentIds }, (command, payload) =>
-      draft.submitCommand(command, payload, attachments),
+      draft.submitCommand(command, payload, { uploads: attachments }),
     )
     navigation.goBack()
   })

@@ -32,9 +32,9 @@ export interface DuplicateReplyGuard {
 
 /** Does nothing while there is no draft. */
 function saveSeenAt(drafts: DraftStore, scope: string, draftKey: string, seenAt?: number): void {
-  const values = drafts.find(scope, draftKey)
+  const draft = drafts.find(scope, draftKey)
   // If storage is full, saving the typed text reports it.
-  if (values) drafts.save(scope, draftKey, values, seenAt).catch(() => undefined)
+  if (draft) drafts.save(scope, draftKey, { ...draft, seenAt }).catch(() => undefined)
 }
 
 /**
@@ -58,7 +58,7 @@ export function useDuplicateReplyGuard({
       seenAtWithoutDraft.current = latestAt
     }
     function initializeSeenAt(): void {
-      if (drafts.findSeenAt(scope, draftKey) !== undefined) return
+      if (drafts.find(scope, draftKey)?.seenAt !== undefined) return
       saveSeenAt(drafts, scope, draftKey, seenAtWithoutDraft.current)
     }
     initializeSeenAt()
@@ -66,7 +66,7 @@ export function useDuplicateReplyGuard({
   }, [drafts, scope, draftKey, latestAt, isThreadVisible])
 
   function showUnseenMessages(): boolean {
-    const seenAt = drafts.findSeenAt(scope, draftKey) ?? seenAtWithoutDraft.current ?? Infinity
+    const seenAt = drafts.find(scope, draftKey)?.seenAt ?? seenAtWithoutDraft.current ?? Infinity
     const unseenMessages = (messages ?? []).filter((message) => message.createdAt > seenAt)
     if (unseenMessages.length === 0) return false
     seenAtWithoutDraft.current = latestAt

@@ -27,7 +27,7 @@ export function useUncountedChanges(resultCount: number): DealChanges {
   const [state, setState] = useState<{ resultCount: number; deals: TrackedDeal[] }>()
 
   const retainedDeals = state?.resultCount === resultCount ? state.deals : []
-  const addedDeals = [...(pendingDeals?.keys() ?? [])]
+  const addedDeals = [...(pendingDeals?.records.keys() ?? [])]
     .filter((id) => !retainedDeals.some((deal) => deal.id === id))
     .map((id) => ({ id, countedVersion: records.findRecord(businessId, dealCollection, id) }))
   const deals = [...retainedDeals, ...addedDeals]

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import type { EmailMessage } from '@domain/inbox/records'
 import { Button } from '@/components/Button'
 import { Row } from '@/components/Stack'
-import { useHasDraft } from '@/screens/composer/useHasDraft'
+import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { colors, spacing } from '@/theme'
 import { getReplyDraftKey, useReplyActions } from './useReplyActions'
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text'
 import type { PressHandler } from '@/components/useAsyncPress'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { useIsOnline, useSession } from '@/store/hooks/useSession'
-import { isPending, resolveCommand, type OutboxEntry } from '@/store/outbox/outboxEntry'
+import { isPending } from '@/store/outbox/outboxEntry'
 import { sizes } from '@/theme'
 
 interface DeliveryStateProps {
@@ -18,11 +18,14 @@ interface DeliveryStateProps {
 
 /** Where an outbound message or a note is: in the outbox, with the mail server, sent or failed. */
 export function DeliveryState({ message }: DeliveryStateProps): ReactElement | null {
-  const { outbox, userId } = useSession()
+  const { outbox } = useSession()
   const isOnline = useIsOnline()
   const queueCommand = useQueueCommand()
   const entry = useStore(outbox.state, ({ entries }) =>
-    entries.find((candidate) => isPending(candidate) && hasTarget(candidate, userId, message.id)),
+    entries.find(
+      (candidate) =>
+        isPending(candidate) && outbox.listTargets(candidate).some(([, id]) => id === message.id),
+    ),
   )
 
   if (entry?.status === 'failed') {
@@ -46,14 +49,6 @@ export function DeliveryState({ message }: DeliveryStateProps): ReactElement | n
     case null:
       return null
   }
-}
-
-function hasTarget(entry: OutboxEntry, userId: string, recordId: string): boolean {
-  const { command, payload } = resolveCommand(entry) ?? {}
-  return (
-    command?.listTargets(payload, entry.businessId, userId).some(([, id]) => id === recordId) ??
-    false
-  )
 }
 
 function renderStatus(icon: IconName, label: string): ReactElement {

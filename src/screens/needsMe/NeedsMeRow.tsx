@@ -8,7 +8,7 @@ import { IconTile } from '@/components/IconTile'
 import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { RECORD_KINDS } from '@/navigation/links'
+import { listItemRoutes, RECORD_KINDS } from '@/navigation/links'
 import { useSession } from '@/store/hooks/useSession'
 import { spacing, type Tone } from '@/theme'
 import type { QueueReason } from './describeQueueItems'
@@ -42,7 +42,7 @@ export function NeedsMeRow({ item, onSnooze }: NeedsMeRowProps): ReactElement {
       <Touchable
         label={`${title}, ${businessName}`}
         aria-valuetext={`${label}, ${detail}, ${status}`}
-        onPress={() => session.selectBusiness(businessId, { kind, id })}
+        onPress={() => session.selectBusiness(businessId, listItemRoutes({ kind, id }))}
         style={styles.link}
       >
         <Row gap="md" style={styles.content}>

@@ -28,6 +28,7 @@ const TYPE_LABELS: Record<PushType, { label: string; description: string }> = {
   customerReply: { label: 'Customer replies', description: 'On your tickets and unassigned ones' },
   paidOrder: { label: 'Paid orders', description: 'When the storefront reports a payment' },
   taskAssigned: { label: 'Assigned tasks', description: 'When a colleague gives you a task' },
+  deliveryFailure: { label: 'Failures', description: 'When something you sent or connected fails' },
 }
 
 export function NotificationSettingsScreen(): ReactElement {

@@ -4,6 +4,7 @@ import { renewInvite, revokeInvite } from '@domain/staff/inviteCommands'
 import { INVITE_LIFETIME_DAYS, isInviteExpired } from '@domain/staff/invites'
 import type { Invite } from '@domain/staff/records'
 import { ActionSheet } from '@/components/ActionSheet'
+import { Banner } from '@/components/Banner'
 import { Icon } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { ListItem } from '@/components/ListItem'
@@ -45,6 +46,13 @@ export function SentInviteItem({ invite }: SentInviteItemProps): ReactElement {
         trailing={<Icon name="ellipsis-horizontal" />}
         onPress={menu.onOpen}
       />
+      {invite.deliveryError !== null && (
+        <Banner
+          tone="red"
+          message={`The invite email failed. ${invite.deliveryError}`}
+          action={{ label: 'Retry', onPress: resendInvite }}
+        />
+      )}
       <ActionSheet
         {...menu}
         title={invite.email}

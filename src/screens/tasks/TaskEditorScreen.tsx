@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { createEdit } from '@domain/core/commands/expectations'
 import type { RecordLink } from '@domain/core/records/recordLink'
 import { MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
 import { createTask, deleteTask, taskFieldsSchema, updateTask } from '@domain/tasks/commands'
@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { createId } from '@/services/createId'
 import { showSuccess } from '@/services/notices'
-import { useRecord } from '@/store/hooks/useRecord'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { useSession } from '@/store/hooks/useSession'
 import { LinkedRecordItem } from './LinkedRecordItem'
 import { TASK_STATUS_OPTIONS } from './taskLabels'
@@ -39,9 +39,9 @@ function getDraftKey(taskId: string | undefined, link: RecordLink | undefined): 
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
   const { id, title = '', link } = route.params
-  const { record, status } = useRecord(taskCollection, id)
-  if (id && !record) return <RecordUnavailableScreen title="Task" status={status} />
   const draftKey = getDraftKey(id, link)
+  const { record, unavailableStatus } = useEditedRecord(taskCollection, id, draftKey)
+  if (unavailableStatus) return <RecordUnavailableScreen title="Task" status={unavailableStatus} />
   return (
     <TaskForm
       key={draftKey}
@@ -73,12 +73,12 @@ function TaskForm({ draftKey, task, suggestedTitle, link }: TaskFormProps): Reac
   const { control, handleSubmit } = draft.form
 
   const saveTask = handleSubmit(async (fields) => {
-    const changes = pickChanges(draft.initialValues, fields)
+    const edit = createEdit(draft.initialValues, fields)
     if (!task) {
       await draft.submitCommand(createTask, { taskId: createId(), ...fields, link })
       showSuccess('Task added')
-    } else if (Object.keys(changes).length > 0) {
-      await draft.submitCommand(updateTask, { taskId: task.id, changes })
+    } else if (Object.keys(edit.changes).length > 0) {
+      await draft.submitCommand(updateTask, { taskId: task.id, ...edit })
     } else {
       draft.discardDraft()
     }

@@ -1,6 +1,6 @@
 import { addDays } from '@domain/core/values/time'
 import { formatDay } from '@domain/core/values/timeFormat'
-import { taskStatusSchema, type TaskStatus } from '@domain/tasks/records'
+import { TASK_STATUS_LABELS, taskStatusSchema, type TaskStatus } from '@domain/tasks/records'
 import type { BadgeProps } from '@/components/Badge'
 import { listOptions } from '@/components/options'
 import type { TextColor } from '@/components/Text'
@@ -8,9 +8,9 @@ import type { TaskFilter } from './taskFilters'
 import type { TaskGroup } from './taskGroups'
 
 export const TASK_STATUS_BADGES: Record<TaskStatus, BadgeProps> = {
-  todo: { label: 'To do', tone: 'neutral' },
-  doing: { label: 'In progress', tone: 'blue' },
-  done: { label: 'Done', tone: 'green' },
+  todo: { label: TASK_STATUS_LABELS.todo, tone: 'neutral' },
+  doing: { label: TASK_STATUS_LABELS.doing, tone: 'blue' },
+  done: { label: TASK_STATUS_LABELS.done, tone: 'green' },
 }
 
 export const TASK_STATUS_OPTIONS = listOptions(taskStatusSchema.options, TASK_STATUS_BADGES)

@@ -37,7 +37,7 @@ export function TicketMenuButton({ ticket }: TicketMenuButtonProps): ReactElemen
     if (!isConfirmed || !(await queueCommand(deleteTicket, { ticketId }))) return
     navigation.goBack()
     for (const kind of TICKET_DRAFT_KINDS) {
-      await drafts.save(businessId, getTicketDraftKey(ticketId, kind), {})
+      await drafts.remove(businessId, getTicketDraftKey(ticketId, kind))
     }
   }
 

@@ -33,7 +33,7 @@ export function TicketNoteScreen({ route, navigation }: ScreenProps<'TicketNote'
     if (isAttaching) return showWarning(STILL_ATTACHING_MESSAGE)
     const attachmentIds = attachments.map(({ id }) => id)
     const note = { ticketId, messageId: createId(), body, attachmentIds }
-    await draft.submitCommand(addTicketNote, note, attachments)
+    await draft.submitCommand(addTicketNote, note, { uploads: attachments })
     navigation.goBack()
   })
 

@@ -11,7 +11,7 @@ interface EntryUploads {
   completedIds: Set<string>
 }
 
-/** Uploads the files of outbox entries. A further attempt skips the files that have arrived. */
+/** Uploads the files of outbox entries. A further attempt skips the uploaded files. */
 export class AttachmentUploader {
   private readonly backend: Pick<Backend, 'uploadAttachment'>
   private readonly uploadsByEntryId = new Map<string, EntryUploads>()

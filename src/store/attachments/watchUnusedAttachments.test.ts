@@ -12,7 +12,7 @@ let fileIds
 beforeEach(async () => {
   jest.useFakeTimers()
   session = new Session({ userId: 'user', storage: new MemoryStorage(), createId: randomUUID })
-  await session.drafts.save('shop', 'reply', { attachments: [photo] })
+  await session.drafts.save('shop', 'reply', { values: { attachments: [photo] } })
   fileIds = ['photo', 'orphan']
   watchUnusedAttachments(session, (isUnused) => {
     fileIds = fileIds.filter((id) => !isUnused(id))
@@ -28,14 +28,14 @@ it('deletes unreferenced files at the start', () => {
 it('deletes the file of a discarded draft, and spares one that was just picked', async () => {
   fileIds.push('justPicked')
 
-  await session.drafts.save('shop', 'reply', {})
+  await session.drafts.remove('shop', 'reply')
   jest.advanceTimersByTime(CLEANUP_DELAY_MS)
 
   expect(fileIds).toEqual(['justPicked'])
 })
 
 it('keeps a file until its outbox entry is removed', async () => {
-  await session.drafts.save('shop', 'reply', {})
+  await session.drafts.remove('shop', 'reply')
   await session.outbox.enqueue('shop', deleteTicket, { ticketId: 'ticket' }, { uploads: [photo] })
   jest.advanceTimersByTime(CLEANUP_DELAY_MS)
   expect(fileIds).toEqual(['photo'])

@@ -1,6 +1,7 @@
 import { localAttachmentSchema } from '@domain/attachments/records'
 import { SECOND_MS } from '@domain/core/values/time'
 import type { Unsubscribe } from '../Backend'
+import { createScanScheduler } from '../outbox/scanScheduler'
 import type { Session } from '../session/Session'
 
 /** A file that moves from a draft to the outbox may be in neither for a moment. */
@@ -35,11 +36,13 @@ export function watchUnusedAttachments(
   }
 
   deleteFiles((id) => !initialIds.includes(id))
+  const { requestScan, cancelScan } = createScanScheduler(session.outbox, scheduleCleanup)
   const subscriptions = [
-    session.drafts.state.subscribe(scheduleCleanup),
-    session.outbox.state.subscribe(scheduleCleanup),
+    session.drafts.state.subscribe(requestScan),
+    session.outbox.state.subscribe(requestScan),
   ]
   return () => {
+    cancelScan()
     clearTimeout(timer)
     for (const unsubscribe of subscriptions) unsubscribe()
   }

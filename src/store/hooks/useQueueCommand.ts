@@ -1,7 +1,7 @@
 import { useCallback } from 'react'
 import type { Command } from '@domain/core/commands/command'
 import { showError } from '@/services/notices'
-import type { EnqueueOptions } from '../outbox/Outbox'
+import { queueCommand, type QueueOptions } from '../session/queueCommand'
 import { useBusiness } from './useBusiness'
 import { useSession } from './useSession'
 
@@ -9,23 +9,23 @@ import { useSession } from './useSession'
 export type QueueCommand = <Payload, Input>(
   command: Command<Payload, Input>,
   payload: NoInfer<Input>,
-  options?: EnqueueOptions,
+  options?: QueueOptions,
 ) => Promise<boolean>
 
 /** Returns the function with which a screen changes the open business's records. */
 export function useQueueCommand(): QueueCommand {
-  const { outbox } = useSession()
+  const session = useSession()
   const businessId = useBusiness().id
   return useCallback<QueueCommand>(
     async (command, payload, options) => {
       try {
-        await outbox.enqueue(businessId, command, payload, options)
+        await queueCommand(session, businessId, command, payload, options)
         return true
       } catch (error) {
         showError(error)
         return false
       }
     },
-    [outbox, businessId],
+    [session, businessId],
   )
 }

@@ -21,17 +21,17 @@ export function useRecord<R extends StoredRecord>(
   const isOnline = useIsOnline()
   const businessId = useBusiness().id
   const view = useCollectionView(businessId, collection)
-  const [answer, setAnswer] = useState<{ id: string; absence: UnavailableStatus }>()
+  const [response, setResponse] = useState<{ id: string; status: UnavailableStatus }>()
 
   useFocusEffect(
     useCallback(() => {
       if (!id) return undefined
       return session.watchRecord(businessId, collection, id, {
-        next: () => setAnswer({ id, absence: 'missing' }),
+        next: () => setResponse({ id, status: 'missing' }),
         error(error) {
           const isForbidden = error instanceof Refusal
           if (isForbidden) session.records.deleteRecord(businessId, collection, id)
-          setAnswer({ id, absence: isForbidden ? 'forbidden' : 'error' })
+          setResponse({ id, status: isForbidden ? 'forbidden' : 'error' })
         },
       })
     }, [session, businessId, collection, id]),
@@ -41,6 +41,6 @@ export function useRecord<R extends StoredRecord>(
   if (record) return { record, status: 'ready' }
   const isDeletedLocally = !id || view.cached.records.has(id)
   if (isDeletedLocally) return { record, status: 'missing' }
-  if (answer?.id === id) return { record, status: answer.absence }
+  if (response?.id === id) return { record, status: response.status }
   return { record, status: isOnline ? 'loading' : 'offline' }
 }

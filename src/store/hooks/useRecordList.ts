@@ -8,7 +8,7 @@ import { usePages } from './usePages'
 import { useIsOnline, useSession } from './useSession'
 import { useStableQuery } from './useStableQuery'
 
-/** `loading` and `offline` mean that the server has never answered the last page. */
+/** `loading` and `offline` mean that the server has never returned the last page. */
 export type ListStatus = 'ready' | 'loading' | 'offline' | 'error'
 
 export interface ListState<R> {

@@ -4,7 +4,7 @@ import { calculateBackoff } from '@domain/core/values/backoff'
 import { SECOND_MS } from '@domain/core/values/time'
 import { UnreachableError } from '../Backend'
 import type { Outbox } from './Outbox'
-import type { OutboxEntry } from './outboxEntry'
+import { getQueuedDurationMs, type OutboxEntry } from './outboxEntry'
 
 const MAX_CONCURRENT_REQUESTS = 4
 export const MAX_FAILURE_COUNT = 5
@@ -13,8 +13,11 @@ const MAX_BACKOFF_MS = 15 * SECOND_MS
 
 export interface OutboxTransport {
   send(entry: OutboxEntry): Promise<CommandOutcome>
-  /** Called before the entry is removed, so that screens never see the old value in between. */
-  onAcknowledged(entry: OutboxEntry, outcome: CommandOutcome): void
+  /**
+   * Called before the entry is removed, so that screens never see the old value in between. Resolves
+   * once the outcome is in storage, so that a restart shows either the entry or its outcome.
+   */
+  onAcknowledged(entry: OutboxEntry, outcome: CommandOutcome): Promise<void>
   onRefused(entry: OutboxEntry, refusal: Refusal): void
 }
 
@@ -26,6 +29,7 @@ export class OutboxSender {
   private readonly requestsById = new Map<string, Promise<CommandOutcome>>()
   private readonly backoffTimersById = new Map<string, ReturnType<typeof setTimeout>>()
   private readonly attemptCountsById = new Map<string, number>()
+  private holdTimer: ReturnType<typeof setTimeout> | undefined
   private isPaused = true
   private isStopped = false
 
@@ -33,13 +37,17 @@ export class OutboxSender {
   constructor(outbox: Outbox, transport: OutboxTransport) {
     this.outbox = outbox
     this.transport = transport
-    this.unsubscribe = outbox.state.subscribe(() => this.sendUnblocked())
+    // Deferred, so that nothing is sent in the middle of a change to several entries.
+    this.unsubscribe = outbox.state.subscribe(() =>
+      Promise.resolve().then(() => this.sendUnblocked()),
+    )
   }
 
-  /** Requests in flight are forgotten, because on a lost connection they hang until they time out. */
+  /** Requests in flight are abandoned, because on a lost connection they hang until they time out. */
   pause(): void {
     this.isPaused = true
     this.requestsById.clear()
+    this.clearHoldTimer()
     this.clearBackoff()
   }
 
@@ -57,6 +65,7 @@ export class OutboxSender {
   }
 
   private sendUnblocked(): void {
+    this.clearHoldTimer()
     if (this.isPaused) return
     for (const entry of this.outbox.listUnblocked()) {
       if (this.requestsById.size >= MAX_CONCURRENT_REQUESTS) return
@@ -64,7 +73,10 @@ export class OutboxSender {
       // Uploads leave one slot free for other commands.
       const hasSlot =
         entry.uploads.length === 0 || this.requestsById.size < MAX_CONCURRENT_REQUESTS - 1
-      if (!isWaiting && hasSlot) void this.sendEntry(entry)
+      if (isWaiting || !hasSlot) continue
+      const remainingHoldMs = entry.holdMs - getQueuedDurationMs(entry)
+      if (remainingHoldMs <= 0) void this.sendEntry(entry)
+      else this.holdTimer ??= setTimeout(() => this.sendUnblocked(), remainingHoldMs)
     }
   }
 
@@ -77,9 +89,9 @@ export class OutboxSender {
     const current = this.outbox.findEntry(entry.id)
 
     if (result.status === 'fulfilled') {
-      if (current) this.transport.onAcknowledged(current, result.value)
       this.attemptCountsById.delete(entry.id)
-      this.outbox.remove(entry.id)
+      if (current)
+        this.outbox.remove(entry.id, this.transport.onAcknowledged(current, result.value))
     } else if (current && isLatestRequest) {
       this.handleError(current, result.reason)
     }
@@ -90,7 +102,14 @@ export class OutboxSender {
   private handleError(entry: OutboxEntry, error: unknown): void {
     if (error instanceof Refusal) {
       this.transport.onRefused(entry, error)
-      this.outbox.update(entry.id, { status: 'refused', errorMessage: error.message })
+      const { conflict = null, duplicate } = error.repair
+      this.outbox.update(entry.id, {
+        status: 'refused',
+        isInFlight: false,
+        errorMessage: error.message,
+        conflict,
+      })
+      if (duplicate) this.outbox.redirectDependents(entry, duplicate.newId, duplicate.existingId)
     } else if (error instanceof UnreachableError) {
       this.startBackoff(entry.id)
     } else if (entry.failureCount + 1 < MAX_FAILURE_COUNT) {
@@ -111,6 +130,11 @@ export class OutboxSender {
     }
     const delayMs = calculateBackoff(attemptCount, BASE_BACKOFF_MS, MAX_BACKOFF_MS)
     this.backoffTimersById.set(id, setTimeout(endBackoff, delayMs))
+  }
+
+  private clearHoldTimer(): void {
+    clearTimeout(this.holdTimer)
+    this.holdTimer = undefined
   }
 
   private clearBackoff(): void {

@@ -20,13 +20,15 @@ beforeEach(async () => {
   phone.session.records.storeList(REPLIES_QUERY, { records: [buildReply('a'), buildReply('b')] })
 })
 
-function queueEdit(savedReplyId, body, options) {
-  return phone.session.outbox.enqueue(
+async function queueEdit(savedReplyId, body, options) {
+  const entryId = await phone.session.outbox.enqueue(
     BUSINESS_ID,
     updateSavedReply,
     { savedReplyId, changes: { body } },
     options,
   )
+  await jest.advanceTimersByTimeAsync(0)
+  return entryId
 }
 
 function listBodies() {
@@ -49,7 +51,7 @@ async function rejectRequests(error, requestCount = 1) {
   }
 }
 
-it('shows a change before the server has answered', async () => {
+it('shows a change before the server has responded', async () => {
   await queueEdit('a', 'New')
 
   expect(listBodies()).toEqual(['New', 'Text'])
@@ -107,6 +109,7 @@ it('retries a failed command under its first id', async () => {
   await rejectRequests(new Error('Internal'), 5)
 
   phone.session.outbox.retry(phone.requests[0].id)
+  await jest.advanceTimersByTimeAsync(0)
 
   expect(phone.requests[5].id).toBe(phone.requests[0].id)
 })
@@ -116,6 +119,7 @@ it('sends again at once after a reconnect, while the first request still hangs',
 
   phone.network.setConnected(false)
   phone.network.setConnected(true)
+  await jest.advanceTimersByTimeAsync(0)
 
   expect(phone.requests).toHaveLength(2)
 })
@@ -134,16 +138,16 @@ it('returns the draft of a refused command', async () => {
 
   await rejectRequests(new Refusal('not-found', 'Gone'))
 
-  expect(phone.session.drafts.find(BUSINESS_ID, 'reply')).toEqual({ body: 'New' })
+  expect(phone.session.drafts.find(BUSINESS_ID, 'reply').values).toEqual({ body: 'New' })
 })
 
 it('keeps both texts when a newer draft exists at the time of a refusal', async () => {
   await queueEdit('a', 'Refused', { draft: { key: 'reply', values: { body: 'Refused' } } })
-  await phone.session.drafts.save(BUSINESS_ID, 'reply', { body: 'Newer' })
+  await phone.session.drafts.save(BUSINESS_ID, 'reply', { values: { body: 'Newer' } })
 
   await rejectRequests(new Refusal('not-found', 'Gone'))
 
-  expect(phone.session.drafts.find(BUSINESS_ID, 'reply')).toEqual({ body: 'Newer' })
+  expect(phone.session.drafts.find(BUSINESS_ID, 'reply').values).toEqual({ body: 'Newer' })
   expect(phone.session.outbox.listEntries()[0].description.text).toBe('Refused')
 })
 

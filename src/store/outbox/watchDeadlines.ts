@@ -1,7 +1,8 @@
 import type { Unsubscribe } from '../Backend'
 import type { RecordStore } from '../records/RecordStore'
 import type { Outbox } from './Outbox'
-import { resolveCommand, type OutboxEntry } from './outboxEntry'
+import { getQueuedDurationMs, resolveCommand, type OutboxEntry } from './outboxEntry'
+import { createScanScheduler } from './scanScheduler'
 
 /**
  * Marks an entry as failed when its command's deadline passes, and removes such an entry once the
@@ -18,31 +19,26 @@ export function watchDeadlines(outbox: Outbox, records: RecordStore): Unsubscrib
     return isApplied === true
   }
 
-  /** Changes at most one entry. The change triggers the next check. */
   function checkEntries(): void {
-    clearTimeout(timer)
-    const entries = outbox.listEntries()
-    const arrived = entries.find((entry) => entry.status === 'failed' && isAppliedOnServer(entry))
-    const expired = entries.find((entry) => getRemainingMs(entry) <= 0)
-    if (arrived) {
-      outbox.remove(arrived.id)
-    } else if (expired) {
-      outbox.update(expired.id, {
-        status: 'failed',
-        errorMessage: 'This could not be sent in time.',
-      })
-    } else {
-      const delayMs = Math.min(...entries.map(getRemainingMs))
-      if (delayMs !== Infinity) timer = setTimeout(checkEntries, delayMs)
+    for (const { id } of outbox.listEntries()) {
+      // A change below may have caused a nested check.
+      const entry = outbox.findEntry(id)
+      if (entry?.status === 'failed' && isAppliedOnServer(entry)) {
+        outbox.remove(id)
+      } else if (entry && getRemainingMs(entry) <= 0) {
+        outbox.update(id, { status: 'failed', errorMessage: 'This could not be sent in time.' })
+      }
     }
+    clearTimeout(timer)
+    const delayMs = Math.min(...outbox.listEntries().map(getRemainingMs))
+    if (delayMs !== Infinity) timer = setTimeout(checkEntries, delayMs)
   }
 
-  const subscriptions = [
-    outbox.state.subscribe(checkEntries),
-    records.state.subscribe(checkEntries),
-  ]
+  const { requestScan, cancelScan } = createScanScheduler(outbox, checkEntries)
+  const subscriptions = [outbox.state.subscribe(requestScan), records.state.subscribe(requestScan)]
   checkEntries()
   return () => {
+    cancelScan()
     clearTimeout(timer)
     for (const unsubscribe of subscriptions) unsubscribe()
   }
@@ -51,6 +47,5 @@ export function watchDeadlines(outbox: Outbox, records: RecordStore): Unsubscrib
 function getRemainingMs(entry: OutboxEntry): number {
   const deadline = resolveCommand(entry)?.command.deadline
   if (!deadline || entry.status !== 'queued') return Infinity
-  // The absolute value keeps a clock that was set back from postponing the deadline.
-  return deadline.timeoutMs - Math.abs(Date.now() - entry.queuedAt)
+  return deadline.timeoutMs - getQueuedDurationMs(entry)
 }

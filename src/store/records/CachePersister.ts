@@ -22,6 +22,7 @@ export class CachePersister {
   private readonly storage: UserStorage
   private readonly savedEntries = new Map<string, SavedEntry>()
   private saveTimer: ReturnType<typeof setTimeout> | undefined
+  private readonly saveListeners: (() => void)[] = []
   private unsubscribe: (() => void) | undefined
 
   constructor(records: RecordStore, storage: UserStorage) {
@@ -55,11 +56,14 @@ export class CachePersister {
 
   /** Starts saving changes. Call it after the last `restore`, or it overwrites unread entries. */
   start(): void {
-    const scheduleSave = (): void => {
-      this.saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS)
-    }
-    this.unsubscribe = this.records.state.subscribe(scheduleSave)
-    scheduleSave()
+    this.unsubscribe = this.records.state.subscribe(() => this.scheduleSave())
+    this.scheduleSave()
+  }
+
+  /** Resolves when the writes of the next save are queued, so any later write follows them. */
+  waitForSave(): Promise<void> {
+    this.scheduleSave()
+    return new Promise((resolve) => this.saveListeners.push(resolve))
   }
 
   stop(): void {
@@ -80,6 +84,11 @@ export class CachePersister {
     for (const [key, source] of collections) {
       if (this.savedEntries.get(key)?.source !== source) this.writeEntry(key, source)
     }
+    for (const notify of this.saveListeners.splice(0)) notify()
+  }
+
+  private scheduleSave(): void {
+    if (this.unsubscribe) this.saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS)
   }
 
   private writeEntry(key: string, source: CachedCollection): void {

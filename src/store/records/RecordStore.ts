@@ -11,11 +11,12 @@ import {
   getCacheKey,
   mergeRecords,
   parseCacheKey,
+  removeRecord,
   setMostRecent,
   type CachedCollection,
 } from './cachedCollection'
 
-const MAX_LIST_COUNT = 200
+const MAX_UNUSED_LIST_COUNT = 200
 const MAX_AGGREGATE_COUNT = 50
 
 export interface RecordState {
@@ -30,6 +31,7 @@ export function getQueryScope(query: Query): string {
 /** What the server has confirmed, by scope, collection and id. Pending commands are not in it. */
 export class RecordStore {
   readonly state = createStore<RecordState>(() => ({ collections: new Map() }))
+  private readonly listUseCounts = new Map<string, number>()
 
   getCollection(scope: string, collection: Collection): CachedCollection {
     return this.state.getState().collections.get(getCacheKey(scope, collection)) ?? EMPTY_COLLECTION
@@ -53,7 +55,8 @@ export class RecordStore {
     const { records, skippedCursors } = result
     const list = {
       filters: query.filters,
-      ids: records.map((record) => record.id),
+      query,
+      ids: new Set(records.map((record) => record.id)),
       isFull: isPageFull(query, result),
       lastSkippedCursor: skippedCursors?.at(-1),
       isPersistent:
@@ -61,8 +64,23 @@ export class RecordStore {
     }
     this.update(getQueryScope(query), query.collection, (cached) => {
       const merged = mergeRecords(cached, query.collection, records)
-      return { ...merged, lists: setMostRecent(merged.lists, listKey, list, MAX_LIST_COUNT) }
+      const isInUse = (key: string): boolean => this.listUseCounts.has(key)
+      return {
+        ...merged,
+        lists: setMostRecent(merged.lists, listKey, list, MAX_UNUSED_LIST_COUNT, isInUse),
+      }
     })
+  }
+
+  /** Protects a list from eviction until the result is called. */
+  retainList(listKey: string): () => void {
+    const addUses = (difference: number): void => {
+      const useCount = (this.listUseCounts.get(listKey) ?? 0) + difference
+      if (useCount > 0) this.listUseCounts.set(listKey, useCount)
+      else this.listUseCounts.delete(listKey)
+    }
+    addUses(1)
+    return () => addUses(-1)
   }
 
   findAggregate(query: Query): Aggregate | undefined {
@@ -80,10 +98,7 @@ export class RecordStore {
   }
 
   deleteRecord(scope: string, collection: Collection, id: string): void {
-    this.update(scope, collection, (cached) => {
-      const records = new Map(cached.records)
-      return records.delete(id) ? { ...cached, records } : cached
-    })
+    this.update(scope, collection, (cached) => removeRecord(cached, id))
   }
 
   /** Skips what only a newer release can read, because the command succeeded either way. */
@@ -111,6 +126,7 @@ export class RecordStore {
   restore(scope: string, collection: Collection, stored: CachedCollection): void {
     this.update(scope, collection, (cached) => ({
       records: new Map([...stored.records, ...cached.records]),
+      revision: cached.revision + 1,
       lists: new Map([...stored.lists, ...cached.lists]),
       aggregates: new Map([...stored.aggregates, ...cached.aggregates]),
     }))

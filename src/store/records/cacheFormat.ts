@@ -17,7 +17,7 @@ const filterSchema = z.object({
 })
 const listSchema = z.object({
   filters: z.array(filterSchema),
-  ids: z.array(z.string()),
+  ids: z.array(z.string()).transform((ids) => new Set(ids)),
   isFull: z.boolean(),
   isPersistent: z.boolean(),
 })
@@ -37,6 +37,10 @@ export function serializeCollection(cached: CachedCollection, savedAt: number): 
   const firstPages = [...cached.lists]
     .filter(([, list]) => list.isPersistent)
     .slice(-MAX_LIST_COUNT)
+    .map(
+      ([listKey, { filters, ids, isFull, isPersistent }]) =>
+        [listKey, { filters, ids: [...ids], isFull, isPersistent }] as const,
+    )
   const recentIds = [...cached.records.keys()].reverse()
   const records = takeRecords(cached, [
     ...recentIds.slice(0, RECENT_RECORD_COUNT),
@@ -82,6 +86,7 @@ export function deserializeCollection(
   return {
     savedAt: entry.savedAt,
     records: new Map(records.map((record) => [record.id, record])),
+    revision: 0,
     lists: new Map(entry.lists),
     aggregates: new Map(entry.aggregates),
   }

@@ -1,6 +1,12 @@
 import isEqual from 'fast-deep-equal'
-import { matchesFilters } from '@domain/core/query/evaluateQuery'
-import type { Aggregate, Cursor, Filter } from '@domain/core/query/query'
+import { isWithinCursors, matchesFilters } from '@domain/core/query/evaluateQuery'
+import {
+  getCursor,
+  type Aggregate,
+  type Cursor,
+  type Filter,
+  type Query,
+} from '@domain/core/query/query'
 import type { Collection, StoredRecord } from '@domain/core/records/collection'
 
 /** Holds a user's own records and memberships. A business id cannot contain the dot. */
@@ -9,7 +15,9 @@ export const ACCOUNT_SCOPE = 'user.account'
 /** One page of a query, as the server last returned it. */
 export interface CachedList {
   filters: Filter[]
-  ids: string[]
+  /** The page's position in its list. Undefined for a first page that was read from storage. */
+  query?: Query
+  ids: Set<string>
   /** Whether the page reached its limit, so that more records may follow. */
   isFull: boolean
   /** Where paging continues if no document of the page could be read. */
@@ -18,15 +26,22 @@ export interface CachedList {
   isPersistent: boolean
 }
 
-/** One scope's part of one collection. Each map is ordered from least to most recently stored. */
+/**
+ * One scope's part of one collection. Each map is ordered from least to most recently stored.
+ * `records` and each list's `ids` change in place, so that a change costs no copy of them. The
+ * collection and each affected list are new objects after a change: compare those.
+ */
 export interface CachedCollection {
-  records: ReadonlyMap<string, StoredRecord>
+  records: Map<string, StoredRecord>
+  /** Increases with each change of `records`. */
+  revision: number
   lists: ReadonlyMap<string, CachedList>
   aggregates: ReadonlyMap<string, Aggregate>
 }
 
 export const EMPTY_COLLECTION: CachedCollection = {
   records: new Map(),
+  revision: 0,
   lists: new Map(),
   aggregates: new Map(),
 }
@@ -41,15 +56,20 @@ export function parseCacheKey(cacheKey: string): { scope: string; collectionName
   return { scope, collectionName }
 }
 
-/** Copies `map` with `key` as its most recent entry, and at most `maxSize` entries. */
+/** Copies `map` with `key` as its most recent entry, and at most `maxSize` that are not in use. */
 export function setMostRecent<Value>(
   map: ReadonlyMap<string, Value>,
   key: string,
   value: Value,
   maxSize: number,
+  isInUse: (key: string) => boolean = () => false,
 ): Map<string, Value> {
-  const otherEntries = [...map].filter(([otherKey]) => otherKey !== key)
-  return new Map([...otherEntries.slice(1 - maxSize), [key, value]])
+  const copy = new Map(map)
+  copy.delete(key)
+  copy.set(key, value)
+  const unusedKeys = [...copy.keys()].filter((candidate) => !isInUse(candidate))
+  for (const evictedKey of unusedKeys.slice(0, -maxSize)) copy.delete(evictedKey)
+  return copy
 }
 
 /**
@@ -67,18 +87,35 @@ export function mergeRecords(
   })
   if (changed.length === 0) return cached
 
-  const records = new Map(cached.records)
+  // An empty map may be the shared one of `EMPTY_COLLECTION`.
+  const records = cached.records.size === 0 ? new Map<string, StoredRecord>() : cached.records
   for (const record of changed) {
     records.delete(record.id)
     records.set(record.id, record)
   }
   const lists = new Map(cached.lists)
   for (const [listKey, list] of lists) {
-    const addedIds = changed
-      .filter((record) => matchesFilters({ collection, filters: list.filters }, record))
-      .map((record) => record.id)
-    if (addedIds.length === 0) continue
-    lists.set(listKey, { ...list, ids: [...new Set([...list.ids, ...addedIds])] })
+    const members = changed.filter(
+      (record) => list.ids.has(record.id) || belongsToList(list, collection, record),
+    )
+    for (const { id } of members) list.ids.add(id)
+    if (members.length > 0) lists.set(listKey, { ...list })
   }
-  return { ...cached, records, lists }
+  return { ...cached, records, revision: cached.revision + 1, lists }
+}
+
+export function removeRecord(cached: CachedCollection, id: string): CachedCollection {
+  if (!cached.records.delete(id)) return cached
+  const lists = new Map(cached.lists)
+  for (const [listKey, list] of lists) if (list.ids.has(id)) lists.set(listKey, { ...list })
+  return { ...cached, revision: cached.revision + 1, lists }
+}
+
+function belongsToList(
+  { filters, query }: CachedList,
+  collection: Collection,
+  record: StoredRecord,
+): boolean {
+  if (query && !isWithinCursors(query, getCursor(query, record))) return false
+  return matchesFilters({ collection, filters }, record)
 }

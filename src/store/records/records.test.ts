@@ -107,7 +107,7 @@ it('stays within 4 MB, and 1 MB an entry', async () => {
 })
 
 it('evicts the oldest cache entry and never a draft', async () => {
-  await phone.session.drafts.save('shop0', 'reply', { body: 'Typed' })
+  await phone.session.drafts.save('shop0', 'reply', { values: { body: 'Typed' } })
 
   await browseLargeBusinesses(10)
 

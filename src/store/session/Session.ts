@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla'
 import type { Action } from '@domain/core/commands/action'
 import type { Command } from '@domain/core/commands/command'
-import type { Query } from '@domain/core/query/query'
+import { getQueryKey, type Query } from '@domain/core/query/query'
 import type { Collection, RecordFields, StoredRecord } from '@domain/core/records/collection'
-import type { RecordLink } from '@domain/core/records/recordLink'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 import type { Backend, Observer, QueryResult, Unsubscribe } from '../Backend'
 import { DraftStore } from '../DraftStore'
 import { Outbox } from '../outbox/Outbox'
-import { computePendingChanges, type PendingChanges } from '../outbox/pendingChanges'
+import type { ScreenRoute } from '../outbox/outboxEntry'
+import { createPendingStore, type PendingStore } from '../outbox/pendingChanges'
 import { saveOwnDocument } from '../outbox/saveOwnDocument'
 import { ACCOUNT_SCOPE, getCacheKey, parseCacheKey } from '../records/cachedCollection'
 import { CachePersister, isRequiredAtStartup } from '../records/CachePersister'
@@ -27,8 +27,8 @@ export interface SessionOptions {
 
 export interface SessionState {
   selectedBusinessId: string | null
-  /** A record to open as soon as the selected business's navigator is ready. */
-  requestedLink: RecordLink | null
+  /** The stack of screens to show as soon as the selected business's navigator is ready. */
+  requestedRoutes: ScreenRoute[] | null
   isOnline: boolean
 }
 
@@ -36,10 +36,10 @@ export interface SessionState {
 export class Session {
   readonly state = createStore<SessionState>(() => ({
     selectedBusinessId: null,
-    requestedLink: null,
+    requestedRoutes: null,
     isOnline: true,
   }))
-  readonly pending = createStore<{ changes: PendingChanges }>(() => ({ changes: new Map() }))
+  readonly pending: PendingStore
   readonly records = new RecordStore()
   readonly userId: string
   readonly backend: Backend
@@ -57,8 +57,7 @@ export class Session {
     this.outbox = new Outbox(this.storage, createId)
     this.drafts = new DraftStore(this.storage)
     this.cache = new CachePersister(this.records, this.storage)
-    this.records.state.subscribe(() => this.updatePendingChanges())
-    this.outbox.state.subscribe(() => this.updatePendingChanges())
+    this.pending = createPendingStore(this.outbox, this.records, userId)
   }
 
   /** Loads what the first screen needs. `startSync` loads the other businesses' caches. */
@@ -74,9 +73,9 @@ export class Session {
     ])
   }
 
-  /** Switches to the business, and then opens `link` in it if one is given. */
-  selectBusiness(businessId: string, link: RecordLink | null = null): void {
-    this.state.setState({ selectedBusinessId: businessId, requestedLink: link })
+  /** Switches to the business, and then shows `routes` in it if they are given. */
+  selectBusiness(businessId: string, routes: ScreenRoute[] | null = null): void {
+    this.state.setState({ selectedBusinessId: businessId, requestedRoutes: routes })
     // Without this setting, the next start shows the business picker.
     this.storage.write('settings', SELECTED_BUSINESS_KEY, businessId).catch(() => undefined)
   }
@@ -111,22 +110,27 @@ export class Session {
   watchList<R extends StoredRecord>(
     query: Query<R>,
     observer?: Partial<Observer<QueryResult<R>>>,
-    listKey?: string,
+    listKey = getQueryKey(query),
   ): Unsubscribe {
-    return this.backend.watchQuery(query, {
+    const releaseList = this.records.retainList(listKey)
+    const unsubscribe = this.backend.watchQuery(query, {
       next: (result) => {
         this.records.storeList(query, result, listKey)
         observer?.next?.(result)
       },
       error: (error) => observer?.error?.(error),
     })
+    return () => {
+      unsubscribe()
+      releaseList()
+    }
   }
 
   async refreshList(query: Query): Promise<void> {
     this.records.storeList(query, await this.backend.fetchQuery(query))
   }
 
-  /** Sends a command past the outbox: one that needs the server's answer or carries a password. */
+  /** Sends a command past the outbox: one that needs the server's response or carries a password. */
   async executeCommand<Payload, Input>(
     businessId: string,
     command: Command<Payload, Input>,
@@ -151,19 +155,13 @@ export class Session {
   }
 
   /** Queues a write to one of the user's own documents. Fields that are left out keep their value. */
-  saveOwnDocument<R extends StoredRecord, Input>(
+  async saveOwnDocument<R extends StoredRecord, Input>(
     scope: string,
     collection: Collection<R, Input>,
     id: string,
     fields: NoInfer<RecordFields<Input>>,
   ): Promise<void> {
-    return this.outbox.enqueue(scope, saveOwnDocument, { collection: collection.name, id, fields })
-  }
-
-  private updatePendingChanges(): void {
-    this.pending.setState(({ changes }) => ({
-      changes: computePendingChanges(this.outbox.listEntries(), this.records, this.userId, changes),
-    }))
+    await this.outbox.enqueue(scope, saveOwnDocument, { collection: collection.name, id, fields })
   }
 }
 

@@ -2,7 +2,6 @@ import type { Query } from '@domain/core/query/query'
 import { MINUTE_MS } from '@domain/core/values/time'
 import { activityCollection } from '@domain/members/records'
 import type { Unsubscribe } from '../Backend'
-import { resolveCommand } from '../outbox/outboxEntry'
 import { getCacheKey } from '../records/cachedCollection'
 import { getQueryScope } from '../records/RecordStore'
 import type { Session } from './Session'
@@ -44,7 +43,7 @@ export function scheduleAggregateRefresh(
     ),
     records.state.subscribe((next, previous) =>
       refreshIfChanged(
-        (key) => next.collections.get(key)?.records !== previous.collections.get(key)?.records,
+        (key) => next.collections.get(key)?.revision !== previous.collections.get(key)?.revision,
       ),
     ),
   ]
@@ -55,11 +54,10 @@ export function scheduleAggregateRefresh(
 }
 
 /** Whether a command that writes the collection of `query` may be in flight. */
-export function isSendingChanges({ outbox, userId }: Session, query: Query): boolean {
-  return outbox.listUnblocked().some((entry) => {
-    if (entry.businessId !== query.businessId) return false
-    const { command, payload } = resolveCommand(entry) ?? {}
-    const targets = command?.listTargets(payload, entry.businessId, userId) ?? []
-    return targets.some(([collection]) => collection === query.collection)
-  })
+export function isSendingChanges({ outbox }: Session, query: Query): boolean {
+  return [...outbox.listUnblocked()].some(
+    (entry) =>
+      entry.businessId === query.businessId &&
+      outbox.listTargets(entry).some(([collection]) => collection === query.collection),
+  )
 }

@@ -1,10 +1,12 @@
 import { userCollection } from '@domain/accounts/records'
 import type { NetworkMonitor } from '@/services/networkMonitor'
 import { AttachmentUploader } from '../attachments/AttachmentUploader'
-import type { Unsubscribe } from '../Backend'
+import { UnreachableError, type Unsubscribe } from '../Backend'
+import { isPending } from '../outbox/outboxEntry'
 import { OutboxSender, type OutboxTransport } from '../outbox/OutboxSender'
 import { watchDeadlines } from '../outbox/watchDeadlines'
 import { ACCOUNT_SCOPE } from '../records/cachedCollection'
+import { returnDraft } from './repairEntry'
 import type { Session } from './Session'
 import { watchMemberships } from './watchMemberships'
 
@@ -37,22 +39,28 @@ export function startSync(session: Session, options: SyncOptions): Unsubscribe {
 
 function createTransport(session: Session, { showNotice }: SyncOptions): OutboxTransport {
   const uploader = new AttachmentUploader(session.outbox, session.backend)
+  /** False once the user has discarded the entry or opened its form again. */
+  const isQueued = (id: string): boolean => {
+    const entry = session.outbox.findEntry(id)
+    return entry !== undefined && isPending(entry)
+  }
   return {
     async send(entry) {
       const { id, businessId, type, payload, uploads } = entry
       if (uploads.length > 0) await uploader.uploadAll(entry)
+      // A full disk must not stop the outbox from draining, which is what frees space.
+      if (isQueued(id)) await session.outbox.markInFlight(id).catch(() => undefined)
+      if (!isQueued(id)) throw new UnreachableError()
       return session.backend.runCommand({ id, businessId, type, payload })
     },
     onAcknowledged(entry, outcome) {
       session.records.storeOutcome(entry.businessId, outcome)
-      // The result reaches storage before the entry leaves it, so a restart shows one of the two.
-      session.cache.save()
+      return session.cache.waitForSave()
     },
-    onRefused({ businessId, draft }, refusal) {
-      if (draft && !session.drafts.find(businessId, draft.key)) {
-        // If storage is full, the refused entry still holds the text.
-        session.drafts.save(businessId, draft.key, draft.values).catch(() => undefined)
-      }
+    onRefused(entry, refusal) {
+      const hasNewerDraft = entry.draft && session.drafts.find(entry.businessId, entry.draft.key)
+      // After a conflict, the author first sees what changed.
+      if (!hasNewerDraft && !refusal.repair.conflict) returnDraft(session, entry)
       showNotice(refusal.message)
     },
   }

@@ -44,7 +44,8 @@ export function createCallable<Result>(
         throw new HttpsError('internal', 'Internal server error')
       }
       // The details tell a refusal from the same status sent by a proxy or by the platform.
-      throw new HttpsError(error.code, error.message, { code: error.code, message: error.message })
+      const { code, message, repair } = error
+      throw new HttpsError(code, message, { code, message, ...repair })
     }
   })
 }

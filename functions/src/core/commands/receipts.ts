@@ -3,58 +3,135 @@ import { commandOutcomeSchema, type CommandOutcome } from '@domain/core/commands
 import {
   businessRecordSchema,
   defineCollection,
+  type Collection,
   type RecordOf,
+  type StoredRecord,
 } from '@domain/core/records/collection'
 import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
+import type { Membership } from '@domain/core/tenancy/membership'
 import { DAY_MS, timestampSchema } from '@domain/core/values/time'
 import type { Transaction } from '../database/Transaction'
+import { defineBackfill } from '../jobs/backfill'
 
 const RETENTION_MS = 90 * DAY_MS
-/** Keeps a receipt below Firestore's 1 MiB. Listeners deliver the records that are left out. */
-const MAX_OUTCOME_BYTES = 900_000
 
-/** The idempotency record of a command: its first outcome, or its refusal. */
+const recordKeysSchema = commandOutcomeSchema.shape.deleted.default([])
+
+/** The idempotency record of a command. It names the changed records, and holds no copy of one. */
 export const receiptCollection = defineCollection({
   name: 'commandReceipts',
   noun: 'command',
   isPrivate: true,
   schema: businessRecordSchema.extend({
+    written: recordKeysSchema,
+    deleted: recordKeysSchema,
+    /** The whole outcome in format version 1, until `receiptBackfill` has emptied it. */
     outcomeJson: z.string().default(''),
-    refusal: z.object({ code: refusalCodeSchema, message: z.string() }).nullable().default(null),
+    refusal: z
+      .object({
+        code: refusalCodeSchema,
+        message: z.string(),
+        isConflict: z.boolean().default(false),
+      })
+      .nullable()
+      .default(null),
     expiresAt: timestampSchema,
   }),
 })
 export type Receipt = RecordOf<typeof receiptCollection>
 
-/** Stores the transaction's changes, as far as a client may see them, as the command's outcome. */
-export function createOutcomeReceipt(transaction: Transaction, receiptId: string): Receipt {
+const storedOutcomeSchema = commandOutcomeSchema.extend({
+  records: z.array(z.object({ collection: z.string(), record: z.object({ id: z.string() }) })),
+})
+
+function getRecordKeys(outcome: unknown): Pick<Receipt, 'written' | 'deleted'> {
+  const { records, deleted } = storedOutcomeSchema.parse(outcome)
+  return {
+    written: records.map(({ collection, record }) => ({ collection, id: record.id })),
+    deleted,
+  }
+}
+
+export const receiptBackfill = defineBackfill({
+  name: 'receiptsWithoutRecords',
+  collection: receiptCollection,
+  migrate: ({ outcomeJson }) =>
+    outcomeJson ? { ...getRecordKeys(JSON.parse(outcomeJson)), outcomeJson: '' } : undefined,
+})
+
+/** Returns the transaction's changes, as far as `reader` may see them, and stores their receipt. */
+export function saveOutcome(
+  transaction: Transaction,
+  receiptId: string,
+  reader: Membership | undefined,
+): CommandOutcome {
   const outcome: CommandOutcome = { records: [], deleted: [] }
   for (const { collection, id, record } of transaction.listChanges()) {
     // A record without `businessId` is a user's profile, which only that user may read.
     if (collection.isPrivate || (record && !('businessId' in record))) continue
-    if (record) outcome.records.push({ collection: collection.name, record })
-    else outcome.deleted.push({ collection: collection.name, id })
+    if (!record) outcome.deleted.push({ collection: collection.name, id })
+    else if (isReadable(collection, record, reader))
+      outcome.records.push({ collection: collection.name, record })
   }
-  if (Buffer.byteLength(JSON.stringify(outcome)) > MAX_OUTCOME_BYTES) outcome.records = []
-  return transaction.create(receiptCollection, receiptId, {
-    outcomeJson: JSON.stringify(outcome),
+  transaction.create(receiptCollection, receiptId, {
+    ...getRecordKeys(outcome),
     expiresAt: transaction.now + RETENTION_MS,
   })
+  return outcome
 }
 
-export function createRefusalReceipt(
+export function saveRefusal(
   transaction: Transaction,
   receiptId: string,
-  { code, message }: Refusal,
-): Receipt {
-  return transaction.create(receiptCollection, receiptId, {
-    refusal: { code, message },
+  { code, message, repair }: Refusal,
+): void {
+  transaction.create(receiptCollection, receiptId, {
+    refusal: { code, message, isConflict: Boolean(repair.conflict) },
     expiresAt: transaction.now + RETENTION_MS,
   })
 }
 
-/** Returns the receipt's outcome, or throws its refusal. */
-export function getOutcome({ outcomeJson, refusal }: Receipt): CommandOutcome {
-  if (refusal) throw new Refusal(refusal.code, refusal.message)
-  return commandOutcomeSchema.parse(JSON.parse(outcomeJson))
+/** The current version of each record of the receipt that `reader` may still read. */
+export async function loadOutcome(
+  transaction: Transaction,
+  receipt: Receipt,
+  collections: Collection[],
+  reader: Membership | undefined,
+): Promise<CommandOutcome> {
+  const { written, deleted } = receipt.outcomeJson
+    ? getRecordKeys(JSON.parse(receipt.outcomeJson))
+    : receipt
+  const references = written.flatMap((key) => {
+    const collection = collections.find(({ name }) => name === key.collection)
+    return collection ? [[collection, key.id] as const] : []
+  })
+  await transaction.loadAll(references)
+  const records = references.flatMap(([collection, id]) => {
+    const record = transaction.find(collection, id)
+    return record && isReadable(collection, record, reader)
+      ? [{ collection: collection.name, record }]
+      : []
+  })
+  return { records, deleted }
+}
+
+/**
+ * The first refusal of a repeated command. A receipt holds no conflict details, so they come from
+ * `current`, which is what refuses that command now.
+ */
+export function restoreRefusal(
+  { code, message, isConflict }: NonNullable<Receipt['refusal']>,
+  current?: Refusal,
+): Refusal {
+  if (current?.message === message) return current
+  const conflict = isConflict ? { details: [], override: {} } : undefined
+  return new Refusal(code, message, { conflict })
+}
+
+function isReadable(
+  collection: Collection,
+  record: StoredRecord,
+  reader: Membership | undefined,
+): boolean {
+  return reader !== undefined && (collection.isReadableBy?.(record, reader) ?? true)
 }

@@ -4,6 +4,7 @@ import {
   type Command,
   type CommandOutcome,
 } from '@domain/core/commands/command'
+import type { Collection } from '@domain/core/records/collection'
 import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
@@ -12,16 +13,18 @@ import type { Transaction } from '../database/Transaction'
 import type { ServerAdapters } from '../server'
 import type { Caller, CommandHandler } from './handlers'
 import {
-  createOutcomeReceipt,
-  createRefusalReceipt,
-  getOutcome,
+  loadOutcome,
   receiptCollection,
-  type Receipt,
+  restoreRefusal,
+  saveOutcome,
+  saveRefusal,
 } from './receipts'
 import { requirePermission } from './requirePermission'
 
 export interface CommandRegistry {
   commands: Command[]
+  /** The collections whose records an outcome may hold. */
+  collections: Collection[]
   /** Every handler of a command runs, in this order. */
   handlers: CommandHandler[]
 }
@@ -44,7 +47,7 @@ export async function runCommand(
   const receiptId = `${caller.userId}_${id}`
   const membershipId = getMembershipId(businessId, caller.userId)
 
-  async function applyOnce(transaction: Transaction): Promise<Receipt> {
+  async function applyOnce(transaction: Transaction): Promise<CommandOutcome> {
     const recordsLoaded = transaction.loadAll([...targets, ...reads])
     // Both loads run at once, but a foreign id is reported only after the checks below.
     recordsLoaded.catch(() => undefined)
@@ -53,33 +56,46 @@ export async function runCommand(
       [membershipCollection, membershipId],
       [businessCollection, businessId],
     ])
-    const earlierReceipt = transaction.find(receiptCollection, receiptId)
-    if (earlierReceipt) return earlierReceipt
-    if (permission !== null) {
-      requirePermission(transaction.find(membershipCollection, membershipId), permission)
+    const receipt = transaction.find(receiptCollection, receiptId)
+    const membership = transaction.find(membershipCollection, membershipId)
+    if (receipt && !receipt.refusal) {
+      return loadOutcome(transaction, receipt, registry.collections, membership)
     }
+    if (permission !== null) requirePermission(membership, permission)
     await recordsLoaded
     applyCommand(call, transaction)
     const previous = transaction.withoutChanges()
     for (const handler of handlers) {
       await handler.handle(payload, { transaction, previous, caller, server })
     }
-    return createOutcomeReceipt(transaction, receiptId)
+    if (receipt?.refusal) throw restoreRefusal(receipt.refusal)
+    return saveOutcome(transaction, receiptId, transaction.find(membershipCollection, membershipId))
   }
 
-  const receipt = await runTransaction(server.firestore, businessId, applyOnce, {
-    shouldCheckReads: true,
-  }).catch((error: unknown) => {
+  async function refuseOnce(
+    transaction: Transaction,
+    refusal: Refusal,
+  ): Promise<CommandOutcome | Refusal> {
+    const receipt = await transaction.load(receiptCollection, receiptId)
+    if (!receipt) {
+      saveRefusal(transaction, receiptId, refusal)
+      return refusal
+    }
+    if (receipt.refusal) return restoreRefusal(receipt.refusal, refusal)
+    // A concurrent duplicate succeeded, and so caused the refusal.
+    const membership = await transaction.load(membershipCollection, membershipId)
+    return loadOutcome(transaction, receipt, registry.collections, membership)
+  }
+
+  try {
+    return await runTransaction(server.firestore, businessId, applyOnce, { shouldCheckReads: true })
+  } catch (error) {
     // A caller without access causes no write, not even a receipt.
     if (!(error instanceof Refusal) || error.code === 'permission-denied') throw error
-    // A concurrent duplicate may have caused the refusal. Its receipt then takes precedence.
-    return runTransaction(
-      server.firestore,
-      businessId,
-      async (transaction) =>
-        (await transaction.load(receiptCollection, receiptId)) ??
-        createRefusalReceipt(transaction, receiptId, error),
+    const result = await runTransaction(server.firestore, businessId, (transaction) =>
+      refuseOnce(transaction, error),
     )
-  })
-  return getOutcome(receipt)
+    if (result instanceof Refusal) throw result
+    return result
+  }
 }

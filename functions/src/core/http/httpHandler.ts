@@ -5,7 +5,7 @@ import { logError } from '../logError'
 
 export type HttpHandler = (request: Request, response: Response) => Promise<void>
 
-/** An answer with a status for which `Refusal` has no code, such as 401 or 413. */
+/** A response with a status for which `Refusal` has no code, such as 401 or 413. */
 export class HttpError extends Error {
   readonly status: number
 
@@ -25,7 +25,7 @@ const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, number> = {
   'resource-exhausted': 429,
 }
 
-/** Answers whatever `handle` throws as JSON: `{ error }`, with `code` for a `Refusal`. */
+/** Sends whatever `handle` throws as JSON: `{ error }`, with `code` for a `Refusal`. */
 export function withErrorResponses(handle: HttpHandler): HttpHandler {
   return async (request, response) => {
     try {
@@ -45,7 +45,7 @@ export function withErrorResponses(handle: HttpHandler): HttpHandler {
   }
 }
 
-/** Returns the request's bytes, or answers 413 if there are more than `maxBytes`. */
+/** Returns the request's bytes, or responds with 413 if there are more than `maxBytes`. */
 export function getRequestBody(request: Request, maxBytes: number): Buffer {
   const body = request.rawBody ?? Buffer.alloc(0)
   if (body.length > maxBytes) {

@@ -35,22 +35,25 @@ export interface JobContext {
 }
 
 /** Work that follows a commit: a mail, SMS or push delivery, or a cleanup. */
-export interface Job<Payload = unknown> {
+export interface Job<Payload = unknown, Result = unknown> {
   kind: string
   /** Keep the payload small: a trigger event holds at most 512 KB. */
   payloadSchema: z.ZodType<Payload>
   /** Whether it is safe to run again after a crash. A delivery is not, so it fails instead. */
   isIdempotent: boolean
-  run(payload: Payload, context: JobContext): Promise<void>
-  /** Runs in the transaction that ends the job. `failureReason` is null after a success. */
+  run(payload: Payload, context: JobContext): Promise<Result>
+  /** Runs in the transaction that ends the job. A success has a `result` and no `failureReason`. */
   recordOutcome?(
     payload: Payload,
     transaction: Transaction,
     failureReason: string | null,
+    result?: Result,
   ): Promise<void>
+  /** Runs in the transaction that schedules another attempt after a temporary failure. */
+  recordDelay?(payload: Payload, transaction: Transaction, reason: string): Promise<void>
 }
 
-export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
+export function defineJob<Payload, Result>(job: Job<Payload, Result>): Job<Payload, Result> {
   return job
 }
 
@@ -65,18 +68,22 @@ export class JobFailure extends Error {
   }
 }
 
-/** Stores the job with the transaction's other changes. A trigger runs it after the commit. */
+/**
+ * Stores the job with the transaction's other changes. A trigger runs it after the commit. With
+ * `delayMs`, the `retryJobs` schedule runs it within a minute of being due.
+ */
 export function queueJob<Payload>(
   transaction: Transaction,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
+  { delayMs = 0 } = {},
 ): void {
   transaction.create(jobCollection, randomUUID(), {
     kind: job.kind,
     payload,
     status: 'pending',
     attemptCount: 0,
-    dueAt: transaction.now,
+    dueAt: transaction.now + delayMs,
     expiresAt: transaction.now + RETENTION_MS,
   })
 }

@@ -33,22 +33,23 @@ export async function processJob(
   if (!claim) return
 
   const job = getJob(jobs, claim)
-  const failure = await runJob(job, claim, { server, businessId, jobId })
+  const { failure, result } = await runJob(job, claim, { server, businessId, jobId })
   await runTransaction(server.firestore, businessId, async (transaction) => {
     const record = await transaction.load(jobCollection, jobId)
     if (record?.updatedAt !== claim.updatedAt) return
     if (failure?.isTemporary && record.attemptCount < MAX_ATTEMPT_COUNT) {
       const dueAt = transaction.now + calculateBackoff(record.attemptCount, MINUTE_MS, HOUR_MS)
       transaction.update(jobCollection, jobId, { status: 'pending', dueAt })
+      await job.recordDelay?.(job.payloadSchema.parse(record.payload), transaction, failure.message)
     } else {
-      await endJob(transaction, job, record, failure?.message ?? null)
+      await endJob(transaction, job, record, failure?.message ?? null, result)
     }
   })
 }
 
-function isDue({ attemptCount, dueAt }: JobRecord, now: number): boolean {
-  // A first attempt is always due, because the queueing instance's clock may be ahead.
-  return dueAt !== null && (attemptCount === 0 || dueAt <= now)
+function isDue({ createdAt, dueAt }: JobRecord, now: number): boolean {
+  // A job without a delay is due at once, even if the queueing instance's clock is ahead.
+  return dueAt !== null && (dueAt === createdAt || dueAt <= now)
 }
 
 function getJob(jobs: Job[], record: JobRecord): Job {
@@ -78,14 +79,13 @@ async function runJob(
   job: Job,
   record: JobRecord,
   context: JobContext,
-): Promise<JobFailure | undefined> {
+): Promise<{ failure?: JobFailure; result?: unknown }> {
   try {
-    await job.run(job.payloadSchema.parse(record.payload), context)
-    return undefined
+    return { result: await job.run(job.payloadSchema.parse(record.payload), context) }
   } catch (error) {
-    if (error instanceof JobFailure) return error
+    if (error instanceof JobFailure) return { failure: error }
     logError(`Job ${record.id} of kind ${job.kind} failed`, error)
-    return new JobFailure('Something went wrong on the server.', { isTemporary: true })
+    return { failure: new JobFailure('Something went wrong on the server.', { isTemporary: true }) }
   }
 }
 
@@ -94,8 +94,14 @@ async function endJob(
   job: Job,
   record: JobRecord,
   failureReason: string | null,
+  result?: unknown,
 ): Promise<void> {
   const status = failureReason === null ? 'done' : 'failed'
   transaction.update(jobCollection, record.id, { status, dueAt: null })
-  await job.recordOutcome?.(job.payloadSchema.parse(record.payload), transaction, failureReason)
+  await job.recordOutcome?.(
+    job.payloadSchema.parse(record.payload),
+    transaction,
+    failureReason,
+    result,
+  )
 }

@@ -32,8 +32,8 @@ interface ClientRateLimiter {
 }
 
 /**
- * Limits each client address, so that a stranger cannot use up a business's limit. `toAllBusinesses`
- * keeps a client from lifting its limit by varying the business id.
+ * Limits each client address, so that an unauthenticated caller cannot exhaust a business's limit.
+ * `toAllBusinesses` keeps a client from lifting its limit by varying the business id.
  */
 export function createClientRateLimiter(
   maxRequestsPerMinute: Record<'toOneBusiness' | 'toAllBusinesses', number>,

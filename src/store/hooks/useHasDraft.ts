@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
-import { useBusiness } from '@/store/hooks/useBusiness'
-import { useSession } from '@/store/hooks/useSession'
+import { useBusiness } from './useBusiness'
+import { useSession } from './useSession'
 
 export function useHasDraft(draftKey: string): boolean {
   const { drafts } = useSession()
