@@ -3,6 +3,7 @@ import { existsSync, openSync } from 'node:fs'
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join, relative } from 'node:path'
+import firebaseConfig from '../../firebase.dev.json'
 import { BACKEND_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../addresses'
 import { startStandInServer } from '../standIns/server'
 import { waitUntil } from '../waitUntil'
@@ -49,7 +50,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<void> 
   ])
   startService('The Firebase emulators', firebase, [
     ...['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
-    ...['--config', await prepareFirebaseConfig(bindHost)],
+    ...['--config', await writeFirebaseConfig(bindHost)],
     ...(isPersistent ? listPersistenceArguments(join(dataDirectory, 'emulators')) : []),
   ])
   await waitUntil(isBackendReady, STARTUP_TIMEOUT_MS)
@@ -75,15 +76,17 @@ function startService(name: string, command: string, args: string[]): ChildProce
   })
 }
 
-/** The emulators take their host from the config file only, so `--lan` needs a copy of it. */
-async function prepareFirebaseConfig(bindHost: string): Promise<string> {
-  if (bindHost === LOOPBACK_HOST) return 'firebase.dev.json'
-  const config = await readFile(join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8')
-  await writeFile(
-    join(ROOT_DIRECTORY, 'firebase.lan.json'),
-    config.replaceAll(LOOPBACK_HOST, bindHost),
-  )
-  return 'firebase.lan.json'
+/** The emulators take their addresses from a config file only, which must be beside the rules. */
+async function writeFirebaseConfig(host: string): Promise<string> {
+  const emulators = {
+    ...firebaseConfig.emulators,
+    auth: { host, port: BACKEND_PORTS.auth },
+    firestore: { host, port: BACKEND_PORTS.firestore },
+    functions: { host, port: BACKEND_PORTS.functions },
+  }
+  const path = join(ROOT_DIRECTORY, 'firebase.local.json')
+  await writeFile(path, JSON.stringify({ ...firebaseConfig, emulators }))
+  return path
 }
 
 function listPersistenceArguments(directory: string): string[] {
