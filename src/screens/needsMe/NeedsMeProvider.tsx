@@ -6,17 +6,20 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
+import type { StoreApi } from 'zustand'
 import type { Query } from '@domain/core/query/query'
 import { Refusal } from '@domain/core/refusal'
 import { getDay } from '@domain/core/values/time'
 import { useBusinesses } from '@/store/hooks/useBusinesses'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
+import { createQueuePosition, type QueuePosition } from './queuePosition'
 import { createNeedsMeSources } from './sources'
 
 interface NeedsMeSync {
   hasError: boolean
   restart: () => void
+  position: StoreApi<QueuePosition>
 }
 
 export const NeedsMeContext = createContext<NeedsMeSync | null>(null)
@@ -31,13 +34,14 @@ export function NeedsMeProvider({ children }: { children: ReactNode }): ReactEle
   const now = useNow()
   const [restartCount, setRestartCount] = useState(0)
   const [hasError, setHasError] = useState(false)
+  const [position] = useState(createQueuePosition)
   const sync = useMemo(() => {
     function restart(): void {
       setHasError(false)
       setRestartCount((count) => count + 1)
     }
-    return { hasError, restart }
-  }, [hasError])
+    return { hasError, restart, position }
+  }, [hasError, position])
 
   return (
     <NeedsMeContext value={sync}>

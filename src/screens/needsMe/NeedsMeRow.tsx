@@ -8,12 +8,13 @@ import { IconTile } from '@/components/IconTile'
 import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { listItemRoutes, RECORD_KINDS } from '@/navigation/links'
+import { RECORD_KINDS } from '@/navigation/links'
 import { useSession } from '@/store/hooks/useSession'
 import { spacing, type Tone } from '@/theme'
 import type { QueueReason } from './describeQueueItems'
 import type { NeedsMeItem } from './listQueueItems'
 import { endSnooze } from './snoozes'
+import { useOpenQueueItem } from './useOpenQueueItem'
 
 const REASON_TONES: Record<QueueReason, Tone> = {
   urgentTicket: 'red',
@@ -35,14 +36,15 @@ interface NeedsMeRowProps {
 
 export function NeedsMeRow({ item, onSnooze }: NeedsMeRowProps): ReactElement {
   const session = useSession()
-  const { kind, id, title, detail, status, businessId, businessName, snoozedUntil } = item
+  const openItem = useOpenQueueItem()
+  const { kind, title, detail, status, businessName, snoozedUntil } = item
   const { icon, tone, label } = RECORD_KINDS[kind]
   return (
     <Card style={styles.card}>
       <Touchable
         label={`${title}, ${businessName}`}
         aria-valuetext={`${label}, ${detail}, ${status}`}
-        onPress={() => session.selectBusiness(businessId, listItemRoutes({ kind, id }))}
+        onPress={() => openItem(item)}
         style={styles.link}
       >
         <Row gap="md" style={styles.content}>

@@ -36,7 +36,7 @@ export function listQueueItems(
     .sort(compareUrgency)
 }
 
-function compareUrgency(first: QueueItem, second: QueueItem): number {
+export function compareUrgency(first: QueueItem, second: QueueItem): number {
   const rankDifference = QUEUE_REASONS.indexOf(first.reason) - QUEUE_REASONS.indexOf(second.reason)
   return rankDifference || first.since - second.since
 }
