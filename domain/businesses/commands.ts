@@ -1,7 +1,9 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
+import { formatTimeZone } from '@domain/core/values/timeFormat'
 import {
   businessDetailsSchema,
   isSameName,
@@ -23,11 +25,21 @@ export const createBusiness = defineCommand({
 export const updateBusiness = defineCommand({
   type: 'updateBusiness',
   permission: 'manageBusiness',
-  payloadSchema: z.object({ changes: businessDetailsSchema.partial() }),
+  payloadSchema: z.object({
+    changes: businessDetailsSchema.partial(),
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({ title: 'Edit business details', text: changes.name }),
   listTargets: (_, businessId) => [[businessCollection, businessId]],
-  apply({ changes }, { records }) {
-    const { currency, isCurrencyLocked } = records.getBusiness()
+  apply({ changes, previous }, { records }) {
+    const business = records.getBusiness()
+    const { currency, isCurrencyLocked } = business
+    requireUnchangedFields(business, { changes, previous }, () => ({
+      name: { label: 'Name', text: business.name },
+      currency: { label: 'Currency', text: currency },
+      timeZone: { label: 'Time zone', text: formatTimeZone(business.timeZone) },
+      country: { label: 'Country', text: business.country ?? '' },
+    }))
     if (isCurrencyLocked && (changes.currency ?? currency) !== currency) {
       throw new Refusal(
         'failed-precondition',
@@ -41,14 +53,22 @@ export const updateBusiness = defineCommand({
 export const setSenderAddresses = defineCommand({
   type: 'setSenderAddresses',
   permission: 'manageBusiness',
-  payloadSchema: senderAddressesSchema,
+  payloadSchema: senderAddressesSchema.safeExtend({ previous: previousValuesSchema }),
   describe: ({ senderAddresses }) => ({
     title: 'Edit sender addresses',
     text: senderAddresses.join(', '),
   }),
   listTargets: (_, businessId) => [[businessCollection, businessId]],
-  apply(addresses, { records }) {
-    records.update(businessCollection, records.businessId, addresses)
+  apply({ previous, ...changes }, { records }) {
+    const business = records.getBusiness()
+    requireUnchangedFields(business, { changes, previous }, () => ({
+      senderAddresses: { label: 'Sender addresses', text: business.senderAddresses.join(', ') },
+      ticketAddresses: {
+        label: 'Addresses that open tickets',
+        text: business.ticketAddresses.join(', '),
+      },
+    }))
+    records.update(businessCollection, records.businessId, changes)
   },
 })
 

@@ -1,14 +1,17 @@
 import { z } from 'zod'
+import { requireCurrency } from '@domain/businesses/requireCurrency'
 import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
-import { amountSchema } from '@domain/core/values/money'
+import { amountSchema, currencySchema, formatMoney } from '@domain/core/values/money'
 import { createLineSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
 import { daySchema } from '@domain/core/values/time'
+import { formatDay } from '@domain/core/values/timeFormat'
 import { getCustomerFields } from '@domain/members/customer'
 import { memberCollection, type CustomerFields } from '@domain/members/records'
-import { dealCollection, dealStageSchema } from './records'
+import { DEAL_STAGE_NAMES, dealCollection, dealStageSchema } from './records'
 
 export const dealFieldsSchema = z.object({
   title: createLineSchema(MAX_NAME_LENGTH, 'Enter a title'),
@@ -26,14 +29,18 @@ function resolveCustomer(records: ChangeSet, memberId: string | null): CustomerF
 export const createDeal = defineCommand({
   type: 'createDeal',
   permission: 'editRecords',
-  payloadSchema: dealFieldsSchema.extend({ dealId: newIdSchema }),
+  payloadSchema: dealFieldsSchema.extend({
+    dealId: newIdSchema,
+    currency: currencySchema.optional(),
+  }),
   describe: ({ title }) => ({ title: 'Add deal', text: title }),
   listTargets: ({ dealId }) => [[dealCollection, dealId]],
   listReads: ({ memberId }, businessId) => [
     [businessCollection, businessId],
     [memberCollection, memberId],
   ],
-  apply({ dealId, memberId = null, ...fields }, { records }) {
+  apply({ dealId, currency, memberId = null, ...fields }, { records }) {
+    requireCurrency(records, currency)
     records.create(dealCollection, dealId, { ...fields, ...resolveCustomer(records, memberId) })
   },
 })
@@ -41,14 +48,33 @@ export const createDeal = defineCommand({
 export const updateDeal = defineCommand({
   type: 'updateDeal',
   permission: 'editRecords',
-  payloadSchema: z.object({ dealId: idSchema, changes: dealFieldsSchema.partial() }),
+  payloadSchema: z.object({
+    dealId: idSchema,
+    changes: dealFieldsSchema.partial(),
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({
     title: changes.stage ? 'Move deal' : 'Edit deal',
     text: changes.title,
   }),
   listTargets: ({ dealId }) => [[dealCollection, dealId]],
-  listReads: ({ changes }) => [[memberCollection, changes.memberId]],
-  apply({ dealId, changes: { memberId, ...fields } }, { records }) {
+  listReads: ({ changes }, businessId) => [
+    [businessCollection, businessId],
+    [memberCollection, changes.memberId],
+  ],
+  apply({ dealId, changes, previous }, { records }) {
+    const deal = records.get(dealCollection, dealId)
+    requireUnchangedFields(deal, { changes, previous }, () => ({
+      title: { label: 'Title', text: deal.title },
+      memberId: { label: 'Member', text: deal.customerName },
+      value: { label: 'Value', text: formatMoney(deal.value, records.getBusiness().currency) },
+      stage: { label: 'Stage', text: DEAL_STAGE_NAMES[deal.stage] },
+      expectedClose: {
+        label: 'Expected close date',
+        text: deal.expectedClose ? formatDay(deal.expectedClose) : '',
+      },
+    }))
+    const { memberId, ...fields } = changes
     const customer = memberId === undefined ? {} : resolveCustomer(records, memberId)
     records.update(dealCollection, dealId, { ...fields, ...customer })
   },

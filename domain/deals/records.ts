@@ -9,6 +9,14 @@ import { customerFields } from '@domain/members/records'
 export const dealStageSchema = z.enum(['lead', 'qualified', 'proposal', 'won', 'lost'])
 export type DealStage = z.infer<typeof dealStageSchema>
 
+export const DEAL_STAGE_NAMES: Record<DealStage, string> = {
+  lead: 'Lead',
+  qualified: 'Qualified',
+  proposal: 'Proposal',
+  won: 'Won',
+  lost: 'Lost',
+}
+
 export const OPEN_DEAL_STAGES: DealStage[] = ['lead', 'qualified', 'proposal']
 
 export const dealCollection = defineCollection({

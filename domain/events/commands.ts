@@ -1,8 +1,11 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { Refusal } from '@domain/core/refusal'
+import { businessCollection } from '@domain/core/tenancy/business'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createLineSchema, MAX_NAME_LENGTH, MAX_SUBJECT_LENGTH } from '@domain/core/values/text'
+import { formatDateTime } from '@domain/core/values/timeFormat'
 import { MAX_MEMBERSHIP_COUNT } from '@domain/staff/queries'
 import { listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
 import { findPeriodError, type EventPeriod } from './eventPeriod'
@@ -50,16 +53,30 @@ export const createEvent = defineCommand({
 export const updateEvent = defineCommand({
   type: 'updateEvent',
   permission: 'editRecords',
-  payloadSchema: z.object({ eventId: idSchema, changes: eventFieldsSchema.partial() }),
+  payloadSchema: z.object({
+    eventId: idSchema,
+    changes: eventFieldsSchema.partial(),
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({
     title: 'Edit event',
     text: changes.title ?? changes.location ?? undefined,
   }),
   listTargets: ({ eventId }) => [[eventCollection, eventId]],
-  listReads: ({ changes }, businessId) =>
-    listStaffReferences(businessId, changes.attendeeIds ?? []),
-  apply({ eventId, changes }, { records }) {
+  listReads: ({ changes }, businessId) => [
+    [businessCollection, businessId],
+    ...listStaffReferences(businessId, changes.attendeeIds ?? []),
+  ],
+  apply({ eventId, changes, previous }, { records }) {
     const event = records.get(eventCollection, eventId)
+    const { timeZone } = records.getBusiness()
+    requireUnchangedFields(event, { changes, previous }, () => ({
+      title: { label: 'Title', text: event.title },
+      start: { label: 'Starts', text: formatDateTime(event.start, timeZone) },
+      end: { label: 'Ends', text: formatDateTime(event.end, timeZone) },
+      attendeeIds: { label: 'Attendees', text: '', userIds: event.attendeeIds },
+      location: { label: 'Location', text: event.location ?? '' },
+    }))
     const { start = event.start, end = event.end, attendeeIds = [] } = changes
     requireValidPeriod({ start, end })
     // An attendee who has since left the team may stay on the event.

@@ -8,6 +8,10 @@ const OUTBOX_ENTRY_VERSION_1 =
   '{"formatVersion":1,"id":"c1","sequence":1,"businessId":"shop","type":"createSavedReply","payload":{"savedReplyId":"r1","title":"Hello","body":"Typed offline","channels":["chat"]},"description":{"title":"Add saved reply","text":"Typed offline"},"uploads":[],"draft":{"key":"savedReply/new","values":{"body":"Typed offline"}},"createdAt":1799000000000,"queuedAt":1799000000000,"status":"queued","failureCount":0,"errorMessage":null}'
 const DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Half a sentence"}}'
 const REPLY_DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Hi"},"seenAt":1799000000000}'
+const CONFLICT_ENTRY_VERSION_2 =
+  '{"formatVersion":2,"id":"c2","storageKey":"c1","sequence":1,"businessId":"shop","type":"updateTask","payload":{"taskId":"t1","changes":{"title":"Mine"},"previous":{"title":"Old"}},"description":{"title":"Edit task","text":"Mine"},"uploads":[],"draft":{"key":"task/t1","route":{"name":"TaskEditor","params":{"id":"t1"}},"values":{"title":"Mine"},"initialValues":{"title":"Old"}},"createdAt":1799000000000,"queuedAt":1799000000000,"holdMs":0,"status":"refused","isInFlight":false,"conflict":{"details":[{"label":"Title","text":"Theirs"}],"override":{"previous":{"title":"Theirs"}}},"failureCount":0,"errorMessage":"Changed"}'
+const DRAFT_VERSION_2 =
+  '{"formatVersion":2,"values":{"to":"a@example.com","body":"Hi"},"initialValues":{"to":"a@example.com","body":""}}'
 
 function openWithEntries(entries) {
   const storage = new MemoryStorage()
@@ -33,6 +37,40 @@ it('opens a reply draft of format version 1 with the time of its last seen messa
   const { session } = await openWithEntries({ 'user/drafts/shop/chat/c1': REPLY_DRAFT_VERSION_1 })
 
   expect(session.drafts.find(BUSINESS_ID, 'chat/c1').seenAt).toBe(1799000000000)
+})
+
+it('sends an entry that version 1 queued behind a refused one', async () => {
+  const refusedEntry = {
+    ...JSON.parse(OUTBOX_ENTRY_VERSION_1),
+    id: 'c0',
+    sequence: 0,
+    status: 'refused',
+  }
+
+  const { requests } = await openWithEntries({
+    'user/outbox/c0': JSON.stringify(refusedEntry),
+    'user/outbox/c1': OUTBOX_ENTRY_VERSION_1,
+  })
+
+  expect(requests).toMatchObject([{ id: 'c1' }])
+})
+
+it('opens a conflict of format version 2 with its form', async () => {
+  const { session } = await openWithEntries({ 'user/outbox/c1': CONFLICT_ENTRY_VERSION_2 })
+
+  expect(session.outbox.findEntry('c2')).toMatchObject({
+    conflict: { details: [{ label: 'Title', text: 'Theirs' }] },
+    draft: { route: { name: 'TaskEditor', params: { id: 't1' } }, values: { title: 'Mine' } },
+  })
+})
+
+it('opens a draft of format version 2', async () => {
+  const { session } = await openWithEntries({ 'user/drafts/shop/mail/new': DRAFT_VERSION_2 })
+
+  expect(session.drafts.find(BUSINESS_ID, 'mail/new')).toMatchObject({
+    values: { to: 'a@example.com', body: 'Hi' },
+    initialValues: { to: 'a@example.com', body: '' },
+  })
 })
 
 it('shows the text of a corrupt outbox entry, and sends the others', async () => {

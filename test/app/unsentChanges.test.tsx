@@ -27,6 +27,7 @@ it('restores a draft after a restart', async () => {
   await pressControl('Returns')
 
   expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Within 60 days')
+  expect(screen.getByText('Draft restored')).toBeOnTheScreen()
 })
 
 it('deletes a draft that the user discards', async () => {

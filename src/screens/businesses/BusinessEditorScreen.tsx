@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { updateBusiness } from '@domain/businesses/commands'
 import { businessDetailsSchema } from '@domain/businesses/fields'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { createEdit } from '@domain/core/commands/expectations'
 import { dealCollection } from '@domain/deals/records'
 import { invoiceCollection } from '@domain/invoices/records'
 import { EditorScreen } from '@/components/EditorScreen'
@@ -27,10 +27,10 @@ export function BusinessEditorScreen({ navigation }: ScreenProps<'BusinessEditor
   })
 
   const saveDetails = draft.form.handleSubmit(async (details) => {
-    const changes = pickChanges(draft.initialValues, details)
+    const { changes, previous } = createEdit(draft.initialValues, details)
     // A draft from before the lock can hold a currency that the form no longer shows.
     if (isCurrencyLocked) delete changes.currency
-    await draft.submitCommand(updateBusiness, { changes })
+    await draft.submitCommand(updateBusiness, { changes, previous })
     navigation.goBack()
   })
 

@@ -15,7 +15,11 @@ export function SenderAddressesScreen({
   const draft = useDraftForm('business/senders', senderFormSchema, createSenderFormValues(business))
 
   const saveAddresses = draft.form.handleSubmit(async ({ senders }) => {
-    await draft.submitCommand(setSenderAddresses, getSenderAddresses(senders))
+    // The form of a business without addresses starts with one empty row.
+    const previous = getSenderAddresses(
+      draft.initialValues.senders.filter(({ address }) => address),
+    )
+    await draft.submitCommand(setSenderAddresses, { ...getSenderAddresses(senders), previous })
     navigation.goBack()
   })
 

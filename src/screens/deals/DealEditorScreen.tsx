@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { createEdit } from '@domain/core/commands/expectations'
 import { formatDecimalAmount } from '@domain/core/values/money'
 import { createDeal, dealFieldsSchema, deleteDeal, updateDeal } from '@domain/deals/commands'
 import { dealCollection, type Deal } from '@domain/deals/records'
@@ -18,7 +18,7 @@ import { MemberField } from '@/screens/members/MemberField'
 import { createId } from '@/services/createId'
 import { showSuccess } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { useRecord } from '@/store/hooks/useRecord'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { DealShortcuts } from './DealShortcuts'
 import { STAGE_LABELS, STAGE_OPTIONS } from './stageLabels'
 
@@ -30,19 +30,25 @@ const CLOSE_DATE_PRESETS: DayPreset[] = [
 
 export function DealEditorScreen({ route }: ScreenProps<'DealEditor'>): ReactElement {
   const { id } = route.params
-  const { record, status } = useRecord(dealCollection, id)
-  if (id && !record) return <RecordUnavailableScreen title="Deal" status={status} />
-  return <DealForm key={id} deal={record} />
+  const draftKey = `deal/${id ?? 'new'}`
+  const { record, unavailableStatus } = useEditedRecord(dealCollection, id, draftKey)
+  if (unavailableStatus) return <RecordUnavailableScreen title="Deal" status={unavailableStatus} />
+  return <DealForm key={draftKey} draftKey={draftKey} deal={record} />
 }
 
-function DealForm({ deal }: { deal: Deal | undefined }): ReactElement {
+interface DealFormProps {
+  draftKey: string
+  deal: Deal | undefined
+}
+
+function DealForm({ draftKey, deal }: DealFormProps): ReactElement {
   const navigation = useAppNavigation()
   const { currency } = useBusiness()
   const formSchema = useMemo(
     () => dealFieldsSchema.extend({ value: createMoneyInputSchema(currency) }),
     [currency],
   )
-  const draft = useDraftForm(`deal/${deal?.id ?? 'new'}`, formSchema, {
+  const draft = useDraftForm(draftKey, formSchema, {
     title: deal?.title ?? '',
     memberId: deal?.memberId ?? null,
     value: deal ? formatDecimalAmount(deal.value, currency) : '',
@@ -53,12 +59,12 @@ function DealForm({ deal }: { deal: Deal | undefined }): ReactElement {
 
   const saveDeal = handleSubmit(async (fields) => {
     if (deal) {
-      const changes = pickChanges(formSchema.parse(draft.initialValues), fields)
-      const hasChanges = Object.keys(changes).length > 0
-      if (hasChanges) await draft.submitCommand(updateDeal, { dealId: deal.id, changes })
+      const edit = createEdit(formSchema.parse(draft.initialValues), fields)
+      const hasChanges = Object.keys(edit.changes).length > 0
+      if (hasChanges) await draft.submitCommand(updateDeal, { dealId: deal.id, ...edit })
       else draft.discardDraft()
     } else {
-      await draft.submitCommand(createDeal, { dealId: createId(), ...fields })
+      await draft.submitCommand(createDeal, { dealId: createId(), currency, ...fields })
       showSuccess(`Deal added to ${STAGE_LABELS[fields.stage].label}`)
     }
     navigation.goBack()

@@ -1,4 +1,5 @@
 import { useCallback } from 'react'
+import { createEdit } from '@domain/core/commands/expectations'
 import { updateDeal } from '@domain/deals/commands'
 import type { Deal, DealStage } from '@domain/deals/records'
 import { showSuccess } from '@/services/notices'
@@ -12,12 +13,15 @@ export function useMoveDeal(): MoveDeal {
   const queueCommand = useQueueCommand()
   return useCallback<MoveDeal>(
     async (deal, targetStage) => {
-      const setStage = (stage: DealStage): Promise<boolean> =>
-        queueCommand(updateDeal, { dealId: deal.id, changes: { stage } })
-      if (targetStage === deal.stage || !(await setStage(targetStage))) return
+      const setStage = (previousStage: DealStage, stage: DealStage): Promise<boolean> =>
+        queueCommand(updateDeal, {
+          dealId: deal.id,
+          ...createEdit({ stage: previousStage }, { stage }),
+        })
+      if (targetStage === deal.stage || !(await setStage(deal.stage, targetStage))) return
       showSuccess(`Moved to ${STAGE_LABELS[targetStage].label}`, {
         label: 'Undo',
-        onPress: () => void setStage(deal.stage),
+        onPress: () => void setStage(targetStage, deal.stage),
       })
     },
     [queueCommand],

@@ -14,15 +14,15 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { createId } from '@/services/createId'
 import { showSuccess } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { useRecord } from '@/store/hooks/useRecord'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { useSession } from '@/store/hooks/useSession'
 import { AttendeesField } from './AttendeesField'
 import { CalendarEntryCard } from './CalendarEntryCard'
 import {
   createDefaultPeriod,
+  createEventEdit,
   eventFormSchema,
   getFormValues,
-  pickEventChanges,
   type EventFormValues,
 } from './eventForm'
 import { PeriodField } from './PeriodField'
@@ -30,18 +30,20 @@ import { useCalendarEntry } from './useCalendarEntry'
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactElement {
   const { id, day } = route.params
-  const { record, status } = useRecord(eventCollection, id)
-  if (id && !record) return <RecordUnavailableScreen title="Event" status={status} />
-  return <EventForm key={id} event={record} day={day} />
+  const draftKey = `event/${id ?? 'new'}`
+  const { record, unavailableStatus } = useEditedRecord(eventCollection, id, draftKey)
+  if (unavailableStatus) return <RecordUnavailableScreen title="Event" status={unavailableStatus} />
+  return <EventForm key={draftKey} draftKey={draftKey} event={record} day={day} />
 }
 
 interface EventFormProps {
+  draftKey: string
   event: CalendarEvent | undefined
   /** The day of a new event. Defaults to today. */
   day: string | undefined
 }
 
-function EventForm({ event, day }: EventFormProps): ReactElement {
+function EventForm({ draftKey, event, day }: EventFormProps): ReactElement {
   const navigation = useAppNavigation()
   const { userId } = useSession()
   const { timeZone } = useBusiness()
@@ -52,7 +54,7 @@ function EventForm({ event, day }: EventFormProps): ReactElement {
     return { title: '', period, attendeeIds: [userId], location: '' }
   })
   const storedValues = event ? getFormValues(event) : newValues
-  const draft = useDraftForm(`event/${event?.id ?? 'new'}`, eventFormSchema, storedValues)
+  const draft = useDraftForm(draftKey, eventFormSchema, storedValues)
   const { control, handleSubmit } = draft.form
   const calendarEntry = useCalendarEntry(eventId)
 
@@ -60,9 +62,9 @@ function EventForm({ event, day }: EventFormProps): ReactElement {
     const { period, ...otherValues } = values
     let fields = { ...otherValues, ...period }
     if (event) {
-      const changes = pickEventChanges(draft.initialValues, values)
+      const { changes, previous } = createEventEdit(draft.initialValues, values)
       const hasChanges = Object.keys(changes).length > 0
-      if (hasChanges) await draft.submitCommand(updateEvent, { eventId, changes })
+      if (hasChanges) await draft.submitCommand(updateEvent, { eventId, changes, previous })
       else draft.discardDraft()
       // Includes what a colleague has changed since the form opened.
       fields = { ...event, ...changes }

@@ -1,4 +1,4 @@
-import { createDefaultPeriod, eventFormSchema, pickEventChanges } from './eventForm'
+import { createDefaultPeriod, createEventEdit, eventFormSchema } from './eventForm'
 
 const VALUES = {
   title: 'Planning',
@@ -18,10 +18,12 @@ it.each([
 
 it('sends no time with a changed title', () => {
   const values = eventFormSchema.parse({ ...VALUES, title: 'Review' })
-  expect(pickEventChanges(VALUES, values)).toEqual({ title: 'Review' })
+  expect(createEventEdit(VALUES, values).changes).toEqual({ title: 'Review' })
 })
 
 it('sends the start with a changed end', () => {
   const period = { start: 1_800_000_000_000, end: 1_800_007_200_000 }
-  expect(pickEventChanges(VALUES, eventFormSchema.parse({ ...VALUES, period }))).toEqual(period)
+  expect(createEventEdit(VALUES, eventFormSchema.parse({ ...VALUES, period })).changes).toEqual(
+    period,
+  )
 })

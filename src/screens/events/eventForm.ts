@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { createEdit, type Edit } from '@domain/core/commands/expectations'
 import { getDayRange } from '@domain/core/values/dayRange'
 import { getDay, HOUR_MS } from '@domain/core/values/time'
 import { eventFieldsSchema } from '@domain/events/commands'
@@ -38,11 +38,13 @@ export function getFormValues(event: CalendarEvent): EventFormValues {
   return { title, period: { start, end }, attendeeIds, location: location ?? '' }
 }
 
-/** The `changes` of `updateEvent`. They hold both `start` and `end`, or neither. */
-export function pickEventChanges(
+/** The edit for `updateEvent`. It holds both `start` and `end`, or neither. */
+export function createEventEdit(
   initialValues: EventFormValues,
   values: EventFormOutput,
-): Partial<z.output<typeof eventFieldsSchema>> {
-  const { period, ...changes } = pickChanges(eventFormSchema.parse(initialValues), values)
-  return { ...changes, ...period }
+): Edit<z.output<typeof eventFieldsSchema>> {
+  const original = eventFormSchema.parse(initialValues)
+  const { changes, previous } = createEdit(original, values)
+  const { period, ...otherChanges } = changes
+  return { changes: { ...otherChanges, ...period }, previous: { ...previous, ...original.period } }
 }

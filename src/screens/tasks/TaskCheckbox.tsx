@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { createEdit } from '@domain/core/commands/expectations'
 import { updateTask } from '@domain/tasks/commands'
 import type { Task, TaskStatus } from '@domain/tasks/records'
 import { Icon } from '@/components/Icon'
@@ -19,16 +20,18 @@ export function TaskCheckbox({ task }: TaskCheckboxProps): ReactElement {
   const queueCommand = useQueueCommand()
   const isDone = task.status === 'done'
 
-  function setStatus(status: TaskStatus): Promise<boolean> {
-    return queueCommand(updateTask, { taskId: task.id, changes: { status } })
+  function setStatus(previousStatus: TaskStatus, status: TaskStatus): Promise<boolean> {
+    const edit = createEdit({ status: previousStatus }, { status })
+    return queueCommand(updateTask, { taskId: task.id, ...edit })
   }
 
   const { handlePress } = useAsyncPress(async () => {
     playSelectionHaptic()
-    if (!(await setStatus(isDone ? 'todo' : 'done'))) return
+    const newStatus = isDone ? 'todo' : 'done'
+    if (!(await setStatus(task.status, newStatus))) return
     showSuccess(isDone ? 'Task reopened' : 'Task completed', {
       label: 'Undo',
-      onPress: () => void setStatus(task.status),
+      onPress: () => void setStatus(newStatus, task.status),
     })
   })
 

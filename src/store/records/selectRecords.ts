@@ -48,7 +48,7 @@ export function splitIntoPages<R extends StoredRecord>(
   query: Query<R>,
   cursors: Cursor[],
 ): Page<R>[] {
-  return [undefined, ...cursors].map((startAfter, index) => {
+  return [query.startAfter, ...cursors].map((startAfter, index) => {
     const openQuery = { ...query, startAfter }
     const endAt = cursors[index]
     return {
