@@ -8,6 +8,7 @@ import {
 } from './query/query'
 import type { Collection, StoredRecord } from './records/collection'
 import { createSearchIndex } from './search/searchIndex'
+import { replaceLoneSurrogates } from './values/loneSurrogates'
 
 type DocumentData = Record<string, unknown>
 
@@ -42,11 +43,16 @@ export function encodeRecord<R extends StoredRecord>(
   collection: Collection<R>,
   record: R,
 ): DocumentData {
+  // Text also comes from outside servers, whose responses are not parsed as requests are.
+  const storableRecord = replaceLoneSurrogates(record)
   const data = Object.fromEntries(
-    Object.entries(record).map(([field, value]) => [field, encodeField(collection, field, value)]),
+    Object.entries(storableRecord).map(([field, value]) => [
+      field,
+      encodeField(collection, field, value),
+    ]),
   )
   if (collection.getSearchFields === undefined) return data
-  return { ...data, ...createSearchIndex(collection, record) }
+  return { ...data, ...createSearchIndex(collection, storableRecord) }
 }
 
 export function decodeRecord<R extends StoredRecord>(

@@ -1,4 +1,6 @@
 import { z } from 'zod'
+import { replaceLoneSurrogates } from './values/loneSurrogates'
+import { truncateText } from './values/text'
 
 export const refusalCodeSchema = z.enum([
   'permission-denied',
@@ -63,7 +65,7 @@ const CONFIDENTIAL_FIELD = /secret|password|key|token|body|text/i
 /** Parses `input`, or throws an `invalid-argument` refusal that names the field and its value. */
 export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input, { reportInput: true })
-  if (result.success) return result.data
+  if (result.success) return replaceLoneSurrogates(result.data)
   throw new Refusal('invalid-argument', result.error.issues.slice(0, 3).map(formatIssue).join('; '))
 }
 
@@ -72,6 +74,6 @@ function formatIssue(issue: z.core.$ZodIssue): string {
   if (field === '') return issue.message
   const isScalar = issue.input === null || typeof issue.input !== 'object'
   if (!isScalar || CONFIDENTIAL_FIELD.test(field)) return `${field}: ${issue.message}`
-  const value = JSON.stringify(issue.input)?.slice(0, MAX_QUOTED_LENGTH) ?? 'nothing'
+  const value = truncateText(JSON.stringify(issue.input) ?? 'nothing', MAX_QUOTED_LENGTH)
   return `${field}: ${issue.message} (received ${value})`
 }

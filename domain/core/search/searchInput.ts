@@ -1,6 +1,6 @@
 import { getPhraseTerm } from './indexTerms'
 import { getSignificantDigits } from './phoneDigits'
-import { selectSearchTerm, splitSearchWords } from './searchText'
+import { decomposeText, selectSearchTerm, splitSearchWords } from './searchText'
 
 /** At least three digits after any leading zeros. */
 const PHONE_DIGITS_PATTERN = /^0*[1-9]\d{2,19}$/
@@ -34,6 +34,6 @@ function readPhoneDigits(
   country: string | null,
 ): string | undefined {
   if (/[#@]/.test(text) || !PHONE_DIGITS_PATTERN.test(words.join(''))) return undefined
-  const digits = getSignificantDigits(text.normalize('NFKD'), country)
+  const digits = getSignificantDigits(decomposeText(text), country)
   return digits === '' || digits === words.join(' ') ? undefined : digits
 }

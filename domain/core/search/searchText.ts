@@ -5,6 +5,8 @@ const MAX_INDEXED_WORD_COUNT = 60
 const E164_PATTERN = /^\+\d{5,17}$/
 /** Combining marks, apostrophes, and the invisible formatting characters of pasted text. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f'\u2019\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
+/** Bounded, because normalisation sorts a run of combining marks in quadratic time. */
+const NORMALIZED_RUNS = /[^ -~]{1,128}/gu
 const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027\u3001\u3002]+/
 
 /** Lower-case letters that NFKD does not decompose. */
@@ -25,10 +27,13 @@ const LETTER_FOLDINGS: Record<string, string> = {
 }
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join('')}]`, 'g')
 
+export function decomposeText(text: string): string {
+  return text.replace(NORMALIZED_RUNS, (run) => run.normalize('NFKD'))
+}
+
 /** Splits `text` into words in lower case, without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
+  return decomposeText(text)
     .replace(IGNORED_CHARACTERS, '')
     .toLowerCase()
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDINGS[letter] ?? letter)

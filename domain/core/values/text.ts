@@ -31,7 +31,7 @@ export function truncateText(text: string, maxLength: number): string {
 
 /** The one-line excerpt that a list row shows of a message. */
 export function createPreview(text: string): string {
-  return truncateText(collapseWhitespace(text.slice(0, 2000)), 140)
+  return truncateText(collapseWhitespace(truncateText(text, 2000)), 140)
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

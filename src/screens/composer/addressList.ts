@@ -5,11 +5,14 @@ import { isValidAddress } from '@domain/mail/replyAddresses'
 const MAX_QUOTED_LENGTH = 60
 
 /** The text up to the next separator that is outside quotes and parentheses. */
-const ENTRY = /(?:["“][^"”\n]*["”]|\([^()\n]*\)|[^,;\n])+/g
-const QUOTED_NAME = /["“][^"”]*["”](?=\s*<)/g
+const ENTRY = /(?:["“][^"“”\n]*["”]|\([^()\n]*\)|[^,;\n])+/g
+const QUOTED_NAME = /["“][^"“”]*["”](?=\s*<)/g
 const COMMENT = /\([^()]*\)/g
 /** Outlook copies `Doe, Jane <jane@example.com>` without quotes. */
 const UNQUOTED_SURNAME = /(^|[;\n])[^,;\n@.<"“(]+,(?= [^,;\n@<"“]+<)/g
+const ADDRESS_PREFIX = /^[<"“']*(mailto:)?/i
+/** The leading group keeps the match from starting again at each character of a run. */
+const ADDRESS_SUFFIX = /(^|[^>"”'])[>"”']+$/
 
 /** Splits a typed or pasted list into addresses. An entry that holds none is returned as it is. */
 export function splitAddressList(text: string): string[] {
@@ -25,7 +28,9 @@ function extractAddresses(entry: string): string[] {
   // Without angle brackets, other words are not a name but part of a mistyped address.
   const hasBrackets = candidates.some((word) => word.startsWith('<'))
   if (candidates.length === 0 || (!hasBrackets && candidates.length < words.length)) return [entry]
-  return candidates.map((word) => word.replace(/^[<"“']+(mailto:)?|^mailto:|[>"”']+$/gi, '').trim())
+  return candidates.map((word) =>
+    word.replace(ADDRESS_PREFIX, '').replace(ADDRESS_SUFFIX, '$1').trim(),
+  )
 }
 
 /** Parses the text of an address field into distinct addresses in lower case. */

@@ -26,12 +26,23 @@ export async function consumeQuota(
   quota: Quota,
   subjectId: string,
 ): Promise<void> {
+  if (await tryConsumeQuota(transaction, quota, subjectId)) return
+  throw new Refusal('resource-exhausted', quota.message)
+}
+
+/** Like `consumeQuota`, but returns false if the quota is used up. */
+export async function tryConsumeQuota(
+  transaction: Transaction,
+  quota: Omit<Quota, 'message'>,
+  subjectId: string,
+): Promise<boolean> {
   const id = deriveId(transaction.businessId, quota.name, subjectId)
   const stored = await transaction.load(quotaCollection, id)
   const { usedCount, expiresAt } =
     stored && stored.expiresAt > transaction.now
       ? stored
       : { usedCount: 0, expiresAt: transaction.now + quota.windowMs }
-  if (usedCount >= quota.maxCount) throw new Refusal('resource-exhausted', quota.message)
+  if (usedCount >= quota.maxCount) return false
   transaction.upsert(quotaCollection, id, { usedCount: usedCount + 1, expiresAt })
+  return true
 }
