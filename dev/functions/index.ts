@@ -27,6 +27,8 @@ const server: ServerAdapters = {
   },
   pushSenders: { android: standInPushSender, ios: standInPushSender },
   defaultConnections: DEFAULT_CONNECTIONS,
+  // A development build, Expo Go, or the browser preview.
+  isAppUrl: (url) => /^(tilldesk:|exp:|http:\/\/(localhost|127\.0\.0\.1):\d+\/)/.test(url),
   getMasterKey: () => 'dev-master-key',
   getFunctionsOrigin: () => getEmulatedFunctionsOrigin(PUBLIC_HOST),
 }

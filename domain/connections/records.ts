@@ -17,6 +17,10 @@ export const connectionCollection = defineCollection({
     lastSuccessAt: timestampSchema.nullable().default(null),
     lastErrorAt: timestampSchema.nullable().default(null),
     lastError: z.string().nullable().default(null),
+    /** The time of the first error since the last success. */
+    firstErrorAt: timestampSchema.nullable().default(null),
+    /** Whether the owner has been told that it does not work. */
+    isBroken: z.boolean().default(false),
   }),
   isReadableBy: (_, { role }) => role === 'owner',
 })

@@ -13,7 +13,7 @@ import { createBackfillSchedule } from './core/jobs/backfill'
 import { JOB_TIMEOUT_SECONDS, jobCollection } from './core/jobs/job'
 import { processJob } from './core/jobs/processJob'
 import { createRetrySchedule } from './core/jobs/retrySchedule'
-import type { Schedule } from './core/jobs/schedule'
+import { createScheduleJob, startSchedule, type Schedule } from './core/jobs/schedule'
 import type { ServerAdapters } from './core/server'
 import { createWebhookHandler } from './webhooks/createWebhookHandler'
 import { createStorefrontSource } from './webhooks/storefrontSource'
@@ -38,13 +38,16 @@ export const SCHEDULES: Schedule[] = [
   createBackfillSchedule(AREAS.flatMap((area) => area.backfills ?? [])),
   ...AREAS.flatMap((area) => area.schedules ?? []),
 ]
+jobs.push(...SCHEDULES.filter(({ isDetached }) => isDetached).map(createScheduleJob))
 
 /** Builds every Cloud Function, by deployed name. */
 export function createFunctions(server: ServerAdapters): Record<string, unknown> {
   const backgroundOptions = { memory: '2GiB', timeoutSeconds: JOB_TIMEOUT_SECONDS } as const
-  const scheduledFunctions = SCHEDULES.map(({ name, interval, run }) => [
-    name,
-    onSchedule({ ...backgroundOptions, schedule: interval }, () => run(server)),
+  const scheduledFunctions = SCHEDULES.map((schedule) => [
+    schedule.name,
+    onSchedule({ ...backgroundOptions, schedule: schedule.interval }, () =>
+      startSchedule(server, schedule),
+    ),
   ])
   const areaFunctions = AREAS.flatMap((area) =>
     Object.entries(area.createFunctions?.(server) ?? {}),

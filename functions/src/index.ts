@@ -29,6 +29,7 @@ export = createFunctions({
     ios: createApnsSender(() => loadApnsClient(apnsCredentials.value())),
   },
   defaultConnections: [],
+  isAppUrl: (url) => url.startsWith('tilldesk://'),
   getMasterKey: () => masterKey.value(),
   getFunctionsOrigin: () => getFunctionsOrigin(projectID.value()),
 })

@@ -42,11 +42,11 @@ export const runAiToolHandler = handleAction(runAiTool, async ({ tool, link }, h
     .then((responseText) => parseToolOutput(tool, responseText))
     .catch(async (error: unknown) => {
       if (error instanceof Refusal) {
-        await recordConnectionStatus(server, businessId, 'ai', error.message)
+        await recordConnectionStatus(server, settings, error)
       }
       throw error
     })
-  await recordConnectionStatus(server, businessId, 'ai', null)
+  await recordConnectionStatus(server, settings, null)
 
   const fields = { tool, link, ...source, ...output, userId: caller.userId }
   return runTransaction(server.firestore, businessId, (transaction) =>

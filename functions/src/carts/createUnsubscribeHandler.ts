@@ -8,11 +8,11 @@ import {
   withErrorResponses,
   type HttpHandler,
 } from '@functions/core/http/httpHandler'
+import { sendNoticePage } from '@functions/core/http/noticePage'
 import { createRateLimiter } from '@functions/core/limits/rateLimiter'
 import type { ServerAdapters } from '@functions/core/server'
 import { getShopperId, loadShopperCarts, shopperCollection } from './shoppers'
 import { readUnsubscribeToken, type Subscriber } from './unsubscribeLinks'
-import { sendUnsubscribePage } from './unsubscribePage'
 
 const MAX_REQUESTS_PER_MINUTE = 120
 
@@ -41,21 +41,21 @@ export function createUnsubscribeHandler(server: ServerAdapters): HttpHandler {
       businessId && (await readRecord(server.firestore, businessId, businessCollection, businessId))
 
     if (!subscriber || !business) {
-      sendUnsubscribePage(response.status(404), {
+      sendNoticePage(response.status(404), {
         title: 'This link does not work',
         message: 'Check that you opened the whole link from the email.',
       })
     } else if (request.method === 'POST') {
       await storeOptOut(server, subscriber)
-      sendUnsubscribePage(response, {
+      sendNoticePage(response, {
         title: 'You are unsubscribed',
         message: `${business.name} will send no more cart reminders to ${subscriber.email}.`,
       })
     } else {
-      sendUnsubscribePage(response, {
+      sendNoticePage(response, {
         title: 'Stop cart reminders?',
         message: `${business.name} will stop emailing ${subscriber.email} about items left in a cart.`,
-        hasButton: true,
+        submitLabel: 'Unsubscribe',
       })
     }
   })

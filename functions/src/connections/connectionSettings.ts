@@ -1,31 +1,34 @@
-import { z } from 'zod'
-import { connectionCollection, getConnectionId } from '@domain/connections/records'
+import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
 import {
   connectionSettingsSchema,
   SECRET_SETTINGS,
   type ConnectionSettings,
 } from '@domain/connections/settings'
-import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { readRecord } from '@functions/core/database/readRecords'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { decryptJson, encryptJson } from '@functions/core/security/encryption'
 import type { ServerAdapters } from '@functions/core/server'
+import { clearFailure } from '@functions/failures/failures'
+import { connectionScheduleCollection, connectionSecretCollection } from './records'
 
-export const connectionSecretCollection = defineCollection({
-  name: 'connectionSecrets',
-  noun: 'connection',
-  isPrivate: true,
-  schema: businessRecordSchema.extend({ ciphertext: z.string() }),
-})
+/** Identifies one save of a connection's settings. */
+export type SettingsVersion = {
+  businessId: string
+  kind: ConnectionKind
+  version: number
+}
+
+export type StoredSettings<Kind extends ConnectionKind = ConnectionKind> =
+  ConnectionSettings<Kind> & SettingsVersion
 
 /** Returns the decrypted settings, or undefined if the business has no such connection. */
 export async function readConnectionSettings<Kind extends ConnectionKind>(
   server: ServerAdapters,
   businessId: string,
   kind: Kind,
-): Promise<ConnectionSettings<Kind> | undefined> {
+): Promise<StoredSettings<Kind> | undefined> {
   const id = getConnectionId(businessId, kind)
   const secret = await readRecord(server.firestore, businessId, connectionSecretCollection, id)
   if (!secret) return undefined
@@ -35,7 +38,8 @@ export async function readConnectionSettings<Kind extends ConnectionKind>(
     secret.ciphertext,
     connectionSettingsSchema,
   )
-  return settings && hasKind(settings, kind) ? settings : undefined
+  if (!settings || !hasKind(settings, kind)) return undefined
+  return { ...settings, businessId, version: secret.updatedAt }
 }
 
 function hasKind<Kind extends ConnectionKind>(
@@ -52,6 +56,7 @@ export async function storeConnection(
 ): Promise<void> {
   const { kind, ...values } = settings
   const id = await loadConnection(transaction, kind)
+  await clearConnectionFailure(transaction, transaction.find(connectionCollection, id))
   const publicEntries = Object.entries(values).filter(([name]) => !SECRET_SETTINGS.includes(name))
   transaction.upsert(connectionCollection, id, {
     kind,
@@ -59,6 +64,8 @@ export async function storeConnection(
     lastSuccessAt: null,
     lastErrorAt: null,
     lastError: null,
+    firstErrorAt: null,
+    isBroken: false,
   })
   transaction.upsert(connectionSecretCollection, id, {
     ciphertext: encryptJson(masterKey, `connection ${id}`, settings),
@@ -82,16 +89,27 @@ export async function deleteConnectionRecords(
   kind: ConnectionKind,
 ): Promise<void> {
   const id = await loadConnection(transaction, kind)
+  await clearConnectionFailure(transaction, transaction.find(connectionCollection, id))
   transaction.delete(connectionCollection, id)
   transaction.delete(connectionSecretCollection, id)
+  transaction.delete(connectionScheduleCollection, id)
 }
 
-/** Loads both documents of the connection, and returns their common id. */
+export async function clearConnectionFailure(
+  transaction: Transaction,
+  connection: Connection | undefined,
+): Promise<void> {
+  if (!connection?.isBroken) return
+  await clearFailure(transaction, { link: { kind: 'connection', id: connection.kind } })
+}
+
+/** Loads the documents of the connection, and returns their common id. */
 async function loadConnection(transaction: Transaction, kind: ConnectionKind): Promise<string> {
   const id = getConnectionId(transaction.businessId, kind)
   await transaction.loadAll([
     [connectionCollection, id],
     [connectionSecretCollection, id],
+    [connectionScheduleCollection, id],
   ])
   return id
 }

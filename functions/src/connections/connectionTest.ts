@@ -1,4 +1,5 @@
 import { testConnection } from '@domain/connections/commands'
+import { getConnectionId } from '@domain/connections/records'
 import type { ConnectionSettings } from '@domain/connections/settings'
 import { Refusal } from '@domain/core/refusal'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
@@ -8,8 +9,10 @@ import { runTransaction } from '@functions/core/database/runTransaction'
 import { JobFailure } from '@functions/core/jobs/job'
 import { consumeQuota, type Quota } from '@functions/core/limits/quota'
 import type { ServerAdapters } from '@functions/core/server'
-import { readConnectionSettings } from './connectionSettings'
+import { scheduleConnection } from './connectionSchedule'
+import { readConnectionSettings, type SettingsVersion } from './connectionSettings'
 import { recordConnectionStatus } from './recordConnectionStatus'
+import { connectionScheduleCollection } from './records'
 
 /** Keeps the Test button from serving to guess passwords on, or to scan, other servers. */
 const TEST_QUOTA: Quota = {
@@ -41,18 +44,36 @@ export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHand
     if (!test) throw new Error(`No connection test is registered for kind: ${kind}`)
     const settings = await readConnectionSettings(server, businessId, kind)
     if (!settings) throw new Refusal('failed-precondition', 'Save this connection first.')
-    await runTransaction(server.firestore, businessId, (transaction) =>
-      consumeQuota(transaction, TEST_QUOTA, businessId),
-    )
+    await consumeTestQuota(server, businessId)
     try {
       const message = await test.run(settings, server, businessId)
-      if (test.updatesStatus) await recordConnectionStatus(server, businessId, kind, null)
+      if (test.updatesStatus) await recordTestSuccess(server, settings)
       return { message }
     } catch (error) {
       if (!(error instanceof Refusal || error instanceof JobFailure)) throw error
-      if (test.updatesStatus) await recordConnectionStatus(server, businessId, kind, error.message)
-      throw new Refusal('failed-precondition', error.message)
+      // The owner sees the result, so it is recorded as temporary, which sends no notification.
+      const { message } = error
+      if (test.updatesStatus) await recordConnectionStatus(server, settings, { message })
+      throw new Refusal('failed-precondition', message)
     }
+  })
+}
+
+/** Counts one request that the owner makes the server send to an address of their choice. */
+export function consumeTestQuota(server: ServerAdapters, businessId: string): Promise<void> {
+  return runTransaction(server.firestore, businessId, (transaction) =>
+    consumeQuota(transaction, TEST_QUOTA, businessId),
+  )
+}
+
+/** Also ends the backoff of the connection's periodic task. */
+async function recordTestSuccess(server: ServerAdapters, settings: SettingsVersion): Promise<void> {
+  const { businessId, kind } = settings
+  await recordConnectionStatus(server, settings, null)
+  await runTransaction(server.firestore, businessId, async (transaction) => {
+    const id = getConnectionId(businessId, kind)
+    const schedule = await transaction.load(connectionScheduleCollection, id)
+    if (schedule?.failureCount) await scheduleConnection(transaction, kind, schedule.host)
   })
 }
 

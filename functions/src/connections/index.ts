@@ -1,16 +1,18 @@
+import { onRequest } from 'firebase-functions/https'
 import { removeConnection, saveConnection } from '@domain/connections/commands'
 import { resolveStoredSecrets } from '@domain/connections/storedSecrets'
 import type { ServerArea } from '@functions/core/area'
 import { handleCommand } from '@functions/core/commands/handlers'
+import { deleteConnection, readConnectionSettings, storeConnection } from './connectionSettings'
+import { createSignInReturnHandler } from './createSignInReturnHandler'
 import {
-  deleteConnection,
-  readConnectionSettings,
-  storeConnection,
+  connectionScheduleCollection,
   connectionSecretCollection,
-} from './connectionSettings'
+  signInStateCollection,
+} from './records'
 
 export const connectionsArea: ServerArea = {
-  collections: [connectionSecretCollection],
+  collections: [connectionScheduleCollection, connectionSecretCollection, signInStateCollection],
   commandHandlers: [
     handleCommand(saveConnection, async (payload, { transaction, server }) => {
       const stored = await readConnectionSettings(server, transaction.businessId, payload.kind)
@@ -21,4 +23,5 @@ export const connectionsArea: ServerArea = {
       deleteConnection(transaction, kind),
     ),
   ],
+  createFunctions: (server) => ({ signInReturn: onRequest(createSignInReturnHandler(server)) }),
 }

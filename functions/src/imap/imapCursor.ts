@@ -1,6 +1,5 @@
 import { z } from 'zod'
-import type { Connection } from '@domain/connections/records'
-import type { ConnectionSettings } from '@domain/connections/settings'
+import { connectionCollection, getConnectionId } from '@domain/connections/records'
 import {
   businessRecordSchema,
   defineCollection,
@@ -8,6 +7,7 @@ import {
   type RecordOf,
 } from '@domain/core/records/collection'
 import { SECOND_MS, timestampSchema } from '@domain/core/values/time'
+import type { StoredSettings } from '@functions/connections/connectionSettings'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import type { ServerAdapters } from '@functions/core/server'
 
@@ -37,11 +37,13 @@ export type ImapCursor = RecordOf<typeof imapCursorCollection>
 /** Returns the connection's cursor. A new connection or another account starts a new one. */
 export function openImapCursor(
   server: ServerAdapters,
-  connection: Connection,
-  { username, host }: ConnectionSettings<'imap'>,
+  { businessId, username, host }: StoredSettings<'imap'>,
 ): Promise<ImapCursor> {
   const account = `${username} ${host}`
-  return runTransaction(server.firestore, connection.businessId, async (transaction) => {
+  return runTransaction(server.firestore, businessId, async (transaction) => {
+    const id = getConnectionId(businessId, 'imap')
+    await transaction.load(connectionCollection, id)
+    const connection = transaction.get(connectionCollection, id)
     const cursor = await transaction.load(imapCursorCollection, connection.id)
     const isSameConnection = cursor?.connectionCreatedAt === connection.createdAt
     if (isSameConnection && cursor.account === account) return cursor

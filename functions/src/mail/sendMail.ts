@@ -58,10 +58,10 @@ export async function sendMail(
     promisify(connection.send).call(connection, message.getEnvelope(), stream),
   ).catch(async (error: unknown) => {
     const failure = createSmtpFailure(error, settings, { isTransmitted: stream.readableEnded })
-    await recordConnectionStatus(server, businessId, 'smtp', failure.message)
+    await recordConnectionStatus(server, settings, { message: failure.message })
     throw failure
   })
-  await recordConnectionStatus(server, businessId, 'smtp', null)
+  await recordConnectionStatus(server, settings, null)
   return {
     rejectedRecipients: info.rejected,
     rejectionReply: quoteSmtpReply(info.rejectedErrors?.[0]?.response),

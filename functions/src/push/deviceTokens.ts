@@ -10,8 +10,8 @@ import {
   withErrorResponses,
   type HttpHandler,
 } from '@functions/core/http/httpHandler'
+import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import { createRateLimiter } from '@functions/core/limits/rateLimiter'
-import { parseJsonBody } from '@functions/webhooks/webhookSource'
 
 const MAX_REVOCATIONS_PER_MINUTE = 120
 const MAX_REVOCATION_BYTES = 4096

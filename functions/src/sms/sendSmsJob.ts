@@ -66,9 +66,9 @@ async function deliverMessage(message: ChatMessage, context: JobContext): Promis
       if (!(error instanceof JobFailure)) throw error
       // An earlier message's own job reports its permanent failure.
       if (id !== message.id && !error.isTemporary) continue
-      await recordConnectionStatus(server, businessId, 'sms', error.message)
+      await recordConnectionStatus(server, settings, { message: error.message })
       throw error
     }
   }
-  await recordConnectionStatus(server, businessId, 'sms', null)
+  await recordConnectionStatus(server, settings, null)
 }

@@ -3,8 +3,8 @@ import { z } from 'zod'
 import { emailSchema } from '@domain/core/values/email'
 import { getCurrencyExponent } from '@domain/core/values/money'
 import type { Customer } from '@domain/members/customer'
+import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import { MAX_QUANTITY, normalizeLabel } from '@functions/webhooks/eventFields'
-import { parseJsonBody } from '@functions/webhooks/webhookSource'
 
 /** Keeps each JSON number as its text, because ids exceed 2^53 and amounts must stay exact. */
 export function parsePlatformJson(body: Buffer): unknown {

@@ -53,11 +53,11 @@ export function createWebhookHandler(
       .ingest(request, server, businessId)
       .catch(async (error: unknown) => {
         if (error instanceof Refusal) {
-          await recordConnectionStatus(server, businessId, source.kind, error.message)
+          await recordConnectionStatus(server, settings, error)
         }
         throw error
       })
-    await recordConnectionStatus(server, businessId, source.kind, null)
+    await recordConnectionStatus(server, settings, null)
     response.json(result)
   })
 }

@@ -2,13 +2,9 @@ import { z } from 'zod'
 import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import { verifySignature } from '@functions/core/security/signature'
-import {
-  MAX_JSON_WEBHOOK_BYTES,
-  parseJsonBody,
-  type WebhookResult,
-  type WebhookSource,
-} from './webhookSource'
+import { MAX_JSON_WEBHOOK_BYTES, type WebhookResult, type WebhookSource } from './webhookSource'
 
 /** Stores one `type` of event of Tilldesk's own storefront format. */
 export interface StorefrontEventHandler<Event = unknown> {

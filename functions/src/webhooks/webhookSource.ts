@@ -1,5 +1,4 @@
 import type { ConnectionSettings } from '@domain/connections/settings'
-import { Refusal } from '@domain/core/refusal'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import type { ServerAdapters } from '@functions/core/server'
 
@@ -28,17 +27,6 @@ export interface WebhookSource {
     server: ServerAdapters,
     businessId: string,
   ): Promise<WebhookResult>
-}
-
-export function parseJsonBody(
-  body: Buffer,
-  parse: (text: string) => unknown = JSON.parse,
-): unknown {
-  try {
-    return parse(new TextDecoder().decode(body))
-  } catch {
-    throw new Refusal('invalid-argument', 'The body is not valid JSON')
-  }
 }
 
 declare module '@functions/core/area' {

@@ -5,11 +5,12 @@ import {
   defineCollection,
   type RecordOf,
 } from '@domain/core/records/collection'
-import { DAY_MS, timestampSchema } from '@domain/core/values/time'
+import { DAY_MS, MINUTE_MS, SECOND_MS, timestampSchema } from '@domain/core/values/time'
 import type { Transaction } from '../database/Transaction'
 import type { ServerAdapters } from '../server'
 
 export const JOB_TIMEOUT_SECONDS = 540
+export const CLAIM_DURATION_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
 const RETENTION_MS = 30 * DAY_MS
 
 export const jobCollection = defineCollection({
@@ -23,6 +24,8 @@ export const jobCollection = defineCollection({
     attemptCount: z.int(),
     /** When a pending job is due, or when a running job's claim expires. Null once it has ended. */
     dueAt: timestampSchema.nullable(),
+    /** Whether its last attempt was slow. */
+    isSlow: z.boolean().default(false),
     expiresAt: timestampSchema,
   }),
 })

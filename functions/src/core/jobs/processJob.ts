@@ -1,19 +1,19 @@
 import { calculateBackoff } from '@domain/core/values/backoff'
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
+import { HOUR_MS, MINUTE_MS } from '@domain/core/values/time'
 import { runTransaction } from '../database/runTransaction'
 import type { Transaction } from '../database/Transaction'
 import { logError } from '../logError'
 import type { ServerAdapters } from '../server'
 import {
-  JOB_TIMEOUT_SECONDS,
+  CLAIM_DURATION_MS,
   jobCollection,
   JobFailure,
   type Job,
   type JobContext,
   type JobRecord,
 } from './job'
+import { SLOW_RUN_MS } from './runFairly'
 
-const CLAIM_DURATION_MS = JOB_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS
 const MAX_ATTEMPT_COUNT = 6
 const INTERRUPTED_REASON = 'Sending was interrupted, so the message may not have arrived.'
 
@@ -39,7 +39,8 @@ export async function processJob(
     if (record?.updatedAt !== claim.updatedAt) return
     if (failure?.isTemporary && record.attemptCount < MAX_ATTEMPT_COUNT) {
       const dueAt = transaction.now + calculateBackoff(record.attemptCount, MINUTE_MS, HOUR_MS)
-      transaction.update(jobCollection, jobId, { status: 'pending', dueAt })
+      const isSlow = transaction.now - claim.updatedAt >= SLOW_RUN_MS
+      transaction.update(jobCollection, jobId, { status: 'pending', dueAt, isSlow })
       await job.recordDelay?.(job.payloadSchema.parse(record.payload), transaction, failure.message)
     } else {
       await endJob(transaction, job, record, failure?.message ?? null, result)
