@@ -121,6 +121,23 @@ it('deletes a result from the history', async () => {
   await waitFor(async () => expect(await readStoredRecord(aiRunCollection, id)).toBeUndefined())
 })
 
+it('deletes the result that is shown after Run again, and keeps the edited one', async () => {
+  await runAiTool(business, 'dailyDigest')
+  await launchIntoAiCenter()
+  await pressControl(/^Daily digest:/)
+  await fillField('Digest', 'My own words')
+  await scriptAiResponse(business, { content: 'A second digest.' })
+  await pressControl('Run again')
+  await pressAlertButton('Replace')
+  await screen.findByDisplayValue('A second digest.')
+
+  await pressControl('Delete from history')
+  await pressAlertButton('Delete')
+  await pressControl(/^Daily digest:/)
+
+  expect(await screen.findByLabelText('Digest')).toHaveDisplayValue('My own words')
+})
+
 it('leads the owner to set up a missing connection', async () => {
   await removeConnection()
   await launchIntoAiCenter()

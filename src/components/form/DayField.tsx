@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { addDays, getDay, getDeviceTimeZone } from '@domain/core/values/time'
-import { formatDay } from '@domain/core/values/timeFormat'
+import { addDays } from '@domain/core/values/time'
 import { useToday } from '@/store/hooks/useBusiness'
 import { Chip, ChipGroup } from '../Chip'
-import { DateTimeSheet } from '../DateTimeSheet'
 import { Stack } from '../Stack'
-import { useDisclosure } from '../useDisclosure'
+import { DayPicker } from './DayPicker'
 import type { FormFieldProps } from './Field'
-import { PickerButton } from './PickerButton'
 
 export interface DayPreset {
   label: string
@@ -30,18 +27,15 @@ export function DayField<Values extends FieldValues, Output>({
   ...buttonProps
 }: DayFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name })
-  const sheet = useDisclosure()
   const today = useToday()
   const day: string | null = field.value
   return (
     <Stack gap="xs">
-      <PickerButton
+      <DayPicker
         {...buttonProps}
-        icon="calendar-outline"
-        valueText={day ? formatDay(day) : undefined}
-        placeholder={isOptional ? 'No date' : 'Choose a date'}
+        day={day}
         error={fieldState.error?.message}
-        onPress={sheet.onOpen}
+        onChange={field.onChange}
         onClear={isOptional ? () => field.onChange(null) : undefined}
       />
       <ChipGroup>
@@ -54,13 +48,6 @@ export function DayField<Values extends FieldValues, Output>({
           />
         ))}
       </ChipGroup>
-      <DateTimeSheet
-        {...sheet}
-        title={buttonProps.label}
-        mode="date"
-        value={Date.parse(`${day || today}T12:00:00`)}
-        onSelect={(timestamp) => field.onChange(getDay(timestamp, getDeviceTimeZone()))}
-      />
     </Stack>
   )
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { deleteAiRun } from '@domain/ai/commands'
-import { aiRunCollection } from '@domain/ai/records'
+import { aiRunCollection, type AiRun } from '@domain/ai/records'
 import { Button } from '@/components/Button'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { confirmAction } from '@/services/notices'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { useRecord } from '@/store/hooks/useRecord'
@@ -13,14 +14,21 @@ import { useSession } from '@/store/hooks/useSession'
 import { getOutputDraftKey } from './AiOutputEditor'
 import { AiToolContent } from './AiToolContent'
 import { TOOL_DETAILS } from './toolDetails'
+import { useAiTool } from './useAiTool'
 
 /** Shows a run from the history. */
-export function AiRunScreen({ route, navigation }: ScreenProps<'AiRun'>): ReactElement {
-  const { drafts } = useSession()
-  const queueCommand = useQueueCommand()
+export function AiRunScreen({ route }: ScreenProps<'AiRun'>): ReactElement {
   const { record: run, status } = useRecord(aiRunCollection, route.params.id)
   if (!run) return <RecordUnavailableScreen title="AI result" status={status} />
-  const { id, businessId } = run
+  return <StoredRun initialRun={run} />
+}
+
+function StoredRun({ initialRun }: { initialRun: AiRun }): ReactElement {
+  const navigation = useAppNavigation()
+  const { drafts } = useSession()
+  const queueCommand = useQueueCommand()
+  const controls = useAiTool(initialRun, initialRun)
+  const { id, businessId, tool } = controls.run ?? initialRun
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -34,9 +42,9 @@ export function AiRunScreen({ route, navigation }: ScreenProps<'AiRun'>): ReactE
   }
 
   return (
-    <Screen title={TOOL_DETAILS[run.tool].label}>
+    <Screen title={TOOL_DETAILS[tool].label}>
       <ScrollContent>
-        <AiToolContent request={run} initialRun={run} />
+        <AiToolContent tool={tool} controls={controls} />
         <Button variant="destructive" label="Delete from history" onPress={confirmDelete} />
       </ScrollContent>
     </Screen>

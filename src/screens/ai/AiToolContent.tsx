@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
-import type { AiRun } from '@domain/ai/records'
-import type { AiRequest } from '@domain/ai/tools'
+import type { AiTool } from '@domain/ai/records'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
@@ -10,16 +9,16 @@ import { Text } from '@/components/Text'
 import { tones } from '@/theme'
 import { AiOutputEditor } from './AiOutputEditor'
 import { TOOL_DETAILS } from './toolDetails'
-import { useAiTool } from './useAiTool'
+import type { AiToolControls } from './useAiTool'
 
 interface AiToolContentProps {
-  request: AiRequest
-  initialRun?: AiRun
+  tool: AiTool
+  controls: AiToolControls
 }
 
 /** The progress, the error and the output of a tool. */
-export function AiToolContent({ request, initialRun }: AiToolContentProps): ReactElement {
-  const { run, isRunning, errorMessage, runAgain } = useAiTool(request, initialRun)
+export function AiToolContent({ tool, controls }: AiToolContentProps): ReactElement {
+  const { run, isRunning, errorMessage, runAgain } = controls
   if (!run && errorMessage !== undefined) {
     return (
       <EmptyState
@@ -32,7 +31,7 @@ export function AiToolContent({ request, initialRun }: AiToolContentProps): Reac
   }
   return (
     <>
-      {isRunning && <ProgressCard label={TOOL_DETAILS[request.tool].progressLabel} />}
+      {isRunning && <ProgressCard label={TOOL_DETAILS[tool].progressLabel} />}
       {errorMessage !== undefined && <Banner tone="red" message={errorMessage} />}
       {run && <AiOutputEditor key={run.id} run={run} isRunning={isRunning} onRunAgain={runAgain} />}
     </>

@@ -13,7 +13,7 @@ interface AiToolState {
   errorMessage?: string
 }
 
-interface AiToolControls extends AiToolState {
+export interface AiToolControls extends AiToolState {
   runAgain: () => void
 }
 

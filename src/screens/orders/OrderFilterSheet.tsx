@@ -7,15 +7,12 @@ import { listOptions } from '@/components/options'
 import { Sheet, type SheetProps } from '@/components/Sheet'
 import { spacing } from '@/theme'
 import { PAYMENT_BADGES } from './orderBadges'
-import { ORDER_PERIODS, PERIOD_LABELS, type OrderFilter } from './orderFilter'
+import type { OrderFilter } from './orderFilter'
+import { PeriodPicker } from './PeriodPicker'
 
 const PAYMENT_OPTIONS = [
   { value: undefined, label: 'Any payment' },
   ...listOptions(paymentStatusSchema.options, PAYMENT_BADGES),
-]
-const PERIOD_OPTIONS = [
-  { value: undefined, label: 'Any time' },
-  ...listOptions(ORDER_PERIODS, PERIOD_LABELS),
 ]
 
 interface OrderFilterSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -37,10 +34,8 @@ export function OrderFilterSheet({
           value={filter.paymentStatus}
           onChange={(paymentStatus) => onChange({ ...filter, paymentStatus })}
         />
-        <ChoiceChips
-          label="Placed"
-          options={PERIOD_OPTIONS}
-          value={filter.period}
+        <PeriodPicker
+          period={filter.period}
           onChange={(period) => onChange({ ...filter, period })}
         />
         <Button label="Show orders" onPress={sheetProps.onClose} />

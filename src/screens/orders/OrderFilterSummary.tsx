@@ -3,7 +3,7 @@ import { Button } from '@/components/Button'
 import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { PAYMENT_BADGES } from './orderBadges'
-import { PERIOD_LABELS, type OrderFilter } from './orderFilter'
+import { formatPeriod, type OrderFilter } from './orderFilter'
 import { PeriodTotals } from './PeriodTotals'
 
 interface OrderFilterSummaryProps {
@@ -15,7 +15,7 @@ interface OrderFilterSummaryProps {
 export function OrderFilterSummary({ filter, onClear }: OrderFilterSummaryProps): ReactElement {
   const { period, paymentStatus, fulfilment } = filter
   const labels = [
-    period && PERIOD_LABELS[period].label,
+    period && formatPeriod(period),
     paymentStatus && PAYMENT_BADGES[paymentStatus].label,
   ]
   return (

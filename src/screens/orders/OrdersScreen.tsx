@@ -12,7 +12,7 @@ import type { SectionProps } from '@/navigation/area'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
 import { useSearchableList } from '@/store/hooks/useRecordSearch'
 import { FULFILMENT_BADGES } from './orderBadges'
-import { createOrdersQuery, ORDER_PERIODS, type OrderFilter } from './orderFilter'
+import { createOrdersQuery, parsePeriod, type OrderFilter } from './orderFilter'
 import { OrderFilterSheet } from './OrderFilterSheet'
 import { OrderFilterSummary } from './OrderFilterSummary'
 import { OrderRow } from './OrderRow'
@@ -45,9 +45,7 @@ export function OrdersScreen({ initialFilter }: SectionProps): ReactElement {
   const filterSheet = useDisclosure()
   const connectAction = useConnectStorefrontAction()
   const [searchText, setSearchText] = useState('')
-  const [filter, setFilter] = useState<OrderFilter>({
-    period: ORDER_PERIODS.find((period) => period === initialFilter),
-  })
+  const [filter, setFilter] = useState<OrderFilter>({ period: parsePeriod(initialFilter) })
   const list = useSearchableList(createOrdersQuery(businessId, filter, today), searchText)
 
   const { fulfilment } = filter

@@ -5,10 +5,10 @@ import { periodRevenueQuery } from '@domain/orders/queries'
 import { Text } from '@/components/Text'
 import { useAggregate } from '@/store/hooks/useAggregate'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
-import { getPeriodConditions, type OrderPeriod } from './orderFilter'
+import { getPeriodConditions, type DayRange, type OrderPeriod } from './orderFilter'
 
 interface PeriodTotalsProps {
-  period: OrderPeriod
+  period: OrderPeriod | DayRange
 }
 
 /** The count and revenue of all of the period's orders, of which the list may hold one page. */
