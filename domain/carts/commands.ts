@@ -13,6 +13,7 @@ import {
 import { requireMailSender } from '@domain/mail/outgoingMail'
 import { cartCollection } from './records'
 import { findRecoveryRefusal } from './recoveryMail'
+import { getOpenStatus } from './status'
 
 export const recoveryMailFieldsSchema = z.object({
   from: emailSchema,
@@ -50,10 +51,16 @@ export const markCartRecovered = defineCommand({
   describe: () => ({ title: 'Mark cart as recovered' }),
   listTargets: ({ cartId }) => [[cartCollection, cartId]],
   apply({ cartId }, { records }) {
-    if (records.get(cartCollection, cartId).status === 'closed') {
+    const { status } = records.get(cartCollection, cartId)
+    if (status === 'recovered') return
+    if (status === 'closed') {
       throw new Refusal('failed-precondition', 'This cart is no longer abandoned.')
     }
-    records.update(cartCollection, cartId, { status: 'recovered' })
+    records.update(cartCollection, cartId, {
+      status: 'recovered',
+      recoveredAt: records.now,
+      isMarkedRecovered: true,
+    })
   },
 })
 
@@ -65,11 +72,16 @@ export const reopenCart = defineCommand({
   describe: () => ({ title: 'Mark cart as not recovered' }),
   listTargets: ({ cartId }) => [[cartCollection, cartId]],
   apply({ cartId }, { records }) {
-    const { status, orderId, contactedAt, recoveryMail } = records.get(cartCollection, cartId)
-    if (status !== 'recovered') return
-    if (orderId !== null) throw new Refusal('failed-precondition', 'An order recovered this cart.')
-    const isContacted = contactedAt !== null || recoveryMail?.deliveryStatus === 'sending'
-    records.update(cartCollection, cartId, { status: isContacted ? 'contacted' : 'active' })
+    const cart = records.get(cartCollection, cartId)
+    if (cart.status !== 'recovered') return
+    if (cart.orderId !== null) {
+      throw new Refusal('failed-precondition', 'An order recovered this cart.')
+    }
+    records.update(cartCollection, cartId, {
+      status: getOpenStatus(cart, records.now),
+      recoveredAt: null,
+      isMarkedRecovered: false,
+    })
   },
 })
 

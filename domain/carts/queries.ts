@@ -12,3 +12,13 @@ export const cartsAbandonedBeforeQuery = defineGlobalQuery(cartCollection, {
   where: { status: 'in', abandonedAt: '<=' },
   orderBy: ['abandonedAt', 'asc'],
 })
+
+export const orderCartsQuery = defineQuery(cartCollection, {
+  where: { orderId: '==' },
+  orderBy: ['abandonedAt', 'desc'],
+})
+
+export const cartsByAliasQuery = defineQuery(cartCollection, {
+  where: { sourceAliases: 'array-contains' },
+  orderBy: ['abandonedAt', 'desc'],
+})

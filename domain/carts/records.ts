@@ -7,7 +7,7 @@ import {
 import { lineSchema } from '@domain/core/values/lines'
 import { timestampSchema } from '@domain/core/values/time'
 
-/** A `closed` cart was emptied, or checked out before it was abandoned. No list shows it. */
+/** A `closed` cart was emptied, deleted, or checked out before it was abandoned. No list shows it. */
 const cartStatusSchema = z.enum(['active', 'contacted', 'recovered', 'expired', 'closed'])
 export type CartStatus = z.infer<typeof cartStatusSchema>
 
@@ -32,7 +32,10 @@ export const cartCollection = defineCollection({
     lines: z.array(lineSchema),
     currency: z.string(),
     value: z.int(),
-    /** What the cart adds to the business's figures: `value`, or 0 in another currency. */
+    /**
+     * What the cart adds to the business's figures: `value`, or the total of the order that recovered
+     * it. It is 0 in another currency, and if the order counts on another of the customer's carts.
+     */
     countedValue: z.int().default(0),
     /** An hour after the last activity, so in the future while the customer is shopping. */
     abandonedAt: timestampSchema,
@@ -46,6 +49,13 @@ export const cartCollection = defineCollection({
     /** When a recovery mail was last accepted by the mail server. */
     contactedAt: timestampSchema.nullable().default(null),
     isUnsubscribed: z.boolean().default(false),
+    /** Null if the storefront does not say. */
+    hasMarketingConsent: z.boolean().nullable().default(null),
+    /** When the order was placed, or when staff marked the cart. Null unless it is recovered. */
+    recoveredAt: timestampSchema.nullable().default(null),
+    isMarkedRecovered: z.boolean().default(false),
+    /** Further ids by which the storefront can name the cart when it deletes it. */
+    sourceAliases: z.array(z.string()).default([]),
     /** The order that recovered or closed the cart. */
     orderId: z.string().nullable().default(null),
     /** The sort key of the latest storefront event. */

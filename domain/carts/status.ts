@@ -22,3 +22,11 @@ export function getCartStatus(
   if (now < abandonedAt) return 'shopping'
   return now < abandonedAt + CART_LIFETIME_MS ? status : 'expired'
 }
+
+/** The status to store for a cart that is neither recovered nor checked out. */
+export function getOpenStatus(cart: Cart, now: number): CartStatus {
+  if (cart.lines.length === 0) return 'closed'
+  if (now >= cart.abandonedAt + CART_LIFETIME_MS) return 'expired'
+  const isContacted = cart.contactedAt !== null || cart.recoveryMail?.deliveryStatus === 'sending'
+  return isContacted ? 'contacted' : 'active'
+}

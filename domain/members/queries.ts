@@ -4,6 +4,11 @@ import { activityCollection, memberCollection } from './records'
 export const membersQuery = defineQuery(memberCollection, { orderBy: ['lastActiveAt', 'desc'] })
 
 export const activitiesQuery = defineQuery(activityCollection, {
-  optional: { memberId: '==' },
+  where: { memberId: '==' },
+  orderBy: ['at', 'desc'],
+})
+
+export const recentActivitiesQuery = defineQuery(activityCollection, {
+  where: { isImported: '==' },
   orderBy: ['at', 'desc'],
 })

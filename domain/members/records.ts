@@ -34,6 +34,8 @@ export const activityCollection = defineCollection({
     refId: z.string(),
     summary: z.string(),
     at: timestampSchema,
+    /** Imported history is on its member's timeline, but is not recent activity. */
+    isImported: z.boolean().default(false),
   }),
 })
 export type Activity = RecordOf<typeof activityCollection>

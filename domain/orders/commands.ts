@@ -25,7 +25,6 @@ export const setOrderFulfilment = defineCommand({
   apply({ orderId, fulfilment, trackingNumber }, { records }) {
     records.update(orderCollection, orderId, {
       fulfilment,
-      isFulfilmentManual: true,
       trackingNumber: trackingNumber === '' ? null : trackingNumber,
     })
   },

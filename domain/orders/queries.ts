@@ -24,6 +24,11 @@ export const memberOrdersQuery = defineQuery(orderCollection, {
   sum: 'revenue',
 })
 
+export const ordersToShipQuery = defineQuery(orderCollection, {
+  where: { isShippable: '==', fulfilment: 'in' },
+  orderBy: ['placedAt', 'asc'],
+})
+
 export const orderTotalsQuery = defineQuery(orderTotalsCollection, {
   where: { month: 'between' },
   orderBy: ['month', 'asc'],

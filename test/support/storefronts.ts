@@ -81,6 +81,7 @@ export function buildWooOrder(overrides = {}) {
     currency: 'USD',
     date_created_gmt: '2026-03-10T23:30:00',
     date_modified_gmt: '2026-03-10T23:30:01',
+    date_paid_gmt: '2026-03-10T23:30:01',
     date_completed_gmt: null,
     billing: {
       first_name: 'Siobh&aacute;n',

@@ -1,6 +1,6 @@
 import { lockCurrency } from '@domain/businesses/lockCurrency'
-import { cartCollection, type Cart, type CartStatus } from '@domain/carts/records'
-import { CART_INACTIVITY_MS, getCartStatus } from '@domain/carts/status'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import { CART_INACTIVITY_MS, getOpenStatus } from '@domain/carts/status'
 import { businessCollection } from '@domain/core/tenancy/business'
 import type { Customer } from '@domain/members/customer'
 import type { StorefrontKind } from '@domain/orders/records'
@@ -10,8 +10,10 @@ import { resolveMember } from '@functions/members/resolveMember'
 import { getCustomerName } from '@functions/webhooks/eventFields'
 import { createEventVersion } from '@functions/webhooks/eventVersion'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
-import { checkOutCart, isPurchaseOfCart } from './recordPurchase'
-import { getCartId, getShopperId, MAX_SHOPPER_HISTORY_LENGTH, shopperCollection } from './shoppers'
+import { checkOutCart, getCountedValue } from './checkout'
+import { isDeletedSince, listDeletionReferences } from './deleteCart'
+import { matchCart } from './recordPurchase'
+import { getCartId, getShopperId, shopperCollection } from './shoppers'
 
 /** One version of a cart, in the form to which each source's parser converts. */
 export interface CartEvent {
@@ -20,7 +22,10 @@ export interface CartEvent {
   /** The last activity. */
   updatedAt: number
   customer: Customer | null
-  details: Pick<Cart, 'currency' | 'lines' | 'value' | 'recoveryUrl'>
+  details: Pick<
+    Cart,
+    'currency' | 'lines' | 'value' | 'recoveryUrl' | 'hasMarketingConsent' | 'sourceAliases'
+  >
   isCheckedOut: boolean
 }
 
@@ -38,57 +43,63 @@ export async function ingestCart(
     [cartCollection, id],
     [shopperCollection, shopperId],
     [memberEmailCollection, customer && getMemberEmailId(businessId, customer.email)],
+    ...listDeletionReferences(businessId, event),
   ])
 
   const result = { collection: cartCollection.name, id }
   const previous = transaction.find(cartCollection, id)
   const eventVersion = createEventVersion(event, [Number(isCheckedOut), Number(customer !== null)])
-  if (previous && (eventVersion <= previous.eventVersion || previous.status === 'recovered')) {
+  const isOutdated = previous && eventVersion <= previous.eventVersion
+  if (isOutdated || previous?.status === 'recovered' || isDeletedSince(transaction, event)) {
     return result
   }
 
-  const cartIds = new Set(transaction.find(shopperCollection, shopperId)?.cartIds).add(id)
-  const { purchases, isUnsubscribed } = transaction.upsert(shopperCollection, shopperId, {
-    cartIds: [...cartIds].slice(-MAX_SHOPPER_HISTORY_LENGTH),
-  })
-  const cart = await saveCart(transaction, event, { id, eventVersion, isUnsubscribed })
-  const purchase = purchases.find((candidate) => isPurchaseOfCart(candidate, cart))
-  if (purchase || isCheckedOut) {
-    checkOutCart(transaction, cart, purchase ?? { orderId: null, placedAt: event.updatedAt })
+  await saveCart(transaction, event, { id, eventVersion })
+  await matchCart(transaction, id)
+  const cart = transaction.get(cartCollection, id)
+  const { purchases } = transaction.get(shopperCollection, shopperId)
+  const hasVoidOrder = purchases.some(({ cartId, isVoid }) => isVoid && cartId === id)
+  if (isCheckedOut && cart.orderId === null && !hasVoidOrder) {
+    checkOutCart(transaction, cart, { orderId: null, placedAt: event.updatedAt })
   }
   return result
 }
 
 async function saveCart(
   transaction: Transaction,
-  { updatedAt, customer, details }: CartEvent,
-  { id, ...fields }: Pick<Cart, 'id' | 'eventVersion' | 'isUnsubscribed'>,
-): Promise<Cart> {
+  event: CartEvent,
+  { id, eventVersion }: Pick<Cart, 'id' | 'eventVersion'>,
+): Promise<void> {
+  const { updatedAt, customer, details } = event
   const previous = transaction.find(cartCollection, id)
-  const member = customer && (await resolveMember(transaction, customer, updatedAt))
-  const abandonedAt = updatedAt + CART_INACTIVITY_MS
-  const isEmpty = details.lines.length === 0
   lockCurrency(transaction)
-  return transaction.upsert(cartCollection, id, {
+  const cart = transaction.upsert(cartCollection, id, {
     ...details,
-    ...fields,
-    memberId: member?.id ?? null,
+    eventVersion,
+    memberId: await resolveMemberId(transaction, event, previous),
     customerName: getCustomerName(customer),
     email: customer?.email ?? null,
-    countedValue: details.currency === transaction.getBusiness().currency ? details.value : 0,
-    abandonedAt,
+    countedValue: getCountedValue(transaction, details.value, details.currency),
+    abandonedAt: updatedAt + CART_INACTIVITY_MS,
     previouslyAbandonedAt: previous ? findAbandonmentBefore(previous, updatedAt) : null,
-    status: isEmpty ? 'closed' : getOpenStatus(previous, abandonedAt, transaction.now),
+    status: 'active',
     orderId: null,
   })
+  transaction.update(cartCollection, id, { status: getOpenStatus(cart, transaction.now) })
+}
+
+/** A cart keeps its member, even a deleted one, until the customer enters another address. */
+async function resolveMemberId(
+  transaction: Transaction,
+  { customer, updatedAt }: CartEvent,
+  previous: Cart | undefined,
+): Promise<string | null> {
+  if (!customer) return null
+  if (previous?.memberId && previous.email === customer.email) return previous.memberId
+  return (await resolveMember(transaction, customer, updatedAt)).id
 }
 
 function findAbandonmentBefore(cart: Cart, time: number): number | null {
   if (cart.status === 'closed') return null
   return cart.abandonedAt <= time ? cart.abandonedAt : cart.previouslyAbandonedAt
-}
-
-function getOpenStatus(previous: Cart | undefined, abandonedAt: number, now: number): CartStatus {
-  const status = previous?.status === 'contacted' ? 'contacted' : 'active'
-  return getCartStatus({ status, abandonedAt }, now) === 'expired' ? 'expired' : status
 }

@@ -1,6 +1,10 @@
 import { z } from 'zod'
 import { cartCollection, type Cart } from '@domain/carts/records'
-import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
 import { timestampSchema } from '@domain/core/values/time'
 import type { StorefrontKind } from '@domain/orders/records'
 import { deriveId } from '@functions/core/database/deriveId'
@@ -9,7 +13,14 @@ import type { Transaction } from '@functions/core/database/Transaction'
 /** How many of its latest carts, and of its latest purchases, a shopper record holds. */
 export const MAX_SHOPPER_HISTORY_LENGTH = 50
 
-const purchaseSchema = z.object({ orderId: z.string().nullable(), placedAt: timestampSchema })
+const purchaseSchema = z.object({
+  orderId: z.string().nullable(),
+  /** The cart that the storefront names as the order's own. */
+  cartId: z.string().nullable().default(null),
+  placedAt: timestampSchema,
+  /** A failed, cancelled, deleted or test order, which checks out no cart. */
+  isVoid: z.boolean().default(false),
+})
 export type Purchase = z.infer<typeof purchaseSchema>
 
 /**
@@ -35,6 +46,21 @@ export function getCartId(businessId: string, source: StorefrontKind, sourceId: 
 /** `key` is an email address or, for a cart without one, the cart's id. */
 export function getShopperId(businessId: string, key: string): string {
   return deriveId(businessId, 'shopper', key)
+}
+
+export function listShopperIds(businessId: string, keys: (string | null | undefined)[]): string[] {
+  return keys.flatMap((key) => (key ? getShopperId(businessId, key) : []))
+}
+
+export function registerCart(
+  transaction: Transaction,
+  shopperId: string,
+  cartId: string,
+): RecordOf<typeof shopperCollection> {
+  const cartIds = new Set(transaction.find(shopperCollection, shopperId)?.cartIds).add(cartId)
+  return transaction.upsert(shopperCollection, shopperId, {
+    cartIds: [...cartIds].slice(-MAX_SHOPPER_HISTORY_LENGTH),
+  })
 }
 
 /** Leaves out a cart whose email address has since changed. */

@@ -5,7 +5,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 
 type ActivityKey = Pick<Activity, 'kind' | 'refId'>
 
-function getActivityId(businessId: string, { kind, refId }: ActivityKey): string {
+export function getActivityId(businessId: string, { kind, refId }: ActivityKey): string {
   return deriveId(businessId, 'activity', kind, refId)
 }
 
@@ -17,7 +17,7 @@ export function getActivityReference(businessId: string, key: ActivityKey): Reco
 /** Creates or replaces the one timeline entry of the record `refId`. */
 export async function saveActivity(
   transaction: Transaction,
-  activity: RecordFields<Activity>,
+  activity: Omit<RecordFields<Activity>, 'isImported'>,
 ): Promise<void> {
   const id = getActivityId(transaction.businessId, activity)
   await transaction.load(activityCollection, id)

@@ -1,113 +1,116 @@
-import { lockCurrency } from '@domain/businesses/lockCurrency'
 import type { RecordReference } from '@domain/core/records/collection'
-import { businessCollection } from '@domain/core/tenancy/business'
 import { formatMoney } from '@domain/core/values/money'
-import { getDay } from '@domain/core/values/time'
 import { orderCollection, type Order } from '@domain/orders/records'
 import { recordPurchase } from '@functions/carts/recordPurchase'
-import { getCartId, getShopperId, shopperCollection } from '@functions/carts/shoppers'
+import { getCartId, listShopperIds, shopperCollection } from '@functions/carts/shoppers'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { getActivityReference, saveActivity } from '@functions/members/activities'
-import { getMemberEmailId, memberEmailCollection } from '@functions/members/memberEmails'
-import { resolveMember } from '@functions/members/resolveMember'
+import {
+  getMemberEmailId,
+  memberEmailCollection,
+  preloadMembersByEmail,
+} from '@functions/members/memberEmails'
 import { queuePush } from '@functions/push/queuePush'
-import { getCustomerName } from '@functions/webhooks/eventFields'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
-import { calculateOrderAmounts } from './calculateOrderAmounts'
-import { ingestRefunds, mergeRefunds } from './ingestRefunds'
+import { classifyOrderEvent, type IngestionOptions } from './classifyOrderEvent'
+import { deleteOrder } from './deleteOrder'
+import { loadOrders } from './loadOrders'
+import { mergeSyncState } from './mergeSyncState'
 import { getOrderId, getOrderVersion, type OrderEvent } from './orderEvent'
-import { orderSyncStateCollection, type OrderSyncState } from './orderSyncState'
-import { updateOrderTotals } from './updateOrderTotals'
+import { orderSyncStateCollection, saveSyncState } from './orderSyncState'
+import { recalculateOrder } from './recalculateOrder'
+import { saveOrder } from './saveOrder'
 
 /** Stores an order with its member, totals, activity, carts and push, unless it is outdated. */
 export async function ingestOrder(
   transaction: Transaction,
   event: OrderEvent,
+  options: IngestionOptions = {},
 ): Promise<WebhookResult> {
   const { businessId } = transaction
-  const { customer, refunds = [], refundedAmount = 0, presentmentTotal = 0 } = event
   const id = getOrderId(businessId, event.source, event.sourceId)
-  const shopperIds = listShopperIds(businessId, event)
-  await transaction.loadAll([
-    [businessCollection, businessId],
-    [orderCollection, id],
-    [orderSyncStateCollection, id],
-    [memberEmailCollection, customer && getMemberEmailId(businessId, customer.email)],
-    getActivityReference(businessId, { kind: 'order', refId: id }),
-    ...shopperIds.map((shopperId): RecordReference => [shopperCollection, shopperId]),
-  ])
+  await loadOrders(transaction, [id], listCustomerReferences(businessId, event, options))
 
+  const previous = transaction.find(orderCollection, id)
   const storedState = transaction.find(orderSyncStateCollection, id)
   const eventVersion = getOrderVersion(event)
-  if (storedState && eventVersion <= storedState.eventVersion) {
-    return ingestRefunds(transaction, id, refunds)
-  }
+  const kind = classifyOrderEvent(event, eventVersion, storedState, options)
+  if (kind === 'deletion') return deleteOrder(transaction, id, { deletedAt: event.updatedAt })
 
-  const state = transaction.upsert(orderSyncStateCollection, id, {
-    eventVersion,
-    refundedAmount,
-    presentmentTotal,
-    refunds: mergeRefunds(storedState?.refunds ?? [], refunds),
-  })
-  const order = await saveOrder(transaction, event, state)
-  await saveOrderActivity(transaction, order)
-  for (const shopperId of shopperIds) {
-    await recordPurchase(transaction, shopperId, { orderId: id, placedAt: order.placedAt })
+  const isLatest = kind === 'latest'
+  saveSyncState(transaction, id, mergeSyncState(storedState, event, eventVersion, isLatest))
+  if (isLatest) {
+    const isImported = options.mode === 'history'
+    const known = previous ?? storedState?.deletion?.order ?? undefined
+    const order = await saveOrder(transaction, event, { id, known, isImported })
+    const cartId = findCartId(businessId, event)
+    await recordPurchase(transaction, order, { previous, cartId, isImported })
+    queuePaidOrderPush(transaction, order, options)
+  } else if (previous) {
+    recalculateOrder(transaction, id, previous)
   }
-  if (order.paymentStatus === 'paid' && !state.isPushQueued) queuePaidOrderPush(transaction, order)
   return { collection: orderCollection.name, id }
 }
 
-function listShopperIds(businessId: string, event: OrderEvent): string[] {
-  const cartId = event.cartSourceId && getCartId(businessId, event.source, event.cartSourceId)
-  return [event.customer?.email, cartId].flatMap((key) =>
-    key ? getShopperId(businessId, key) : [],
-  )
-}
-
-async function saveOrder(
+/** Loads in two round trips what `ingestOrder` reads for each of `events`. */
+export async function preloadOrders(
   transaction: Transaction,
-  { source, customer, guestName = '', details }: OrderEvent,
-  state: OrderSyncState,
-): Promise<Order> {
-  const { currency, timeZone } = transaction.getBusiness()
-  const previous = transaction.find(orderCollection, state.id)
-  const member = customer && (await resolveMember(transaction, customer, details.placedAt))
-  const order = transaction.upsert(orderCollection, state.id, {
-    ...details,
-    ...calculateOrderAmounts(details, state, currency),
-    ...(previous?.isFulfilmentManual && {
-      fulfilment: previous.fulfilment,
-      trackingNumber: previous.trackingNumber,
-    }),
-    source,
-    memberId: member?.id ?? null,
-    customerName: getCustomerName(customer) || guestName,
-    customerEmail: customer?.email ?? null,
-    // An order stays on its day when the business's time zone changes.
-    countedDay:
-      previous?.placedAt === details.placedAt
-        ? previous.countedDay
-        : getDay(details.placedAt, timeZone),
-  })
-  updateOrderTotals(transaction, previous, order)
-  lockCurrency(transaction)
-  return order
+  events: OrderEvent[],
+  options: IngestionOptions,
+): Promise<void> {
+  const { businessId } = transaction
+  await loadOrders(
+    transaction,
+    events.map(({ source, sourceId }) => getOrderId(businessId, source, sourceId)),
+    events.flatMap((event) => listCustomerReferences(businessId, event, options)),
+  )
+  const emails = events.flatMap(({ customer }) => customer?.email ?? [])
+  await preloadMembersByEmail(transaction, emails)
 }
 
-function saveOrderActivity(transaction: Transaction, order: Order): Promise<void> {
-  return saveActivity(transaction, {
-    kind: 'order',
-    refId: order.id,
-    memberId: order.memberId,
-    customerName: order.customerName,
-    summary: `Order ${order.reference} for ${formatMoney(order.total, order.currency)}`,
-    at: Math.min(order.placedAt, transaction.now),
-  })
+/**
+ * Ingests a page of at most 100 orders, whose documents and index entries fit one commit. Returns how
+ * many of them it created, changed or deleted.
+ */
+export async function ingestOrders(
+  transaction: Transaction,
+  events: OrderEvent[],
+  options: IngestionOptions,
+): Promise<number> {
+  await preloadOrders(transaction, events, options)
+  for (const event of events) await ingestOrder(transaction, event, options)
+  return transaction.listChanges().filter(({ collection }) => collection === orderCollection).length
 }
 
-function queuePaidOrderPush(transaction: Transaction, order: Order): void {
-  transaction.update(orderSyncStateCollection, order.id, { isPushQueued: true })
+function findCartId(businessId: string, { source, cartSourceId }: OrderEvent): string | null {
+  return cartSourceId ? getCartId(businessId, source, cartSourceId) : null
+}
+
+function listCustomerReferences(
+  businessId: string,
+  event: OrderEvent,
+  { mode }: IngestionOptions,
+): RecordReference[] {
+  const email = event.customer?.email
+  const emailReference: RecordReference = [
+    memberEmailCollection,
+    email && getMemberEmailId(businessId, email),
+  ]
+  if (mode === 'history') return [emailReference]
+  const shopperIds = listShopperIds(businessId, [email, findCartId(businessId, event)])
+  return [emailReference, ...shopperIds.map((id): RecordReference => [shopperCollection, id])]
+}
+
+/** Staff are notified at most once, and not of a payment that is history or that they confirmed. */
+function queuePaidOrderPush(
+  transaction: Transaction,
+  order: Order,
+  { mode }: IngestionOptions,
+): void {
+  const { isPushQueued } = transaction.get(orderSyncStateCollection, order.id)
+  if (isPushQueued || order.paymentStatus !== 'paid') return
+  if (order.isTest || order.storefrontFulfilment === 'cancelled') return
+  saveSyncState(transaction, order.id, { isPushQueued: true })
+  if (mode === 'history' || mode === 'action') return
   queuePush(transaction, {
     type: 'paidOrder',
     refId: order.id,

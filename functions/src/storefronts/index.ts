@@ -1,13 +1,19 @@
 import type { ServerArea } from '@functions/core/area'
 import { customerAccountCollection } from './ingestMember'
 import { shopifySource } from './shopify/shopifySource'
-import { cartHandler } from './tilldesk/cartHandler'
+import { cartDeletionHandler, cartHandler } from './tilldesk/cartHandler'
 import { memberHandler } from './tilldesk/memberHandler'
-import { orderHandler } from './tilldesk/orderHandler'
+import { orderDeletionHandler, orderHandler } from './tilldesk/orderHandler'
 import { wooCommerceSource } from './woocommerce/wooCommerceSource'
 
 export const storefrontsArea: ServerArea = {
   collections: [customerAccountCollection],
   webhookSources: [shopifySource, wooCommerceSource],
-  storefrontEventHandlers: [orderHandler, cartHandler, memberHandler],
+  storefrontEventHandlers: [
+    orderHandler,
+    orderDeletionHandler,
+    cartHandler,
+    cartDeletionHandler,
+    memberHandler,
+  ],
 }

@@ -63,6 +63,10 @@ export async function ingestMember(
   const { email, name, phone } = account ? pickChanges(account.profile, profile) : profile
   let member = account && (await transaction.load(memberCollection, account.memberId))
   if (member && email) member = await changeEmail(transaction, member, email)
+  if (account && !member && !(await findMemberByEmail(transaction, customer.email))) {
+    // Staff deleted the member. Only a new order or message brings the customer back.
+    return { ignored: true }
+  }
   member ??= await resolveMember(transaction, customer, event.updatedAt)
   if (name) transaction.update(memberCollection, member.id, { name })
   if (phone) transaction.update(memberCollection, member.id, { phone })

@@ -2,9 +2,18 @@ import { parse as parseLosslessJson } from 'lossless-json'
 import { z } from 'zod'
 import { emailSchema } from '@domain/core/values/email'
 import { getCurrencyExponent } from '@domain/core/values/money'
+import { parsePhone } from '@domain/core/values/phone'
+import { MAX_NOTES_LENGTH, truncateText } from '@domain/core/values/text'
 import type { Customer } from '@domain/members/customer'
 import { parseJsonBody } from '@functions/core/http/parseJsonBody'
-import { MAX_QUANTITY, normalizeLabel } from '@functions/webhooks/eventFields'
+import {
+  MAX_LINE_COUNT,
+  MAX_QUANTITY,
+  normalizeLabel,
+  webUrlSchema,
+} from '@functions/webhooks/eventFields'
+
+const MAX_VARIATION_LENGTH = 500
 
 /** Keeps each JSON number as its text, because ids exceed 2^53 and amounts must stay exact. */
 export function parsePlatformJson(body: Buffer): unknown {
@@ -26,6 +35,24 @@ export const optionalTextSchema = z
   .nullish()
   .transform((text) => normalizeLabel(text ?? ''))
 
+/** Like `optionalTextSchema`, for text of several lines. */
+export const noteSchema = z
+  .string()
+  .nullish()
+  .transform((text) => truncateText((text ?? '').trim(), MAX_NOTES_LENGTH))
+
+/** A link that is missing or unusable becomes null, because a refused event is a lost order. */
+export const optionalUrlSchema = webUrlSchema.nullable().default(null).catch(null)
+
+/** A list that a platform may leave out or send as null. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(itemSchema)
+    .max(MAX_LINE_COUNT)
+    .nullish()
+    .transform((items) => items ?? [])
+}
+
 /** Converts a value of `decimalSchema` without floating point, rounding half away from zero. */
 export function convertToMinorUnits(decimal: string, currency: string): number {
   const exponent = getCurrencyExponent(currency)
@@ -41,6 +68,14 @@ export function sumDecimals(decimals: string[], currency: string): number {
 
 export function joinTexts(texts: (string | undefined)[], separator = ' '): string {
   return texts.filter(Boolean).join(separator)
+}
+
+/** Joins the options of a line. A name that starts with `_` marks a platform's hidden value. */
+export function formatVariation(options: { name: string; value: string }[]): string {
+  const texts = options
+    .filter(({ name, value }) => value !== '' && !name.startsWith('_'))
+    .map(({ name, value }) => joinTexts([name, value], ': '))
+  return truncateText(texts.join(', '), MAX_VARIATION_LENGTH)
 }
 
 interface Person {
@@ -61,12 +96,28 @@ export function parseOrderNumber(reference: string): number {
   return Number(reference.match(/\d+/g)?.at(-1)?.slice(-15) ?? 0)
 }
 
-/** Null without a valid address. The platform's record is then stored as a guest's. */
+/** Firestore stores no undefined value, and an empty one would only take up space. */
+export function omitEmptyFields<Fields extends object>(fields: Fields): Partial<Fields> {
+  const result: Partial<Fields> = {}
+  for (const field in fields) if (fields[field]) result[field] = fields[field]
+  return result
+}
+
+/** Reads a national number in `country`, that of its address. Without one, the business's applies. */
+export function localizePhone(phone = '', country = ''): string | undefined {
+  const isCountryCode = /^[a-z]{2}$/i.test(country)
+  return (isCountryCode ? parsePhone(phone, country.toUpperCase()) : phone) || undefined
+}
+
+/**
+ * Null without a valid address, or with the placeholder of an erased one. The platform's record is
+ * then stored as a guest's.
+ */
 export function createCustomer(
   address: string | null | undefined,
   name: string,
   phone: string | undefined,
 ): Customer | null {
   const email = emailSchema.safeParse(address).data
-  return email === undefined ? null : { email, name, phone }
+  return email === undefined || email.endsWith('.invalid') ? null : { email, name, phone }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { sumLines } from '@domain/core/values/lines'
+import { sumLines, type Line } from '@domain/core/values/lines'
 import { amountSchema, MAX_AMOUNT } from '@domain/core/values/money'
 import { collapseWhitespace, MAX_NAME_LENGTH, truncateText } from '@domain/core/values/text'
 import type { Customer } from '@domain/members/customer'
@@ -41,12 +41,18 @@ export function normalizeLabel(text: string): string {
 
 export const labelSchema = z.string().overwrite(normalizeLabel)
 
-export const linesSchema = z
-  .array(
-    z.object({ name: labelSchema, qty: z.int().min(1).max(MAX_QUANTITY), unitPrice: amountSchema }),
-  )
-  .max(MAX_LINE_COUNT)
-  .refine((lines) => sumLines(lines) <= MAX_AMOUNT, `The lines add up to more than ${MAX_AMOUNT}`)
+export const eventLineSchema = z.object({
+  name: labelSchema,
+  qty: z.int().min(1).max(MAX_QUANTITY),
+  unitPrice: amountSchema,
+})
+
+export function createLinesSchema<L extends Line>(lineSchema: z.ZodType<L>): z.ZodType<L[]> {
+  return z
+    .array(lineSchema)
+    .max(MAX_LINE_COUNT)
+    .refine((lines) => sumLines(lines) <= MAX_AMOUNT, `The lines add up to more than ${MAX_AMOUNT}`)
+}
 
 /** The app opens and mails such a URL, so no other scheme is accepted. */
 export const webUrlSchema = z

@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import type { Aggregate } from '@domain/core/query/query'
 import { createDashboardQueries } from '@domain/dashboard/dashboardQueries'
 import { summarizeSales, type SalesSummary } from '@domain/dashboard/sales'
-import { activitiesQuery } from '@domain/members/queries'
+import { recentActivitiesQuery } from '@domain/members/queries'
 import type { Activity } from '@domain/members/records'
 import { useAggregate } from '@/store/hooks/useAggregate'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
@@ -29,7 +29,11 @@ export function useDashboard(): Dashboard {
   const queries = createDashboardQueries(business, useNow())
   const orderTotals = useRecordList(queries.orderTotals)
   const activities = useRecordList(
-    activitiesQuery({ businessId: business.id, limit: RECENT_ACTIVITY_COUNT }),
+    recentActivitiesQuery({
+      businessId: business.id,
+      isImported: false,
+      limit: RECENT_ACTIVITY_COUNT,
+    }),
   )
   const unpaidInvoices = useAggregate(queries.unpaidInvoices)
   const openTickets = useAggregate(queries.openTickets)

@@ -2,7 +2,13 @@ import { z } from 'zod'
 import type { Customer } from '@domain/members/customer'
 import { isoTimeSchema, sourceIdSchema } from '@functions/webhooks/eventFields'
 import type { MemberEvent } from '../ingestMember'
-import { createCustomer, formatLocality, getFullName, optionalTextSchema } from '../platformFields'
+import {
+  createCustomer,
+  formatLocality,
+  getFullName,
+  localizePhone,
+  optionalTextSchema,
+} from '../platformFields'
 
 const personSchema = z.object({
   first_name: optionalTextSchema,
@@ -20,6 +26,7 @@ const addressSchema = personSchema.extend({
   province: optionalTextSchema,
   zip: optionalTextSchema,
   country: optionalTextSchema,
+  country_code: optionalTextSchema,
 })
 
 /** The fields with which an order and a checkout name their buyer. */
@@ -36,8 +43,10 @@ export function getBuyerName({ customer, billing_address, shipping_address }: Bu
 }
 
 export function convertBuyer(buyer: Buyer): Customer | null {
-  const phone = buyer.customer?.phone || buyer.billing_address?.phone
-  return createCustomer(buyer.email || buyer.customer?.email, getBuyerName(buyer), phone)
+  const { customer, billing_address: billing, shipping_address: shipping } = buyer
+  const country = billing?.country_code || shipping?.country_code
+  const phone = localizePhone(customer?.phone || billing?.phone, country)
+  return createCustomer(buyer.email || customer?.email, getBuyerName(buyer), phone)
 }
 
 export function listAddressLines(address: Buyer['shipping_address']): string[] {
@@ -48,9 +57,14 @@ export function listAddressLines(address: Buyer['shipping_address']): string[] {
 }
 
 export const shopifyCustomerSchema = accountSchema
-  .extend({ id: sourceIdSchema, updated_at: isoTimeSchema })
+  .extend({
+    id: sourceIdSchema,
+    updated_at: isoTimeSchema,
+    default_address: addressSchema.nullish(),
+  })
   .transform((account): MemberEvent | null => {
-    const customer = createCustomer(account.email, getFullName(account), account.phone)
+    const phone = localizePhone(account.phone, account.default_address?.country_code)
+    const customer = createCustomer(account.email, getFullName(account), phone)
     if (!customer) return null
     return { source: 'shopify', sourceId: account.id, updatedAt: account.updated_at, customer }
   })

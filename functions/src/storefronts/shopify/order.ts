@@ -1,68 +1,84 @@
-import { z } from 'zod'
-import { currencySchema } from '@domain/core/values/money'
-import type { Fulfilment, PaymentStatus } from '@domain/orders/records'
-import type { OrderEvent } from '@functions/orders/orderEvent'
-import { isoTimeSchema, labelSchema, sourceIdSchema } from '@functions/webhooks/eventFields'
+import type { Shipment } from '@domain/orders/records'
+import { sumAmounts, type OrderEvent } from '@functions/orders/orderEvent'
+import type { RefundReport } from '@functions/orders/orderSyncState'
 import {
   convertToMinorUnits,
-  decimalSchema,
-  optionalTextSchema,
+  joinTexts,
+  omitEmptyFields,
   parseOrderNumber,
   sumDecimals,
 } from '../platformFields'
-import { buyerSchema, convertBuyer, getBuyerName, listAddressLines } from './customer'
-import { convertLineItems, lineItemsSchema } from './lineItems'
-import { convertRefund, refundFieldsSchema } from './refund'
+import { applyEdits } from './applyEdits'
+import { convertBuyer, getBuyerName, listAddressLines } from './customer'
+import { orderBodySchema, type ShopifyOrder } from './orderBody'
+import { convertRefund } from './refund'
+import { calculatePaidAmount, convertStatus } from './status'
 
-const moneySchema = z.object({ amount: decimalSchema, currency_code: currencySchema })
-
-const orderSchema = buyerSchema.extend({
-  id: sourceIdSchema,
-  name: labelSchema,
-  order_number: optionalTextSchema,
-  checkout_token: optionalTextSchema,
-  created_at: isoTimeSchema,
-  updated_at: isoTimeSchema,
-  cancelled_at: optionalTextSchema,
-  currency: currencySchema,
-  financial_status: optionalTextSchema,
-  fulfillment_status: optionalTextSchema,
-  line_items: lineItemsSchema,
-  shipping_lines: z.array(z.object({ price: decimalSchema })).nullish(),
-  total_discounts: decimalSchema.nullish(),
-  total_tax: decimalSchema.nullish(),
-  total_tip_received: decimalSchema.nullish(),
-  taxes_included: z.boolean().nullish(),
-  total_price: decimalSchema,
-  total_price_set: z.object({ presentment_money: moneySchema.nullish() }).nullish(),
-  refunds: z.array(refundFieldsSchema).nullish(),
-  fulfillments: z
-    .array(z.object({ status: optionalTextSchema, tracking_number: optionalTextSchema }))
-    .nullish(),
-})
-type ShopifyOrder = z.infer<typeof orderSchema>
-
-function getPaymentStatus({ financial_status: status }: ShopifyOrder): PaymentStatus {
-  if (status === 'refunded') return 'refunded'
-  return status === 'paid' || status === 'partially_refunded' ? 'paid' : 'unpaid'
+/** A fulfilment of several parcels has a tracking number for each, and its items on the first. */
+function listShipments({ fulfillments }: ShopifyOrder): Shipment[] {
+  return fulfillments
+    .filter(({ status }) => status === 'success')
+    .flatMap((fulfillment) => {
+      const { tracking_numbers: numbers, tracking_urls: urls, line_items: items } = fulfillment
+      return (numbers.length > 0 ? numbers : [fulfillment.tracking_number]).map(
+        (number, index) => ({
+          trackingNumber: number || null,
+          carrier: fulfillment.tracking_company || null,
+          trackingUrl: urls[index] ?? (index === 0 ? fulfillment.tracking_url : null),
+          lines: index === 0 ? items.map(({ name, quantity }) => ({ name, qty: quantity })) : [],
+        }),
+      )
+    })
 }
 
-function getFulfilment(order: ShopifyOrder): Fulfilment {
-  if (order.cancelled_at) return 'cancelled'
-  if (order.fulfillment_status === 'fulfilled') return 'shipped'
-  return order.fulfillment_status === 'partial' ? 'processing' : 'new'
+/** The body has no payments, so the money received is derived from the balance. */
+function findPayment(
+  order: ShopifyOrder,
+  total: number,
+  refunds: RefundReport[],
+): OrderEvent['payment'] {
+  const { currency, total_outstanding: outstanding } = order
+  const outstandingAmount = outstanding ? convertToMinorUnits(outstanding, currency) : undefined
+  const amount = calculatePaidAmount(order.financial_status, total, outstandingAmount)
+  if (amount === undefined) return undefined
+  const maxAmount = convertToMinorUnits(order.total_price, currency)
+  // A refund without items for exactly what an edit removed shows that the removed items were paid.
+  const isRemovalRefunded =
+    order.financial_status !== 'refunded' &&
+    maxAmount > total &&
+    refunds.some((refund) => !refund.lines?.length && refund.amount === maxAmount - total)
+  const removedAmount = isRemovalRefunded ? maxAmount - total : 0
+  return { amount: Math.min(amount + removedAmount, maxAmount), maxAmount }
 }
 
-function findTrackingNumber({ fulfillments }: ShopifyOrder): string | null {
-  const shipment = fulfillments?.findLast(
-    ({ status, tracking_number }) => status === 'success' && tracking_number !== '',
-  )
-  return shipment?.tracking_number ?? null
-}
-
-export const shopifyOrderSchema = orderSchema.transform((order): OrderEvent => {
-  const { currency } = order
+function findExchange(order: ShopifyOrder): OrderEvent['exchange'] {
   const presentment = order.total_price_set?.presentment_money
+  if (!presentment) return undefined
+  return {
+    presentmentTotal: convertToMinorUnits(presentment.amount, presentment.currency_code),
+    shopTotal: convertToMinorUnits(order.total_price, order.currency),
+  }
+}
+
+/** Each of a shop's domains redirects `/admin` to its admin. */
+function findAdminUrl({ id, order_status_url: statusUrl }: ShopifyOrder): string | null {
+  return statusUrl && new URL(`/admin/orders/${encodeURIComponent(id)}`, statusUrl).href
+}
+
+/** A gateway is named by its handle, such as `shopify_payments`, or by its title. */
+function formatGatewayName(name: string): string {
+  if (!/^[a-z_]+$/.test(name)) return name
+  return name.replaceAll('_', ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase())
+}
+
+export const shopifyOrderSchema = orderBodySchema.transform((order): OrderEvent => {
+  const { currency } = order
+  const amounts = applyEdits(order)
+  const refunds = order.refunds.flatMap((refund) =>
+    convertRefund(refund, currency, order.updated_at),
+  )
+  const isImpliedRefund = order.financial_status === 'refunded' && sumAmounts(refunds) === 0
+  const shippingLines = order.shipping_lines.filter((line) => !line.is_removed)
   return {
     source: 'shopify',
     sourceId: order.id,
@@ -70,25 +86,41 @@ export const shopifyOrderSchema = orderSchema.transform((order): OrderEvent => {
     customer: convertBuyer(order),
     guestName: getBuyerName(order),
     cartSourceId: order.checkout_token,
-    refunds: order.refunds?.flatMap((refund) => convertRefund(refund, currency)),
-    presentmentTotal: presentment
-      ? convertToMinorUnits(presentment.amount, presentment.currency_code)
-      : 0,
+    payment: findPayment(order, amounts.total, refunds),
+    refunds,
+    isRefundListComplete: false,
+    unlistedRefundAmount: isImpliedRefund ? amounts.total : 0,
+    exchange: findExchange(order),
+    shipments: listShipments(order),
     details: {
+      ...amounts,
+      ...omitEmptyFields({ adminUrl: findAdminUrl(order) }),
+      ...convertStatus({
+        financialStatus: order.financial_status,
+        fulfillmentStatus: order.fulfillment_status,
+        isCancelled: order.cancelled_at !== '',
+        paymentMethod: joinTexts(order.payment_gateway_names.map(formatGatewayName), ' + '),
+      }),
       number: parseOrderNumber(order.order_number || order.name),
       reference: order.name,
+      isTest: order.test ?? false,
+      customerNote: order.note,
       placedAt: order.created_at,
       currency,
-      lines: convertLineItems(order.line_items, currency),
-      shipping: sumDecimals(order.shipping_lines?.map(({ price }) => price) ?? [], currency),
+      shipping: sumDecimals(
+        shippingLines.map(({ price }) => price),
+        currency,
+      ),
+      shippingTax: sumDecimals(
+        shippingLines.flatMap((line) => line.tax_lines),
+        currency,
+      ),
       fees: convertToMinorUnits(order.total_tip_received ?? '0', currency),
-      discount: convertToMinorUnits(order.total_discounts ?? '0', currency),
-      tax: convertToMinorUnits(order.total_tax ?? '0', currency),
       isTaxIncluded: order.taxes_included ?? false,
-      total: convertToMinorUnits(order.total_price, currency),
-      paymentStatus: getPaymentStatus(order),
-      fulfilment: getFulfilment(order),
-      trackingNumber: findTrackingNumber(order),
+      shippingMethod: joinTexts(
+        shippingLines.map(({ title }) => title),
+        ', ',
+      ),
       shippingAddress: listAddressLines(order.shipping_address),
     },
   }

@@ -8,11 +8,33 @@ export const gmtTimeSchema = z
   .overwrite((text) => text.replace(/T[\d:.]+$/, '$&Z'))
   .pipe(isoTimeSchema)
 
-/** Optional text that may hold HTML entities, and the `<span>` around a variation's separator. */
+/** The tags that WordPress allows in a title. Other text in angle brackets is part of the name. */
+const INLINE_TAG = /<\/?(?:a|b|code|del|em|i|mark|small|span|strong|sub|sup|u)(?:\s[^<>]*)?>/gi
+const BREAK_TAG = /<\/?(?:br|p)\s?\/?>/gi
+
+/** Optional text that may hold HTML entities and formatting tags. */
 export const htmlTextSchema = z
   .string()
   .nullish()
-  .transform((html) => normalizeLabel(decodeHTMLStrict((html ?? '').replace(/<\/?span>/g, ''))))
+  .transform((html) => (html ?? '').replace(INLINE_TAG, '').replace(BREAK_TAG, ' '))
+  .transform((text) => normalizeLabel(decodeHTMLStrict(text)))
+
+/** Plugins store any JSON value here. Only text is displayed. */
+export const metaDataSchema = z
+  .array(
+    z.object({
+      key: z.string().catch(''),
+      value: z.unknown().optional(),
+      display_key: htmlTextSchema.catch(''),
+      display_value: htmlTextSchema.catch(''),
+    }),
+  )
+  .catch([])
+export type MetaData = z.infer<typeof metaDataSchema>
+
+export function findMetaValue(metaData: MetaData, key: string): unknown {
+  return metaData.find((entry) => entry.key === key)?.value
+}
 
 export const personSchema = z.object({ first_name: htmlTextSchema, last_name: htmlTextSchema })
 

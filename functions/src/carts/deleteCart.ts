@@ -1,0 +1,66 @@
+import { cartsByAliasQuery } from '@domain/carts/queries'
+import { cartCollection, type Cart } from '@domain/carts/records'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordReference,
+} from '@domain/core/records/collection'
+import type { StorefrontKind } from '@domain/orders/records'
+import type { Transaction } from '@functions/core/database/Transaction'
+import type { WebhookResult } from '@functions/webhooks/webhookSource'
+import { getCartId } from './shoppers'
+
+/** Marks a cart's id or alias as deleted at `updatedAt`, whether or not the cart has been received. */
+export const cartDeletionCollection = defineCollection({
+  name: 'cartDeletions',
+  noun: 'cart',
+  isPrivate: true,
+  schema: businessRecordSchema,
+})
+
+interface CartVersion {
+  source: StorefrontKind
+  sourceId: string
+  updatedAt: number
+  details: Pick<Cart, 'sourceAliases'>
+}
+
+export function listDeletionReferences(
+  businessId: string,
+  { source, sourceId, details }: CartVersion,
+): (RecordReference & { 1: string })[] {
+  return [sourceId, ...details.sourceAliases].map((key) => [
+    cartDeletionCollection,
+    getCartId(businessId, source, key),
+  ])
+}
+
+/** Whether the cart was deleted after `version`. Later activity under the same id reopens it. */
+export function isDeletedSince(transaction: Transaction, version: CartVersion): boolean {
+  return listDeletionReferences(transaction.businessId, version).some(([collection, id]) => {
+    const deletion = transaction.find(collection, id)
+    return deletion !== undefined && deletion.updatedAt >= version.updatedAt
+  })
+}
+
+/** Empties and closes the cart whose own id or alias is `key`. A recovered cart is final. */
+export async function deleteCart(
+  transaction: Transaction,
+  source: StorefrontKind,
+  key: string,
+): Promise<WebhookResult> {
+  const { businessId } = transaction
+  const id = getCartId(businessId, source, key)
+  await transaction.loadAll([
+    [cartCollection, id],
+    [cartDeletionCollection, id],
+  ])
+  transaction.upsert(cartDeletionCollection, id, {})
+  const aliasQuery = cartsByAliasQuery({ businessId, sourceAliases: key, limit: 1 })
+  const cart = transaction.find(cartCollection, id) ?? (await transaction.loadQuery(aliasQuery))[0]
+  if (!cart) return { collection: cartDeletionCollection.name, id }
+  if (cart.status !== 'recovered') {
+    transaction.update(cartCollection, cart.id, { status: 'closed', lines: [], recoveryUrl: null })
+  }
+  return { collection: cartCollection.name, id: cart.id }
+}

@@ -1,0 +1,67 @@
+import { parseEventVersion } from '@functions/webhooks/eventVersion'
+import { addRefundSum, mergeEventRefunds } from './mergeRefunds'
+import { sumAmounts, type OrderEvent } from './orderEvent'
+import type { OrderSyncFields, OrderSyncState, RefundReport } from './orderSyncState'
+
+/** The state after `event`. An outdated event also counts, so the order of delivery has no effect. */
+export function mergeSyncState(
+  state: OrderSyncState | undefined,
+  event: OrderEvent,
+  eventVersion: string,
+  isLatest: boolean,
+): OrderSyncFields {
+  const { refunds = [], refundSums = [], paidAmount = 0, importedRefund = null } = state ?? {}
+  const refundSum = { eventVersion, amount: event.unlistedRefundAmount ?? 0 }
+  const datedEvent = {
+    ...event,
+    refunds: estimateRefundDates(event, event.isRefundListComplete ? refundSums : []),
+  }
+  const history = {
+    refunds: mergeEventRefunds(refunds, datedEvent, isLatest),
+    refundSums: addRefundSum(refundSums, refundSum, isLatest),
+    paidAmount: Math.max(paidAmount, event.payment?.amount ?? 0),
+    paymentTimes: mergePaymentTimes(state?.paymentTimes, event),
+  }
+  if (!isLatest) return history
+  return {
+    ...history,
+    ...event.exchange,
+    eventVersion,
+    maxPaidAmount: event.payment?.maxAmount ?? null,
+    // An event from after the import lists every refund that the file included.
+    importedRefund:
+      importedRefund && event.updatedAt < importedRefund.importedAt ? importedRefund : null,
+    isFromFile: false,
+    deletion: null,
+  }
+}
+
+export function mergePaymentTimes(
+  times: OrderSyncState['paymentTimes'] | undefined,
+  { details, payment, paidAt, updatedAt }: OrderEvent,
+): OrderSyncState['paymentTimes'] {
+  const hasMoney = details.paymentStatus !== 'unpaid' || Boolean(payment?.amount)
+  return {
+    stated: findEarliest(times?.stated, paidAt),
+    firstPaid: findEarliest(times?.firstPaid, hasMoney ? updatedAt : null),
+    firstUnpaid: findEarliest(times?.firstUnpaid, hasMoney ? null : updatedAt),
+  }
+}
+
+function findEarliest(first: number | null = null, second: number | null = null): number | null {
+  return first === null || second === null ? (first ?? second) : Math.min(first, second)
+}
+
+/** An undated refund gets the time of the first sum that included it, or else that of `event`. */
+function estimateRefundDates(
+  { refunds, updatedAt }: OrderEvent,
+  refundSums: OrderSyncState['refundSums'],
+): RefundReport[] {
+  return refunds.map((refund, index) => {
+    if (refund.refundedAt) return refund
+    const runningSum = sumAmounts(refunds.slice(0, index + 1))
+    const firstSum = refundSums.find(({ amount }) => amount > 0 && amount >= runningSum)
+    const firstTime = firstSum ? parseEventVersion(firstSum.eventVersion).updatedAt : updatedAt
+    return { ...refund, refundedAt: Math.min(firstTime, updatedAt), isDateEstimated: true }
+  })
+}
