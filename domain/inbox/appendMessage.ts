@@ -2,30 +2,55 @@ import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { createPreview } from '@domain/core/values/text'
 import type { MailMessageFields } from '@domain/mail/outgoingMail'
 import { listVisibleAttachmentIds } from '@domain/mail/records'
-import { emailMessageCollection, emailThreadCollection, type EmailThread } from './records'
+import {
+  countMessage,
+  getAnsweredFields,
+  getNextMessageFields,
+  hasUnseenMessages,
+} from '@domain/mail/threadProgress'
+import { emailMessageCollection, emailThreadCollection, type EmailMessage } from './records'
 
 const MAX_PARTICIPANT_COUNT = 50
 
-/** Creates the message, and updates the summary that its thread's list row shows. */
+/** Creates and numbers a message, and updates the summary that its thread's list row shows. */
 export function appendMessage(
   records: ChangeSet,
   threadId: string,
   messageId: string,
   fields: MailMessageFields,
-): EmailThread {
+): EmailMessage {
   const thread = records.get(emailThreadCollection, threadId)
-  const message = records.create(emailMessageCollection, messageId, { ...fields, threadId })
+  const message = records.create(emailMessageCollection, messageId, {
+    ...fields,
+    ...getNextMessageFields(thread),
+    threadId,
+  })
   const { senderAddresses } = records.getBusiness()
   const addresses = [message.replyTo ?? message.from, ...message.to, ...message.cc].filter(
     (address) => address !== '' && !senderAddresses.includes(address),
   )
   const participants = [...new Set([...thread.participants, ...addresses])]
-  return records.update(emailThreadCollection, threadId, {
+  records.update(emailThreadCollection, threadId, {
+    ...countMessage(thread, message),
     participants: participants.slice(0, MAX_PARTICIPANT_COUNT),
-    preview: createPreview(message.replyText || message.body),
-    messageCount: thread.messageCount + 1,
     hasAttachments: thread.hasAttachments || listVisibleAttachmentIds(message).length > 0,
+  })
+  const isOwnAutomaticMail = message.direction === 'out' && message.kind !== 'normal'
+  if (isOwnAutomaticMail) return message
+  records.update(emailThreadCollection, threadId, {
+    preview: createPreview(message.replyText || message.body),
     lastMessageKind: message.kind,
     lastMessageAt: records.now,
+  })
+  return message
+}
+
+/** Ends the contact's wait, unless someone has written since `reply`. */
+export function markThreadAnswered(records: ChangeSet, reply: EmailMessage): void {
+  const thread = records.get(emailThreadCollection, reply.threadId)
+  if (hasUnseenMessages(thread, reply.number ?? 0, reply.authorId)) return
+  records.update(emailThreadCollection, thread.id, {
+    ...getAnsweredFields(thread, reply, thread.contactEmail),
+    unread: false,
   })
 }

@@ -8,17 +8,20 @@ import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createLineSchema, formatCount, MAX_SUBJECT_LENGTH } from '@domain/core/values/text'
 import {
   createOutboundFields,
-  createReplySubject,
+  createReplyFields,
   outgoingMailSchema,
+  replyMailSchema,
 } from '@domain/mail/outgoingMail'
+import {
+  hasUnseenMessages,
+  lastSeenCountsSchema,
+  threadIdsSchema,
+  threadProgressSchema,
+} from '@domain/mail/threadProgress'
 import { createTicketRecord } from '@domain/tickets/createTicketRecord'
 import { ticketCollection } from '@domain/tickets/records'
-import { appendMessage } from './appendMessage'
+import { appendMessage, markThreadAnswered } from './appendMessage'
 import { emailMessageCollection, emailThreadCollection, mailFolderSchema } from './records'
-
-export const MAX_THREADS_PER_COMMAND = 100
-
-const threadIdsSchema = z.array(idSchema).min(1).max(MAX_THREADS_PER_COMMAND)
 
 function listThreadTargets(threadIds: string[]): RecordReference[] {
   return threadIds.map((id) => [emailThreadCollection, id])
@@ -62,17 +65,20 @@ export const sendEmail = defineCommand({
 export const replyToEmail = defineCommand({
   type: 'replyToEmail',
   permission: 'editRecords',
-  payloadSchema: outgoingMailSchema.extend({ threadId: idSchema }),
+  payloadSchema: replyMailSchema.extend({ threadId: idSchema }),
   describe: ({ body }) => ({ title: 'Reply to email', text: body }),
   listTargets: ({ threadId, messageId }) => listMessageTargets(threadId, messageId),
   listReads: ({ attachmentIds }, businessId) => [
     [businessCollection, businessId],
     ...listAttachmentReferences(attachmentIds),
   ],
-  apply({ threadId, ...mail }, context) {
-    const { subject } = context.records.get(emailThreadCollection, threadId)
-    const fields = createOutboundFields(mail, createReplySubject(subject), context)
-    appendMessage(context.records, threadId, mail.messageId, fields)
+  apply({ threadId, ...reply }, context) {
+    const { records } = context
+    const thread = records.find(emailThreadCollection, threadId)
+    // The server adds the reply to the ticket that the thread has become, or refuses it.
+    if (!thread) return
+    const fields = createReplyFields(reply, thread.subject, context)
+    markThreadAnswered(records, appendMessage(records, threadId, reply.messageId, fields))
   },
 })
 
@@ -82,15 +88,19 @@ export const updateEmailThreads = defineCommand({
   payloadSchema: z.object({
     threadIds: threadIdsSchema,
     changes: z.object({ folder: mailFolderSchema, unread: z.boolean() }).partial(),
+    lastSeenMessageCounts: lastSeenCountsSchema,
   }),
   describe: ({ threadIds, changes }) => ({
     title: `${changes.folder ? 'Move' : 'Mark'} ${formatCount(threadIds.length, 'conversation')}`,
   }),
   listTargets: ({ threadIds }) => listThreadTargets(threadIds),
-  apply({ threadIds, changes }, { records }) {
-    // One thread that a colleague has deleted or converted does not block the others.
-    const existingIds = threadIds.filter((id) => records.find(emailThreadCollection, id))
-    for (const id of existingIds) records.update(emailThreadCollection, id, changes)
+  apply({ threadIds, changes, lastSeenMessageCounts }, { records, userId }) {
+    for (const id of threadIds) {
+      const thread = records.find(emailThreadCollection, id)
+      // A missing thread does not block the others. For unseen messages, the server refuses.
+      if (!thread || hasUnseenMessages(thread, lastSeenMessageCounts?.[id], userId)) continue
+      records.update(emailThreadCollection, id, changes)
+    }
   },
 })
 
@@ -129,6 +139,7 @@ export const convertEmailThread = defineCommand({
   apply({ threadId, ticketId }, { records }) {
     const thread = records.get(emailThreadCollection, threadId)
     createTicketRecord(records, ticketId, {
+      ...threadProgressSchema.parse(thread),
       memberId: thread.memberId,
       customerName: thread.contactName,
       customerEmail: thread.contactEmail,

@@ -9,5 +9,6 @@ export const emailThreadsQuery = defineQuery(emailThreadCollection, {
 
 export const emailMessagesQuery = defineQuery(emailMessageCollection, {
   where: { threadId: '==' },
+  optional: { deliveryStatus: '==' },
   orderBy: ['createdAt', 'desc'],
 })

@@ -6,6 +6,7 @@ import {
 } from '@domain/core/records/collection'
 import { timestampSchema } from '@domain/core/values/time'
 import { mailMessageSchema } from '@domain/mail/records'
+import { threadProgressSchema } from '@domain/mail/threadProgress'
 
 export const mailFolderSchema = z.enum(['inbox', 'sent', 'archive', 'trash'])
 export type MailFolder = z.infer<typeof mailFolderSchema>
@@ -25,7 +26,7 @@ export const emailThreadCollection = defineCollection({
     contactEmail: z.string().nullable().default(null),
     memberId: z.string().nullable().default(null),
     preview: z.string().default(''),
-    messageCount: z.int().default(0),
+    ...threadProgressSchema.shape,
     hasAttachments: z.boolean().default(false),
     lastMessageKind: mailMessageSchema.shape.kind,
     lastMessageAt: timestampSchema,

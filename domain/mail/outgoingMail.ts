@@ -4,10 +4,13 @@ import type { CommandContext } from '@domain/core/commands/command'
 import type { RecordFields } from '@domain/core/records/collection'
 import { Refusal } from '@domain/core/refusal'
 import type { Business } from '@domain/core/tenancy/business'
+import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 import { emailSchema } from '@domain/core/values/email'
-import { newIdSchema } from '@domain/core/values/ids'
+import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createTextSchema, MAX_BODY_LENGTH } from '@domain/core/values/text'
+import { fillVariables } from '@domain/savedReplies/variables'
 import type { mailMessageSchema } from './records'
+import { lastSeenCountSchema } from './threadProgress'
 
 export const MAX_RECIPIENT_COUNT = 50
 
@@ -28,6 +31,13 @@ export const outgoingMailSchema = z.object({
 })
 export type OutgoingMail = z.infer<typeof outgoingMailSchema>
 
+export const replyMailSchema = outgoingMailSchema.extend({
+  /** The message that the reply answers. By default the newest one that its recipients know. */
+  parentMessageId: idSchema.optional(),
+  lastSeenMessageCount: lastSeenCountSchema,
+})
+export type ReplyMail = z.infer<typeof replyMailSchema>
+
 export type MailMessageFields = RecordFields<z.input<typeof mailMessageSchema>>
 
 export function hasSmtpConnection(business: Business): boolean {
@@ -44,13 +54,25 @@ export function requireMailSender(business: Business, from: string): void {
   }
 }
 
+/** A reply to such an address would read Sent and reach no customer. */
+export function findOwnRecipientError(business: Business, to: string[]): string | undefined {
+  const ownAddress = to.find((address) => business.senderAddresses.includes(address))
+  return ownAddress && `${ownAddress} is your own address. Reply to the customer’s instead.`
+}
+
+export function formatSignature({ signature, name }: Business, agentName: string): string {
+  return fillVariables(signature, { customerName: '', agentName, businessName: name })
+}
+
 /** The fields of the message that `mail` becomes. Refuses a mail that cannot be sent. */
 export function createOutboundFields(
   { from, to, cc, bcc, body, attachmentIds }: OutgoingMail,
   subject: string,
   { records, userId }: CommandContext,
 ): MailMessageFields {
-  requireMailSender(records.getBusiness(), from)
+  const business = records.getBusiness()
+  const author = records.find(membershipCollection, getMembershipId(business.id, userId))
+  requireMailSender(business, from)
   if (body === '' && attachmentIds.length === 0) {
     throw new Refusal('invalid-argument', 'Write a message or attach a file.')
   }
@@ -62,9 +84,23 @@ export function createOutboundFields(
     bcc,
     subject,
     body,
+    signature: formatSignature(business, author?.displayName || business.name),
     attachmentIds,
     authorId: userId,
     deliveryStatus: 'sending',
+  }
+}
+
+export function createReplyFields(
+  reply: ReplyMail,
+  threadSubject: string,
+  context: CommandContext,
+): MailMessageFields {
+  const error = findOwnRecipientError(context.records.getBusiness(), reply.to)
+  if (error) throw new Refusal('invalid-argument', error)
+  return {
+    ...createOutboundFields(reply, createReplySubject(threadSubject), context),
+    parentMessageId: reply.parentMessageId,
   }
 }
 

@@ -14,20 +14,33 @@ export function isValidAddress(address: string): boolean {
   return emailSchema.safeParse(address).success
 }
 
-/** The addresses with which a reply to `message` starts. */
+type AddressedMessage = Pick<MailMessage, 'direction' | 'from' | 'replyTo' | 'to' | 'cc'> &
+  Partial<Pick<MailMessage, 'deliveredTo' | 'originalSender'>>
+
+/** The addresses with which a reply to `message` starts. None of the recipients is the business. */
 export function getReplyAddresses(
-  message: Pick<MailMessage, 'direction' | 'from' | 'replyTo' | 'to' | 'cc'>,
+  message: AddressedMessage,
   { senderAddresses }: Pick<Business, 'senderAddresses'>,
 ): ReplyAddresses {
+  const isOwn = (address: string): boolean => senderAddresses.includes(address)
+  const isOutside = (address: string): boolean => isValidAddress(address) && !isOwn(address)
   const isInbound = message.direction === 'in'
   const recipients = [...new Set([...message.to, ...message.cc])]
-  const ownCandidates = isInbound ? recipients : [message.from]
-  const ownAddress = ownCandidates.find((address) => senderAddresses.includes(address))
-  const to = isInbound ? [message.replyTo ?? message.from] : message.to
-  const cc = recipients.filter((address) => ![...to, ...senderAddresses].includes(address))
-  return {
-    from: ownAddress ?? senderAddresses[0] ?? '',
-    to: to.filter(isValidAddress),
-    cc: cc.filter(isValidAddress),
-  }
+  const ownCandidates = isInbound ? [...recipients, message.deliveredTo ?? ''] : [message.from]
+  const to = isInbound
+    ? [message.replyTo ?? '', message.from].filter(isOutside).slice(0, 1)
+    : message.to.filter(isOutside)
+  const cc = recipients.filter(
+    (address) => isOutside(address) && !to.includes(address) && !isRelay(address, message),
+  )
+  return { from: ownCandidates.find(isOwn) ?? senderAddresses[0] ?? '', to, cc }
+}
+
+/** Whether the recipient `address` is an alias or a list of the business, or a forwarder's colleague. */
+function isRelay(address: string, message: AddressedMessage): boolean {
+  const { originalSender, deliveredTo } = message
+  const recipients = [...message.to, ...message.cc]
+  if (originalSender) return true
+  if (!deliveredTo || recipients.includes(deliveredTo)) return false
+  return recipients.length === 1 || address.endsWith(deliveredTo.slice(deliveredTo.indexOf('@')))
 }

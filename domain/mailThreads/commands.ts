@@ -3,26 +3,50 @@ import { defineAction } from '@domain/core/commands/action'
 import { defineCommand, type Command } from '@domain/core/commands/command'
 import { Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
-import { requireMailSender } from '@domain/mail/outgoingMail'
+import { updateSignature } from '@domain/mail/commands'
+import { outgoingMailSchema, requireMailSender } from '@domain/mail/outgoingMail'
+import { listPendingRecipients, type MailMessage } from '@domain/mail/records'
 import { MESSAGE_COLLECTIONS, messageLinkSchema } from './threadMessage'
+
+const recipientsSchema = outgoingMailSchema.pick({ to: true, cc: true, bcc: true })
+export type Recipients = z.infer<typeof recipientsSchema>
 
 export const retryMailDelivery = defineCommand({
   type: 'retryMailDelivery',
   permission: 'editRecords',
-  payloadSchema: messageLinkSchema,
-  describe: () => ({ title: 'Send email again' }),
+  payloadSchema: messageLinkSchema.extend({ recipients: recipientsSchema.optional() }),
+  describe: ({ recipients }) => ({ title: 'Send email again', text: recipients?.to.join(', ') }),
   listTargets: ({ threadKind, messageId }) => [[MESSAGE_COLLECTIONS[threadKind], messageId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
-  apply({ threadKind, messageId }, { records }) {
+  apply({ threadKind, messageId, recipients }, { records }) {
     const collection = MESSAGE_COLLECTIONS[threadKind]
     const message = records.get(collection, messageId)
     if (message.deliveryStatus !== 'failed') {
       throw new Refusal('failed-precondition', 'Only a message that failed can be sent again.')
     }
     requireMailSender(records.getBusiness(), message.from)
-    records.update(collection, messageId, { deliveryStatus: 'sending', deliveryError: null })
+    records.update(collection, messageId, {
+      ...(recipients && getReaddressedFields(message, recipients)),
+      deliveryStatus: 'sending',
+      deliveryError: null,
+      isHeld: false,
+    })
   },
 })
+
+/** Whoever has received the message does not get it again. */
+function getReaddressedFields(
+  message: MailMessage,
+  recipients: Recipients,
+): Recipients & Pick<MailMessage, 'undeliveredRecipients'> {
+  const listAddresses = ({ to, cc, bcc }: Recipients): string[] => [...to, ...cc, ...bcc]
+  const undeliveredRecipients = listAddresses(recipients).filter(
+    (address) =>
+      listPendingRecipients(message).includes(address) || !listAddresses(message).includes(address),
+  )
+  if (undeliveredRecipients.length > 0) return { ...recipients, undeliveredRecipients }
+  throw new Refusal('invalid-argument', 'All of these people have already received this message.')
+}
 
 const mailBodyRequestSchema = messageLinkSchema.extend({ format: z.enum(['html', 'text']) })
 export type MailBodyRequest = z.infer<typeof mailBodyRequestSchema>
@@ -35,4 +59,4 @@ export const readMailBody = defineAction({
   resultSchema: z.object({ body: z.string() }),
 })
 
-export const mailCommands: Command[] = [retryMailDelivery]
+export const mailCommands: Command[] = [retryMailDelivery, updateSignature]

@@ -1,10 +1,20 @@
 import { z } from 'zod'
 import type { Collection } from '@domain/core/records/collection'
 import { idSchema } from '@domain/core/values/ids'
-import { emailMessageCollection, type EmailMessage } from '@domain/inbox/records'
-import { ticketMessageCollection, type TicketMessage } from '@domain/tickets/records'
+import {
+  emailMessageCollection,
+  emailThreadCollection,
+  type EmailMessage,
+  type EmailThread,
+} from '@domain/inbox/records'
+import {
+  ticketCollection,
+  ticketMessageCollection,
+  type Ticket,
+  type TicketMessage,
+} from '@domain/tickets/records'
 
-/** A message of either kind of mail thread: a ticket, or a thread of the inbox. */
+export type MailThread = Ticket | EmailThread
 export type ThreadMessage = TicketMessage | EmailMessage
 
 const threadKindSchema = z.enum(['ticket', 'email'])
@@ -14,6 +24,11 @@ export type ThreadLink = z.infer<typeof threadLinkSchema>
 
 export const messageLinkSchema = z.object({ threadKind: threadKindSchema, messageId: idSchema })
 export type MessageLink = z.infer<typeof messageLinkSchema>
+
+export const THREAD_COLLECTIONS: Record<ThreadLink['kind'], Collection<MailThread>> = {
+  ticket: ticketCollection,
+  email: emailThreadCollection,
+}
 
 export const MESSAGE_COLLECTIONS: Record<ThreadLink['kind'], Collection<ThreadMessage>> = {
   ticket: ticketMessageCollection,

@@ -1,6 +1,7 @@
 import { userCollection } from '@domain/accounts/records'
 import { aiRunCollection } from '@domain/ai/records'
 import { attachmentCollection } from '@domain/attachments/records'
+import { blockedSenderCollection } from '@domain/blockedSenders/records'
 import { cartCollection } from '@domain/carts/records'
 import {
   chatMessageCollection,
@@ -30,6 +31,7 @@ export const CLIENT_COLLECTIONS: Collection[] = [
   activityCollection,
   aiRunCollection,
   attachmentCollection,
+  blockedSenderCollection,
   businessCollection,
   cartCollection,
   chatMessageCollection,

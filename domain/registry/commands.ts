@@ -1,4 +1,5 @@
 import { aiCommands } from '@domain/ai/commands'
+import { blockedSenderCommands } from '@domain/blockedSenders/commands'
 import { businessCommands } from '@domain/businesses/commands'
 import { cartCommands } from '@domain/carts/commands'
 import { chatCommands } from '@domain/chat/commands'
@@ -20,6 +21,7 @@ import { ticketCommands } from '@domain/tickets/commands'
 /** Every command that `runCommand` accepts. */
 export const COMMANDS: Command[] = [
   ...aiCommands,
+  ...blockedSenderCommands,
   ...businessCommands,
   ...cartCommands,
   ...chatCommands,

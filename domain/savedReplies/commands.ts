@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import {
   createLineSchema,
@@ -7,7 +8,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from '@domain/core/values/text'
-import { replyChannelSchema, savedReplyCollection } from './records'
+import { REPLY_CHANNEL_LABELS, replyChannelSchema, savedReplyCollection } from './records'
 
 export const savedReplyFieldsSchema = z.object({
   title: createLineSchema(MAX_NAME_LENGTH, 'Enter a title'),
@@ -29,11 +30,24 @@ export const createSavedReply = defineCommand({
 export const updateSavedReply = defineCommand({
   type: 'updateSavedReply',
   permission: 'editRecords',
-  payloadSchema: z.object({ savedReplyId: idSchema, changes: savedReplyFieldsSchema.partial() }),
+  payloadSchema: z.object({
+    savedReplyId: idSchema,
+    changes: savedReplyFieldsSchema.partial(),
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({ title: 'Edit saved reply', text: changes.body ?? changes.title }),
   listTargets: ({ savedReplyId }) => [[savedReplyCollection, savedReplyId]],
-  apply({ savedReplyId, changes }, { records }) {
-    records.update(savedReplyCollection, savedReplyId, changes)
+  apply({ savedReplyId, ...edit }, { records }) {
+    const reply = records.get(savedReplyCollection, savedReplyId)
+    requireUnchangedFields(reply, edit, () => ({
+      title: { label: 'Title', text: reply.title },
+      body: { label: 'Reply', text: reply.body },
+      channels: {
+        label: 'Channels',
+        text: reply.channels.map((channel) => REPLY_CHANNEL_LABELS[channel]).join(', '),
+      },
+    }))
+    records.update(savedReplyCollection, savedReplyId, edit.changes)
   },
 })
 

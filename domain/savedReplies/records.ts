@@ -8,6 +8,12 @@ import {
 export const replyChannelSchema = z.enum(['ticket', 'chat', 'sms'])
 export type ReplyChannel = z.infer<typeof replyChannelSchema>
 
+export const REPLY_CHANNEL_LABELS: Record<ReplyChannel, string> = {
+  ticket: 'Tickets and email',
+  chat: 'Chat',
+  sms: 'SMS',
+}
+
 export const savedReplyCollection = defineCollection({
   name: 'savedReplies',
   noun: 'saved reply',

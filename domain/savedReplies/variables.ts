@@ -1,32 +1,54 @@
-import { getFirstName } from '@domain/core/values/text'
+import { getGreetingName } from './greetingName'
 
 export const REPLY_VARIABLES = [
   { token: '{{customer}}', label: 'Customer’s first name' },
   { token: '{{agent}}', label: 'Your name' },
   { token: '{{business}}', label: 'Business name' },
+  { token: '{{order}}', label: 'Order number' },
+  { token: '{{tracking_number}}', label: 'Tracking number' },
+  { token: '{{tracking_link}}', label: 'Tracking link' },
 ]
 
-interface ReplyNames {
+const TOKEN_PATTERN = /\{\{\s*(\w+)\s*\}\}/g
+
+/** The fields of a conversation's pinned order. */
+export interface OrderVariables {
+  reference: string
+  trackingNumber: string | null
+  trackingUrl: string | null
+}
+
+export interface ReplyVariables {
   customerName: string
   agentName: string
   businessName: string
+  order?: OrderVariables
 }
 
-/** Replaces the variables in a saved reply's `body`. An unknown variable stays as it was typed. */
-export function fillVariables(body: string, names: ReplyNames): string {
+/** Replaces the variables in `body`. One that is unknown or has no value stays as it was typed. */
+export function fillVariables(body: string, variables: ReplyVariables): string {
   const values = new Map([
-    ['customer', getSalutationName(names.customerName)],
-    ['agent', names.agentName],
-    ['business', names.businessName],
+    ['customer', getGreetingName(variables.customerName)],
+    ['agent', variables.agentName],
+    ['business', variables.businessName],
+    ['order', variables.order?.reference],
+    ['tracking_number', variables.order?.trackingNumber],
+    ['tracking_link', variables.order?.trackingUrl],
   ])
   return body.replace(
-    /\{\{\s*(\w+)\s*\}\}/g,
-    (token, name: string) => values.get(name.toLowerCase()) ?? token,
+    TOKEN_PATTERN,
+    (token, name: string) => values.get(name.toLowerCase()) || token,
   )
 }
 
-/** A customer who is known only by an address or a number is greeted as in "Hi there". */
-function getSalutationName(customerName: string): string {
-  const firstName = getFirstName(customerName)
-  return firstName === '' || /[@\d]/.test(firstName) ? 'there' : firstName
+/** The message that blocks Send while `text` still holds a variable. */
+export function findVariableError(text: string): string | undefined {
+  const typedTokens = new Set(
+    text.match(TOKEN_PATTERN)?.map((token) => token.replace(/\s/g, '').toLowerCase()),
+  )
+  const tokens = REPLY_VARIABLES.flatMap(({ token }) => (typedTokens.has(token) ? token : []))
+  if (tokens.length === 0) return undefined
+  return tokens.length === 1
+    ? `${tokens[0]} has no value. Replace or remove it.`
+    : `${tokens.join(', ')} have no value. Replace or remove them.`
 }

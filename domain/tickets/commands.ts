@@ -1,31 +1,22 @@
 import { z } from 'zod'
 import { defineCommand, type Command } from '@domain/core/commands/command'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
-import {
-  createLineSchema,
-  createTextSchema,
-  MAX_BODY_LENGTH,
-  MAX_SUBJECT_LENGTH,
-} from '@domain/core/values/text'
+import { createTextSchema, MAX_BODY_LENGTH } from '@domain/core/values/text'
+import { lastSeenCountSchema } from '@domain/mail/threadProgress'
 import { getCustomerFields } from '@domain/members/customer'
 import { memberCollection } from '@domain/members/records'
 import { listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
 import { createTicketRecord } from './createTicketRecord'
+import { mergeTickets } from './mergeCommand'
 import { addTicketNote, createNote, replyToTicket } from './messageCommands'
+import { ticketCollection, ticketMessageCollection } from './records'
 import {
-  ticketCollection,
-  ticketMessageCollection,
-  ticketPrioritySchema,
-  ticketStatusSchema,
-} from './records'
-
-export const ticketFieldsSchema = z.object({
-  subject: createLineSchema(MAX_SUBJECT_LENGTH, 'Enter a subject'),
-  status: ticketStatusSchema,
-  priority: ticketPrioritySchema,
-  assigneeId: idSchema.nullable(),
-})
-export type TicketFields = z.infer<typeof ticketFieldsSchema>
+  changeTicketCustomer,
+  markTicketsSpam,
+  ticketFieldsSchema,
+  updateTicket,
+  updateTickets,
+} from './updateCommands'
 
 export const newTicketFieldsSchema = ticketFieldsSchema.omit({ status: true }).extend({
   memberId: z.string().nullable().pipe(z.string('Choose a member')).pipe(idSchema),
@@ -55,31 +46,11 @@ export const createTicket = defineCommand({
   },
 })
 
-export const updateTicket = defineCommand({
-  type: 'updateTicket',
-  permission: 'editRecords',
-  payloadSchema: z.object({ ticketId: idSchema, changes: ticketFieldsSchema.partial() }),
-  describe: ({ changes }) => ({ title: describeChanges(changes), text: changes.subject }),
-  listTargets: ({ ticketId }) => [[ticketCollection, ticketId]],
-  listReads: ({ changes }, businessId) => listStaffReferences(businessId, [changes.assigneeId]),
-  apply({ ticketId, changes }, { records }) {
-    requireStaff(records, [changes.assigneeId])
-    records.update(ticketCollection, ticketId, changes)
-  },
-})
-
-function describeChanges(changes: Partial<TicketFields>): string {
-  const { subject, status, priority, assigneeId } = changes
-  if (subject !== undefined || Object.keys(changes).length !== 1) return 'Edit ticket'
-  if (status) return `Mark ticket as ${status}`
-  if (priority) return `Set ticket priority to ${priority}`
-  return assigneeId ? 'Assign ticket' : 'Unassign ticket'
-}
-
+/** A reply that is still being sent is delivered first. */
 export const deleteTicket = defineCommand({
   type: 'deleteTicket',
   permission: 'editRecords',
-  payloadSchema: z.object({ ticketId: idSchema }),
+  payloadSchema: z.object({ ticketId: idSchema, lastSeenMessageCount: lastSeenCountSchema }),
   describe: () => ({ title: 'Delete ticket' }),
   listTargets: ({ ticketId }) => [[ticketCollection, ticketId]],
   apply({ ticketId }, { records }) {
@@ -90,6 +61,10 @@ export const deleteTicket = defineCommand({
 export const ticketCommands: Command[] = [
   createTicket,
   updateTicket,
+  updateTickets,
+  markTicketsSpam,
+  mergeTickets,
+  changeTicketCustomer,
   deleteTicket,
   replyToTicket,
   addTicketNote,

@@ -17,6 +17,7 @@ export function createTicketRecord(
     priority: 'normal',
     lastMessageAt: records.now,
     lastCustomerReplyAt: null,
+    assignedAt: fields.assigneeId ? records.now : null,
     ...fields,
     subject: truncateText(collapseWhitespace(fields.subject), MAX_SUBJECT_LENGTH) || '(no subject)',
   })

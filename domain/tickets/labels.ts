@@ -1,4 +1,18 @@
-import type { Ticket } from './records'
+import type { Ticket, TicketPriority, TicketStatus } from './records'
+
+export const TICKET_STATUS_LABELS: Record<TicketStatus, string> = {
+  open: 'Open',
+  pending: 'Pending',
+  resolved: 'Resolved',
+  closed: 'Closed',
+}
+
+export const TICKET_PRIORITY_LABELS: Record<TicketPriority, string> = {
+  low: 'Low',
+  normal: 'Normal',
+  high: 'High',
+  urgent: 'Urgent',
+}
 
 export function formatTicketTitle({ number }: Pick<Ticket, 'number'>): string {
   return number === null ? 'New ticket' : `Ticket #${number}`

@@ -3,14 +3,17 @@ import { attachmentIdsSchema, listAttachmentReferences } from '@domain/attachmen
 import { defineCommand, type CommandContext } from '@domain/core/commands/command'
 import type { RecordReference } from '@domain/core/records/collection'
 import { businessCollection } from '@domain/core/tenancy/business'
+import { emailSchema } from '@domain/core/values/email'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
-import { createPreview, createTextSchema, MAX_BODY_LENGTH } from '@domain/core/values/text'
+import { createTextSchema, MAX_BODY_LENGTH } from '@domain/core/values/text'
 import { timestampSchema } from '@domain/core/values/time'
 import {
-  createOutboundFields,
-  createReplySubject,
-  outgoingMailSchema,
+  createReplyFields,
+  replyMailSchema,
+  type MailMessageFields,
 } from '@domain/mail/outgoingMail'
+import { hasUnseenMessages } from '@domain/mail/threadProgress'
+import { appendTicketMessage, markTicketAnswered } from './appendTicketMessage'
 import { ticketCollection, ticketMessageCollection, ticketStatusSchema } from './records'
 
 function listMessageTargets(ticketId: string, messageId: string): RecordReference[] {
@@ -20,33 +23,55 @@ function listMessageTargets(ticketId: string, messageId: string): RecordReferenc
   ]
 }
 
+/** The server adds a message for such a ticket to the one that it was merged into. */
+function isMerged(ticketId: string, { records }: CommandContext): boolean {
+  return records.get(ticketCollection, ticketId).mergedInto !== null
+}
+
+const ticketReplySchema = replyMailSchema.extend({
+  ticketId: idSchema,
+  /** The ticket's status after the reply. */
+  status: ticketStatusSchema.optional(),
+  expectedStatus: ticketStatusSchema.optional(),
+  /** The member's address as the author saw it. */
+  expectedCustomerEmail: emailSchema.optional(),
+  /** Sent by version 1: the `lastCustomerReplyAt` that its author saw. */
+  seenCustomerReplyAt: timestampSchema.optional(),
+})
+export type TicketReply = z.infer<typeof ticketReplySchema>
+
+/** A held reply is not mailed, and changes no status, until `releaseHeldReply`. */
+export function addTicketReply(
+  reply: TicketReply,
+  context: CommandContext,
+  { isHeld = false } = {},
+): void {
+  const { records, userId } = context
+  const { ticketId, messageId, status, lastSeenMessageCount, seenCustomerReplyAt } = reply
+  const ticket = records.get(ticketCollection, ticketId)
+  const message = appendTicketMessage(records, ticketId, messageId, {
+    ...createReplyFields(reply, ticket.subject, context),
+    statusAfterSending: status,
+    isHeld,
+  })
+  const isOutdated =
+    hasUnseenMessages(ticket, lastSeenMessageCount, userId) ||
+    (ticket.lastCustomerReplyAt ?? 0) > (seenCustomerReplyAt ?? Infinity)
+  if (!isHeld && !isOutdated) markTicketAnswered(records, message)
+}
+
 export const replyToTicket = defineCommand({
   type: 'replyToTicket',
   permission: 'editRecords',
-  payloadSchema: outgoingMailSchema.extend({
-    ticketId: idSchema,
-    /** The ticket's status after the reply. */
-    status: ticketStatusSchema.optional(),
-    /** The `lastCustomerReplyAt` that the author saw. After a later reply, `status` is ignored. */
-    seenCustomerReplyAt: timestampSchema.optional(),
-  }),
+  payloadSchema: ticketReplySchema,
   describe: ({ to, body }) => ({ title: `Reply to ${to.join(', ')}`, text: body }),
   listTargets: ({ ticketId, messageId }) => listMessageTargets(ticketId, messageId),
   listReads: ({ attachmentIds }, businessId) => [
     [businessCollection, businessId],
     ...listAttachmentReferences(attachmentIds),
   ],
-  apply({ ticketId, status, seenCustomerReplyAt = Infinity, ...mail }, context) {
-    const { records } = context
-    const ticket = records.get(ticketCollection, ticketId)
-    const fields = createOutboundFields(mail, createReplySubject(ticket.subject), context)
-    records.create(ticketMessageCollection, mail.messageId, { ...fields, ticketId })
-    const hasUnseenReply = (ticket.lastCustomerReplyAt ?? 0) > seenCustomerReplyAt
-    records.update(ticketCollection, ticketId, {
-      status: hasUnseenReply ? undefined : status,
-      preview: createPreview(mail.body),
-      lastMessageAt: records.now,
-    })
+  apply(reply, context) {
+    if (!isMerged(reply.ticketId, context)) addTicketReply(reply, context)
   },
 })
 
@@ -57,21 +82,17 @@ export const noteSchema = z.object({
   attachmentIds: attachmentIdsSchema,
 })
 
+export function createNoteFields(
+  authorId: string,
+): Omit<MailMessageFields, 'body' | 'attachmentIds'> {
+  return { direction: 'note', authorId, from: '', to: [], cc: [], bcc: [] }
+}
+
 export function createNote(
-  { messageId, ...note }: z.infer<typeof noteSchema>,
+  { ticketId, messageId, ...note }: z.infer<typeof noteSchema>,
   { records, userId }: CommandContext,
 ): void {
-  const { preview } = records.get(ticketCollection, note.ticketId)
-  records.create(ticketMessageCollection, messageId, {
-    ...note,
-    direction: 'note',
-    authorId: userId,
-    from: '',
-    to: [],
-    cc: [],
-    bcc: [],
-  })
-  records.update(ticketCollection, note.ticketId, { preview: preview || createPreview(note.body) })
+  appendTicketMessage(records, ticketId, messageId, { ...note, ...createNoteFields(userId) })
 }
 
 export const addTicketNote = defineCommand({
@@ -81,5 +102,7 @@ export const addTicketNote = defineCommand({
   describe: ({ body }) => ({ title: 'Add internal note', text: body }),
   listTargets: ({ ticketId, messageId }) => listMessageTargets(ticketId, messageId),
   listReads: ({ attachmentIds }) => listAttachmentReferences(attachmentIds),
-  apply: createNote,
+  apply(note, context) {
+    if (!isMerged(note.ticketId, context)) createNote(note, context)
+  },
 })

@@ -6,7 +6,13 @@ export const ticketsQuery = defineQuery(ticketCollection, {
   orderBy: ['lastMessageAt', 'desc'],
 })
 
+export const memberTicketsQuery = defineQuery(ticketCollection, {
+  where: { memberId: '==' },
+  orderBy: ['lastMessageAt', 'desc'],
+})
+
 export const ticketMessagesQuery = defineQuery(ticketMessageCollection, {
   where: { ticketId: '==' },
+  optional: { deliveryStatus: '==' },
   orderBy: ['createdAt', 'desc'],
 })

@@ -6,6 +6,7 @@ import {
 } from '@domain/core/records/collection'
 import { timestampSchema } from '@domain/core/values/time'
 import { mailMessageSchema } from '@domain/mail/records'
+import { threadProgressSchema } from '@domain/mail/threadProgress'
 import { customerFields } from '@domain/members/records'
 
 export const ticketStatusSchema = z.enum(['open', 'pending', 'resolved', 'closed'])
@@ -21,10 +22,22 @@ export const ticketCollection = defineCollection({
     /** Null until the server has allocated it. */
     number: z.int().nullable(),
     ...customerFields,
+    /** Addresses of the member that staff have corrected. Replies no longer go to them. */
+    formerCustomerEmails: z.array(z.string()).default([]),
+    ...threadProgressSchema.shape,
     subject: z.string(),
     status: ticketStatusSchema,
     priority: ticketPrioritySchema,
     assigneeId: z.string().nullable().default(null),
+    assignedAt: timestampSchema.nullable().default(null),
+    firstReplyAt: timestampSchema.nullable().default(null),
+    firstReplyAuthorId: z.string().nullable().default(null),
+    /** Set while the ticket is resolved or closed. */
+    resolvedAt: timestampSchema.nullable().default(null),
+    /** A spam ticket is closed. */
+    isSpam: z.boolean().default(false),
+    /** The order that staff chose in place of the default one. */
+    pinnedOrderId: z.string().nullable().default(null),
     preview: z.string().default(''),
     lastMessageAt: timestampSchema,
     lastCustomerReplyAt: timestampSchema.nullable(),
@@ -32,6 +45,8 @@ export const ticketCollection = defineCollection({
     previousTicketId: z.string().nullable().default(null),
     /** The ticket that a customer's reply opened after this one was closed. */
     followUpTicketId: z.string().nullable().default(null),
+    /** The ticket that has taken this one's messages, and what it added to their numbers. */
+    mergedInto: z.object({ ticketId: z.string(), messageOffset: z.int() }).nullable().default(null),
   }),
   getSearchFields: (ticket) => [
     String(ticket.number ?? ''),
@@ -45,6 +60,9 @@ export type Ticket = RecordOf<typeof ticketCollection>
 export const ticketMessageCollection = defineCollection({
   name: 'ticketMessages',
   noun: 'message',
-  schema: mailMessageSchema.extend({ ticketId: z.string() }),
+  schema: mailMessageSchema.extend({
+    ticketId: z.string(),
+    statusAfterSending: ticketStatusSchema.nullable().default(null),
+  }),
 })
 export type TicketMessage = RecordOf<typeof ticketMessageCollection>

@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts'
 import { aiArea } from './ai'
 import { attachmentsArea } from './attachments'
+import { blockedSendersArea } from './blockedSenders'
 import { businessesArea } from './businesses'
 import { cartsArea } from './carts'
 import { chatArea } from './chat'
@@ -28,6 +29,7 @@ export const AREAS: ServerArea[] = [
   accountsArea,
   aiArea,
   attachmentsArea,
+  blockedSendersArea,
   businessesArea,
   cartsArea,
   chatArea,

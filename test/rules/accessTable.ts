@@ -32,6 +32,7 @@ function createOwnDocumentRow(name, id, data) {
 
 const STAFF_COLLECTION_NAMES = [
   'activities',
+  'blockedSenders',
   'carts',
   'deals',
   'emailMessages',

@@ -25,6 +25,8 @@ export const businessCollection = defineCollection({
     senderAddresses: z.array(z.string()),
     /** The sender addresses whose incoming mail opens tickets. */
     ticketAddresses: z.array(z.string()),
+    /** Ends each ticket reply and inbox mail. */
+    signature: z.string().default(''),
     ownerId: z.string(),
     /** Lets agents, who cannot read connections, see which ones exist. */
     connectedKinds: z.array(connectionKindSchema).default([]),

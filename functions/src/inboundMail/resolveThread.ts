@@ -1,8 +1,6 @@
-import { emailThreadCollection } from '@domain/inbox/records'
 import type { ThreadLink } from '@domain/mailThreads/threadMessage'
-import { ticketCollection } from '@domain/tickets/records'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { findConvertedTicketId } from '@functions/inbox/conversions'
+import { loadCurrentThread } from '@functions/mail/loadCurrentThread'
 import { getThreadKeyId, threadKeyCollection } from '@functions/mail/threadKeys'
 import type { InboundMail } from './parsing/parseMail'
 
@@ -70,16 +68,11 @@ export async function claimThreadKeys(
   transaction.upsert(threadKeyCollection, senderKeyId, { thread, messageId })
 }
 
-/** Follows a conversion to a ticket. Undefined if the key is unset or its thread was deleted. */
+/** Follows conversions and merges. Undefined if the key is unset or its thread was deleted. */
 async function findKeyedThread(
   transaction: Transaction,
   keyId: string,
 ): Promise<ThreadLink | undefined> {
   const thread = transaction.find(threadKeyCollection, keyId)?.thread
-  if (!thread) return undefined
-  const isInboxThread = thread.kind === 'email'
-  if (isInboxThread && (await transaction.load(emailThreadCollection, thread.id))) return thread
-  const ticketId = isInboxThread ? await findConvertedTicketId(transaction, thread.id) : thread.id
-  const ticket = ticketId && (await transaction.load(ticketCollection, ticketId))
-  return ticket ? { kind: 'ticket', id: ticket.id } : undefined
+  return thread && (await loadCurrentThread(transaction, thread))?.link
 }

@@ -28,6 +28,20 @@ export async function addInboxMessage(
   return transaction.get(emailThreadCollection, threadId)
 }
 
+/** Stores spam as a thread of its own in Trash, with no member, activity or unread mark. */
+export function addTrashMessage(
+  transaction: Transaction,
+  message: InboundTicketMessage,
+): EmailThread {
+  const { id } = createThread(transaction, message)
+  appendMessage(transaction, id, message.id, message.fields)
+  return transaction.update(emailThreadCollection, id, {
+    folder: 'trash',
+    unread: false,
+    firstUnansweredAt: null,
+  })
+}
+
 function createThread(
   transaction: Transaction,
   { id, customer, fields }: InboundTicketMessage,

@@ -1,18 +1,21 @@
-import { replyToEmail, sendEmail } from '@domain/inbox/commands'
+import { sendEmail, updateEmailThreads } from '@domain/inbox/commands'
 import type { ServerArea } from '@functions/core/area'
 import { handleCommand } from '@functions/core/commands/handlers'
-import { conversionCollection } from './conversions'
-import { convertThreadHandler, moveMessagesJob } from './convertThread'
-import { deleteEmailMessagesJob, deleteThreadsHandler } from './deleteThreads'
-import { sendInboxMessage } from './sendInboxMessage'
+import { requireSeenThreads } from '@functions/mail/unseenMessages'
+import { convertThreadHandler } from './convertThread'
+import { deleteThreadsHandler } from './deleteThreads'
+import { replyToEmailHandler, sendInboxMessage } from './sendInboxMessage'
+import { threadBackfill } from './threadBackfill'
 
 export const inboxArea: ServerArea = {
-  collections: [conversionCollection],
   commandHandlers: [
     handleCommand(sendEmail, sendInboxMessage),
-    handleCommand(replyToEmail, sendInboxMessage),
+    handleCommand(updateEmailThreads, ({ threadIds, lastSeenMessageCounts }, context) =>
+      requireSeenThreads(context, 'email', threadIds, lastSeenMessageCounts),
+    ),
+    replyToEmailHandler,
     deleteThreadsHandler,
     convertThreadHandler,
   ],
-  jobs: [deleteEmailMessagesJob, moveMessagesJob],
+  backfills: [threadBackfill],
 }

@@ -1,8 +1,11 @@
-import { emailMessageCollection } from '@domain/inbox/records'
+import { replyToEmail } from '@domain/inbox/commands'
+import { emailMessageCollection, emailThreadCollection } from '@domain/inbox/records'
 import type { OutgoingMail } from '@domain/mail/outgoingMail'
 import { claimAttachments } from '@functions/attachments/claimAttachments'
-import type { CommandHandlerContext } from '@functions/core/commands/handlers'
+import { handleCommand, type CommandHandlerContext } from '@functions/core/commands/handlers'
 import { queueMessageDelivery } from '@functions/mail/queueMessageDelivery'
+import { requireSeenThread } from '@functions/mail/unseenMessages'
+import { sendTicketReply } from '@functions/tickets/sendTicketReply'
 import { linkThreadMember } from './linkThreadMember'
 
 export async function sendInboxMessage(
@@ -14,3 +17,11 @@ export async function sendInboxMessage(
   await linkThreadMember(transaction, message.threadId)
   await queueMessageDelivery(transaction, message)
 }
+
+export const replyToEmailHandler = handleCommand(replyToEmail, async (reply, context) => {
+  const link = { kind: 'email', id: reply.threadId } as const
+  const isConverted = !context.previous.find(emailThreadCollection, reply.threadId)
+  if (isConverted) return sendTicketReply(link, reply, context)
+  await requireSeenThread(context, link, reply.lastSeenMessageCount)
+  await sendInboxMessage(reply, context)
+})

@@ -1,9 +1,13 @@
 import { formatFileSize } from '@domain/attachments/fileMetadata'
 import type { Attachment } from '@domain/attachments/records'
 import { formatDate } from '@domain/core/values/timeFormat'
-import type { MailMessage } from '@domain/mail/records'
+import { formatQuote, isQuotable } from '@domain/mail/quoting'
+import { listPendingRecipients, type MailMessage } from '@domain/mail/records'
+import { getThreadLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
 import { createDownloadLink } from '@functions/attachments/downloadLinks'
+import { runTransaction } from '@functions/core/database/runTransaction'
 import type { ServerAdapters } from '@functions/core/server'
+import { loadMessage } from './loadMessage'
 import { readAttachments } from './readAttachments'
 import type { Mail } from './sendMail'
 import { getBackupMessageId } from './threadKeys'
@@ -11,24 +15,48 @@ import { getBackupMessageId } from './threadKeys'
 /** In base64 this is 21.5 MB, below the 25 MB that the strictest large providers accept. */
 const MAX_ATTACHED_BYTES = 15 * 1024 * 1024
 
-/** The mail for a stored outbound message. It holds nothing from any other message's text. */
+/** RFC 3834's header, and the one that Exchange reads in its place. */
+const AUTOMATIC_REPLY_HEADERS = {
+  'Auto-Submitted': 'auto-replied',
+  'X-Auto-Response-Suppress': 'All',
+}
+
+/** The mail for a stored outbound message. */
 export async function buildMessageMail(
   server: ServerAdapters,
-  message: MailMessage,
+  message: ThreadMessage,
 ): Promise<Mail> {
-  const { businessId, from, to, cc, bcc, subject, attachmentIds, undeliveredRecipients } = message
-  const files = await readAttachments(server, businessId, attachmentIds, MAX_ATTACHED_BYTES)
+  const { businessId, from, to, cc, subject, body, signature, attachmentIds, kind } = message
+  const [files, quote] = await Promise.all([
+    readAttachments(server, businessId, attachmentIds, MAX_ATTACHED_BYTES),
+    readQuote(server, message),
+  ])
   const links = files.omitted.map((attachment) => formatDownloadLink(server, attachment))
   return {
     from,
     to,
     cc,
-    recipients: undeliveredRecipients.length > 0 ? undeliveredRecipients : [...to, ...cc, ...bcc],
+    recipients: listPendingRecipients(message),
     subject,
-    text: [message.body, ...links].join('\n\n').trim(),
-    headers: createThreadingHeaders(message),
+    text: [body, ...links, signature && `-- \n${signature}`, quote].filter(Boolean).join('\n\n'),
+    headers: {
+      ...createThreadingHeaders(message),
+      ...(kind === 'autoReply' && AUTOMATIC_REPLY_HEADERS),
+    },
     attachments: files.loaded,
   }
+}
+
+async function readQuote({ firestore }: ServerAdapters, message: ThreadMessage): Promise<string> {
+  const { businessId, parentMessageId: messageId, kind } = message
+  if (messageId === null || kind !== 'normal') return ''
+  return runTransaction(firestore, businessId, async (transaction) => {
+    const [parent, { timeZone }] = await Promise.all([
+      loadMessage(transaction, { threadKind: getThreadLink(message).kind, messageId }),
+      transaction.loadBusiness(),
+    ])
+    return parent && isQuotable(parent, message) ? formatQuote(parent, timeZone) : ''
+  })
 }
 
 function formatDownloadLink(server: ServerAdapters, attachment: Attachment): string {

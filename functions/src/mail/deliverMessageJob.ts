@@ -1,6 +1,5 @@
 import {
   getMessageCollection,
-  getThreadLink,
   messageLinkSchema,
   type ThreadMessage,
 } from '@domain/mailThreads/threadMessage'
@@ -8,6 +7,7 @@ import { runTransaction } from '@functions/core/database/runTransaction'
 import { buildMessageMail } from './buildMessageMail'
 import { loadMessage } from './loadMessage'
 import { defineMailDelivery, type DeliveryOutcome } from './mailDelivery'
+import { markThreadDelivery } from './markThreadDelivery'
 import { saveThreadKey } from './threadKeys'
 
 export const deliverMessageJob = defineMailDelivery({
@@ -28,17 +28,9 @@ export const deliverMessageJob = defineMailDelivery({
       await saveThreadKey(transaction, outcome.providerMessageId, message)
     // A bounce can arrive before the job ends.
     if (outcome.status !== 'bounced' && message.deliveryStatus !== 'sending') return undefined
-    transaction.update(
-      getMessageCollection(message),
-      message.id,
-      getDeliveryFields(message, outcome),
-    )
-    return {
-      link: getThreadLink(message),
-      partId: message.id,
-      title: `Email “${message.subject}” was not delivered`,
-      authorId: message.authorId,
-    }
+    const fields = getDeliveryFields(message, outcome)
+    const updated = transaction.update(getMessageCollection(message), message.id, fields)
+    return outcome.status === 'delayed' ? undefined : markThreadDelivery(transaction, updated)
   },
 })
 

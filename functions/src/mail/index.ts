@@ -1,21 +1,17 @@
-import { retryMailDelivery } from '@domain/mailThreads/commands'
 import type { ServerArea } from '@functions/core/area'
-import { handleCommand } from '@functions/core/commands/handlers'
-import { queueJob } from '@functions/core/jobs/job'
+import { conversionCollection } from './conversions'
+import { MESSAGE_DELETION_JOBS } from './deleteThreadMessages'
 import { deliverMessageJob } from './deliverMessageJob'
 import { sentMailCollection } from './mailDelivery'
 import { readMailBodyHandler } from './readMailBodyHandler'
+import { retryDeliveryHandler } from './retryDeliveryHandler'
 import { smtpConnectionTest } from './smtpConnection'
 import { threadKeyCollection } from './threadKeys'
 
 export const mailArea: ServerArea = {
-  collections: [sentMailCollection, threadKeyCollection],
-  commandHandlers: [
-    handleCommand(retryMailDelivery, (link, { transaction }) =>
-      queueJob(transaction, deliverMessageJob, link),
-    ),
-  ],
+  collections: [conversionCollection, sentMailCollection, threadKeyCollection],
+  commandHandlers: [retryDeliveryHandler],
   actionHandlers: [readMailBodyHandler],
-  jobs: [deliverMessageJob],
+  jobs: [deliverMessageJob, ...Object.values(MESSAGE_DELETION_JOBS)],
   connectionTests: [smtpConnectionTest],
 }

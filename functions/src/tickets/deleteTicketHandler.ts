@@ -1,25 +1,26 @@
 import { deleteTicket } from '@domain/tickets/commands'
-import { ticketMessagesQuery } from '@domain/tickets/queries'
 import { ticketCollection, type Ticket } from '@domain/tickets/records'
-import { defineMessageDeletionJob } from '@functions/attachments/deleteMessages'
 import { handleCommand } from '@functions/core/commands/handlers'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { queueJob } from '@functions/core/jobs/job'
+import { clearItemFailures } from '@functions/failures/failures'
+import { queueMessageDeletion } from '@functions/mail/deleteThreadMessages'
+import { requireSeenThread } from '@functions/mail/unseenMessages'
 import { deleteActivity } from '@functions/members/activities'
-
-export const deleteTicketMessagesJob = defineMessageDeletionJob(
-  'deleteTicketMessages',
-  (businessId, ticketId) => ticketMessagesQuery({ businessId, ticketId }),
-)
 
 export const deleteTicketHandler = handleCommand(
   deleteTicket,
-  async ({ ticketId }, { transaction, previous }) => {
+  async ({ ticketId, lastSeenMessageCount }, context) => {
+    const { transaction, previous } = context
+    const link = { kind: 'ticket', id: ticketId } as const
     const ticket = previous.find(ticketCollection, ticketId)
     if (!ticket) return
-    await deleteActivity(transaction, { kind: 'ticket', refId: ticketId })
-    await unlinkTicket(transaction, ticket)
-    queueJob(transaction, deleteTicketMessagesJob, { parentId: ticketId })
+    if (!ticket.mergedInto) await requireSeenThread(context, link, lastSeenMessageCount)
+    await Promise.all([
+      deleteActivity(transaction, { kind: 'ticket', refId: ticketId }),
+      clearItemFailures(transaction, ticketId),
+      unlinkTicket(transaction, ticket),
+    ])
+    queueMessageDeletion(transaction, link)
   },
 )
 

@@ -1,35 +1,23 @@
-import { createTicket, updateTicket } from '@domain/tickets/commands'
-import { addTicketNote, replyToTicket } from '@domain/tickets/messageCommands'
-import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
-import { claimAttachments } from '@functions/attachments/claimAttachments'
 import type { ServerArea } from '@functions/core/area'
-import { handleCommand } from '@functions/core/commands/handlers'
-import { queueMessageDelivery } from '@functions/mail/queueMessageDelivery'
+import { ticketCommandHandlers } from './commandHandlers'
 import { contactFormHandler, contactFormReceiptCollection } from './contactFormHandler'
-import { deleteTicketHandler, deleteTicketMessagesJob } from './deleteTicketHandler'
-import { registerTicket } from './registerTicket'
-import { saveTicketActivity } from './saveTicketActivity'
+import { copyMemberDetailsJob, updateMemberHandler } from './copyMemberDetails'
+import { deleteTicketHandler } from './deleteTicketHandler'
+import { mergeTicketsHandler } from './mergeTicketsHandler'
+import { moveMessagesJob } from './moveMessages'
+import { markSpamHandler } from './spamHandlers'
+import { ticketBackfill } from './ticketBackfill'
 
 export const ticketsArea: ServerArea = {
   collections: [contactFormReceiptCollection],
   commandHandlers: [
-    handleCommand(createTicket, async ({ ticketId }, { transaction, caller }) => {
-      await registerTicket(transaction, ticketId, caller.userId)
-    }),
-    handleCommand(updateTicket, async ({ ticketId, changes }, { transaction }) => {
-      if (changes.subject === undefined) return
-      await saveTicketActivity(transaction, transaction.get(ticketCollection, ticketId))
-    }),
-    handleCommand(replyToTicket, async ({ messageId, attachmentIds }, { transaction, caller }) => {
-      const claim = { claimerId: caller.userId, canForward: true }
-      await claimAttachments(transaction, attachmentIds, claim)
-      await queueMessageDelivery(transaction, transaction.get(ticketMessageCollection, messageId))
-    }),
-    handleCommand(addTicketNote, async ({ attachmentIds }, { transaction, caller }) => {
-      await claimAttachments(transaction, attachmentIds, { claimerId: caller.userId })
-    }),
+    ...ticketCommandHandlers,
     deleteTicketHandler,
+    markSpamHandler,
+    mergeTicketsHandler,
+    updateMemberHandler,
   ],
-  jobs: [deleteTicketMessagesJob],
+  jobs: [copyMemberDetailsJob, moveMessagesJob],
+  backfills: [ticketBackfill],
   storefrontEventHandlers: [contactFormHandler],
 }

@@ -1,10 +1,8 @@
-import type { z } from 'zod'
-import type { RecordFields } from '@domain/core/records/collection'
-import { createPreview } from '@domain/core/values/text'
-import type { mailMessageSchema } from '@domain/mail/records'
+import type { MailMessageFields } from '@domain/mail/outgoingMail'
 import type { Customer } from '@domain/members/customer'
+import { appendTicketMessage } from '@domain/tickets/appendTicketMessage'
 import { createTicketRecord, type NewTicketFields } from '@domain/tickets/createTicketRecord'
-import { ticketMessageCollection, type Ticket } from '@domain/tickets/records'
+import type { Ticket } from '@domain/tickets/records'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { resolveMember } from '@functions/members/resolveMember'
@@ -15,7 +13,7 @@ export interface InboundTicketMessage {
   id: string
   /** Null if the sender has no usable address. */
   customer: Customer | null
-  fields: RecordFields<z.input<typeof mailMessageSchema>>
+  fields: MailMessageFields
 }
 
 /** Opens a ticket whose first message is `message`. */
@@ -26,15 +24,13 @@ export async function openTicket(
 ): Promise<Ticket> {
   const ticketId = deriveId(transaction.businessId, 'ticket', id)
   const member = customer && (await resolveMember(transaction, customer, transaction.now))
-  const message = transaction.create(ticketMessageCollection, id, { ...fields, ticketId })
   createTicketRecord(transaction, ticketId, {
     memberId: member?.id,
-    customerName: member?.name ?? (message.fromName || message.from),
+    customerName: member?.name ?? (fields.fromName || fields.from),
     customerEmail: member?.email,
-    subject: message.subject,
-    preview: createPreview(message.replyText || message.body),
-    lastCustomerReplyAt: transaction.now,
+    subject: fields.subject ?? '',
     ...overrides,
   })
+  appendTicketMessage(transaction, ticketId, id, fields)
   return registerTicket(transaction, ticketId, null)
 }

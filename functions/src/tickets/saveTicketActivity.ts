@@ -3,8 +3,9 @@ import type { Ticket } from '@domain/tickets/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { saveActivity } from '@functions/members/activities'
 
-export function saveTicketActivity(transaction: Transaction, ticket: Ticket): Promise<void> {
-  return saveActivity(transaction, {
+export async function saveTicketActivity(transaction: Transaction, ticket: Ticket): Promise<void> {
+  if (ticket.isSpam) return
+  await saveActivity(transaction, {
     memberId: ticket.memberId,
     customerName: ticket.customerName,
     kind: 'ticket',

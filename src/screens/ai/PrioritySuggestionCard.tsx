@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
-import { updateTicket } from '@domain/tickets/commands'
 import { ticketCollection, type TicketPriority } from '@domain/tickets/records'
+import { updateTicket } from '@domain/tickets/updateCommands'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ChoiceChips } from '@/components/ChoiceChips'

@@ -1,10 +1,7 @@
 import { formatCount } from '@domain/core/values/text'
-import {
-  deleteEmailThreads,
-  MAX_THREADS_PER_COMMAND,
-  updateEmailThreads,
-} from '@domain/inbox/commands'
+import { deleteEmailThreads, updateEmailThreads } from '@domain/inbox/commands'
 import type { EmailThread, MailFolder } from '@domain/inbox/records'
+import { MAX_THREADS_PER_COMMAND } from '@domain/mail/threadProgress'
 import type { SheetAction } from '@/components/ActionSheet'
 import { confirmAction, showSuccess } from '@/services/notices'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { createPreview } from '@domain/core/values/text'
 import { savedRepliesQuery } from '@domain/savedReplies/queries'
 import type { ReplyChannel, SavedReply } from '@domain/savedReplies/records'
-import { fillVariables } from '@domain/savedReplies/variables'
+import { fillVariables, type OrderVariables } from '@domain/savedReplies/variables'
 import type { EmptyStateProps } from '@/components/EmptyState'
 import { ListItem } from '@/components/ListItem'
 import { NO_MATCHES } from '@/components/ListPlaceholder'
@@ -17,6 +17,7 @@ import { useSearchableList } from '@/store/hooks/useRecordSearch'
 interface SavedReplyPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   channel: ReplyChannel
   customerName: string
+  order?: OrderVariables
   /** Receives the reply's text with its variables filled in. */
   onSelect: (text: string) => void
 }
@@ -41,6 +42,7 @@ export function SavedReplyPickerSheet(props: SavedReplyPickerSheetProps): ReactE
 function ReplyChoices({
   channel,
   customerName,
+  order,
   onSelect,
   onClose,
   onCreate,
@@ -57,7 +59,7 @@ function ReplyChoices({
   }
 
   function renderReply(reply: SavedReply): ReactElement {
-    const text = fillVariables(reply.body, { customerName, agentName, businessName })
+    const text = fillVariables(reply.body, { customerName, agentName, businessName, order })
     return (
       <ListItem
         title={reply.title}

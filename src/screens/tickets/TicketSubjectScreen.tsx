@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { ticketFieldsSchema, updateTicket } from '@domain/tickets/commands'
 import { ticketCollection, type Ticket } from '@domain/tickets/records'
+import { ticketFieldsSchema, updateTicket } from '@domain/tickets/updateCommands'
 import { EditorScreen } from '@/components/EditorScreen'
 import { TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'

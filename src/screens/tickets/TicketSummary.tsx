@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { updateTicket, type TicketFields } from '@domain/tickets/commands'
 import type { Ticket } from '@domain/tickets/records'
+import { updateTicket, type TicketFields } from '@domain/tickets/updateCommands'
 import { ChipGroup } from '@/components/Chip'
 import { Icon } from '@/components/Icon'
 import { ListGroup } from '@/components/ListGroup'

@@ -1,0 +1,7 @@
+import { defineQuery } from '@domain/core/query/defineQuery'
+import { blockedSenderCollection } from './records'
+
+export const blockedSendersQuery = defineQuery(blockedSenderCollection, {
+  optional: { email: '==' },
+  orderBy: ['createdAt', 'desc'],
+})
