@@ -93,3 +93,33 @@ it('responds with 413 to a storefront event of more than 1 MiB', async () => {
 
   expect((await sendWebhook(business.id, 'storefront', event)).status).toBe(413)
 })
+
+it.each(Object.keys(SIGNATURE_HEADERS))(
+  'records a wrong signature on the %s connection without an error',
+  async (kind) => {
+    await sendWebhook(business.id, kind, TEST_EVENT, { secret: 'another-secret' })
+
+    expect(await readConnection(kind)).toMatchObject({
+      lastRejectedAt: expect.any(Number),
+      lastError: null,
+      isBroken: false,
+    })
+  },
+)
+
+it('writes once for repeated wrong signatures', async () => {
+  await sendWebhook(business.id, 'shopify', TEST_EVENT, { secret: 'another-secret' })
+  const connection = await readConnection('shopify')
+
+  await sendWebhook(business.id, 'shopify', TEST_EVENT, { secret: 'another-secret' })
+
+  expect(await readConnection('shopify')).toEqual(connection)
+})
+
+it('forgets a wrong signature when the secret is replaced', async () => {
+  await sendWebhook(business.id, 'shopify', TEST_EVENT, { secret: 'another-secret' })
+
+  await saveConnection({ kind: 'shopify', secret: 'another-secret' })
+
+  expect((await readConnection('shopify')).lastRejectedAt).toBeNull()
+})

@@ -66,6 +66,7 @@ export async function storeConnection(
     lastError: null,
     firstErrorAt: null,
     isBroken: false,
+    lastRejectedAt: null,
   })
   transaction.upsert(connectionSecretCollection, id, {
     ciphertext: encryptJson(masterKey, `connection ${id}`, settings),

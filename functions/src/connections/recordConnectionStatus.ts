@@ -1,3 +1,4 @@
+import { calculateUsualGap } from '@domain/connections/health'
 import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
 import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { truncateText } from '@domain/core/values/text'
@@ -51,6 +52,20 @@ export async function recordConnectionStatus(
   }).catch((cause: unknown) => logError(`The status of connection ${id} was not stored`, cause))
 }
 
+/** Anyone can send a wrong signature, so it is not an error and notifies nobody. It never rejects. */
+export async function recordWrongSignature(
+  server: ServerAdapters,
+  { businessId, kind, version }: SettingsVersion,
+): Promise<void> {
+  const id = getConnectionId(businessId, kind)
+  await runTransaction(server.firestore, businessId, async (transaction) => {
+    const connection = await transaction.load(connectionCollection, id)
+    if (!connection || (connection.lastRejectedAt ?? 0) > transaction.now - MINUTE_MS) return
+    if ((await transaction.load(connectionSecretCollection, id))?.updatedAt !== version) return
+    transaction.update(connectionCollection, id, { lastRejectedAt: transaction.now })
+  }).catch((cause: unknown) => logError(`The rejection by connection ${id} was not stored`, cause))
+}
+
 /** Successes are written once a minute, so that busy webhooks do not contend for the document. */
 function hasRecentSuccess({ lastSuccessAt, lastErrorAt }: Connection, now: number): boolean {
   return lastSuccessAt !== null && lastSuccessAt > Math.max(now - MINUTE_MS, lastErrorAt ?? 0)
@@ -58,7 +73,12 @@ function hasRecentSuccess({ lastSuccessAt, lastErrorAt }: Connection, now: numbe
 
 async function saveSuccess(transaction: Transaction, connection: Connection): Promise<void> {
   await clearConnectionFailure(transaction, connection)
-  const changes = { lastSuccessAt: transaction.now, firstErrorAt: null, isBroken: false }
+  const changes = {
+    lastSuccessAt: transaction.now,
+    usualGapMs: calculateUsualGap(connection, transaction.now),
+    firstErrorAt: null,
+    isBroken: false,
+  }
   transaction.update(connectionCollection, connection.id, changes)
 }
 

@@ -1,7 +1,10 @@
 import { Refusal } from '@domain/core/refusal'
 import { newIdSchema } from '@domain/core/values/ids'
 import { readConnectionSettings } from '@functions/connections/connectionSettings'
-import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
+import {
+  recordConnectionStatus,
+  recordWrongSignature,
+} from '@functions/connections/recordConnectionStatus'
 import {
   getClientAddress,
   getRequestBody,
@@ -42,6 +45,7 @@ export function createWebhookHandler(
       ? await readConnectionSettings(server, businessId, source.kind)
       : undefined
     if (!settings || !source.verify(request, settings.secret)) {
+      if (settings) await recordWrongSignature(server, settings)
       throw new HttpError(401, 'Unauthorized')
     }
     if (isTestRequest(request)) {
@@ -49,7 +53,7 @@ export function createWebhookHandler(
       return
     }
 
-    const result = await source
+    const { senderError, ...result } = await source
       .ingest(request, server, businessId)
       .catch(async (error: unknown) => {
         if (error instanceof Refusal) {
@@ -57,7 +61,7 @@ export function createWebhookHandler(
         }
         throw error
       })
-    await recordConnectionStatus(server, settings, null)
+    await recordConnectionStatus(server, settings, senderError ? { message: senderError } : null)
     response.json(result)
   })
 }

@@ -21,12 +21,15 @@ export interface WebhookSource {
   /** Whether this is an unsigned reachability check, which gets 200 and has no effect. */
   isPing?(request: WebhookRequest): boolean
   verify(request: WebhookRequest, secret: string): boolean
-  /** Resolves after the write. An `invalid-argument` refusal becomes a 400. */
+  /**
+   * Resolves after the write. An `invalid-argument` refusal becomes a 400. `senderError` is a fault
+   * that the sender reports: it gets 200, and becomes the connection's last error.
+   */
   ingest(
     request: WebhookRequest,
     server: ServerAdapters,
     businessId: string,
-  ): Promise<WebhookResult>
+  ): Promise<WebhookResult & { senderError?: string }>
 }
 
 declare module '@functions/core/area' {

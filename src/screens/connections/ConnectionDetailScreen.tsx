@@ -80,6 +80,15 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
                 value={formatSetting(connection, field.name)}
               />
             ))}
+            {kind === 'storefront' && (
+              <Button
+                variant="secondary"
+                label="Edit action URL"
+                onPress={() =>
+                  navigation.navigate('ConnectionEditor', { kind, shouldKeepSecret: true })
+                }
+              />
+            )}
             <Button
               variant="secondary"
               label={isWebhook ? 'Replace secret' : 'Edit settings'}

@@ -23,10 +23,16 @@ import { SetupSection } from './SetupSection'
 import { WebhookAddressSection } from './WebhookAddressSection'
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactElement {
-  const { kind } = route.params
+  const { kind, shouldKeepSecret = false } = route.params
   return (
     <ConnectionsLoader title={CONNECTION_KINDS[kind].label}>
-      {(connections) => <ConnectionForm kind={kind} connection={connections.get(kind)} />}
+      {(connections) => (
+        <ConnectionForm
+          kind={kind}
+          connection={connections.get(kind)}
+          shouldKeepSecret={shouldKeepSecret}
+        />
+      )}
     </ConnectionsLoader>
   )
 }
@@ -34,16 +40,21 @@ export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'
 interface ConnectionFormProps {
   kind: ConnectionKind
   connection: Connection | undefined
+  shouldKeepSecret: boolean
 }
 
 /** It holds secrets, so it keeps no draft and its command bypasses the outbox. */
-function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
+function ConnectionForm({ kind, shouldKeepSecret, ...props }: ConnectionFormProps): ReactElement {
   const navigation = useAppNavigation()
   const session = useSession()
   const businessId = useBusiness().id
   const { label, isWebhook } = CONNECTION_KINDS[kind]
   const [connection] = useState(props.connection)
-  const [initialValues] = useState(() => createConnectionFormValues(kind, connection))
+  const [initialValues] = useState(() =>
+    createConnectionFormValues(kind, connection, shouldKeepSecret),
+  )
+  const fields = SETTING_FIELDS[kind].filter(({ isGenerated }) => !isGenerated || !shouldKeepSecret)
+  const hasNewSecret = isWebhook && !shouldKeepSecret
   const form = useValidatedForm(createConnectionFormSchema(kind, connection), initialValues)
   const { isDirty } = form.formState
   const [hasCopiedSecret, setHasCopiedSecret] = useState(false)
@@ -80,12 +91,12 @@ function ConnectionForm({ kind, ...props }: ConnectionFormProps): ReactElement {
       actions={<Button variant="plain" label="Save" onPress={saveSettings} />}
     >
       <ScrollContent>
-        {isWebhook && connection && (
+        {hasNewSecret && connection && (
           <Banner tone="amber" message="The current secret stops working when you save." />
         )}
         {!connection && <SetupSection kind={kind} />}
-        {isWebhook && <WebhookAddressSection kind={kind} />}
-        {SETTING_FIELDS[kind].map((field) => (
+        {hasNewSecret && <WebhookAddressSection kind={kind} />}
+        {fields.map((field) => (
           <SettingInput
             key={field.name}
             control={form.control}

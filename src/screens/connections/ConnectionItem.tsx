@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile'
 import { ListItem } from '@/components/ListItem'
 import { Text } from '@/components/Text'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useNow } from '@/store/hooks/useNow'
 import { CONNECTION_KINDS } from './connectionKinds'
 import { getStatusBadge } from './getStatusBadge'
 
@@ -17,7 +18,8 @@ interface ConnectionItemProps {
 export function ConnectionItem({ kind, connection }: ConnectionItemProps): ReactElement {
   const navigation = useAppNavigation()
   const { label, summary, icon, tone } = CONNECTION_KINDS[kind]
-  const badge = connection && getStatusBadge(connection)
+  const now = useNow()
+  const badge = connection && getStatusBadge(connection, now)
   return (
     <ListItem
       title={label}

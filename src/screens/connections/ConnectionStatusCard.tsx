@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState, type ReactElement } from 'react'
 import { testConnection } from '@domain/connections/commands'
+import { listConnectionWarnings } from '@domain/connections/health'
 import type { Connection } from '@domain/connections/records'
 import { formatAge } from '@domain/core/values/timeFormat'
 import { Badge } from '@/components/Badge'
@@ -16,6 +17,7 @@ import { getErrorMessage } from '@/services/notices'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
 import { CONNECTION_KINDS } from './connectionKinds'
+import { describeWarning } from './describeWarning'
 import { getStatusBadge } from './getStatusBadge'
 
 interface ConnectionStatusCardProps {
@@ -48,8 +50,11 @@ export function ConnectionStatusCard({ connection }: ConnectionStatusCardProps):
         <Row gap="md">
           <IconTile icon={icon} tone={tone} />
           <Text isFlexible>{summary}</Text>
-          <Badge {...getStatusBadge(connection)} />
+          <Badge {...getStatusBadge(connection, now)} />
         </Row>
+        {listConnectionWarnings(connection, now).map((warning) => (
+          <Banner key={warning} tone="amber" message={describeWarning(warning, connection, now)} />
+        ))}
         <Divider />
         <DetailRow
           label="Last success"
@@ -71,7 +76,7 @@ export function ConnectionStatusCard({ connection }: ConnectionStatusCardProps):
             message={testResult.message}
           />
         )}
-        <Button label="Test connection" onPress={runTest} />
+        {!connection.sync && <Button label="Test connection" onPress={runTest} />}
       </Stack>
     </Card>
   )

@@ -21,10 +21,13 @@ function generateSecret(): string {
 export function createConnectionFormValues(
   kind: ConnectionKind,
   connection: Connection | undefined,
+  shouldKeepSecret = false,
 ): ConnectionFormValues {
   const entries = SETTING_FIELDS[kind].map(({ name, initialValue = '', isGenerated }) => [
     name,
-    isGenerated ? generateSecret() : String(connection?.publicSettings[name] ?? initialValue),
+    isGenerated && !shouldKeepSecret
+      ? generateSecret()
+      : String(connection?.publicSettings[name] ?? initialValue),
   ])
   return Object.fromEntries(entries)
 }

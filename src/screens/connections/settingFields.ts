@@ -33,7 +33,16 @@ export const SETTING_FIELDS: Record<ConnectionKind, SettingField[]> = {
     { name: 'secret', label: 'Secret', hint: 'The key that Shopify signs your webhooks with.' },
   ],
   woocommerce: [GENERATED_SECRET],
-  storefront: [GENERATED_SECRET],
+  storefront: [
+    GENERATED_SECRET,
+    {
+      name: 'actionUrl',
+      label: 'Action URL (optional)',
+      inputMode: 'url',
+      placeholder: 'https://shop.example/tilldesk',
+      hint: 'Where Tilldesk asks your site to ship, cancel or refund an order, or to change its address.',
+    },
+  ],
   email: [GENERATED_SECRET],
   smtp: [
     { ...HOST, placeholder: 'smtp.example.com' },

@@ -3,12 +3,12 @@ import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 export const SETUP_STEPS: Record<ConnectionKind, string[]> = {
   shopify: [
     'In your Shopify admin, open Settings › Notifications › Webhooks.',
-    'Create a webhook in JSON format, with the webhook address as its URL, for each of these events: Order creation, Order update, Refund create, Customer creation, Customer update, Checkout creation and Checkout update.',
+    'Create a webhook in JSON format, with the webhook address as its URL, for each of these events: Order creation, Order update, Order deletion, Refund create, Customer creation, Customer update, Checkout creation, Checkout update and Checkout deletion.',
     'Under the list, Shopify shows the key that your webhooks are signed with. Paste it into Tilldesk as the secret, and save.',
   ],
   woocommerce: [
     'In WordPress, open WooCommerce › Settings › Advanced › Webhooks.',
-    'Add an active webhook for each of these topics: Order created, Order updated, Customer created and Customer updated.',
+    'Add an active webhook for each of these topics: Order created, Order updated, Order deleted, Order restored, Customer created and Customer updated.',
     'Give each one the webhook address as its Delivery URL, and the same secret. Then save in Tilldesk.',
     'WooCommerce does not report carts, and it turns a webhook off after repeated failures. Look there first if orders stop arriving.',
   ],

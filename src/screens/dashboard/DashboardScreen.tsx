@@ -11,6 +11,7 @@ import { QuickActions } from './QuickActions'
 import { RecentActivity } from './RecentActivity'
 import { RevenueChart } from './RevenueChart'
 import { SetupChecklist } from './SetupChecklist'
+import { StorefrontNotices } from './StorefrontNotices'
 import { useDashboard } from './useDashboard'
 
 export function DashboardScreen(): ReactElement {
@@ -29,8 +30,9 @@ export function DashboardScreen(): ReactElement {
           action={{ label: 'Try again', onPress: dashboard.refresh }}
         />
       )}
-      <DashboardMetrics dashboard={dashboard} />
       {canSetUp && <SetupChecklist />}
+      {canSetUp && <StorefrontNotices />}
+      <DashboardMetrics dashboard={dashboard} />
       {dashboard.sales && <RevenueChart days={dashboard.sales.days} currency={currency} />}
       <Section title="Recent activity">
         <RecentActivity list={dashboard.activities} />

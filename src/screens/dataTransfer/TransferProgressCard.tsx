@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { formatCount } from '@domain/core/values/text'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
+import { ProgressBar } from '@/components/ProgressBar'
 import { Row } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import type { TransferProgress } from '@/services/dataTransfer/transfer'
-import { colors, radii, spacing, tones } from '@/theme'
+import { tones } from '@/theme'
 
 interface TransferProgressCardProps {
   title: string
@@ -19,7 +20,6 @@ export function TransferProgressCard({
   progress: { completedCount, totalCount },
   onStop,
 }: TransferProgressCardProps): ReactElement {
-  const percentage = totalCount === 0 ? 0 : Math.floor((100 * completedCount) / totalCount)
   const countText = `${completedCount.toLocaleString()} of ${formatCount(totalCount, 'row')}. `
   return (
     <Card>
@@ -30,25 +30,10 @@ export function TransferProgressCard({
         </Text>
         <Button variant="plain" label="Stop" onPress={onStop} />
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percentage}%` }]} />
-      </View>
+      <ProgressBar label={title} completedCount={completedCount} totalCount={totalCount} />
       <Text variant="caption" color="secondary">
         {totalCount > 0 && countText}Keep this screen open.
       </Text>
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: spacing.sm, backgroundColor: tones.blue.accent },
-})

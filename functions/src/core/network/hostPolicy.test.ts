@@ -1,4 +1,4 @@
-import { isPublicAddress, resolveAllowedAddress } from './hostPolicy'
+import { isPublicAddress, requireAllowedScheme, resolveAllowedAddress } from './hostPolicy'
 
 function resolveWithFakeDns(addresses) {
   const policy = { resolveHost: async () => addresses, isAllowedAddress: isPublicAddress }
@@ -41,4 +41,15 @@ it('names a host that does not resolve', async () => {
   await expect(resolveWithFakeDns([])).rejects.toThrow(
     'The server mail.shop.example could not be found. Check its name.',
   )
+})
+
+it.each(['http://shop.example', 'http://127.0.0.1:8000'])('refuses %s in production', (url) => {
+  expect(() => requireAllowedScheme({ isAllowedAddress: isPublicAddress }, url)).toThrow('https://')
+})
+
+it('allows plain HTTP only on loopback where the policy allows every address', () => {
+  const policy = { isAllowedAddress: () => true }
+
+  expect(() => requireAllowedScheme(policy, 'http://127.0.0.1:8000')).not.toThrow()
+  expect(() => requireAllowedScheme(policy, 'http://shop.example')).toThrow('https://')
 })

@@ -37,3 +37,11 @@ export async function resolveAllowedAddress(policy: HostPolicy, host: string): P
   }
   return address
 }
+
+/** Refuses plain HTTP, except to a loopback address that `policy` allows. It makes no request. */
+export function requireAllowedScheme(policy: HostPolicy, url: string): void {
+  const { protocol, hostname } = new URL(url)
+  const isLoopback = ['127.0.0.1', '[::1]', 'localhost'].includes(hostname)
+  if (protocol === 'https:' || (isLoopback && policy.isAllowedAddress('127.0.0.1'))) return
+  throw new Refusal('invalid-argument', 'Enter an address that starts with https://')
+}
