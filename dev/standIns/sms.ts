@@ -10,6 +10,8 @@ const messageSchema = z.object({
   id: idSchema,
   textMessage: z.object({ text: z.string().min(1) }),
   phoneNumbers: z.array(z.e164()).min(1),
+  deviceId: z.string().max(21).optional(),
+  simNumber: z.int().min(1).max(3).optional(),
 })
 const webhookSchema = z.object({ id: idSchema, url: z.url(), event: z.string() })
 

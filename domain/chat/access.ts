@@ -1,6 +1,7 @@
 import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { Refusal } from '@domain/core/refusal'
 import type { Business } from '@domain/core/tenancy/business'
+import type { Member } from '@domain/members/records'
 import { isDirectChatId } from './conversationIds'
 import { conversationCollection, type Conversation } from './records'
 
@@ -39,6 +40,15 @@ export function getSendRestriction(conversation: Conversation, business: Busines
 export function requireSendable(conversation: Conversation, business: Business): void {
   const restriction = getSendRestriction(conversation, business)
   if (restriction !== null) throw new Refusal('failed-precondition', restriction)
+}
+
+/** The member's number, if it has replaced the one of their SMS thread. */
+export function getNewPhone(
+  { phone, isSecondNumber }: Conversation,
+  member: Member | undefined,
+): string | undefined {
+  if (phone === null || isSecondNumber || member?.phone === phone) return undefined
+  return member?.phone ?? undefined
 }
 
 /** A team chat belongs to all of its participants, and an opted-out thread records the STOP. */

@@ -5,8 +5,11 @@ import {
   markConversationRead,
   markConversationUnread,
   renameGroupChat,
+  resolveConversation,
 } from './conversationCommands'
-import { retrySms, sendChatMessage } from './messageCommands'
+import { linkConversation } from './linkConversation'
+import { mailChatReplies, sendChatMessage } from './messageCommands'
+import { dismissFailedSms, readdressSms, retrySms } from './smsCommands'
 import { startDirectChat, startGroupChat, startMemberChat, startSmsThread } from './startCommands'
 
 export const chatCommands: Command[] = [
@@ -15,9 +18,14 @@ export const chatCommands: Command[] = [
   startDirectChat,
   startGroupChat,
   sendChatMessage,
+  mailChatReplies,
   retrySms,
+  readdressSms,
+  dismissFailedSms,
   markConversationRead,
   markConversationUnread,
+  resolveConversation,
+  linkConversation,
   renameGroupChat,
   leaveGroupChat,
   deleteConversation,

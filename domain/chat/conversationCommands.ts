@@ -1,8 +1,10 @@
 import { z } from 'zod'
 import { defineCommand, type CommandContext } from '@domain/core/commands/command'
+import { requireExpectedValues } from '@domain/core/commands/expectations'
 import { Refusal } from '@domain/core/refusal'
 import { idSchema } from '@domain/core/values/ids'
 import { getAccessibleConversation, isDeletable, isGroupChat } from './access'
+import { lastSeenSentAtSchema } from './messageCommands'
 import { conversationCollection, type Conversation } from './records'
 import { groupTitleSchema } from './startCommands'
 
@@ -35,23 +37,51 @@ export const markConversationUnread = defineCommand({
   describe: () => ({ title: 'Mark a conversation as unread' }),
   listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
   apply({ conversationId }, { records, userId }) {
-    const { kind, unreadCount } = getAccessibleConversation(records, conversationId, userId)
+    const conversation = getAccessibleConversation(records, conversationId, userId)
+    const { kind, unreadCount, firstUnansweredAt, lastMessageAt } = conversation
     if (kind === 'team') {
       throw new Refusal('failed-precondition', 'A team chat cannot be marked as unread.')
     }
-    records.update(conversationCollection, conversationId, { unreadCount: unreadCount || 1 })
+    records.update(conversationCollection, conversationId, {
+      unreadCount: unreadCount || 1,
+      firstUnansweredAt: firstUnansweredAt ?? lastMessageAt,
+    })
+  },
+})
+
+/** Ends the customer's wait without a reply. */
+export const resolveConversation = defineCommand({
+  type: 'resolveConversation',
+  permission: 'editRecords',
+  payloadSchema: z.object({ conversationId: idSchema, lastSeenSentAt: lastSeenSentAtSchema }),
+  describe: () => ({ title: 'Mark a conversation as done' }),
+  listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
+  apply({ conversationId }, { records, userId }) {
+    if (!records.find(conversationCollection, conversationId)) return
+    const { firstUnansweredAt } = getAccessibleConversation(records, conversationId, userId)
+    if (firstUnansweredAt === null) return
+    const changes = { firstUnansweredAt: null, resolvedAt: records.now, unreadCount: 0 }
+    records.update(conversationCollection, conversationId, changes)
   },
 })
 
 export const renameGroupChat = defineCommand({
   type: 'renameGroupChat',
   permission: 'editRecords',
-  payloadSchema: z.object({ conversationId: idSchema, title: groupTitleSchema }),
+  payloadSchema: z.object({
+    conversationId: idSchema,
+    title: groupTitleSchema,
+    expectedTitle: groupTitleSchema.optional(),
+  }),
   describe: ({ title }) => ({ title: 'Rename a group', text: title }),
   listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
-  apply({ conversationId, title }, context) {
-    const { id } = getGroupChat(conversationId, context)
-    context.records.update(conversationCollection, id, { title })
+  apply(payload, context) {
+    const { id, title } = getGroupChat(payload.conversationId, context)
+    if (title === payload.title) return
+    requireExpectedValues(payload, 'Someone else renamed this group in the meantime.', {
+      expectedTitle: { value: title, label: 'Group name', text: title },
+    })
+    context.records.update(conversationCollection, id, { title: payload.title })
   },
 })
 
@@ -71,7 +101,11 @@ export const leaveGroupChat = defineCommand({
 export const deleteConversation = defineCommand({
   type: 'deleteConversation',
   permission: 'editRecords',
-  payloadSchema: z.object({ conversationId: idSchema }),
+  payloadSchema: z.object({
+    conversationId: idSchema,
+    lastSeenSentAt: lastSeenSentAtSchema,
+    shouldDropUnsent: z.boolean().default(false),
+  }),
   describe: () => ({ title: 'Delete a conversation' }),
   listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
   apply({ conversationId }, { records, userId }) {

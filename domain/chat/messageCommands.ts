@@ -1,26 +1,41 @@
 import { z } from 'zod'
 import { attachmentIdsSchema, listAttachmentReferences } from '@domain/attachments/limits'
-import { defineCommand } from '@domain/core/commands/command'
+import { defineCommand, type CommandContext } from '@domain/core/commands/command'
 import type { RecordReference } from '@domain/core/records/collection'
 import { Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
+import { emailSchema } from '@domain/core/values/email'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { createTextSchema } from '@domain/core/values/text'
 import { SECOND_MS } from '@domain/core/values/time'
 import { memberCollection } from '@domain/members/records'
 import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '@domain/sms/segments'
 import { getAccessibleConversation, requireSendable } from './access'
-import { appendMessage, MAX_CHAT_TEXT_LENGTH } from './appendMessage'
+import { appendMessage, MAX_CHAT_TEXT_LENGTH, type NewChatMessage } from './appendMessage'
 import { parseMemberId } from './conversationIds'
 import { chatMessageCollection, conversationCollection } from './records'
 
 export const SEND_TIMEOUT_MS = 30 * SECOND_MS
 
-function listMessageTargets(ids: { conversationId: string; messageId: string }): RecordReference[] {
+/** The `sentAt` of the newest stored message of another person that the author saw, or 0. */
+export const lastSeenSentAtSchema = z.number().min(0).optional()
+
+export function listMessageTargets(ids: {
+  conversationId: string
+  messageId: string
+}): RecordReference[] {
   return [
     [conversationCollection, ids.conversationId],
     [chatMessageCollection, ids.messageId],
+  ]
+}
+
+/** The server mails replies to the member's current address. */
+function listMailReads(conversationId: string, businessId: string): RecordReference[] {
+  return [
+    [businessCollection, businessId],
+    [memberCollection, parseMemberId(conversationId)],
   ]
 }
 
@@ -29,6 +44,25 @@ function requireSmsContent(text: string, attachmentIds: string[]): void {
     throw new Refusal('invalid-argument', 'A text message cannot have attachments.')
   }
   if (!isWithinSmsLimit(text)) throw new Refusal('invalid-argument', `${SMS_LENGTH_MESSAGE}.`)
+}
+
+/** Stores the caller's message, or refuses if it cannot be sent in its conversation. */
+export function appendStaffMessage(
+  content: Pick<NewChatMessage, 'id' | 'conversationId' | 'text' | 'attachmentIds'>,
+  { records, userId }: CommandContext,
+): void {
+  const conversation = getAccessibleConversation(records, content.conversationId, userId)
+  requireSendable(conversation, records.getBusiness())
+  if (conversation.kind === 'sms') requireSmsContent(content.text, content.attachmentIds)
+
+  // The phone's cache may lack the membership. The server always has it.
+  const sender = records.find(membershipCollection, getMembershipId(records.businessId, userId))
+  if (sender && conversation.kind === 'team') {
+    const participantNames = { ...conversation.participantNames, [userId]: sender.displayName }
+    records.update(conversationCollection, conversation.id, { participantNames })
+  }
+  const senderName = sender?.displayName ?? ''
+  appendMessage(records, { ...content, senderId: userId, senderName, isFromCustomer: false })
 }
 
 export const sendChatMessage = defineCommand({
@@ -40,6 +74,12 @@ export const sendChatMessage = defineCommand({
       messageId: newIdSchema,
       text: createTextSchema(MAX_CHAT_TEXT_LENGTH),
       attachmentIds: attachmentIdsSchema.default([]),
+      lastSeenSentAt: lastSeenSentAtSchema,
+      expectedRecipient: emailSchema.optional(),
+      /** Mails the message at once. Without it, a visitor is never mailed. */
+      shouldMail: z.boolean().default(false),
+      /** Texts the thread's number even though its member now has another. */
+      isOldNumberAllowed: z.boolean().default(false),
     })
     .refine(({ text, attachmentIds }) => text !== '' || attachmentIds.length > 0, {
       path: ['text'],
@@ -48,29 +88,11 @@ export const sendChatMessage = defineCommand({
   describe: ({ text }) => ({ title: 'Send a message', text }),
   listTargets: (payload) => listMessageTargets(payload),
   listReads: ({ conversationId, attachmentIds }, businessId) => [
-    [businessCollection, businessId],
-    // The server may mail the message to the member's current address.
-    [memberCollection, parseMemberId(conversationId)],
+    ...listMailReads(conversationId, businessId),
     ...listAttachmentReferences(attachmentIds),
   ],
-  apply({ messageId, ...content }, { records, userId }) {
-    const conversation = getAccessibleConversation(records, content.conversationId, userId)
-    requireSendable(conversation, records.getBusiness())
-    if (conversation.kind === 'sms') requireSmsContent(content.text, content.attachmentIds)
-
-    // The phone's cache may lack the membership. The server always has it.
-    const sender = records.find(membershipCollection, getMembershipId(records.businessId, userId))
-    if (sender && conversation.kind === 'team') {
-      const participantNames = { ...conversation.participantNames, [userId]: sender.displayName }
-      records.update(conversationCollection, conversation.id, { participantNames })
-    }
-    appendMessage(records, {
-      ...content,
-      id: messageId,
-      senderId: userId,
-      senderName: sender?.displayName ?? '',
-      isFromCustomer: false,
-    })
+  apply({ messageId: id, conversationId, text, attachmentIds }, context) {
+    appendStaffMessage({ id, conversationId, text, attachmentIds }, context)
   },
   deadline: {
     timeoutMs: SEND_TIMEOUT_MS,
@@ -79,23 +101,15 @@ export const sendChatMessage = defineCommand({
   },
 })
 
-/** Resubmits a stored text message whose delivery failed to the gateway. */
-export const retrySms = defineCommand({
-  type: 'retrySms',
+/** Mails the replies that the customer has not read: to a visitor, or again after a failure. */
+export const mailChatReplies = defineCommand({
+  type: 'mailChatReplies',
   permission: 'editRecords',
-  payloadSchema: z.object({ conversationId: idSchema, messageId: idSchema }),
-  describe: () => ({ title: 'Send a text message again' }),
-  listTargets: (payload) => listMessageTargets(payload),
-  listReads: (_, businessId) => [[businessCollection, businessId]],
-  apply({ conversationId, messageId }, { records, userId }) {
-    const conversation = getAccessibleConversation(records, conversationId, userId)
-    const message = records.find(chatMessageCollection, messageId)
-    if (message?.conversationId !== conversationId) {
-      throw new Refusal('not-found', 'This message no longer exists.')
-    }
-    if (message.status !== 'failed') return
-    requireSendable(conversation, records.getBusiness())
-    records.update(chatMessageCollection, messageId, { status: 'sending', failureReason: null })
-    records.update(conversationCollection, conversationId, { hasFailedMessage: false })
+  payloadSchema: z.object({ conversationId: idSchema, expectedRecipient: emailSchema.optional() }),
+  describe: () => ({ title: 'Email a chat reply' }),
+  listTargets: ({ conversationId }) => [[conversationCollection, conversationId]],
+  listReads: ({ conversationId }, businessId) => listMailReads(conversationId, businessId),
+  apply({ conversationId }, { records, userId }) {
+    getAccessibleConversation(records, conversationId, userId)
   },
 })

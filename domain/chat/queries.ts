@@ -13,6 +13,12 @@ export const unreadConversationsQuery = defineQuery(conversationCollection, {
   orderBy: ['unreadCount', 'desc'],
 })
 
+/** With a `firstUnansweredAt` of 0, the chats in which a customer waits, longest first. */
+export const waitingConversationsQuery = defineQuery(conversationCollection, {
+  where: { kind: 'in', firstUnansweredAt: '>' },
+  orderBy: ['firstUnansweredAt', 'asc'],
+})
+
 export const chatMessagesQuery = defineQuery(chatMessageCollection, {
   where: { conversationId: '==' },
   optional: { sentAt: '<=' },

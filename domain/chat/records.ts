@@ -28,20 +28,39 @@ export const conversationCollection = defineCollection({
     phone: z.string().nullable().default(null),
     /** True from the customer's STOP until their START. */
     isOptedOut: z.boolean().default(false),
-    /** True from a failed SMS delivery until staff retry or write again. */
+    /** When the gateway's phone received the last STOP or START. */
+    optOutKeywordAt: timestampSchema.nullable().default(null),
+    /** True if staff linked the thread to a member who has another number. */
+    isSecondNumber: z.boolean().default(false),
+    /** The gateway's phone and SIM card to which the customer last wrote. */
+    gatewayDeviceId: z.string().nullable().default(null),
+    simNumber: z.int().nullable().default(null),
+    /** The failed texts that staff have not sent again or dismissed, and whether there are any. */
+    failedMessageIds: z.array(z.string()).default([]),
     hasFailedMessage: z.boolean().default(false),
+    pinnedOrderId: z.string().nullable().default(null),
     /** Empty until the first message. */
     preview: z.string().default(''),
     /** The user who wrote the last message. Null if the customer did. */
     lastSenderId: z.string().nullable().default(null),
     lastMessageAt: timestampSchema,
     lastCustomerMessageAt: timestampSchema.nullable().default(null),
+    lastReplyAt: timestampSchema.nullable().default(null),
+    /** The customer's first message since staff last replied or marked the chat as done. */
+    firstUnansweredAt: timestampSchema.nullable().default(null),
+    /** When staff last marked the chat as done. */
+    resolvedAt: timestampSchema.nullable().default(null),
     /** The customer's messages that no staff member has read. Always 0 in a team chat. */
     unreadCount: z.int(),
     customerMessageCount: z.int().default(0),
     /** How many messages each user has sent. */
     sentCounts: z.record(z.string(), z.int()).default({}),
-    /** When the member was last mailed a link to the chat page. */
+    /** The `sentAt` of the newest reply that the chat page has shown, and that a mail holds. */
+    lastReadReplyAt: timestampSchema.nullable().default(null),
+    lastMailedReplyAt: timestampSchema.nullable().default(null),
+    /** True while a reply waits to be mailed. */
+    isMailPending: z.boolean().default(false),
+    /** When and to whom replies were last mailed, and why that failed. */
     linkMailedAt: timestampSchema.nullable().default(null),
     linkRecipient: z.string().nullable().default(null),
     linkFailureReason: z.string().nullable().default(null),
@@ -59,11 +78,17 @@ export const chatMessageCollection = defineCollection({
     senderId: z.string(),
     senderName: z.string().default(''),
     isFromCustomer: z.boolean().default(false),
+    /** An away reply, which does not count as an answer. */
+    isAutomatic: z.boolean().default(false),
     text: z.string(),
+    /** Tells staff what is missing from a customer's message. */
+    notice: z.string().nullable().default(null),
     attachmentIds: z.array(z.string()),
     sentAt: timestampSchema,
     status: z.enum(['sending', 'sent', 'failed']),
     failureReason: z.string().nullable().default(null),
+    /** The number to which a copy of this failed text was sent. */
+    resentToPhone: z.string().nullable().default(null),
     /** The id under which the SMS gateway knows the message. */
     gatewayMessageId: z.string().nullable().default(null),
     /** When the SMS gateway reported that the message reached the customer's phone. */

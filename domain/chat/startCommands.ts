@@ -17,6 +17,11 @@ const MAX_TITLE_LENGTH = 80
 
 export const groupTitleSchema = createLineSchema(MAX_TITLE_LENGTH)
 
+export const e164Schema = z
+  .string()
+  .max(16)
+  .refine((phone) => parsePhone(phone, null) === phone, 'Expected a phone number in E.164')
+
 const participantIdsSchema = z
   .array(newIdSchema)
   .refine((ids) => new Set(ids).size === ids.length, 'Name each participant once')
@@ -68,10 +73,7 @@ export const startSmsThread = defineCommand({
   type: 'startSmsThread',
   permission: 'editRecords',
   payloadSchema: z.object({
-    phone: z
-      .string()
-      .max(16)
-      .refine((phone) => parsePhone(phone, null) === phone, 'Expected a phone number in E.164'),
+    phone: e164Schema,
     memberId: idSchema.nullish(),
   }),
   describe: ({ phone }) => ({ title: `Start texting ${formatPhone(phone)}` }),

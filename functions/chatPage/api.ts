@@ -73,6 +73,10 @@ export async function postMessage(
   return (await request).json()
 }
 
+export async function postReadReceipt(sentAt: number): Promise<void> {
+  await sendRequest('readReceipts', { json: { sentAt } })
+}
+
 export async function fetchFile(messageId: string, attachmentId: string): Promise<Blob> {
   return (await sendRequest('files', { query: { messageId, attachmentId } })).blob()
 }

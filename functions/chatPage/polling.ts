@@ -1,4 +1,4 @@
-import { getErrorMessage, RequestError } from './api'
+import { getErrorMessage, postReadReceipt, RequestError } from './api'
 import { clearHistory, loadNewMessages } from './history'
 import { listShownMessages } from './messageLog'
 import { isPanelOpen, reportUnreadCount } from './panel'
@@ -13,6 +13,7 @@ let lastActivityAt = Date.now()
 let isPolling = false
 let hasPollError = false
 let pollTimer: number | undefined
+let reportedReplyId: string | undefined
 
 function schedulePoll(delayMs: number): void {
   window.clearTimeout(pollTimer)
@@ -36,6 +37,16 @@ function handlePollError(error: unknown): void {
   }
 }
 
+/** The server mails a member only the replies that this page has not shown. */
+async function reportReadReplies(): Promise<void> {
+  const reply = listShownMessages()
+    .filter(({ staffName }) => staffName !== null)
+    .at(-1)
+  if (!reply || reply.id === reportedReplyId || !isPanelOpen() || document.hidden) return
+  await postReadReceipt(reply.sentAt)
+  reportedReplyId = reply.id
+}
+
 async function pollMessages(): Promise<void> {
   if (isPolling || getToken() === '' || document.hidden) return
   isPolling = true
@@ -44,6 +55,7 @@ async function pollMessages(): Promise<void> {
     const shownCount = listShownMessages().length
     hasMore = await loadNewMessages()
     if (listShownMessages().length > shownCount) lastActivityAt = Date.now()
+    await reportReadReplies()
     if (hasPollError) showNotice('')
     hasPollError = false
   } catch (error) {

@@ -9,7 +9,7 @@ import { waitUntil } from '@dev/waitUntil'
 import { getChatPageUrl, getEmbedTag } from '@domain/chat/chatPageUrl'
 import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { createTestBusiness } from '../support/builders'
-import { buildHistory, listMessageTexts, sendStaffMessage } from '../support/chat'
+import { buildHistory, listMessageTexts, readConversation, sendStaffMessage } from '../support/chat'
 
 let browser
 let shopServer
@@ -66,6 +66,17 @@ async function waitForTexts(chat, count) {
   await bubbles.nth(count - 1).waitFor()
   return bubbles.allTextContents()
 }
+
+it('reports the reply that it has shown as read', async () => {
+  await openChatPage()
+  const conversationId = await startChat(page, 'Hello')
+  await sendStaffMessage(business, conversationId, 'Hi')
+  const readAt = await waitUntil(
+    async () => (await readConversation(conversationId)).lastReadReplyAt,
+  )
+
+  expect(readAt).toBe((await readConversation(conversationId)).lastReplyAt)
+})
 
 it('shows markup as text in both directions of an embedded chat', async () => {
   const chat = await openEmbeddedChat()

@@ -165,7 +165,7 @@ describe('the mailed link', () => {
     })
   })
 
-  it('is sent once for several replies', async () => {
+  it('is sent at once for only the first of several replies', async () => {
     const conversationId = await startChat()
     await sendStaffMessage(business, conversationId, 'One')
     await sendStaffMessage(business, conversationId, 'Two')

@@ -182,6 +182,8 @@ describe('the connection test', () => {
       'sms:received',
       'sms:delivered',
       'sms:failed',
+      'mms:received',
+      'mms:downloaded',
     ])
   })
 

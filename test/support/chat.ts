@@ -7,13 +7,14 @@ import { buildReceivedSms, sendSmsEvent } from '@dev/client/sms'
 import { deliverWebhook } from '@dev/client/webhooks'
 import { waitUntil } from '@dev/waitUntil'
 import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
+import { failureCollection } from '@domain/failures/records'
 import { createTestEmail } from './builders'
 
 export function readConversation(conversationId) {
   return readStoredRecord(conversationCollection, conversationId)
 }
 
-async function readConversationId(messageId) {
+export async function readConversationId(messageId) {
   return (await readStoredRecord(chatMessageCollection, messageId)).conversationId
 }
 
@@ -50,11 +51,15 @@ export async function sendStaffMessage(
   business,
   conversationId,
   text,
-  { sender = business.owner, attachmentIds = [] } = {},
+  { sender = business.owner, ...fields } = {},
 ) {
-  const payload = { conversationId, messageId: randomUUID(), text, attachmentIds }
+  const payload = { conversationId, messageId: randomUUID(), text, ...fields }
   await runCommand(sender, business.id, 'sendChatMessage', payload)
   return payload.messageId
+}
+
+export function listChatFailures(conversationId) {
+  return listStoredRecords(failureCollection, { refId: conversationId })
 }
 
 /** The texts of the stored messages, in the conversation's order. */

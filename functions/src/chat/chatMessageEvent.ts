@@ -28,7 +28,7 @@ export const chatMessageEventHandler = defineStorefrontEventHandler({
     await receiveCustomerMessage(
       transaction,
       { id, conversationId, text, attachmentIds: [] },
-      // The customer did not write from the chat page, so the next reply is mailed.
+      // The customer did not write from the chat page, so the next reply is mailed at once.
       { kind: 'member', ...getCustomerFields(member), linkMailedAt: null },
     )
     return result

@@ -7,6 +7,7 @@ import {
 } from '@functions/core/http/httpHandler'
 import { createClientRateLimiter } from '@functions/core/limits/rateLimiter'
 import type { ServerAdapters } from '@functions/core/server'
+import { postReadReceipt } from './postReadReceipt'
 import { serveEmbedScript, servePage } from './servePage'
 import { downloadFile, listMessages } from './visitorReads'
 import type { ChatRequest } from './visitorRequest'
@@ -22,6 +23,7 @@ const ROUTES = new Map<string, (chatRequest: ChatRequest) => Promise<void>>([
   ['POST /visitors', postVisitor],
   ['GET /messages', listMessages],
   ['POST /messages', postMessage],
+  ['POST /readReceipts', postReadReceipt],
   ['GET /files', downloadFile],
   ['POST /files', postFile],
 ])

@@ -1,17 +1,16 @@
 import { onRequest } from 'firebase-functions/https'
 import type { ServerArea } from '@functions/core/area'
 import { chatMessageEventHandler } from './chatMessageEvent'
-import {
-  deleteChatMessagesJob,
-  deleteConversationHandler,
-  sendChatMessageHandler,
-} from './commandHandlers'
+import { chatCommandHandlers, deleteChatMessagesJob } from './commandHandlers'
+import { conversationBackfill } from './conversationBackfill'
 import { createChatHandler } from './createChatHandler'
 import { mailChatLinkJob } from './mailChatLinkJob'
+import { batchChatMailJob } from './queueReplyMail'
 
 export const chatArea: ServerArea = {
-  commandHandlers: [sendChatMessageHandler, deleteConversationHandler],
-  jobs: [mailChatLinkJob, deleteChatMessagesJob],
+  commandHandlers: chatCommandHandlers,
+  jobs: [mailChatLinkJob, batchChatMailJob, deleteChatMessagesJob],
+  backfills: [conversationBackfill],
   storefrontEventHandlers: [chatMessageEventHandler],
   createFunctions: (server) => ({
     // A request may hold a whole file in memory.

@@ -1,89 +1,92 @@
 import { z } from 'zod'
 import { getChatPageUrl } from '@domain/chat/chatPageUrl'
+import { getCustomerTitle } from '@domain/chat/conversationTitle'
 import { conversationCollection, type ChatMessage, type Conversation } from '@domain/chat/records'
-import { getReplyMailSender } from '@domain/chat/replyMail'
+import { getReplyMailRecipient } from '@domain/chat/replyMail'
 import { formatCount } from '@domain/core/values/text'
-import { HOUR_MS } from '@domain/core/values/time'
-import { getCustomerFields } from '@domain/members/customer'
-import { memberCollection } from '@domain/members/records'
-import type { Transaction } from '@functions/core/database/Transaction'
-import { queueJob } from '@functions/core/jobs/job'
+import { readPage, readRecord } from '@functions/core/database/readRecords'
+import { JobFailure, type JobContext } from '@functions/core/jobs/job'
 import { defineMailDelivery } from '@functions/mail/mailDelivery'
+import { readConversationMember } from './conversationMember'
+import { newerMessagesQuery } from './queries'
 import { getPublicName } from './visitorMessage'
 import { createVisitorToken } from './visitorToken'
 
-/** A member is mailed one reply in this interval. Its link shows the later ones too. */
-const LINK_MAIL_INTERVAL_MS = HOUR_MS
+const MAX_MESSAGE_COUNT = 200
 
-/** Mails a member a reply from staff, with a link that opens their chat on the chat page. */
+const payloadSchema = z.object({
+  conversationId: z.string(),
+  from: z.string(),
+  to: z.string(),
+  subject: z.string(),
+  businessName: z.string().default(''),
+  authorId: z.string().nullable().default(null),
+  /** The mail holds the replies whose `sentAt` is above `after`, up to and including `until`. */
+  range: z.object({ after: z.number(), until: z.number() }).optional(),
+  /** A job of an earlier release holds its one reply in place of `range`. */
+  introduction: z.string().optional(),
+})
+type Payload = z.infer<typeof payloadSchema>
+
+/** Mails a customer replies from staff. A member also gets a link that opens their chat. */
 export const mailChatLinkJob = defineMailDelivery({
   kind: 'mailChatLink',
-  payloadSchema: z.object({
-    conversationId: z.string(),
-    from: z.string(),
-    to: z.string(),
-    subject: z.string(),
-    introduction: z.string(),
-  }),
-  async buildMail({ conversationId, from, to, subject, introduction }, context) {
+  payloadSchema,
+  async buildMail(payload, context) {
+    const { conversationId: id, from, to, subject } = payload
     const { server, businessId } = context
-    const token = createVisitorToken(server, businessId, {
-      kind: 'member',
-      conversationId,
-      email: to,
-    })
-    // A fragment never reaches a server's log.
-    const link = `${getChatPageUrl(server.getFunctionsOrigin(), businessId)}#${token}`
+    const conversation = await readRecord(server.firestore, businessId, conversationCollection, id)
+    const replies = await readReplies(payload, context)
+    if (!conversation || !replies) return undefined
+    const member = await readConversationMember(server, conversation)
+    if (getReplyMailRecipient(conversation, member) !== to) {
+      throw new JobFailure(`${to} is no longer this customer’s address.`, { isTemporary: false })
+    }
+    const mail = { from, to: [to], subject }
+    // Whoever typed the address may not own it, and would read what its owner wrote in the chat.
+    if (conversation.isUnverified) {
+      return { ...mail, text: `${replies}\n\nYou can reply to this email.` }
+    }
     return {
-      from,
-      to: [to],
-      subject,
-      text: `${introduction}\n\nRead the whole conversation and reply:\n${link}\n\nAnyone with this link can read the conversation, so please keep it to yourself.`,
+      ...mail,
+      text: `${replies}\n\n${formatLink(conversation, to, context)}`,
       headers: { 'Auto-Submitted': 'auto-generated' },
     }
   },
-  async markRecord({ conversationId }, transaction, { status, reason: linkFailureReason }) {
+  async markRecord({ conversationId, to, authorId, range }, transaction, { status, reason }) {
     const conversation = await transaction.load(conversationCollection, conversationId)
-    if (!conversation || status === 'delayed') return undefined
-    if (status !== 'sent')
-      transaction.update(conversationCollection, conversationId, {
-        linkFailureReason,
-        linkMailedAt: null,
-      })
+    // A later mail to another address holds the same replies.
+    if (conversation?.linkRecipient !== to || status === 'delayed') return undefined
+    const { lastReplyAt, lastMailedReplyAt } = conversation
+    if (range?.until === lastReplyAt) {
+      transaction.update(conversationCollection, conversationId, { isMailPending: false })
+    }
+    // A bounce may have come first, so a success clears nothing.
+    if (status === 'sent') return undefined
+    transaction.update(conversationCollection, conversationId, {
+      linkFailureReason: reason,
+      linkMailedAt: null,
+      lastMailedReplyAt: range ? Math.min(range.after, lastMailedReplyAt ?? Infinity) : null,
+    })
     return {
       link: { kind: 'chat', id: conversationId },
-      title: 'A chat reply was not emailed',
-      authorId: conversation.lastSenderId,
+      title: `Chat reply to ${getCustomerTitle(conversation)} was not emailed`,
+      authorId: authorId ?? conversation.lastSenderId,
     }
   },
 })
 
-/** Mails `reply` unless the member already has a recent link. A visitor is never mailed. */
-export function queueChatLink(
-  transaction: Transaction,
-  { id: conversationId, memberId, linkMailedAt, linkRecipient }: Conversation,
-  reply: ChatMessage,
-): void {
-  const business = transaction.getBusiness()
-  const from = getReplyMailSender(business)
-  const member = memberId && transaction.find(memberCollection, memberId)
-  if (!member || from === undefined) return
-  const isRecent = linkMailedAt !== null && transaction.now - linkMailedAt < LINK_MAIL_INTERVAL_MS
-  if (isRecent && linkRecipient === member.email) return
-
-  transaction.update(conversationCollection, conversationId, {
-    ...getCustomerFields(member),
-    linkMailedAt: transaction.now,
-    linkRecipient: member.email,
-    linkFailureReason: null,
-  })
-  queueJob(transaction, mailChatLinkJob, {
-    conversationId,
-    from,
-    to: member.email,
-    subject: `New message from ${business.name}`,
-    introduction: formatReply(reply, business.name),
-  })
+async function readReplies(
+  { conversationId, businessName, range, introduction }: Payload,
+  { server, businessId }: JobContext,
+): Promise<string | undefined> {
+  if (!range) return introduction
+  const filters = { businessId, conversationId, sentAt: range.after, limit: MAX_MESSAGE_COUNT }
+  return (await readPage(server.firestore, newerMessagesQuery(filters)))
+    .filter(({ isFromCustomer, isAutomatic }) => !isFromCustomer && !isAutomatic)
+    .filter(({ sentAt }) => sentAt <= range.until)
+    .map((reply) => formatReply(reply, businessName))
+    .join('\n\n')
 }
 
 function formatReply(
@@ -95,4 +98,15 @@ function formatReply(
   return [`${getPublicName(senderName)} from ${businessName} wrote:`, text, attachmentNote]
     .filter(Boolean)
     .join('\n\n')
+}
+
+function formatLink(
+  { id: conversationId }: Conversation,
+  email: string,
+  { server, businessId }: JobContext,
+): string {
+  const token = createVisitorToken(server, businessId, { kind: 'member', conversationId, email })
+  // A fragment never reaches a server's log.
+  const link = `${getChatPageUrl(server.getFunctionsOrigin(), businessId)}#${token}`
+  return `Read the whole conversation and reply:\n${link}\n\nAnyone with this link can read the conversation, so please keep it to yourself.`
 }

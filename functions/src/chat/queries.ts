@@ -5,3 +5,9 @@ export const newerMessagesQuery = defineQuery(chatMessageCollection, {
   where: { conversationId: '==', sentAt: '>' },
   orderBy: ['sentAt', 'asc'],
 })
+
+export const messagesByStatusQuery = defineQuery(chatMessageCollection, {
+  where: { conversationId: '==', status: '==' },
+  optional: { sentAt: '<' },
+  orderBy: ['sentAt', 'asc'],
+})

@@ -6,7 +6,10 @@ import { memberCollection } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { queueChatPush, saveChatActivity } from './announceMessage'
 
-type CustomerMessage = Pick<NewChatMessage, 'id' | 'conversationId' | 'text' | 'attachmentIds'>
+type CustomerMessage = Pick<
+  NewChatMessage,
+  'id' | 'conversationId' | 'text' | 'attachmentIds' | 'notice'
+>
 
 /**
  * Stores a message from the storefront, the chat page or the SMS gateway, and notifies staff. The

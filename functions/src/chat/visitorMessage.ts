@@ -10,6 +10,11 @@ export function getPublicName(senderName: string): string {
   return senderName.includes('@') ? 'Support' : getFirstName(senderName)
 }
 
+function getStaffName({ isFromCustomer, isAutomatic, senderName }: ChatMessage): string | null {
+  if (isFromCustomer) return null
+  return isAutomatic ? 'Automatic reply' : getPublicName(senderName)
+}
+
 export async function readVisitorMessage(
   server: ServerAdapters,
   message: ChatMessage,
@@ -23,7 +28,7 @@ export async function readVisitorMessage(
     id: message.id,
     text: message.text,
     sentAt: message.sentAt,
-    staffName: message.isFromCustomer ? null : getPublicName(message.senderName),
+    staffName: getStaffName(message),
     attachments: attachments
       .filter((attachment) => attachment !== undefined)
       .map(({ id, fileName, mime }) => ({ id, fileName, mime })),

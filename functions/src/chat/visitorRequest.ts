@@ -1,11 +1,16 @@
 import type { Response } from 'express'
 import type { Request } from 'firebase-functions/https'
+import type { z } from 'zod'
 import { conversationCollection, type Conversation } from '@domain/chat/records'
-import { memberCollection } from '@domain/members/records'
+import { parseOrRefuse } from '@domain/core/refusal'
 import { readRecord } from '@functions/core/database/readRecords'
-import { HttpError } from '@functions/core/http/httpHandler'
+import { getRequestBody, HttpError } from '@functions/core/http/httpHandler'
+import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import type { ServerAdapters } from '@functions/core/server'
+import { readConversationMember } from './conversationMember'
 import { parseVisitorToken, type Visitor } from './visitorToken'
+
+const MAX_JSON_BYTES = 64 * 1024
 
 export interface ChatRequest {
   server: ServerAdapters
@@ -20,6 +25,10 @@ interface VisitorAccess {
   conversation: Conversation | undefined
 }
 
+export function parseBody<Body>({ request }: ChatRequest, schema: z.ZodType<Body>): Body {
+  return parseOrRefuse(schema, parseJsonBody(getRequestBody(request, MAX_JSON_BYTES)))
+}
+
 /** Checks the request's bearer token, or responds with 401. */
 export async function authenticateVisitor(chatRequest: ChatRequest): Promise<VisitorAccess> {
   const { server, businessId, request } = chatRequest
@@ -31,19 +40,18 @@ export async function authenticateVisitor(chatRequest: ChatRequest): Promise<Vis
 }
 
 async function readAccess(
-  { server: { firestore }, businessId }: ChatRequest,
+  { server, businessId }: ChatRequest,
   visitor: Visitor,
 ): Promise<VisitorAccess | undefined> {
   const { conversationId } = visitor
   const conversation = await readRecord(
-    firestore,
+    server.firestore,
     businessId,
     conversationCollection,
     conversationId,
   )
   if (visitor.kind === 'guest') return { visitor, conversation }
   // A mailed link works only while the conversation exists and its member has that address.
-  if (!conversation?.memberId) return undefined
-  const member = await readRecord(firestore, businessId, memberCollection, conversation.memberId)
+  const member = conversation && (await readConversationMember(server, conversation))
   return member?.email === visitor.email ? { visitor, conversation } : undefined
 }

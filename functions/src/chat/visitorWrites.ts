@@ -17,15 +17,12 @@ import { storeUpload } from '@functions/attachments/storeAttachment'
 import { deriveId } from '@functions/core/database/deriveId'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { getClientAddress, getRequestBody } from '@functions/core/http/httpHandler'
-import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import { consumeQuota } from '@functions/core/limits/quota'
 import { receiveCustomerMessage } from './receiveCustomerMessage'
 import { readVisitorMessage } from './visitorMessage'
 import { FILE_QUOTA, MESSAGE_QUOTA, VISITOR_QUOTA } from './visitorQuotas'
-import { authenticateVisitor, type ChatRequest } from './visitorRequest'
+import { authenticateVisitor, parseBody, type ChatRequest } from './visitorRequest'
 import { createVisitorToken, type Visitor } from './visitorToken'
-
-const MAX_JSON_BYTES = 64 * 1024
 
 const guestSchema = z.object({
   name: createLineSchema(MAX_NAME_LENGTH, 'Enter your name'),
@@ -41,10 +38,6 @@ const fileSchema = z.object({
   fileName: z.string().max(1000),
   mime: z.string().max(200),
 })
-
-function parseBody<Body>({ request }: ChatRequest, schema: z.ZodType<Body>): Body {
-  return parseOrRefuse(schema, parseJsonBody(getRequestBody(request, MAX_JSON_BYTES)))
-}
 
 /** Issues the token of a new conversation, whatever address was typed. */
 export async function postVisitor(chatRequest: ChatRequest): Promise<void> {
@@ -100,7 +93,7 @@ async function storeMessage(
   response.json({ message: await readVisitorMessage(server, message) })
 }
 
-/** A guest's conversation is never linked to a member, because a typed address proves nothing. */
+/** Only staff link a guest's conversation to a member, because a typed address proves nothing. */
 function getDetails(visitor: Visitor): ConversationDetails {
   if (visitor.kind === 'member') return { kind: 'member' }
   const { name: customerName, email: customerEmail } = visitor

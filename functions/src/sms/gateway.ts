@@ -6,13 +6,25 @@ import { SECOND_MS } from '@domain/core/values/time'
 import { JobFailure } from '@functions/core/jobs/job'
 import { createGuardedFetch } from '@functions/core/network/guardedFetch'
 import type { HostPolicy } from '@functions/core/network/hostPolicy'
+import { isoTimeSchema } from '@functions/webhooks/eventFields'
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS
 const DUPLICATE_ID_STATUS = 409
 const NOT_A_GATEWAY_REASON = 'No SMS gateway answers at this address.'
 
 const errorBodySchema = z.object({ message: z.string() })
-const devicesSchema = z.array(z.object({ id: z.string() }))
+const deviceSchema = z.object({
+  id: z.string(),
+  name: z.string().catch(''),
+  createdAt: isoTimeSchema.catch(0),
+  lastSeen: isoTimeSchema.catch(0),
+})
+export type GatewayDevice = z.infer<typeof deviceSchema>
+
+export interface SmsSender {
+  deviceId?: string
+  simNumber?: number
+}
 
 interface GatewayResponse {
   status: number
@@ -30,15 +42,15 @@ export class SmsGateway {
   }
 
   /** Safe to repeat: the gateway sends one message for each `id`. */
-  async sendMessage(id: string, phone: string, text: string): Promise<void> {
-    const message = { id, textMessage: { text }, phoneNumbers: [phone] }
+  async sendMessage(id: string, phone: string, text: string, sender: SmsSender): Promise<void> {
+    const message = { id, textMessage: { text }, phoneNumbers: [phone], ...sender }
     const response = await this.sendRequest('messages', message)
     if (response.status === DUPLICATE_ID_STATUS) return
     parseResponse(response, z.object({ id: z.literal(id) }))
   }
 
-  async countDevices(): Promise<number> {
-    return parseResponse(await this.sendRequest('devices'), devicesSchema).length
+  async listDevices(): Promise<GatewayDevice[]> {
+    return parseResponse(await this.sendRequest('devices'), z.array(deviceSchema))
   }
 
   /** Replaces the webhook that has the same `id`. */
@@ -65,6 +77,11 @@ export class SmsGateway {
       throw new JobFailure('The SMS gateway could not be reached.', { isTemporary: true })
     }
   }
+}
+
+export function ignorePermanentFailure(error: unknown): undefined {
+  if (error instanceof JobFailure && !error.isTemporary) return undefined
+  throw error
 }
 
 function parseResponse<Body>(response: GatewayResponse, schema: z.ZodType<Body>): Body {

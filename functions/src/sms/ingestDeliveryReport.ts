@@ -1,9 +1,11 @@
-import { chatMessageCollection } from '@domain/chat/records'
+import { setFailureMark } from '@domain/chat/failedMessages'
+import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { createPreview } from '@domain/core/values/text'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { clearFailure } from '@functions/failures/failures'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { gatewayMessageQuery } from './queries'
-import { recordSmsFailure } from './recordSmsFailure'
+import { getSmsFailureKey, recordSmsFailure } from './recordSmsFailure'
 import type { ReportEvent } from './smsEvents'
 
 /** Stores the delivery status of a text message after the gateway accepted it. */
@@ -26,6 +28,12 @@ export async function ingestDeliveryReport(
   } else if (message.deliveredAt === null) {
     const changes = { status: 'sent', failureReason: null, deliveredAt: now } as const
     transaction.update(chatMessageCollection, message.id, changes)
+    // A text whose submission seemed to fail may have reached the gateway after all.
+    const wasFailed = message.status === 'failed'
+    if (wasFailed && (await transaction.load(conversationCollection, message.conversationId))) {
+      setFailureMark(transaction, message, false)
+      await clearFailure(transaction, getSmsFailureKey(message))
+    }
   }
   return { collection: chatMessageCollection.name, id: message.id }
 }

@@ -1,45 +1,67 @@
+import type { NewChatMessage } from '@domain/chat/appendMessage'
 import { getSmsThreadId } from '@domain/chat/conversationIds'
-import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
+import {
+  chatMessageCollection,
+  conversationCollection,
+  type Conversation,
+} from '@domain/chat/records'
 import { parsePhone } from '@domain/core/values/phone'
 import { getCustomerFields } from '@domain/members/customer'
-import { isOptedOutAfter } from '@domain/sms/optOut'
+import { getOptOutState, type OptOutState } from '@domain/sms/optOut'
 import { receiveCustomerMessage } from '@functions/chat/receiveCustomerMessage'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { findMemberByPhone } from './findMemberByPhone'
-import type { ReceivedEvent } from './smsEvents'
+import { getSender, type IncomingEvent } from './smsEvents'
 
+export type SmsContent = Pick<NewChatMessage, 'id' | 'text' | 'attachmentIds' | 'notice'>
+
+/** Stores `content` once, in the thread of the event's sender. */
 export async function ingestSms(
   transaction: Transaction,
-  { id: eventId, payload: { sender, message: text } }: ReceivedEvent,
+  event: IncomingEvent,
+  content: SmsContent,
 ): Promise<WebhookResult> {
-  if (text === '') return { ignored: true }
-  const { businessId } = transaction
+  const { businessId, now } = transaction
+  const { deviceId, payload } = event
+  const sender = getSender(event)
   // Null for a short code or a sender name, which cannot receive a reply.
   const phone = parsePhone(sender, (await transaction.loadBusiness()).country)
   const conversationId =
     phone === null ? deriveId(businessId, 'smsSender', sender) : getSmsThreadId(businessId, phone)
-  const messageId = deriveId(businessId, 'sms', eventId)
-  const result = { collection: chatMessageCollection.name, id: messageId }
+  const result = { collection: chatMessageCollection.name, id: content.id }
   const [storedMessage, thread] = await Promise.all([
-    transaction.load(chatMessageCollection, messageId),
+    transaction.load(chatMessageCollection, content.id),
     transaction.load(conversationCollection, conversationId),
   ])
   if (storedMessage) return result
 
   const member =
-    phone === null ? undefined : await findMemberByPhone(transaction, phone, thread?.memberId)
+    phone === null || thread?.isSecondNumber
+      ? undefined
+      : await findMemberByPhone(transaction, phone, thread?.memberId)
   await receiveCustomerMessage(
     transaction,
-    { id: messageId, conversationId, text, attachmentIds: [] },
+    { ...content, conversationId },
     {
       kind: 'sms',
       phone,
-      isOptedOut: phone !== null && isOptedOutAfter(text, thread?.isOptedOut ?? false),
-      ...(phone === null && { customerName: sender }),
+      ...(deviceId && { gatewayDeviceId: deviceId, simNumber: payload.simNumber ?? null }),
+      ...(phone === null
+        ? { customerName: sender }
+        : getOptOutState(getStoredOptOut(thread), content.text, payload.receivedAt ?? now)),
       ...(member && getCustomerFields(member)),
     },
   )
   return result
+}
+
+function getStoredOptOut(thread: Conversation | undefined): OptOutState {
+  const { isOptedOut = false, optOutKeywordAt, lastCustomerMessageAt = null } = thread ?? {}
+  // An earlier release did not store the time of a STOP.
+  return {
+    isOptedOut,
+    optOutKeywordAt: optOutKeywordAt ?? (isOptedOut ? lastCustomerMessageAt : null),
+  }
 }

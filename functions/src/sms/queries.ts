@@ -11,8 +11,3 @@ export const gatewayMessageQuery = defineQuery(chatMessageCollection, {
   where: { gatewayMessageId: '==' },
   orderBy: ['sentAt', 'desc'],
 })
-
-export const messagesByStatusQuery = defineQuery(chatMessageCollection, {
-  where: { conversationId: '==', status: '==', sentAt: '<' },
-  orderBy: ['sentAt', 'asc'],
-})

@@ -1,22 +1,32 @@
+import { getCustomerTitle } from '@domain/chat/conversationTitle'
+import { setFailureMark } from '@domain/chat/failedMessages'
 import {
   chatMessageCollection,
   conversationCollection,
   type ChatMessage,
 } from '@domain/chat/records'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { reportFailure, type FailureKey } from '@functions/failures/failures'
 
-/** Also flags the thread, because the sender has usually left it by now. */
+export function getSmsFailureKey({ id, conversationId }: ChatMessage): FailureKey {
+  return { link: { kind: 'chat', id: conversationId }, partId: id }
+}
+
+/** Marks the text and its thread, and tells its sender, who has usually left the thread by now. */
 export async function recordSmsFailure(
   transaction: Transaction,
-  { id, conversationId }: ChatMessage,
+  message: ChatMessage,
   failureReason: string,
 ): Promise<void> {
-  transaction.update(chatMessageCollection, id, {
+  transaction.update(chatMessageCollection, message.id, {
     status: 'failed',
     failureReason,
     deliveredAt: null,
   })
-  if (await transaction.load(conversationCollection, conversationId)) {
-    transaction.update(conversationCollection, conversationId, { hasFailedMessage: true })
-  }
+  const thread = await transaction.load(conversationCollection, message.conversationId)
+  if (!thread || message.resentToPhone !== null) return
+  setFailureMark(transaction, message, true)
+  const title = `Text to ${getCustomerTitle(thread)} was not delivered`
+  const subject = { ...getSmsFailureKey(message), title, authorId: message.senderId }
+  await reportFailure(transaction, subject, failureReason)
 }

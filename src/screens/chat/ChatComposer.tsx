@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { ScrollView, StyleSheet } from 'react-native'
 import type { LocalAttachment } from '@domain/attachments/records'
-import type { ChatMessage, Conversation } from '@domain/chat/records'
+import { getReplyMailSender } from '@domain/chat/replyMail'
+import { Button } from '@/components/Button'
 import { useTextInsertion } from '@/components/form/useTextInsertion'
 import { IconButton } from '@/components/IconButton'
 import { Input } from '@/components/Input'
@@ -12,20 +13,21 @@ import { AttachmentList } from '@/screens/attachments/AttachmentList'
 import { AttachmentPickerSheet } from '@/screens/attachments/AttachmentPickerSheet'
 import { UnseenMessagesSheet } from '@/screens/composer/UnseenMessagesSheet'
 import { SavedReplyPickerSheet } from '@/screens/savedReplies/SavedReplyPickerSheet'
-import type { ListState } from '@/store/hooks/useRecordList'
+import { useBusiness } from '@/store/hooks/useBusiness'
 import { colors, sizes, spacing } from '@/theme'
 import { ComposerCaption } from './ComposerCaption'
 import { useColleagueGuard } from './useColleagueGuard'
-import { useMessageDraft } from './useMessageDraft'
+import type { ConversationState } from './useConversationState'
+import { useMessageDraft, type SendOptions } from './useMessageDraft'
 
 interface ChatComposerProps {
-  conversation: Conversation
-  messages: ListState<ChatMessage>
+  state: ConversationState
 }
 
-export function ChatComposer({ conversation, messages }: ChatComposerProps): ReactElement {
+export function ChatComposer({ state }: ChatComposerProps): ReactElement {
+  const { conversation, messages, recipient } = state
   const isSms = conversation.kind === 'sms'
-  const { draftKey, form, sendMessage } = useMessageDraft(conversation)
+  const { draftKey, form, sendMessage } = useMessageDraft(state)
   const { field: text, fieldState } = useController({ control: form.control, name: 'text' })
   const { field: attachments } = useController({ control: form.control, name: 'attachments' })
   const guard = useColleagueGuard(draftKey, conversation, messages)
@@ -33,7 +35,15 @@ export function ChatComposer({ conversation, messages }: ChatComposerProps): Rea
   const attachmentSheet = useDisclosure()
   const replySheet = useDisclosure()
   const [isAttaching, setIsAttaching] = useState(false)
+  const [guardedOptions, setGuardedOptions] = useState({ shouldMail: false })
   const hasAttachments = attachments.value.length > 0
+  const canSend = !isAttaching && (text.value.trim() !== '' || hasAttachments)
+  const canMail = getReplyMailSender(useBusiness()) !== undefined && recipient !== undefined
+
+  async function sendUnlessGuarded(options: SendOptions): Promise<void> {
+    if (guard.showUnseenMessages()) setGuardedOptions(options)
+    else await sendMessage(options)
+  }
 
   function addAttachments(added: LocalAttachment[]): void {
     attachments.onChange([...form.getValues('attachments'), ...added])
@@ -82,10 +92,18 @@ export function ChatComposer({ conversation, messages }: ChatComposerProps): Rea
           label="Send"
           icon="arrow-up"
           isFilled
-          isDisabled={isAttaching || (text.value.trim() === '' && !hasAttachments)}
-          onPress={() => (guard.showUnseenMessages() ? undefined : sendMessage())}
+          isDisabled={!canSend}
+          onPress={() => sendUnlessGuarded({ shouldMail: false })}
         />
       </Row>
+      {conversation.isUnverified && canMail && canSend && (
+        <Button
+          variant="plain"
+          icon="mail-outline"
+          label="Send by email too"
+          onPress={() => sendUnlessGuarded({ shouldMail: true })}
+        />
+      )}
       <ComposerCaption smsText={isSms ? text.value : undefined} error={fieldState.error?.message} />
       <AttachmentPickerSheet
         {...attachmentSheet}
@@ -99,7 +117,7 @@ export function ChatComposer({ conversation, messages }: ChatComposerProps): Rea
         customerName={conversation.customerName}
         onSelect={(reply) => text.onChange(insertText(text.value, reply))}
       />
-      <UnseenMessagesSheet {...guard.sheet} onSend={sendMessage} />
+      <UnseenMessagesSheet {...guard.sheet} onSend={() => sendMessage(guardedOptions)} />
     </Stack>
   )
 }

@@ -17,7 +17,8 @@ import { useRecordList } from '@/store/hooks/useRecordList'
 import { CONVERSATION_KINDS } from './conversationKinds'
 import { ConversationRow } from './ConversationRow'
 import { filterConversations } from './filterConversations'
-import { createConversationsQuery, createUnreadQueries, getUnreadCount } from './unread'
+import { createConversationsQuery } from './unread'
+import { useUnreadCountsByKind } from './useUnreadCounts'
 
 function renderRow(conversation: Conversation): ReactElement {
   return <ConversationRow conversation={conversation} />
@@ -60,17 +61,10 @@ export function ChatScreen({ initialFilter }: SectionProps): ReactElement {
 
 /** Each kind, labelled with its number of unread conversations. */
 function useKindOptions(): Option<ConversationKind>[] {
-  const { businessId, userId } = useMembership()
-  const queries = createUnreadQueries(businessId, userId)
-  const readMarkers = useRecordList(queries.readMarkers).records
-  const unreadConversations = [
-    ...useRecordList(queries.customerConversations).records,
-    ...useRecordList(queries.teamChats).records,
-  ].filter((conversation) => getUnreadCount(conversation, userId, readMarkers) > 0)
-
+  const unreadCounts = useUnreadCountsByKind(useMembership().businessId)
   return conversationKindSchema.options.map((value) => {
     const { label } = CONVERSATION_KINDS[value]
-    const unreadCount = unreadConversations.filter(({ kind }) => kind === value).length
+    const unreadCount = unreadCounts[value]
     return { value, label: unreadCount > 0 ? `${label} (${unreadCount})` : label }
   })
 }

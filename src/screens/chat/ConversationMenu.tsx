@@ -2,24 +2,27 @@ import type { ReactElement } from 'react'
 import { isDeletable, isGroupChat } from '@domain/chat/access'
 import { deleteConversation, markConversationUnread } from '@domain/chat/conversationCommands'
 import { getCustomerTitle } from '@domain/chat/conversationTitle'
-import type { Conversation } from '@domain/chat/records'
+import { isLinkable, linkConversation } from '@domain/chat/linkConversation'
 import { formatPhone } from '@domain/core/values/phone'
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import { IconButton } from '@/components/IconButton'
 import { useDisclosure } from '@/components/useDisclosure'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { MemberPickerSheet } from '@/screens/members/MemberPickerSheet'
 import { copyText } from '@/services/clipboard'
 import { confirmAction } from '@/services/notices'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import type { ConversationState } from './useConversationState'
 
 interface ConversationMenuProps {
-  conversation: Conversation
+  state: ConversationState
 }
 
-export function ConversationMenu({ conversation }: ConversationMenuProps): ReactElement | null {
+export function ConversationMenu({ state }: ConversationMenuProps): ReactElement | null {
+  const { conversation } = state
   const navigation = useAppNavigation()
-  if (conversation.kind !== 'team') return <CustomerMenu conversation={conversation} />
+  if (conversation.kind !== 'team') return <CustomerMenu state={state} />
   if (!isGroupChat(conversation)) return null
   return (
     <IconButton
@@ -30,17 +33,24 @@ export function ConversationMenu({ conversation }: ConversationMenuProps): React
   )
 }
 
-function CustomerMenu({ conversation }: ConversationMenuProps): ReactElement {
+function CustomerMenu({ state }: ConversationMenuProps): ReactElement {
+  const { conversation, recipient, lastSeenSentAt, queueItem } = state
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
   const sheet = useDisclosure()
+  const memberSheet = useDisclosure()
   const { id: conversationId, memberId, phone, customerEmail } = conversation
   const name = getCustomerTitle(conversation)
-  const contact = phone === null ? customerEmail : formatPhone(phone)
+  const contact = phone === null ? (recipient ?? customerEmail) : formatPhone(phone)
 
   function openTaskEditor(): void {
     const link = { kind: 'chat', id: conversationId } as const
     navigation.navigate('TaskEditor', { title: `Follow up with ${name}`, link })
+  }
+
+  function linkMember(newMemberId: string | null): Promise<boolean> {
+    const payload = { conversationId, memberId: newMemberId, expectedMemberId: memberId }
+    return queueCommand(linkConversation, payload)
   }
 
   async function markAsUnread(): Promise<void> {
@@ -55,9 +65,10 @@ function CustomerMenu({ conversation }: ConversationMenuProps): ReactElement {
       message: 'Its messages and files will be removed for the whole team.',
       confirmLabel: 'Delete',
     })
-    if (isConfirmed && (await queueCommand(deleteConversation, { conversationId }))) {
-      navigation.goBack()
-    }
+    const payload = { conversationId, lastSeenSentAt }
+    if (!isConfirmed || !(await queueCommand(deleteConversation, payload))) return
+    if (queueItem.isInQueue) queueItem.openNextItem()
+    else navigation.goBack()
   }
 
   const actions: (SheetAction | false)[] = [
@@ -66,6 +77,18 @@ function CustomerMenu({ conversation }: ConversationMenuProps): ReactElement {
       icon: 'person-outline',
       onPress: () => openRecord(navigation, { kind: 'member', id: memberId }),
     },
+    isLinkable(conversation) && {
+      label: memberId === null ? 'Link to a member' : 'Change member',
+      description: 'Choose one, or add a new one',
+      icon: 'person-add-outline',
+      onPress: memberSheet.onOpen,
+    },
+    isLinkable(conversation) &&
+      memberId !== null && {
+        label: 'Unlink member',
+        icon: 'person-remove-outline',
+        onPress: () => linkMember(null),
+      },
     contact !== null && {
       label: phone === null ? 'Copy email address' : 'Copy phone number',
       description: contact,
@@ -85,6 +108,7 @@ function CustomerMenu({ conversation }: ConversationMenuProps): ReactElement {
     <>
       <IconButton label="More actions" icon="ellipsis-horizontal" onPress={sheet.onOpen} />
       <ActionSheet {...sheet} title={name} actions={actions.filter((action) => action !== false)} />
+      <MemberPickerSheet {...memberSheet} onSelect={(member) => void linkMember(member.id)} />
     </>
   )
 }

@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react'
 import { isGroupChat } from '@domain/chat/access'
 import { getConversationTitle } from '@domain/chat/conversationTitle'
+import { hasDeliveryFailure } from '@domain/chat/failedMessages'
 import type { Conversation } from '@domain/chat/records'
 import { getFirstName } from '@domain/core/values/text'
 import { formatAge } from '@domain/core/values/timeFormat'
 import { Avatar } from '@/components/Avatar'
-import { Badge, type BadgeProps } from '@/components/Badge'
+import type { BadgeProps } from '@/components/Badge'
 import { TouchableCard } from '@/components/Card'
-import { CountBadge } from '@/components/CountBadge'
 import { IconTile } from '@/components/IconTile'
-import { Row, Stack } from '@/components/Stack'
-import { Text } from '@/components/Text'
+import { QUEUE_CARD_PADDING, QueueRowContent } from '@/components/QueueRowContent'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
+import { useHasUnsentMessage } from './useHasUnsentMessage'
 import { getMessageDraftKey } from './useMessageDraft'
 import { useUnreadMessageCount } from './useUnreadMessageCount'
+
+const MAX_SHOWN_MARK_COUNT = 2
 
 interface ConversationRowProps {
   conversation: Conversation
@@ -29,41 +31,27 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
   const age = formatAge(conversation.lastMessageAt, useNow())
   const title = getConversationTitle(conversation, userId)
   const preview = formatPreview(conversation, userId)
-  const badges = listBadges(conversation, useHasDraft(getMessageDraftKey(conversation.id)))
+  const marks = listMarks(conversation, {
+    hasDraft: useHasDraft(getMessageDraftKey(conversation.id)),
+    hasUnsentMessage: useHasUnsentMessage(conversation.id),
+  })
   const isUnread = unreadCount > 0
   return (
     <TouchableCard
       label={isUnread ? `${title}, ${unreadCount} unread` : title}
-      aria-valuetext={[...badges.map(({ label }) => label), preview, age].join(', ')}
+      aria-valuetext={[...marks.map(({ label }) => label), preview, age].join(', ')}
       edge={isUnread ? 'blue' : undefined}
       onPress={() => navigation.navigate('Conversation', { id: conversation.id })}
+      style={QUEUE_CARD_PADDING}
     >
-      <Row gap="md">
-        <ConversationPicture conversation={conversation} title={title} />
-        <Stack gap="xs" isFlexible>
-          <Row>
-            <Text variant="subheading" numberOfLines={1} isFlexible>
-              {title}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {age}
-            </Text>
-          </Row>
-          <Row>
-            <Text color={isUnread ? 'primary' : 'secondary'} numberOfLines={2} isFlexible>
-              {preview}
-            </Text>
-            <CountBadge count={unreadCount} />
-          </Row>
-          {badges.length > 0 && (
-            <Row isWrapping>
-              {badges.map((badge) => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </Row>
-          )}
-        </Stack>
-      </Row>
+      <QueueRowContent
+        picture={<ConversationPicture conversation={conversation} title={title} />}
+        title={title}
+        age={age}
+        detail={preview}
+        marks={marks.slice(0, MAX_SHOWN_MARK_COUNT)}
+        unreadCount={unreadCount}
+      />
     </TouchableCard>
   )
 }
@@ -86,15 +74,19 @@ function formatPreview(conversation: Conversation, userId: string): string {
   return isGroupChat(conversation) ? `${senderName}: ${preview}` : preview
 }
 
-function listBadges(
-  { isUnverified, isOptedOut, hasFailedMessage }: Conversation,
-  hasDraft: boolean,
+/** The most important first. */
+function listMarks(
+  conversation: Conversation,
+  { hasDraft, hasUnsentMessage }: Record<'hasDraft' | 'hasUnsentMessage', boolean>,
 ): BadgeProps[] {
-  const badges: (BadgeProps | false)[] = [
-    isUnverified && { label: 'Unverified visitor', tone: 'amber' },
+  const { isUnverified, isOptedOut, firstUnansweredAt, unreadCount } = conversation
+  const marks: (BadgeProps | false)[] = [
+    hasUnsentMessage && { label: 'Not sent', tone: 'red' },
+    hasDeliveryFailure(conversation) && { label: 'Not delivered', tone: 'red' },
     isOptedOut && { label: 'Opted out', tone: 'red' },
-    hasFailedMessage && { label: 'Not delivered', tone: 'red' },
     hasDraft && { label: 'Draft', tone: 'purple' },
+    firstUnansweredAt !== null && unreadCount === 0 && { label: 'Waiting', tone: 'blue' },
+    isUnverified && { label: 'Unverified', tone: 'amber' },
   ]
-  return badges.filter((badge) => badge !== false)
+  return marks.filter((mark) => mark !== false)
 }

@@ -15,10 +15,11 @@ import { useRecord } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
 import { ChatComposer } from './ChatComposer'
 import { ConversationMenu } from './ConversationMenu'
-import { MemberChatNotice, SmsRestrictionNotice } from './ConversationNotices'
+import { ConversationNotice, SmsRestrictionNotice } from './ConversationNotices'
 import { MessageList } from './MessageList'
+import { ResolveButton } from './ResolveButton'
+import { useConversationState, type ConversationState } from './useConversationState'
 import { useMarkAsRead } from './useMarkAsRead'
-import { useMessages } from './useMessages'
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { record, status } = useRecord(conversationCollection, route.params.id)
@@ -29,25 +30,27 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function ConversationView({ conversation }: { conversation: Conversation }): ReactElement {
   const { userId } = useSession()
   const restriction = getSendRestriction(conversation, useBusiness())
-  const messages = useMessages(conversation)
+  const state = useConversationState(conversation)
+  const { messages } = state
   useMarkAsRead(conversation, messages)
 
   return (
     <Screen
       title={getConversationTitle(conversation, userId)}
-      subtitle={getSubtitle(conversation)}
+      subtitle={getSubtitle(state)}
       actions={
         <>
+          <ResolveButton state={state} />
           <AiToolsButton link={{ kind: 'chat', id: conversation.id }} />
-          <ConversationMenu conversation={conversation} />
+          <ConversationMenu state={state} />
         </>
       }
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        {conversation.kind === 'member' && <MemberChatNotice conversation={conversation} />}
+        <ConversationNotice state={state} />
         <MessageList conversation={conversation} messages={messages} />
         {restriction === null ? (
-          <ChatComposer conversation={conversation} messages={messages} />
+          <ChatComposer state={state} />
         ) : (
           <SmsRestrictionNotice restriction={restriction} />
         )}
@@ -56,12 +59,13 @@ function ConversationView({ conversation }: { conversation: Conversation }): Rea
   )
 }
 
-function getSubtitle(conversation: Conversation): string {
-  const { kind, customerName, customerEmail, isUnverified, phone, participantIds } = conversation
+function getSubtitle({ conversation, recipient }: ConversationState): string {
+  const { kind, customerName, isUnverified, phone, participantIds } = conversation
+  const address = recipient ?? conversation.customerEmail
   switch (kind) {
     case 'member':
-      if (customerEmail === null) return 'Website visitor'
-      return isUnverified ? `Unverified · ${customerEmail}` : customerEmail
+      if (address === null) return 'Website visitor'
+      return isUnverified ? `Unverified · ${address}` : address
     case 'sms':
       return customerName !== '' && phone !== null ? `SMS · ${formatPhone(phone)}` : 'SMS'
     case 'team':

@@ -34,7 +34,8 @@ function GroupForm({ group }: { group: Conversation }): ReactElement {
   const draft = useDraftForm(`group/${conversationId}`, groupFieldsSchema, { title: group.title })
 
   const saveGroup = draft.form.handleSubmit(async ({ title }) => {
-    if (draft.hasDraft()) await draft.submitCommand(renameGroupChat, { conversationId, title })
+    const payload = { conversationId, title, expectedTitle: draft.initialValues.title }
+    if (draft.hasDraft()) await draft.submitCommand(renameGroupChat, payload)
     navigation.goBack()
   })
 

@@ -9,6 +9,7 @@ import { Text, type TextColor } from '@/components/Text'
 import { AttachmentList } from '@/screens/attachments/AttachmentList'
 import { useSession } from '@/store/hooks/useSession'
 import { colors, radii, sizes, spacing, tones } from '@/theme'
+import { FailedSmsActions } from './FailedSmsActions'
 import { useDelivery, type DeliveryStatus } from './useDelivery'
 
 const STATUS_DETAILS: Record<DeliveryStatus, { label: string; icon: IconName; color: TextColor }> =
@@ -16,19 +17,23 @@ const STATUS_DETAILS: Record<DeliveryStatus, { label: string; icon: IconName; co
     sending: { label: 'Sending', icon: 'time-outline', color: 'secondary' },
     sent: { label: 'Sent', icon: 'checkmark', color: 'secondary' },
     delivered: { label: 'Delivered', icon: 'checkmark-done', color: 'secondary' },
+    read: { label: 'Read', icon: 'checkmark-done', color: 'secondary' },
     failed: { label: 'Failed', icon: 'alert-circle', color: 'red' },
   }
 
 interface MessageBubbleProps {
   message: ChatMessage
   kind: ConversationKind
+  /** Whether the chat page has shown the message to the customer. */
+  isRead: boolean
 }
 
-export function MessageBubble({ message, kind }: MessageBubbleProps): ReactElement {
+export function MessageBubble({ message, kind, isRead }: MessageBubbleProps): ReactElement {
   const { userId } = useSession()
-  const { status, explanation, actions = [] } = useDelivery(message)
+  const { status, explanation, actions = [] } = useDelivery(message, isRead)
   const { label, icon, color } = STATUS_DETAILS[status]
-  const { text, senderName, isFromCustomer } = message
+  const { text, notice, isFromCustomer } = message
+  const senderName = message.isAutomatic ? 'Automatic reply' : message.senderName
   const isOwn = !isFromCustomer && message.senderId === userId
   // In a customer conversation, all staff messages have the same alignment.
   const isOutgoing = kind === 'team' ? isOwn : !isFromCustomer
@@ -54,6 +59,12 @@ export function MessageBubble({ message, kind }: MessageBubbleProps): ReactEleme
         </Stack>
       )}
       <AttachmentList attachmentIds={message.attachmentIds} />
+      {notice !== null && (
+        <Row style={[styles.bubble, styles.noticeBubble]}>
+          <Icon name="image-outline" color="amber" />
+          <Text color="amber">{notice}</Text>
+        </Row>
+      )}
       <Row gap="xs">
         <Text variant="caption" color="secondary">
           {isOwn || isFromCustomer ? time : `${senderName} · ${time}`}
@@ -79,6 +90,9 @@ export function MessageBubble({ message, kind }: MessageBubbleProps): ReactEleme
           ))}
         </Row>
       )}
+      {message.status === 'failed' && message.resentToPhone === null && (
+        <FailedSmsActions message={message} />
+      )}
     </Stack>
   )
 }
@@ -95,5 +109,6 @@ const styles = StyleSheet.create({
   incomingBubble: { borderBottomLeftRadius: radii.sm, backgroundColor: colors.border },
   outgoingBubble: { borderBottomRightRadius: radii.sm, backgroundColor: colors.filledButton },
   failedBubble: { borderWidth: 1, borderColor: tones.red.accent, backgroundColor: tones.red.tint },
+  noticeBubble: { backgroundColor: tones.amber.tint },
   explanation: { textAlign: 'right' },
 })

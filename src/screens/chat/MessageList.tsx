@@ -3,7 +3,9 @@ import type { ChatMessage, Conversation, ConversationKind } from '@domain/chat/r
 import { addDays, getDay, getDeviceTimeZone } from '@domain/core/values/time'
 import { formatDay } from '@domain/core/values/timeFormat'
 import { RecordList } from '@/components/RecordList'
+import { Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
+import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { useNow } from '@/store/hooks/useNow'
 import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
@@ -22,7 +24,7 @@ interface MessageListProps {
 }
 
 export function MessageList({ conversation, messages }: MessageListProps): ReactElement {
-  const { kind, sentCounts } = conversation
+  const { id, kind, sentCounts, lastReadReplyAt } = conversation
   const ownSentCount = sentCounts[useSession().userId] ?? 0
   const rows = useMemo(
     () => insertDaySeparators(messages.records, getDeviceTimeZone()),
@@ -30,8 +32,12 @@ export function MessageList({ conversation, messages }: MessageListProps): React
   )
   const renderRow = useCallback(
     (row: ChatMessage | DaySeparator) =>
-      'day' in row ? <DayHeading day={row.day} /> : <MessageBubble message={row} kind={kind} />,
-    [kind],
+      'day' in row ? (
+        <DayHeading day={row.day} />
+      ) : (
+        <MessageBubble message={row} kind={kind} isRead={row.sentAt <= (lastReadReplyAt ?? 0)} />
+      ),
+    [kind, lastReadReplyAt],
   )
   return (
     <RecordList
@@ -42,6 +48,11 @@ export function MessageList({ conversation, messages }: MessageListProps): React
         title: 'No messages yet',
         explanation: EMPTY_EXPLANATIONS[kind],
       }}
+      header={
+        <Stack gap="sm">
+          <UnsentChangeNotices recordId={id} />
+        </Stack>
+      }
       scrollResetKey={String(ownSentCount)}
       isInverted
     />

@@ -17,7 +17,8 @@ export function useColleagueGuard(
 ): DuplicateReplyGuard {
   const { userId } = useSession()
   const colleagueReplies = records
-    .filter(({ isFromCustomer, senderId }) => !isFromCustomer && senderId !== userId)
+    .filter(({ isFromCustomer, isAutomatic }) => !isFromCustomer && !isAutomatic)
+    .filter(({ senderId }) => senderId !== userId)
     .map(({ id, senderName, text, sentAt }) => ({
       id,
       text,

@@ -1,15 +1,15 @@
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import { retrySms, sendChatMessage } from '@domain/chat/messageCommands'
+import { sendChatMessage } from '@domain/chat/messageCommands'
 import { chatMessageCollection, type ChatMessage } from '@domain/chat/records'
+import { formatPhone } from '@domain/core/values/phone'
 import type { ButtonProps } from '@/components/Button'
-import { confirmAction } from '@/services/notices'
-import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { confirmDiscard } from '@/screens/outbox/useEntryActions'
 import { useSession } from '@/store/hooks/useSession'
 import { isPending, type OutboxEntry } from '@/store/outbox/outboxEntry'
 import type { Session } from '@/store/session/Session'
 
-export type DeliveryStatus = ChatMessage['status'] | 'delivered'
+export type DeliveryStatus = ChatMessage['status'] | 'delivered' | 'read'
 
 interface Delivery {
   status: DeliveryStatus
@@ -31,46 +31,46 @@ function listUnsentEntries({ outbox, records }: Session, message: ChatMessage): 
 }
 
 /** The state of a message: its outbox entry's until the server has it, and then the stored one. */
-export function useDelivery(message: ChatMessage): Delivery {
+export function useDelivery(message: ChatMessage, isRead: boolean): Delivery {
   const session = useSession()
-  const queueCommand = useQueueCommand()
   // `pending` notifies after every change of the records or of the outbox.
   const unsentEntries = useStore(
     session.pending,
     useShallow(() => listUnsentEntries(session, message)),
   )
   const entry = unsentEntries.at(-1)
+  const blockedReason = useStore(session.outbox.state, () => getBlockedReason(session, entry))
 
   /** The earlier messages go too, because this one waits for them. */
   function retryEntries(): void {
     for (const { id } of unsentEntries) session.outbox.retry(id)
   }
 
-  async function confirmDiscard(entryId: string): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard this message?',
-      message: 'It will not be sent, and cannot be brought back.',
-      confirmLabel: 'Discard',
-    })
-    if (isConfirmed) session.outbox.remove(entryId)
-  }
-
   if (entry?.status === 'failed') {
     const actions: ButtonProps[] = [
-      { label: 'Discard', variant: 'plain', onPress: () => confirmDiscard(entry.id) },
+      { label: 'Discard', variant: 'plain', onPress: () => confirmDiscard(session, entry) },
       { label: 'Retry', icon: 'refresh', onPress: retryEntries },
     ]
-    return { status: 'failed', actions }
+    return { status: 'failed', explanation: blockedReason, actions }
   }
   if (entry) {
-    const isBlocked = unsentEntries.some(({ status }) => status === 'failed')
-    return { status: 'sending', explanation: isBlocked ? 'Waiting for the failed message' : null }
+    const isBehindFailure = unsentEntries.some(({ status }) => status === 'failed')
+    const explanation = isBehindFailure ? 'Waiting for the failed message' : blockedReason
+    return { status: 'sending', explanation }
   }
-  if (message.status === 'failed') {
-    const payload = { conversationId: message.conversationId, messageId: message.id }
-    const onPress = (): Promise<boolean> => queueCommand(retrySms, payload)
-    const actions: ButtonProps[] = [{ label: 'Retry', icon: 'refresh', onPress }]
-    return { status: 'failed', explanation: message.failureReason, actions }
+  const { status, failureReason, resentToPhone, deliveredAt } = message
+  if (status === 'failed') {
+    const explanation = resentToPhone
+      ? `Sent again to ${formatPhone(resentToPhone)}`
+      : failureReason
+    return { status, explanation }
   }
-  return { status: message.deliveredAt === null ? message.status : 'delivered' }
+  if (isRead) return { status: 'read' }
+  return { status: deliveredAt === null ? status : 'delivered' }
+}
+
+/** Names the refused or withdrawn change for which `entry` waits. */
+function getBlockedReason({ outbox }: Session, entry: OutboxEntry | undefined): string | null {
+  const blocker = entry && outbox.findBlocker(entry.id)
+  return blocker && !isPending(blocker) ? `Waits for “${blocker.description.title}”` : null
 }

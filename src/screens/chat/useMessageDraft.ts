@@ -4,16 +4,22 @@ import { z } from 'zod'
 import { localAttachmentSchema } from '@domain/attachments/records'
 import { MAX_CHAT_TEXT_LENGTH } from '@domain/chat/appendMessage'
 import { sendChatMessage } from '@domain/chat/messageCommands'
-import type { Conversation } from '@domain/chat/records'
+import { formatPhone } from '@domain/core/values/phone'
 import { createTextSchema } from '@domain/core/values/text'
+import { findVariableError } from '@domain/savedReplies/variables'
 import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '@domain/sms/segments'
 import { useDraftForm } from '@/components/form/useDraftForm'
 import type { ScreenProps } from '@/navigation/routes'
 import { useSuggestedText } from '@/screens/composer/useSuggestedText'
 import { createId } from '@/services/createId'
+import { confirmAction } from '@/services/notices'
+import type { ConversationState } from './useConversationState'
 
 const chatDraftSchema = z.object({
-  text: createTextSchema(MAX_CHAT_TEXT_LENGTH),
+  text: createTextSchema(MAX_CHAT_TEXT_LENGTH).superRefine((text, context) => {
+    const error = findVariableError(text)
+    if (error) context.addIssue(error)
+  }),
   attachments: z.array(localAttachmentSchema),
 })
 const smsDraftSchema = chatDraftSchema.extend({
@@ -22,10 +28,14 @@ const smsDraftSchema = chatDraftSchema.extend({
 
 type MessageFields = z.infer<typeof chatDraftSchema>
 
+export interface SendOptions {
+  shouldMail: boolean
+}
+
 interface MessageDraft {
   draftKey: string
   form: UseFormReturn<MessageFields, unknown, MessageFields>
-  sendMessage: () => Promise<void>
+  sendMessage: (options: SendOptions) => Promise<void>
 }
 
 export function getMessageDraftKey(conversationId: string): string {
@@ -33,7 +43,9 @@ export function getMessageDraftKey(conversationId: string): string {
 }
 
 /** The composer's form. It is saved as it is typed, and takes the route's `suggestedText`. */
-export function useMessageDraft({ id: conversationId, kind }: Conversation): MessageDraft {
+export function useMessageDraft(state: ConversationState): MessageDraft {
+  const { recipient, newPhone, lastSeenSentAt, queueItem } = state
+  const { id: conversationId, kind } = state.conversation
   const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>()
   const { suggestedText } = useRoute<ScreenProps<'Conversation'>['route']>().params
   const draftKey = getMessageDraftKey(conversationId)
@@ -45,14 +57,44 @@ export function useMessageDraft({ id: conversationId, kind }: Conversation): Mes
     (text) => form.setValue('text', text),
   )
 
-  const sendMessage = form.handleSubmit(async ({ text, attachments }) => {
+  async function queueMessage(
+    { text, attachments }: MessageFields,
+    { shouldMail }: SendOptions,
+  ): Promise<void> {
+    if (newPhone && !(await confirmOldNumber(newPhone))) return
     const submittedLength = form.getValues('text').length
-    const attachmentIds = attachments.map(({ id }) => id)
-    const payload = { conversationId, messageId: createId(), text, attachmentIds }
-    await submitCommand(sendChatMessage, payload, { uploads: attachments })
+    const payload = {
+      conversationId,
+      messageId: createId(),
+      text,
+      attachmentIds: attachments.map(({ id }) => id),
+      lastSeenSentAt,
+      expectedRecipient: recipient,
+      shouldMail,
+      isOldNumberAllowed: newPhone !== undefined,
+    }
+    // A live chat is not held back, but one that the user leaves for the next item is.
+    const undo = queueItem.isInQueue
+      ? { message: 'Sending your message', onUndone: queueItem.reopenItem }
+      : undefined
+    await submitCommand(sendChatMessage, payload, { uploads: attachments, undo })
     // What the user typed while the message was being stored begins the next one.
     form.reset({ text: form.getValues('text').slice(submittedLength), attachments: [] })
-  })
+    queueItem.openNextItem()
+  }
+
+  function sendMessage(options: SendOptions): Promise<void> {
+    return form.handleSubmit((fields) => queueMessage(fields, options))()
+  }
 
   return { draftKey, form, sendMessage }
+}
+
+function confirmOldNumber(newPhone: string): Promise<boolean> {
+  return confirmAction({
+    title: 'Text the old number?',
+    message: `This member’s number is now ${formatPhone(newPhone)}.`,
+    confirmLabel: 'Send anyway',
+    isDestructive: false,
+  })
 }

@@ -1,5 +1,7 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { unreadConversationsQuery } from '@domain/chat/queries'
+import type { ConversationKind } from '@domain/chat/records'
 import type { Query } from '@domain/core/query/query'
 import { emailThreadsQuery } from '@domain/inbox/queries'
 import { useRecordList } from '@/store/hooks/useRecordList'
@@ -16,15 +18,30 @@ export interface UnreadCounts {
 
 /** Works for any business of the user, open or not. It is live while the screen is focused. */
 export function useUnreadCounts(businessId: string): UnreadCounts {
+  const { customerConversations } = createUnreadQueries(businessId, useSession().userId)
+  return {
+    mail: useMatchCount(emailThreadsQuery({ businessId, folder: 'inbox', unread: true })),
+    chat: useMatchCount(customerConversations) + useUnreadTeamChatCount(businessId),
+  }
+}
+
+export function useUnreadCountsByKind(businessId: string): Record<ConversationKind, number> {
+  const createQuery = (kind: ConversationKind): Query =>
+    unreadConversationsQuery({ businessId, kind: [kind], unreadCount: 0 })
+  return {
+    member: useMatchCount(createQuery('member')),
+    sms: useMatchCount(createQuery('sms')),
+    team: useUnreadTeamChatCount(businessId),
+  }
+}
+
+function useUnreadTeamChatCount(businessId: string): number {
   const { userId } = useSession()
   const queries = createUnreadQueries(businessId, userId)
-  const mail = useMatchCount(emailThreadsQuery({ businessId, folder: 'inbox', unread: true }))
-  const customerCount = useMatchCount(queries.customerConversations)
   const readMarkers = useRecordList(queries.readMarkers).records
-  const unreadTeamChats = useRecordList(queries.teamChats).records.filter(
+  return useRecordList(queries.teamChats).records.filter(
     (conversation) => getUnreadCount(conversation, userId, readMarkers) > 0,
-  )
-  return { mail, chat: customerCount + unreadTeamChats.length }
+  ).length
 }
 
 /** Counts the live first page of a query, and asks the server to count only if that page is full. */
