@@ -25,8 +25,6 @@ const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
   transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuildTransformer.js' },
-  // This package is published as an ES module only.
-  transformIgnorePatterns: ['/node_modules/(?!email-reply-parser)'],
 }
 
 /** The real app under React Native's preset, with the Node builds of the Firebase SDK. */

@@ -13,3 +13,7 @@ export const emailSchema = z
   .overwrite(normalizeEmail)
   .max(MAX_EMAIL_LENGTH, { error: INVALID_EMAIL_MESSAGE, abort: true })
   .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE)
+
+export function getEmailDomain(address: string): string {
+  return address.slice(address.lastIndexOf('@') + 1)
+}

@@ -1,46 +1,102 @@
 import type { Business } from '@domain/core/tenancy/business'
+import type { MailFolder } from '@domain/inbox/records'
 import type { MailMessageFields } from '@domain/mail/outgoingMail'
-import { isValidAddress } from '@domain/mail/replyAddresses'
 import type { ThreadLink } from '@domain/mailThreads/threadMessage'
-import type { Customer } from '@domain/members/customer'
 import { ticketCollection } from '@domain/tickets/records'
+import { isSenderBlocked } from '@functions/blockedSenders/blockList'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { addInboxMessage } from '@functions/inbox/addInboxMessage'
+import { addMessageToFolder } from '@functions/mail/addMessageToFolder'
+import { addExternalReply } from '@functions/mail/addOutboundMessage'
 import { addCustomerReply } from '@functions/tickets/addCustomerReply'
-import { openTicket } from '@functions/tickets/openTicket'
-import type { InboundMail } from './parsing/parseMail'
-import { resolveThread } from './resolveThread'
+import { openTicket, type InboundTicketMessage } from '@functions/tickets/openTicket'
+import { isOutgoingCopy, type ReceivedMail } from './identifySender'
+import type { MailOrigin } from './mailOrigin'
+import { claimThreadKeys, resolveThread } from './resolveThread'
 
 /** Stores the message in its parent's thread, a new ticket or the inbox, and returns which. */
 export async function routeMessage(
   transaction: Transaction,
-  mail: InboundMail,
-  id: string,
-  fields: MailMessageFields,
+  mail: ReceivedMail,
+  { id, fields }: { id: string; fields: MailMessageFields },
+  origin: MailOrigin,
 ): Promise<ThreadLink> {
-  const business = await transaction.loadBusiness()
-  const thread = await resolveThread(transaction, mail)
-  const message = { id, fields, customer: findCustomer(mail, business) }
+  const message = { id, fields, customer: mail.customer }
+  const [parent, isBlocked] = await Promise.all([
+    resolveThread(transaction, mail),
+    isFromBlockedSender(transaction, mail),
+  ])
 
-  if (thread?.kind === 'ticket') {
-    const ticket = transaction.get(ticketCollection, thread.id)
-    return { kind: 'ticket', id: (await addCustomerReply(transaction, ticket, message)).id }
+  function storeInFolder(folder: MailFolder, changes?: Partial<MailMessageFields>): ThreadLink {
+    const changed = { ...message, fields: { ...fields, ...changes } }
+    const thread = addMessageToFolder(transaction, changed, folder, origin.receivedAt)
+    return { kind: 'email', id: thread.id }
   }
-  if (!thread && isSupportRequest(mail, business)) {
-    return { kind: 'ticket', id: (await openTicket(transaction, message)).id }
+
+  const isSentCopy = origin.folder === 'sent'
+  const isSpam = isBlocked || mail.isFlaggedAsSpam
+  if (isSpam && !isSentCopy) return storeInFolder('trash')
+  if (origin.isOld) return storeInFolder('archive')
+
+  let thread = parent
+  if (isSentCopy || isStaffCopy(transaction, mail, parent)) {
+    if (!thread) return storeInFolder('sent', { direction: 'out', deliveryStatus: 'sent' })
+    await addExternalReply(transaction, thread, id, fields)
+  } else {
+    thread = await addIncomingMessage(transaction, mail, message, parent)
   }
-  return { kind: 'email', id: (await addInboxMessage(transaction, message, thread?.id)).id }
+  await claimThreadKeys(transaction, mail, thread, id)
+  return thread
 }
 
-function isSupportRequest({ kind, to, cc }: InboundMail, { ticketAddresses }: Business): boolean {
-  return kind === 'normal' && [...to, ...cc].some((address) => ticketAddresses.includes(address))
+async function addIncomingMessage(
+  transaction: Transaction,
+  mail: ReceivedMail,
+  message: InboundTicketMessage,
+  parent: ThreadLink | undefined,
+): Promise<ThreadLink> {
+  const business = transaction.getBusiness()
+  const parentTicket = parent?.kind === 'ticket' && transaction.get(ticketCollection, parent.id)
+  // Staff forward a mail to a ticket address for a ticket, even if the inbox holds the original.
+  const isRequest = (!parent || mail.forward !== undefined) && isSupportRequest(mail, business)
+  if (!parentTicket && !isRequest) {
+    return { kind: 'email', id: (await addInboxMessage(transaction, message, parent?.id)).id }
+  }
+
+  const ticket = parentTicket
+    ? await addCustomerReply(transaction, parentTicket, message)
+    : await openTicket(transaction, message)
+  return { kind: 'ticket', id: ticket.id }
 }
 
-/** A contact form sends from the business's own address, and names the customer in Reply-To. */
-function findCustomer(mail: InboundMail, { senderAddresses }: Business): Customer | null {
-  if (mail.kind !== 'normal') return null
-  const mailbox = [mail.replyTo ?? mail.from, mail.from].find(
-    ({ address }) => isValidAddress(address) && !senderAddresses.includes(address),
+function isSupportRequest(mail: ReceivedMail, business: Business): boolean {
+  return (
+    mail.kind === 'normal' &&
+    mail.receivingAddresses.some((address) => business.ticketAddresses.includes(address))
   )
-  return mailbox ? { email: mailbox.address, name: mailbox.name } : null
+}
+
+function isStaffCopy(
+  transaction: Transaction,
+  mail: ReceivedMail,
+  parent: ThreadLink | undefined,
+): boolean {
+  if (!isOutgoingCopy(mail, parent !== undefined)) return false
+  if (parent?.kind === 'email') return true
+  // Someone on the staff can be a ticket's customer too.
+  if (parent)
+    return transaction.get(ticketCollection, parent.id).customerEmail !== mail.from.address
+  const { ticketAddresses } = transaction.getBusiness()
+  return ![...mail.to, ...mail.cc].some((address) => ticketAddresses.includes(address))
+}
+
+async function isFromBlockedSender(
+  transaction: Transaction,
+  { from, replyTo }: ReceivedMail,
+): Promise<boolean> {
+  const { senderAddresses } = transaction.getBusiness()
+  const checks = [from, ...(replyTo ? [replyTo] : [])]
+    .filter(({ address }) => address !== '' && !senderAddresses.includes(address))
+    .map(({ address }) => isSenderBlocked(transaction, address))
+  return (await Promise.all(checks)).includes(true)
 }

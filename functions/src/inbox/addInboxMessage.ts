@@ -1,7 +1,7 @@
 import { appendMessage } from '@domain/inbox/appendMessage'
 import { emailThreadCollection, type EmailThread } from '@domain/inbox/records'
-import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { createInboxThread } from '@functions/mail/addMessageToFolder'
 import { resolveMember } from '@functions/members/resolveMember'
 import type { InboundTicketMessage } from '@functions/tickets/openTicket'
 import { linkThreadMember } from './linkThreadMember'
@@ -13,7 +13,7 @@ export async function addInboxMessage(
   existingThreadId: string | undefined,
 ): Promise<EmailThread> {
   const { id, customer, fields } = message
-  const threadId = existingThreadId ?? createThread(transaction, message).id
+  const threadId = existingThreadId ?? createInboxThread(transaction, message).id
   appendMessage(transaction, threadId, id, fields)
   if (fields.kind !== 'autoReply') {
     transaction.update(emailThreadCollection, threadId, { folder: 'inbox', unread: true })
@@ -26,34 +26,4 @@ export async function addInboxMessage(
     }
   }
   return transaction.get(emailThreadCollection, threadId)
-}
-
-/** Stores spam as a thread of its own in Trash, with no member, activity or unread mark. */
-export function addTrashMessage(
-  transaction: Transaction,
-  message: InboundTicketMessage,
-): EmailThread {
-  const { id } = createThread(transaction, message)
-  appendMessage(transaction, id, message.id, message.fields)
-  return transaction.update(emailThreadCollection, id, {
-    folder: 'trash',
-    unread: false,
-    firstUnansweredAt: null,
-  })
-}
-
-function createThread(
-  transaction: Transaction,
-  { id, customer, fields }: InboundTicketMessage,
-): EmailThread {
-  const threadId = deriveId(transaction.businessId, 'emailThread', id)
-  return transaction.create(emailThreadCollection, threadId, {
-    subject: fields.subject ?? '',
-    folder: 'inbox',
-    unread: true,
-    participants: [],
-    contactName: customer?.name || fields.fromName,
-    contactEmail: customer?.email,
-    lastMessageAt: transaction.now,
-  })
 }

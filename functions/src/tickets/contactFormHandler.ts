@@ -1,24 +1,36 @@
 import { z } from 'zod'
-import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
+import {
+  businessRecordSchema,
+  defineCollection,
+  type RecordOf,
+} from '@domain/core/records/collection'
 import {
   createTextSchema,
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
   truncateText,
 } from '@domain/core/values/text'
+import { emailThreadCollection } from '@domain/inbox/records'
 import { customerSchema } from '@domain/members/customer'
 import { ticketCollection } from '@domain/tickets/records'
+import { isSenderBlocked } from '@functions/blockedSenders/blockList'
 import { deriveId } from '@functions/core/database/deriveId'
+import { addMessageToFolder } from '@functions/mail/addMessageToFolder'
 import { normalizeLabel, sourceIdSchema } from '@functions/webhooks/eventFields'
 import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
-import { openTicket } from './openTicket'
+import type { WebhookResult } from '@functions/webhooks/webhookSource'
+import { openTicket, type InboundTicketMessage } from './openTicket'
 
 /** It outlives the ticket, so that a redelivered event does not bring a deleted one back. */
 export const contactFormReceiptCollection = defineCollection({
   name: 'contactFormReceipts',
   noun: 'ticket',
   isPrivate: true,
-  schema: businessRecordSchema.extend({ ticketId: z.string() }),
+  schema: businessRecordSchema.extend({
+    /** The id of an inbox thread if `isBlocked`. */
+    ticketId: z.string(),
+    isBlocked: z.boolean().default(false),
+  }),
 })
 
 export const contactFormHandler = defineStorefrontEventHandler({
@@ -31,10 +43,13 @@ export const contactFormHandler = defineStorefrontEventHandler({
   }),
   async ingest({ id: sourceId, customer, subject, body }, transaction) {
     const id = deriveId(transaction.businessId, 'contactForm', sourceId)
-    const receipt = await transaction.load(contactFormReceiptCollection, id)
-    if (receipt) return { collection: ticketCollection.name, id: receipt.ticketId }
+    const [receipt] = await Promise.all([
+      transaction.load(contactFormReceiptCollection, id),
+      transaction.loadBusiness(),
+    ])
+    if (receipt) return getResult(receipt)
 
-    const ticket = await openTicket(transaction, {
+    const message: InboundTicketMessage = {
       id,
       customer,
       fields: {
@@ -49,8 +64,17 @@ export const contactFormHandler = defineStorefrontEventHandler({
         replyText: body,
         attachmentIds: [],
       },
-    })
-    transaction.create(contactFormReceiptCollection, id, { ticketId: ticket.id })
-    return { collection: ticketCollection.name, id: ticket.id }
+    }
+    const isBlocked = await isSenderBlocked(transaction, customer.email)
+    const ticket = isBlocked ? undefined : await openTicket(transaction, message)
+    const { id: ticketId } = ticket ?? addMessageToFolder(transaction, message, 'trash')
+    return getResult(transaction.create(contactFormReceiptCollection, id, { ticketId, isBlocked }))
   },
 })
+
+function getResult({
+  ticketId,
+  isBlocked,
+}: RecordOf<typeof contactFormReceiptCollection>): WebhookResult {
+  return { collection: (isBlocked ? emailThreadCollection : ticketCollection).name, id: ticketId }
+}

@@ -4,6 +4,7 @@ import type { MailBodyRequest } from '@domain/mailThreads/commands'
 import { getMessageLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
 import { Chip, ChipGroup } from '@/components/Chip'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { InboundNotes } from './InboundNotes'
 import { LinkedText } from './LinkedText'
 
 const MAX_COLLAPSED_LENGTH = 2000
@@ -29,7 +30,8 @@ export function MessageBody({ message }: MessageBodyProps): ReactElement {
 
   return (
     <>
-      {text !== '' && <LinkedText text={text} />}
+      <InboundNotes message={message} />
+      {text !== '' && text !== message.readNotice && <LinkedText text={text} />}
       {(canExpand || hasHtml) && (
         <ChipGroup>
           {isTruncated && (

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react'
-import { getDeviceTimeZone, getTimeOfDay } from '@domain/core/values/time'
-import { formatTime, formatTimeZone } from '@domain/core/values/timeFormat'
+import { getDeviceTimeZone } from '@domain/core/values/time'
+import { formatTimeZone } from '@domain/core/values/timeFormat'
 import type { QuietHours } from '@domain/push/preferences'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
-import { DateTimeSheet } from '@/components/DateTimeSheet'
-import { PickerButton } from '@/components/form/PickerButton'
-import { Row, Stack } from '@/components/Stack'
+import { TimeButton } from '@/components/form/TimeButton'
+import { Row } from '@/components/Stack'
 import { SwitchRow } from '@/components/SwitchRow'
-import { useDisclosure } from '@/components/useDisclosure'
 import { showWarning } from '@/services/notices'
 
 interface QuietHoursCardProps {
@@ -54,30 +52,5 @@ export function QuietHoursCard({ hours, onChange }: QuietHoursCardProps): ReactE
         />
       )}
     </Card>
-  )
-}
-
-interface TimeButtonProps {
-  label: string
-  /** `HH:mm`. */
-  time: string
-  onChange: (time: string) => void
-}
-
-function TimeButton({ label, time, onChange }: TimeButtonProps): ReactElement {
-  const sheet = useDisclosure()
-  const timestamp = Date.parse(`2000-01-01T${time}:00Z`)
-  return (
-    <Stack isFlexible>
-      <PickerButton label={label} valueText={formatTime(timestamp, 'UTC')} onPress={sheet.onOpen} />
-      <DateTimeSheet
-        {...sheet}
-        title={label}
-        mode="time"
-        timeZone="UTC"
-        value={timestamp}
-        onSelect={(selected) => onChange(getTimeOfDay(selected, 'UTC'))}
-      />
-    </Stack>
   )
 }

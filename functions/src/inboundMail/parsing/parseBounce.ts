@@ -1,7 +1,9 @@
 import type { ParsedMail } from 'mailparser'
 import { normalizeEmail } from '@domain/core/values/email'
+import { truncateText } from '@domain/core/values/text'
 import { MESSAGE_ID_COPY_HEADER } from '@functions/mail/ownHeaders'
 import { getHeader, listMessageIds } from './headers'
+import type { MailContent } from './mailContent'
 
 /** The report and the returned headers come first in their parts. */
 const MAX_SCANNED_LENGTH = 64 * 1024
@@ -17,11 +19,15 @@ export interface Bounce {
 }
 
 /** Reads a delivery status notification (RFC 3464), or a plain-text bounce that quotes headers. */
-export function parseBounce(mail: ParsedMail, parentId: string | undefined): Bounce {
-  const attachedReports = mail.attachments
-    .filter(({ contentType }) => /^(message\/|text\/rfc822-headers)/.test(contentType))
+export function parseBounce(
+  mail: ParsedMail,
+  { text, files }: MailContent,
+  parentId: string | undefined,
+): Bounce {
+  const attachedReports = files
+    .filter(({ mime }) => /^(message\/|text\/rfc822-headers)/.test(mime))
     .map(({ content }) => content.toString('utf8', 0, MAX_SCANNED_LENGTH))
-  const report = [(mail.text ?? '').slice(0, MAX_SCANNED_LENGTH), ...attachedReports]
+  const report = [truncateText(text, MAX_SCANNED_LENGTH), ...attachedReports]
     .join('\n\n')
     .replaceAll('\r\n', '\n')
     .replace(/\n[ \t]+/g, ' ')

@@ -1,104 +1,90 @@
-import { createHash } from 'node:crypto'
-import type { Attachment, ParsedMail } from 'mailparser'
-import { Refusal } from '@domain/core/refusal'
 import { collapseWhitespace, MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
 import type { MailMessage } from '@domain/mail/records'
 import { isValidAddress } from '@domain/mail/replyAddresses'
 import { ORIGIN_HEADER } from '@functions/mail/ownHeaders'
 import { limitReferences } from '@functions/mail/threadKeys'
-import { classifyMail } from './classifyMail'
-import { getHeader, listAddresses, listMailboxes, listMessageIds, type Mailbox } from './headers'
-import { extractText, MAX_HTML_LENGTH } from './mailText'
+import { classifyMail, type MailClassification } from './classifyMail'
+import {
+  getHeader,
+  listAddresses,
+  listHeaderMailboxes,
+  listMailboxes,
+  listMessageIds,
+  type Mailbox,
+} from './headers'
+import type { MailContent } from './mailContent'
 import { parseBounce, type Bounce } from './parseBounce'
+import { readMime } from './readMime'
 
-const IDENTIFYING_HEADERS = ['from', 'to', 'subject', 'date', 'message-id']
+export const IDENTIFYING_HEADERS = ['from', 'to', 'subject', 'date', 'message-id']
+const DELIVERY_HEADERS = [
+  ...['Delivered-To', 'X-Delivered-To', 'X-Original-To', 'Envelope-To', 'X-Envelope-To'],
+  ...['X-Forwarded-To', 'Resent-To'],
+]
 
-export interface InboundMail extends Pick<
-  MailMessage,
-  'to' | 'cc' | 'subject' | 'kind' | 'internetMessageId' | 'references'
-> {
+/** What a mail says about itself. Nothing in it depends on the business that received it. */
+export interface InboundMail
+  extends
+    MailContent,
+    MailClassification,
+    Pick<MailMessage, 'to' | 'cc' | 'subject' | 'internetMessageId' | 'references'> {
+  /** False if the source has none of `IDENTIFYING_HEADERS`. */
+  hasHeaders: boolean
   from: Mailbox
-  /** Set only if it is valid and differs from `from`. */
+  /** Set only if it is valid, and is not the list that relayed the mail. */
   replyTo: Mailbox | undefined
-  text: string
-  /** Not sanitised. Empty if the mail has no HTML part. */
-  html: string
-  attachments: Attachment[]
+  /** The sender whom a Google Group names after it has rewritten From. */
+  groupSender: Mailbox | undefined
+  /** The envelope recipients, which differ from `to` behind an alias. */
+  deliveryAddresses: string[]
+  returnPath: string | undefined
   bounce: Bounce | undefined
   originMarker: string | undefined
-  /** Equal for two deliveries of one mail, whichever headers their routes added. */
   fingerprint: string
 }
 
-/** Parses one RFC 5322 message, or throws an `invalid-argument` refusal. */
+/** Parses one RFC 5322 message. Damaged input sets `isDamaged` instead of throwing. */
 export async function parseMail(source: Buffer): Promise<InboundMail> {
-  const mail = await parseMime(source)
+  const { parsedMail: mail, ...content } = await readMime(source)
   const [from = { address: '', name: '' }] = listMailboxes(mail.from)
   const references = limitReferences([
     ...listMessageIds(mail.references),
     ...listMessageIds(mail.inReplyTo),
   ])
-  const kind = classifyMail(mail)
-  const text = await extractText(mail)
+  const classification = classifyMail(mail)
+  const hasHeaders = IDENTIFYING_HEADERS.some((name) => getHeader(mail, name))
+  const listPost = getHeader(mail, 'List-Post')?.toLowerCase() ?? ''
+  const [groupSender] = await listHeaderMailboxes(mail, ['X-Original-From', 'X-Original-Sender'])
+  const [returnPath] = await listHeaderMailboxes(mail, ['Return-Path'])
+  const deliveryMailboxes = await listHeaderMailboxes(mail, DELIVERY_HEADERS)
   return {
+    ...content,
+    ...classification,
+    isDamaged: content.isDamaged || !hasHeaders,
+    hasHeaders,
     from,
     replyTo: listMailboxes(mail.replyTo).find(
-      ({ address }) => address !== from.address && isValidAddress(address),
+      ({ address }) => isValidAddress(address) && listPost !== `<mailto:${address}>`,
     ),
+    groupSender: groupSender && { ...groupSender, name: groupSender.name || getRelayedName(from) },
     to: listAddresses(mail.to),
     cc: listAddresses(mail.cc),
-    subject: truncateText(collapseWhitespace(mail.subject ?? ''), MAX_SUBJECT_LENGTH),
-    kind,
+    deliveryAddresses: deliveryMailboxes.map(({ address }) => address),
+    returnPath: returnPath?.address,
+    subject: normalizeSubject(mail.subject ?? ''),
     internetMessageId: listMessageIds(mail.messageId)[0] ?? null,
     references,
-    text,
-    html: mail.html || '',
-    attachments: mail.attachments,
-    bounce: kind === 'bounce' ? parseBounce(mail, references.at(-1)) : undefined,
+    bounce:
+      classification.kind === 'bounce' ? parseBounce(mail, content, references.at(-1)) : undefined,
     originMarker: getHeader(mail, ORIGIN_HEADER),
-    fingerprint: createFingerprint(mail, text),
   }
 }
 
-async function parseMime(source: Buffer): Promise<ParsedMail> {
-  // mailparser would parse all of such a mail as one header.
-  if (!source.includes('\n') && source.includes('\r')) {
-    throw new Refusal(
-      'invalid-argument',
-      'body: Expected lines that end in CRLF or LF (received CR)',
-    )
-  }
-  const { simpleParser } = await import('mailparser')
-  const mail = await simpleParser(source, {
-    keepCidLinks: true,
-    skipTextToHtml: true,
-    maxHtmlLengthToParse: MAX_HTML_LENGTH,
-    checksumAlgo: 'sha256',
-  }).catch(() => {
-    throw new Refusal('invalid-argument', 'body: The MIME structure could not be parsed')
-  })
-  if (IDENTIFYING_HEADERS.some((name) => mail.headers.has(name))) return mail
-  throw new Refusal(
-    'invalid-argument',
-    `body: Expected an RFC 5322 message with one of the headers ${IDENTIFYING_HEADERS.join(', ')}`,
-  )
+export function normalizeSubject(subject: string): string {
+  return truncateText(collapseWhitespace(subject), MAX_SUBJECT_LENGTH)
 }
 
-/** A Message-ID alone is not enough, because some senders reuse theirs. */
-function createFingerprint(mail: ParsedMail, text: string): string {
-  const identity = [
-    mail.messageId ?? [getHeader(mail, 'Date'), listAddresses(mail.to)],
-    listAddresses(mail.from),
-    listAddresses(mail.replyTo),
-    mail.subject,
-    mail.attachments.map(getContentKey),
-  ]
-  const hash = createHash('sha256').update(JSON.stringify(identity))
-  return hash.update((text || mail.html || '').replaceAll('\r', '')).digest('hex')
-}
-
-/** A route may change the line endings of a part that is not in base64. */
-function getContentKey({ contentType, content, checksum }: Attachment): string {
-  if (!/^(text|message)\//.test(contentType)) return checksum
-  return createHash('sha256').update(content.toString('latin1').replaceAll('\r', '')).digest('hex')
+/** `'Ana Lima' via Support` gives `Ana Lima`. */
+function getRelayedName({ name }: Mailbox): string {
+  return /^'?(.+?)'? via /.exec(name)?.[1] ?? ''
 }

@@ -1,3 +1,5 @@
+import { limitHtmlDepth } from './limitHtmlDepth'
+
 const PRESENTATION_ATTRIBUTES = [
   ...['style', 'dir', 'align', 'valign', 'width', 'height', 'color', 'bgcolor', 'face', 'size'],
   ...['border', 'cellpadding', 'cellspacing', 'colspan', 'rowspan'],
@@ -12,7 +14,7 @@ export async function sanitizeMailHtml(
   attachmentIdsByContentId: Map<string, string>,
 ): Promise<string> {
   const { default: sanitizeHtml } = await import('sanitize-html')
-  return sanitizeHtml(html, {
+  return sanitizeHtml(await limitHtmlDepth(html), {
     allowedTags: [...sanitizeHtml.defaults.allowedTags, 'img', 'font', 'center'],
     nonTextTags: ['script', 'style', 'textarea', 'option', 'title', 'xmp'],
     allowedAttributes: { '*': PRESENTATION_ATTRIBUTES, a: ['href'], img: ['src', 'alt'] },
