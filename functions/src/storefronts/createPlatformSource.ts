@@ -30,6 +30,8 @@ interface Platform extends Pick<WebhookSource, 'isPing'> {
   signatureHeader: string
   topicHeader: string
   handlers: TopicHandler[]
+  /** The message for the owner if the platform sent an error in place of the event. */
+  describeErrorBody?(body: unknown): string | undefined
 }
 
 /** The webhook of a commerce platform that names each body's topic in a header. */
@@ -45,8 +47,12 @@ export function createPlatformSource(platform: Platform): WebhookSource {
       const topic = request.getHeader(topicHeader)
       if (!topic) throw new Refusal('invalid-argument', `The ${topicHeader} header is missing`)
       const handler = handlers.find(({ topics }) => topics.includes(topic))
-      const event = handler && parseOrRefuse(handler.schema, parsePlatformJson(request.body))
-      if (!handler || event === null) return { ignored: true }
+      if (!handler) return { ignored: true }
+      const body = parsePlatformJson(request.body)
+      const senderError = platform.describeErrorBody?.(body)
+      if (senderError) return { ignored: true, senderError }
+      const event = parseOrRefuse(handler.schema, body)
+      if (event === null) return { ignored: true }
       return runTransaction(server.firestore, businessId, (transaction) =>
         handler.ingest(transaction, event),
       )

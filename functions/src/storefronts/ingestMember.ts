@@ -11,6 +11,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 import {
   claimMemberEmail,
   findMemberByEmail,
+  preloadMembersByEmail,
   releaseMemberEmail,
 } from '@functions/members/memberEmails'
 import { resolveMember } from '@functions/members/resolveMember'
@@ -38,13 +39,31 @@ export const customerAccountCollection = defineCollection({
   }),
 })
 
+function getAccountId(businessId: string, { source, sourceId }: MemberEvent): string {
+  return deriveId(businessId, 'customer', source, sourceId)
+}
+
+/** Ingests a page of at most 100 customers. */
+export async function ingestMembers(
+  transaction: Transaction,
+  events: MemberEvent[],
+): Promise<void> {
+  const { businessId } = transaction
+  await transaction.loadAll(
+    events.map((event) => [customerAccountCollection, getAccountId(businessId, event)]),
+  )
+  const emails = events.map(({ customer }) => customer.email)
+  await preloadMembersByEmail(transaction, emails)
+  for (const event of events) await ingestMember(transaction, event)
+}
+
 /** Applies only what changed in the storefront since its last event, so edits in the app survive. */
 export async function ingestMember(
   transaction: Transaction,
   event: MemberEvent,
 ): Promise<WebhookResult> {
   const { customer } = event
-  const accountId = deriveId(transaction.businessId, 'customer', event.source, event.sourceId)
+  const accountId = getAccountId(transaction.businessId, event)
   await transaction.loadAll([
     [businessCollection, transaction.businessId],
     [customerAccountCollection, accountId],

@@ -1,0 +1,61 @@
+import { z } from 'zod'
+import { connectionCollection, getConnectionId } from '@domain/connections/records'
+import { Refusal } from '@domain/core/refusal'
+import { HOUR_MS, MINUTE_MS } from '@domain/core/values/time'
+import { syncWooCommerce } from '@domain/wooCommerce/actions'
+import {
+  defineConnectionSchedule,
+  runConnectionTask,
+  scheduleConnection,
+  type ConnectionTask,
+} from '@functions/connections/connectionSchedule'
+import { handleAction } from '@functions/core/commands/handlers'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import { defineJob, queueJob } from '@functions/core/jobs/job'
+import { consumeQuota, type Quota } from '@functions/core/limits/quota'
+import { shopSyncCollection } from './records'
+import { startReconciliation, syncShop } from './syncShop'
+
+const SYNC_QUOTA: Quota = {
+  name: 'shopSyncs',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+  message: 'Too many syncs. Tilldesk still checks your shop every 15 minutes.',
+}
+
+export const SYNC_TASK: ConnectionTask<'woocommerce'> = {
+  name: 'syncShops',
+  kind: 'woocommerce',
+  intervalMs: 15 * MINUTE_MS,
+  run: syncShop,
+}
+
+export const syncSchedule = defineConnectionSchedule(SYNC_TASK)
+
+/** Saves the wait for the schedule's next run. */
+export const syncJob = defineJob({
+  kind: 'syncShop',
+  payloadSchema: z.object({}),
+  isIdempotent: true,
+  run: (_, { server, businessId }) => runConnectionTask(server, SYNC_TASK, businessId),
+})
+
+export async function queueSync(transaction: Transaction, baseUrl: string): Promise<void> {
+  await scheduleConnection(transaction, 'woocommerce', new URL(baseUrl).host)
+  queueJob(transaction, syncJob, {})
+}
+
+export const syncNowHandler = handleAction(syncWooCommerce, (_, { server, businessId }) =>
+  runTransaction(server.firestore, businessId, async (transaction) => {
+    const id = getConnectionId(businessId, 'woocommerce')
+    const connection = await transaction.load(connectionCollection, id)
+    const sync = await transaction.load(shopSyncCollection, id)
+    if (!connection || !sync) throw new Refusal('failed-precondition', 'Connect your shop first.')
+    await consumeQuota(transaction, SYNC_QUOTA, businessId)
+    transaction.update(shopSyncCollection, id, { isRepeatRequested: sync.phase !== null })
+    startReconciliation(transaction, sync)
+    await queueSync(transaction, String(connection.publicSettings.baseUrl))
+    return {}
+  }),
+)

@@ -1,0 +1,168 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
+import { getWebhookAddress } from '@domain/connections/webhookAddress'
+import { MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
+import type { StoredSettings } from '@functions/connections/connectionSettings'
+import { connectionSecretCollection } from '@functions/connections/records'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import type { Transaction } from '@functions/core/database/Transaction'
+import type { ServerAdapters } from '@functions/core/server'
+import { MAX_PAGE_SIZE, ShopClient } from '../api/ShopClient'
+import { ShopFailure } from '../api/ShopFailure'
+import { registerWebhooks } from '../api/shopWebhooks'
+import { compareOrderCounts } from './compareOrderCounts'
+import { compareRefundCounts } from './compareRefundCounts'
+import { readChanges, readCustomers, readHistory, rereadUnreadableOrders } from './listSteps'
+import { shopSyncCollection, type ShopSync, type SyncPhase } from './records'
+import { removeUnusedWebhooks } from './removeWebhooksJob'
+import { saveStep } from './saveStep'
+import { updateProgress } from './syncProgress'
+import type { SyncStep } from './syncStep'
+
+/** No step starts after the first duration, and no request outlasts the second. */
+const RUN_DURATION_MS = 3 * MINUTE_MS
+const RUN_TIMEOUT_MS = 5 * MINUTE_MS
+const MAX_RETRY_COUNT = 2
+const MAX_RETRY_DELAY_MS = MINUTE_MS
+/** A reduced page size doubles after this many consecutive steps have succeeded. */
+const RECOVERY_STEP_COUNT = 5
+
+const STEPS: Record<SyncPhase, SyncStep> = {
+  history: readHistory,
+  changes: readChanges,
+  customers: readCustomers,
+  unreadableOrders: rereadUnreadableOrders,
+  orderCount: compareOrderCounts,
+  refundCount: compareRefundCounts,
+}
+
+interface SyncRun {
+  server: ServerAdapters
+  settings: StoredSettings<'woocommerce'>
+  client: ShopClient
+}
+
+interface SyncRecords {
+  sync: ShopSync
+  connection: Connection
+}
+
+/** Continues the shop's sync, or starts a reconciliation. It sends one request at a time. */
+export async function syncShop(
+  settings: StoredSettings<'woocommerce'>,
+  server: ServerAdapters,
+): Promise<{ hasMore: boolean }> {
+  const deadline = Date.now() + RUN_DURATION_MS
+  const options = { isPaced: true, signal: AbortSignal.timeout(RUN_TIMEOUT_MS) }
+  const run = { server, settings, client: new ShopClient(server.hostPolicy, settings, options) }
+  let records = await updateSync(run, startReconciliation)
+  records &&= await checkWebhooks(run, records)
+
+  let successCount = 0
+  let failureCount = 0
+  while (records?.sync.phase && Date.now() < deadline) {
+    try {
+      const shouldGrowPage = ++successCount % RECOVERY_STEP_COUNT === 0
+      records = await runStep(run, STEPS[records.sync.phase], records, shouldGrowPage)
+      failureCount = 0
+    } catch (error) {
+      successCount = 0
+      records = await prepareRetry(run, error, ++failureCount)
+    }
+  }
+  // A disconnection during the run can have overtaken the registration of a webhook.
+  if (!records) await removeUnusedWebhooks(server, settings.businessId, settings)
+  return { hasMore: Boolean(records?.sync.phase) }
+}
+
+/** Does nothing while a sync is under way. The transaction must have loaded the connection. */
+export function startReconciliation(transaction: Transaction, sync: ShopSync): void {
+  if (sync.phase) return
+  transaction.update(shopSyncCollection, sync.id, { phase: 'changes' })
+  updateProgress(transaction, { activity: 'reconciling', correctedCount: 0 })
+}
+
+/** Resolves with undefined, and writes nothing, once the run's settings have been replaced. */
+function updateSync(
+  { server, settings }: SyncRun,
+  update: (transaction: Transaction, sync: ShopSync) => Promise<void> | void,
+): Promise<SyncRecords | undefined> {
+  const id = getConnectionId(settings.businessId, 'woocommerce')
+  return runTransaction(server.firestore, settings.businessId, async (transaction) => {
+    await transaction.loadAll([
+      [shopSyncCollection, id],
+      [connectionCollection, id],
+      [connectionSecretCollection, id],
+    ])
+    const sync = transaction.find(shopSyncCollection, id)
+    const version = transaction.find(connectionSecretCollection, id)?.updatedAt
+    if (!sync || version !== settings.version) return undefined
+    await update(transaction, sync)
+    return {
+      sync: transaction.get(shopSyncCollection, id),
+      connection: transaction.get(connectionCollection, id),
+    }
+  })
+}
+
+/** A failure does not stop the sync, so read-only keys still bring every order. */
+async function checkWebhooks(
+  run: SyncRun,
+  { sync, connection }: SyncRecords,
+): Promise<SyncRecords | undefined> {
+  const { businessId, secret, version } = run.settings
+  const hasNewRejection = (connection.lastRejectedAt ?? 0) > (connection.sync?.finishedAt ?? 0)
+  const webhookError = await registerWebhooks(run.client, {
+    deliveryUrl: getWebhookAddress(run.server.getFunctionsOrigin(), businessId, 'woocommerce'),
+    secret,
+    shouldResetSecret: sync.webhookVersion !== version || hasNewRejection,
+  }).then(
+    () => null,
+    (error: unknown) => {
+      if (error instanceof ShopFailure) return error.message
+      throw error
+    },
+  )
+  return updateSync(run, (transaction) => {
+    transaction.update(shopSyncCollection, sync.id, {
+      webhookVersion: webhookError ? null : version,
+    })
+    updateProgress(transaction, { webhookError })
+  })
+}
+
+async function runStep(
+  run: SyncRun,
+  step: SyncStep,
+  { sync, connection }: SyncRecords,
+  shouldGrowPage: boolean,
+): Promise<SyncRecords | undefined> {
+  const { client, server } = run
+  const unreadableOrderIds = connection.sync?.unreadableOrderIds ?? []
+  const result = await step({ client, firestore: server.firestore, sync, unreadableOrderIds })
+  const pageSize = Math.min(MAX_PAGE_SIZE, sync.pageSize * (shouldGrowPage ? 2 : 1))
+  const cursor = { ...result.cursor, pageSize }
+  return updateSync(run, async (transaction, current) => {
+    // A run that has outlived its claim must not advance a phase for which it read nothing.
+    if (current.phase === sync.phase) await saveStep(transaction, current, { ...result, cursor })
+  })
+}
+
+/** Halves the page size if the shop may have run out of time or memory. Rethrows if it cannot retry. */
+async function prepareRetry(
+  run: SyncRun,
+  error: unknown,
+  failureCount: number,
+): Promise<SyncRecords | undefined> {
+  const details = error instanceof ShopFailure ? error.details : undefined
+  if (details?.isTemporary === false) throw error
+  const records = await updateSync(run, (transaction, { id, pageSize }) => {
+    // Any other error can be a commit that is too large.
+    if (details && !details.isOutcomeUnknown) return
+    transaction.update(shopSyncCollection, id, { pageSize: Math.ceil(pageSize / 2) })
+  })
+  const delayMs = details?.retryAfterMs ?? failureCount * SECOND_MS
+  if (failureCount > MAX_RETRY_COUNT || delayMs > MAX_RETRY_DELAY_MS) throw error
+  await sleep(delayMs)
+  return records
+}
