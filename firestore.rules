@@ -55,9 +55,9 @@ service cloud.firestore {
     match /{collection}/{documentId} {
       function isBusinessRecord() {
         return collection in [
-          'activities', 'blockedSenders', 'businesses', 'carts', 'deals', 'emailMessages',
-          'emailThreads', 'events', 'invoices', 'members', 'orders', 'orderTotals', 'savedReplies',
-          'tasks', 'ticketMessages', 'tickets'
+          'activities', 'blockedSenders', 'businesses', 'carts', 'creditNotes', 'deals',
+          'emailMessages', 'emailThreads', 'events', 'invoices', 'members', 'orders', 'orderTotals',
+          'savedReplies', 'tasks', 'ticketMessages', 'tickets'
         ];
       }
 

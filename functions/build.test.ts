@@ -15,7 +15,9 @@ beforeAll(() => {
 })
 
 it('imports exactly the packages that a deployment installs', () => {
-  const imports = bundle.matchAll(/\b(?:require|import)\("(?!node:)((?:@[^/"]+\/)?[^/"]+)/g)
+  const imports = bundle.matchAll(
+    /\b(?:require|require\.resolve|import)\("(?!node:)((?:@[^/"]+\/)?[^/"]+)/g,
+  )
 
   expect([...new Set([...imports].map(([, name]) => name))].sort()).toEqual(
     Object.keys(dependencies).sort(),

@@ -1,5 +1,5 @@
 import { defineGlobalQuery, defineQuery } from '@domain/core/query/defineQuery'
-import { invoiceCollection } from './records'
+import { creditNoteCollection, invoiceCollection } from './records'
 
 export const invoicesQuery = defineQuery(invoiceCollection, {
   optional: { status: '==' },
@@ -10,14 +10,14 @@ export const invoicesByDueDateQuery = defineQuery(invoiceCollection, {
   where: { status: 'in' },
   optional: { dueDate: '<' },
   orderBy: ['dueDate', 'asc'],
-  sum: 'total',
+  sum: 'amountDue',
   clockField: 'dueDate',
 })
 
 export const invoicesDueFromQuery = defineQuery(invoiceCollection, {
   where: { status: 'in', dueDate: '>=' },
   orderBy: ['dueDate', 'asc'],
-  sum: 'total',
+  sum: 'amountDue',
   clockField: 'dueDate',
 })
 
@@ -27,7 +27,17 @@ export const allInvoicesDueBeforeQuery = defineGlobalQuery(invoiceCollection, {
 })
 
 export const memberInvoicesQuery = defineQuery(invoiceCollection, {
-  where: { memberId: '==', status: '==' },
-  orderBy: ['total', 'asc'],
-  sum: 'total',
+  where: { memberId: '==', status: 'in' },
+  orderBy: ['amountPaid', 'asc'],
+  sum: 'amountPaid',
+})
+
+export const invoiceCreditNotesQuery = defineQuery(creditNoteCollection, {
+  where: { invoiceId: '==' },
+  orderBy: ['createdAt', 'asc'],
+})
+
+export const orderInvoicesQuery = defineQuery(invoiceCollection, {
+  where: { orderId: '==' },
+  orderBy: ['createdAt', 'asc'],
 })

@@ -1,14 +1,17 @@
 import { z } from 'zod'
 import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { defineCommand, type Command } from '@domain/core/commands/command'
+import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { parseOrRefuse } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
-import { createPhoneSchema, memberFieldsSchema } from './memberFields'
+import { formatPhone } from '@domain/core/values/phone'
+import { createPhoneSchema, memberBillingSchema, memberFieldsSchema } from './memberFields'
 import { memberCollection } from './records'
 import { formatTags } from './tags'
 
-const memberChangesSchema = memberFieldsSchema.partial()
+const newMemberSchema = memberFieldsSchema.extend(memberBillingSchema.partial().shape)
+const memberChangesSchema = newMemberSchema.partial()
 type MemberChanges = z.infer<typeof memberChangesSchema>
 
 function normalizePhone(phone: MemberChanges['phone'], records: ChangeSet): typeof phone {
@@ -17,14 +20,17 @@ function normalizePhone(phone: MemberChanges['phone'], records: ChangeSet): type
   return parseOrRefuse(schema, { phone }).phone
 }
 
-function formatTypedText({ name, email, phone, tags = [], notes }: MemberChanges): string {
-  return [name, email, phone, formatTags(tags), notes].filter(Boolean).join('\n')
+function formatTypedText(changes: MemberChanges): string {
+  const { name, email, phone, tags = [], notes, company, billingAddress, taxId } = changes
+  return [name, email, phone, formatTags(tags), notes, company, billingAddress, taxId]
+    .filter(Boolean)
+    .join('\n')
 }
 
 export const createMember = defineCommand({
   type: 'createMember',
   permission: 'editRecords',
-  payloadSchema: memberFieldsSchema.extend({ memberId: newIdSchema }),
+  payloadSchema: newMemberSchema.extend({ memberId: newIdSchema }),
   describe: (fields) => ({ title: `Add member ${fields.name}`, text: formatTypedText(fields) }),
   listTargets: ({ memberId }) => [[memberCollection, memberId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
@@ -40,11 +46,26 @@ export const createMember = defineCommand({
 export const updateMember = defineCommand({
   type: 'updateMember',
   permission: 'editRecords',
-  payloadSchema: z.object({ memberId: idSchema, changes: memberChangesSchema }),
+  payloadSchema: z.object({
+    memberId: idSchema,
+    changes: memberChangesSchema,
+    previous: previousValuesSchema,
+  }),
   describe: ({ changes }) => ({ title: 'Edit member', text: formatTypedText(changes) }),
   listTargets: ({ memberId }) => [[memberCollection, memberId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
-  apply({ memberId, changes }, { records }) {
+  apply({ memberId, changes, previous }, { records }) {
+    const member = records.get(memberCollection, memberId)
+    requireUnchangedFields(member, { changes, previous }, () => ({
+      name: { label: 'Name', text: member.name },
+      email: { label: 'Email', text: member.email },
+      phone: { label: 'Phone', text: member.phone ? formatPhone(member.phone) : '' },
+      tags: { label: 'Tags', text: formatTags(member.tags) },
+      notes: { label: 'Notes', text: member.notes },
+      company: { label: 'Company', text: member.company },
+      billingAddress: { label: 'Billing address', text: member.billingAddress },
+      taxId: { label: 'Tax ID', text: member.taxId },
+    }))
     const phone = normalizePhone(changes.phone, records)
     records.update(memberCollection, memberId, { ...changes, phone })
   },

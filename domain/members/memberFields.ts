@@ -10,6 +10,14 @@ import {
 import { tagsSchema } from './tags'
 
 const MAX_PHONE_LENGTH = 40
+export const MAX_ADDRESS_LENGTH = 500
+export const MAX_TAX_ID_LENGTH = 60
+
+export const memberBillingSchema = z.object({
+  company: createLineSchema(MAX_NAME_LENGTH),
+  billingAddress: createTextSchema(MAX_ADDRESS_LENGTH),
+  taxId: createLineSchema(MAX_TAX_ID_LENGTH),
+})
 
 /** What staff enter about a member. `phone` is as typed: reading it takes the business's country. */
 export const memberFieldsSchema = z.object({

@@ -15,12 +15,23 @@ export const memberCollection = defineCollection({
     phone: z.string().nullable().default(null),
     tags: z.array(z.string()).default([]),
     notes: z.string().default(''),
+    company: z.string().default(''),
+    billingAddress: z.string().default(''),
+    taxId: z.string().default(''),
     lastActiveAt: timestampSchema,
   }),
-  getSearchFields: (member) => [member.name, member.email, member.phone, ...member.tags],
+  getSearchFields: (member) => [
+    member.name,
+    member.email,
+    member.phone,
+    member.company || null,
+    ...member.tags,
+  ],
 })
 export type Member = RecordOf<typeof memberCollection>
-/** The fields that staff edit and that an import sets. */
+/** What an invoice prints below the member's name. */
+export type MemberBilling = Pick<Member, 'company' | 'billingAddress' | 'taxId'>
+/** The other fields that staff edit, and that an import sets. */
 export type MemberProfile = Pick<Member, 'name' | 'email' | 'phone' | 'tags' | 'notes'>
 
 export const activityCollection = defineCollection({

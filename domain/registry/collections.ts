@@ -16,7 +16,7 @@ import { dealCollection } from '@domain/deals/records'
 import { eventCollection } from '@domain/events/records'
 import { failureCollection } from '@domain/failures/records'
 import { emailMessageCollection, emailThreadCollection } from '@domain/inbox/records'
-import { invoiceCollection } from '@domain/invoices/records'
+import { creditNoteCollection, invoiceCollection } from '@domain/invoices/records'
 import { activityCollection, memberCollection } from '@domain/members/records'
 import { snoozeCollection } from '@domain/needsMe/records'
 import { orderCollection, orderTotalsCollection } from '@domain/orders/records'
@@ -37,6 +37,7 @@ export const CLIENT_COLLECTIONS: Collection[] = [
   chatMessageCollection,
   connectionCollection,
   conversationCollection,
+  creditNoteCollection,
   dealCollection,
   deviceTokenCollection,
   emailMessageCollection,

@@ -34,6 +34,7 @@ const STAFF_COLLECTION_NAMES = [
   'activities',
   'blockedSenders',
   'carts',
+  'creditNotes',
   'deals',
   'emailMessages',
   'emailThreads',

@@ -11,6 +11,16 @@ export const sellerDetailsSchema = z.object({
 })
 export type SellerDetails = z.infer<typeof sellerDetailsSchema>
 
+export const DEFAULT_INVOICE_PREFIX = 'INV-'
+
+const invoicingSchema = z.object({
+  prefix: z.string().default(DEFAULT_INVOICE_PREFIX),
+  /** As the owner last set it. The server's counter continues from there. */
+  nextNumber: z.int().default(1),
+  /** From the day on which an invoice is written to its due date. */
+  termDayCount: z.int().default(30),
+})
+
 export const businessCollection = defineCollection({
   name: 'businesses',
   noun: 'business',
@@ -31,6 +41,7 @@ export const businessCollection = defineCollection({
     /** Lets agents, who cannot read connections, see which ones exist. */
     connectedKinds: z.array(connectionKindSchema).default([]),
     seller: sellerDetailsSchema.prefault({}),
+    invoicing: invoicingSchema.prefault({}),
   }),
 })
 export type Business = RecordOf<typeof businessCollection>

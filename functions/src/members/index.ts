@@ -10,7 +10,7 @@ export const membersArea: ServerArea = {
   collections: [memberEmailCollection],
   commandHandlers: [
     handleCommand(createMember, ({ memberId }, { transaction }) =>
-      claimMemberEmail(transaction, transaction.get(memberCollection, memberId)),
+      claimMemberEmail(transaction, transaction.get(memberCollection, memberId), { isNew: true }),
     ),
     handleCommand(updateMember, async ({ memberId }, { transaction, previous }) => {
       const previousMember = previous.get(memberCollection, memberId)

@@ -39,14 +39,20 @@ export async function preloadMembersByEmail(
 
 /**
  * Writes the index entry of `member.email`, or refuses if another member has that address.
- * Concurrent claims conflict on the entry, so only one of them commits.
+ * Concurrent claims conflict on the entry, so only one of them commits. The refusal of a new member
+ * names the existing one, to which the commands that were queued for the new one then apply.
  */
-export async function claimMemberEmail(transaction: Transaction, member: Member): Promise<void> {
+export async function claimMemberEmail(
+  transaction: Transaction,
+  member: Member,
+  { isNew = false } = {},
+): Promise<void> {
   const memberWithEmail = await findMemberByEmail(transaction, member.email)
   if (memberWithEmail && memberWithEmail.id !== member.id) {
     throw new Refusal(
       'already-exists',
       `${memberWithEmail.name} already has the address ${member.email}.`,
+      { duplicate: isNew ? { newId: member.id, existingId: memberWithEmail.id } : null },
     )
   }
   const entryId = getMemberEmailId(transaction.businessId, member.email)

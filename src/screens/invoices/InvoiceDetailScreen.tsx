@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
+import { getPrintedInvoice } from '@domain/invoices/parties'
 import { invoiceCollection } from '@domain/invoices/records'
 import { isOperationAllowed } from '@domain/invoices/status'
-import { Card } from '@/components/Card'
-import { Divider } from '@/components/Divider'
+import { calculateTaxGroups } from '@domain/invoices/totals'
+import { memberCollection } from '@domain/members/records'
 import { IconButton } from '@/components/IconButton'
-import { LineItems } from '@/components/LineItems'
 import { ListGroup } from '@/components/ListGroup'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
@@ -12,14 +12,18 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
 import { CustomerItem } from '@/screens/members/CustomerItem'
+import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
+import { CreditNotesSection } from './CreditNotesSection'
 import { DeliveryBanner } from './DeliveryBanner'
 import { getInvoiceTitle } from './invoiceLabels'
 import { InvoiceMainActions } from './InvoiceMainActions'
+import { InvoiceOrderSection } from './InvoiceOrderSection'
 import { InvoiceOtherActions } from './InvoiceOtherActions'
 import { InvoiceSummaryCard } from './InvoiceSummaryCard'
-import { InvoiceTotalRows } from './InvoiceTotalRows'
+import { LinesSection } from './LinesSection'
+import { PaymentsSection } from './PaymentsSection'
 import { PrintedDetailsSection } from './PrintedDetailsSection'
 import { SharePdfButton } from './SharePdfButton'
 
@@ -28,10 +32,12 @@ export function InvoiceDetailScreen({
   navigation,
 }: ScreenProps<'InvoiceDetail'>): ReactElement {
   const { id } = route.params
-  const { currency } = useBusiness()
-  const { record: invoice, status } = useRecord(invoiceCollection, id)
-  if (!invoice) return <RecordUnavailableScreen title="Invoice" status={status} />
+  const business = useBusiness()
+  const { record, status } = useRecord(invoiceCollection, id)
+  const { record: member } = useRecord(memberCollection, record?.memberId)
+  if (!record) return <RecordUnavailableScreen title="Invoice" status={status} />
 
+  const invoice = getPrintedInvoice(record, business, member)
   const actions = (
     <>
       {isOperationAllowed(invoice, 'edit') && (
@@ -48,23 +54,24 @@ export function InvoiceDetailScreen({
   return (
     <Screen title={getInvoiceTitle(invoice)} subtitle="Invoice" actions={actions}>
       <ScrollContent>
+        <UnsentChangeNotices recordId={id} />
         <InvoiceSummaryCard invoice={invoice} />
-        {invoice.delivery && <DeliveryBanner invoice={invoice} delivery={invoice.delivery} />}
-        <InvoiceMainActions invoice={invoice} />
+        <DeliveryBanner invoice={invoice} member={member} />
+        <InvoiceMainActions invoice={invoice} member={member} />
         <Section title="Member">
           <ListGroup>
             <CustomerItem record={invoice} />
           </ListGroup>
         </Section>
-        <Section title="Lines">
-          <Card>
-            <LineItems lines={invoice.lines} currency={currency} />
-            <Divider />
-            <InvoiceTotalRows totals={invoice} taxLabel={`Tax (${invoice.taxPercent}%)`} />
-          </Card>
-        </Section>
+        <InvoiceOrderSection invoice={invoice} />
+        <LinesSection
+          lines={invoice.lines}
+          taxGroups={calculateTaxGroups(invoice.lines, invoice.taxPercent)}
+        />
+        {invoice.payments.length > 0 && <PaymentsSection invoice={invoice} />}
+        {invoice.credits.length > 0 && <CreditNotesSection invoice={invoice} />}
         <PrintedDetailsSection invoice={invoice} />
-        <InvoiceOtherActions invoice={invoice} />
+        <InvoiceOtherActions invoice={invoice} member={member} />
       </ScrollContent>
     </Screen>
   )

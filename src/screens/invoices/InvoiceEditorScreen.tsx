@@ -1,44 +1,57 @@
 import type { ReactElement } from 'react'
 import { addDays } from '@domain/core/values/time'
-import { invoicesQuery } from '@domain/invoices/queries'
 import { invoiceCollection } from '@domain/invoices/records'
+import { isOperationAllowed } from '@domain/invoices/status'
+import { orderCollection } from '@domain/orders/records'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
-import { useCollectionView } from '@/store/hooks/useCollectionView'
-import { useRecord } from '@/store/hooks/useRecord'
-import { selectPage } from '@/store/records/selectRecords'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
+import { convertOrderAmounts } from './convertOrderAmounts'
 import { InvoiceForm } from './InvoiceForm'
-import { createEmptyFormValues, createFormValues } from './invoiceFormValues'
-
-const DEFAULT_TERM_DAY_COUNT = 30
+import {
+  createEmptyFormValues,
+  createFormValues,
+  type InvoiceFormValues,
+} from './invoiceFormValues'
+import { useLatestInvoices } from './useLatestInvoices'
 
 export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): ReactElement {
-  const { id, memberId = null, duplicateOfId } = route.params
-  const { currency } = useBusiness()
-  const dueDate = addDays(useToday(), DEFAULT_TERM_DAY_COUNT)
-  const taxPercent = useLatestTaxPercent()
-  const sourceId = id ?? duplicateOfId
-  const { record: source, status } = useRecord(invoiceCollection, sourceId)
-  if (sourceId && !source) return <RecordUnavailableScreen title="Invoice" status={status} />
+  const { id, memberId = null, duplicateOfId, orderId } = route.params
+  const { currency, invoicing } = useBusiness()
+  const dueDate = addDays(useToday(), invoicing.termDayCount)
+  const [latestInvoice] = useLatestInvoices()
+  const draftKey = id
+    ? `invoice/${id}`
+    : `invoice/new/${duplicateOfId ?? orderId ?? memberId ?? ''}`
+  const source = useEditedRecord(invoiceCollection, id ?? duplicateOfId, draftKey)
+  const order = useEditedRecord(orderCollection, orderId, draftKey)
+  const unavailableStatus = source.unavailableStatus ?? order.unavailableStatus
+  if (unavailableStatus)
+    return <RecordUnavailableScreen title="Invoice" status={unavailableStatus} />
 
-  const values = source
-    ? createFormValues(source, currency)
-    : { ...createEmptyFormValues(memberId, dueDate), taxPercent }
-  if (id) return <InvoiceForm draftKey={`invoice/${id}`} invoiceId={id} values={values} />
+  function getValues(): InvoiceFormValues {
+    if (source.record)
+      return { ...createFormValues(source.record, currency), ...(!id && { dueDate }) }
+    const emptyValues = createEmptyFormValues(order.record?.memberId ?? memberId, dueDate)
+    if (!order.record)
+      return { ...emptyValues, taxPercent: String(latestInvoice?.taxPercent || '') }
+    const notes = `Order ${order.record.reference}`
+    return createFormValues(
+      { ...emptyValues, ...convertOrderAmounts(order.record), notes },
+      currency,
+    )
+  }
+
+  const isEditable = id && source.record && isOperationAllowed(source.record, 'edit')
   return (
     <InvoiceForm
-      draftKey={`invoice/new/${duplicateOfId ?? memberId ?? ''}`}
-      values={{ ...values, dueDate }}
-      customerName={source?.customerName}
+      draftKey={draftKey}
+      invoice={isEditable ? source.record : undefined}
+      isReplacement={id !== undefined && !isEditable}
+      values={getValues()}
+      customerName={(source.record ?? order.record)?.customerName}
+      orderId={id ? source.record?.orderId : orderId}
     />
   )
-}
-
-/** The tax percent of the newest cached invoice, as the text of its field. */
-function useLatestTaxPercent(): string {
-  const businessId = useBusiness().id
-  const view = useCollectionView(businessId, invoiceCollection)
-  const [latestInvoice] = selectPage(view, invoicesQuery({ businessId })).records
-  return latestInvoice?.taxPercent ? String(latestInvoice.taxPercent) : ''
 }

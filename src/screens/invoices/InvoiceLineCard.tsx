@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useState, type ReactElement } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { sumLines } from '@domain/core/values/lines'
 import { formatDecimalAmount, formatMoney } from '@domain/core/values/money'
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { WRAPPING_LINE } from '@/components/form/wrappingLine'
@@ -11,10 +12,10 @@ import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { sizes, spacing } from '@/theme'
-import type { InvoiceControlProps } from './formControl'
-import { parsePartialLine } from './invoiceFormValues'
+import { parsePartialLine, type LinesFormValues } from './lineValues'
 
-interface InvoiceLineCardProps extends InvoiceControlProps {
+interface InvoiceLineCardProps {
+  control: Control<LinesFormValues>
   index: number
   /** Undefined for the only line. */
   onRemove?: () => void
@@ -23,6 +24,7 @@ interface InvoiceLineCardProps extends InvoiceControlProps {
 export function InvoiceLineCard({ control, index, onRemove }: InvoiceLineCardProps): ReactElement {
   const { currency } = useBusiness()
   const line = useWatch({ control, name: `lines.${index}` })
+  const [hasTaxField, setHasTaxField] = useState(Boolean(line.taxPercent))
   const title = `Line ${index + 1}`
   return (
     <Card style={styles.card}>
@@ -71,6 +73,25 @@ export function InvoiceLineCard({ control, index, onRemove }: InvoiceLineCardPro
           />
         </Stack>
       </Row>
+      {hasTaxField ? (
+        <TextField
+          control={control}
+          name={`lines.${index}.taxPercent`}
+          label="Tax for this line (%)"
+          aria-label={`${title} tax`}
+          placeholder="As the invoice"
+          {...INPUT_PRESETS.decimal}
+        />
+      ) : (
+        <Row style={styles.taxButton}>
+          <Button
+            variant="plain"
+            label="Own tax rate"
+            accessibilityLabel={`Own tax rate for ${title.toLowerCase()}`}
+            onPress={() => setHasTaxField(true)}
+          />
+        </Row>
+      )}
     </Card>
   )
 }
@@ -81,4 +102,5 @@ const styles = StyleSheet.create({
   amounts: { alignItems: 'flex-start' },
   quantity: { flex: 2 },
   price: { flex: 3 },
+  taxButton: { marginLeft: -spacing.sm, marginVertical: -spacing.sm },
 })

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react'
-import { useFieldArray } from 'react-hook-form'
+import { useFieldArray, useFormContext } from 'react-hook-form'
 import { MAX_LINE_COUNT } from '@domain/invoices/fields'
 import { Button } from '@/components/Button'
 import { Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
-import type { InvoiceControlProps } from './formControl'
-import { EMPTY_LINE_VALUES } from './invoiceFormValues'
 import { InvoiceLineCard } from './InvoiceLineCard'
+import { EMPTY_LINE_VALUES, type LinesFormValues } from './lineValues'
 
-export function InvoiceLinesField({ control }: InvoiceControlProps): ReactElement {
+/** Edits the `lines` of the form in the nearest `FormProvider`. */
+export function InvoiceLinesField(): ReactElement {
+  const { control } = useFormContext<LinesFormValues>()
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' })
   return (
     <Stack>

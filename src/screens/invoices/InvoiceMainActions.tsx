@@ -1,62 +1,56 @@
 import type { ReactElement } from 'react'
-import type { Invoice } from '@domain/invoices/records'
+import { formatMoney } from '@domain/core/values/money'
+import { sendInvoiceReminder } from '@domain/invoices/mailCommands'
 import { isOperationAllowed } from '@domain/invoices/status'
-import {
-  markInvoicePaid,
-  markInvoiceSent,
-  sendInvoice,
-  sendInvoiceReminder,
-} from '@domain/invoices/statusCommands'
-import { hasSmtpConnection } from '@domain/mail/outgoingMail'
 import { Button } from '@/components/Button'
-import { Stack } from '@/components/Stack'
+import { Row, Stack } from '@/components/Stack'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { useQueueItem } from '@/screens/needsMe/useQueueItem'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { CONFIRMATIONS } from './confirmations'
-import { useConfirmedCommand } from './useConfirmedCommand'
-
-interface InvoiceMainActionsProps {
-  invoice: Invoice
-}
+import { DraftActions } from './DraftActions'
+import { useInvoiceMail, type InvoiceProps } from './useInvoiceMail'
 
 /** The next steps of a draft or an unpaid invoice. */
-export function InvoiceMainActions({ invoice }: InvoiceMainActionsProps): ReactElement | null {
-  const confirmAndQueue = useConfirmedCommand(invoice)
-  const canSendMail = hasSmtpConnection(useBusiness()) && invoice.delivery?.status !== 'sending'
-
-  if (isOperationAllowed(invoice, 'send')) {
-    return (
-      <Stack gap="sm">
-        <MissingSmtpBanner />
-        <Button
-          label="Send invoice"
-          icon="paper-plane"
-          isDisabled={!canSendMail}
-          onPress={() => confirmAndQueue(sendInvoice, CONFIRMATIONS.send)}
-        />
-        <Button
-          variant="secondary"
-          label="Mark as sent"
-          onPress={() => confirmAndQueue(markInvoiceSent, CONFIRMATIONS.markSent)}
-        />
-      </Stack>
-    )
-  }
+export function InvoiceMainActions({ invoice, member }: InvoiceProps): ReactElement | null {
+  const navigation = useAppNavigation()
+  const { currency } = useBusiness()
+  const { openNextItem } = useQueueItem({ kind: 'invoice', id: invoice.id })
+  const { recipient, canSendMail, payload, confirmAndSend } = useInvoiceMail({ invoice, member })
+  const invoiceId = invoice.id
+  if (isOperationAllowed(invoice, 'send')) return <DraftActions invoice={invoice} member={member} />
   if (!isOperationAllowed(invoice, 'markPaid')) return null
+
+  async function sendReminder(): Promise<void> {
+    const isQueued = await confirmAndSend(sendInvoiceReminder, payload, {
+      title: 'Send a reminder?',
+      message: `${recipient} gets a short email with the ${formatMoney(invoice.amountDue, currency)} due, the due date and the PDF.`,
+    })
+    if (isQueued) openNextItem()
+  }
+
   return (
     <Stack gap="sm">
       <Button
         label="Mark as paid"
         icon="checkmark"
-        onPress={() => confirmAndQueue(markInvoicePaid, CONFIRMATIONS.markPaid)}
+        onPress={() => navigation.navigate('PaymentEditor', { invoiceId, isFinal: true })}
       />
-      <Button
-        variant="secondary"
-        label="Send reminder"
-        icon="notifications-outline"
-        isDisabled={!canSendMail}
-        onPress={() => confirmAndQueue(sendInvoiceReminder, CONFIRMATIONS.remind)}
-      />
+      <Row isWrapping>
+        <Button
+          variant="secondary"
+          label="Record payment"
+          isFlexible
+          onPress={() => navigation.navigate('PaymentEditor', { invoiceId })}
+        />
+        <Button
+          variant="secondary"
+          label="Send reminder"
+          isFlexible
+          isDisabled={!canSendMail}
+          onPress={sendReminder}
+        />
+      </Row>
       <MissingSmtpBanner />
     </Stack>
   )

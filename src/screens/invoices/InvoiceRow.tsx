@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
+import { hasFailedDelivery } from '@domain/invoices/delivery'
 import type { Invoice } from '@domain/invoices/records'
 import { getInvoiceStatus } from '@domain/invoices/status'
 import { Badge, type BadgeProps } from '@/components/Badge'
@@ -9,7 +10,13 @@ import { Text } from '@/components/Text'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { describeInvoiceDate, getInvoiceTitle, INVOICE_BADGES } from './invoiceLabels'
+import {
+  describeInvoiceDate,
+  describeInvoiceBalance,
+  getInvoiceBadge,
+  getInvoiceTitle,
+  getMainAmount,
+} from './invoiceLabels'
 
 const FAILED_BADGE: BadgeProps = { label: 'Email failed', tone: 'amber' }
 
@@ -20,18 +27,22 @@ interface InvoiceRowProps {
 
 export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
   const navigation = useAppNavigation()
-  const total = formatMoney(invoice.total, useBusiness().currency)
+  const { currency } = useBusiness()
+  const amount = formatMoney(getMainAmount(invoice), currency)
+  const balanceText = describeInvoiceBalance(invoice, currency)
   const status = getInvoiceStatus(invoice, today)
   const badges = [
-    ...(invoice.delivery?.status === 'failed' ? [FAILED_BADGE] : []),
-    INVOICE_BADGES[status],
+    ...(hasFailedDelivery(invoice) ? [FAILED_BADGE] : []),
+    getInvoiceBadge(invoice, today),
   ]
   const dateText = describeInvoiceDate(invoice, today)
   const badgeLabels = badges.map(({ label }) => label)
   return (
     <TouchableCard
       label={`Invoice ${getInvoiceTitle(invoice)}`}
-      aria-valuetext={[invoice.customerName, total, ...badgeLabels, dateText].join(', ')}
+      aria-valuetext={[invoice.customerName, amount, balanceText, ...badgeLabels, dateText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => openRecord(navigation, { kind: 'invoice', id: invoice.id })}
     >
       <Row gap="xs">
@@ -48,12 +59,19 @@ export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
             {invoice.customerName}
           </Text>
           <Text variant="subheading" color={status === 'void' ? 'secondary' : 'primary'}>
-            {total}
+            {amount}
           </Text>
         </Row>
-        <Text variant="caption" color={status === 'overdue' ? 'red' : 'secondary'}>
-          {dateText}
-        </Text>
+        <Row gap="md">
+          <Text variant="caption" color={status === 'overdue' ? 'red' : 'secondary'} isFlexible>
+            {dateText}
+          </Text>
+          {balanceText !== undefined && (
+            <Text variant="caption" color="secondary">
+              {balanceText}
+            </Text>
+          )}
+        </Row>
       </Stack>
     </TouchableCard>
   )

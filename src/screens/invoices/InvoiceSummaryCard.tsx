@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
 import { formatDay } from '@domain/core/values/timeFormat'
+import { calculateAmountOwedToCustomer } from '@domain/invoices/balance'
 import type { Invoice } from '@domain/invoices/records'
-import { getInvoiceStatus } from '@domain/invoices/status'
+import { getInvoiceStatus, hasPaymentOrCredit } from '@domain/invoices/status'
 import { Badge } from '@/components/Badge'
 import { Card } from '@/components/Card'
 import { DetailRow } from '@/components/DetailRow'
@@ -10,7 +11,7 @@ import { Divider } from '@/components/Divider'
 import { Row } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
-import { describeInvoiceDate, INVOICE_BADGES } from './invoiceLabels'
+import { describeInvoiceDate, getInvoiceBadge, getMainAmount } from './invoiceLabels'
 
 interface InvoiceSummaryCardProps {
   invoice: Invoice
@@ -20,13 +21,20 @@ export function InvoiceSummaryCard({ invoice }: InvoiceSummaryCardProps): ReactE
   const { currency } = useBusiness()
   const today = useToday()
   const status = getInvoiceStatus(invoice, today)
+  const balanceRows = Object.entries({
+    Invoiced: invoice.total,
+    Paid: invoice.amountPaid,
+    Credited: invoice.amountCredited,
+    'Amount due': invoice.amountDue,
+    'Owed to the customer': calculateAmountOwedToCustomer(invoice),
+  }).filter(([, amount]) => amount > 0)
   return (
     <Card>
       <Row>
         <Text color={status === 'overdue' ? 'red' : 'secondary'} isFlexible>
           {describeInvoiceDate(invoice, today)}
         </Text>
-        <Badge {...INVOICE_BADGES[status]} />
+        <Badge {...getInvoiceBadge(invoice, today)} />
       </Row>
       <Text
         variant="display"
@@ -34,8 +42,16 @@ export function InvoiceSummaryCard({ invoice }: InvoiceSummaryCardProps): ReactE
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {formatMoney(invoice.total, currency)}
+        {formatMoney(getMainAmount(invoice), currency)}
       </Text>
+      {hasPaymentOrCredit(invoice) && (
+        <>
+          <Divider />
+          {balanceRows.map(([label, amount]) => (
+            <DetailRow key={label} label={label} value={formatMoney(amount, currency)} />
+          ))}
+        </>
+      )}
       {invoice.issueDate !== null && (
         <>
           <Divider />

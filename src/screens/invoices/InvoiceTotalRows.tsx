@@ -1,20 +1,27 @@
 import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
-import type { InvoiceTotals } from '@domain/invoices/totals'
+import type { TaxGroup } from '@domain/invoices/records'
+import { sumTaxGroups } from '@domain/invoices/totals'
 import { DetailRow } from '@/components/DetailRow'
 import { useBusiness } from '@/store/hooks/useBusiness'
 
 interface InvoiceTotalRowsProps {
-  totals: InvoiceTotals
-  taxLabel: string
+  taxGroups: TaxGroup[]
 }
 
-export function InvoiceTotalRows({ totals, taxLabel }: InvoiceTotalRowsProps): ReactElement {
+export function InvoiceTotalRows({ taxGroups }: InvoiceTotalRowsProps): ReactElement {
   const { currency } = useBusiness()
+  const totals = sumTaxGroups(taxGroups)
   return (
     <>
       <DetailRow label="Subtotal" value={formatMoney(totals.subtotal, currency)} />
-      <DetailRow label={taxLabel} value={formatMoney(totals.tax, currency)} />
+      {taxGroups.map(({ taxPercent, subtotal, tax }) => (
+        <DetailRow
+          key={taxPercent}
+          label={`Tax (${taxPercent}%)${taxGroups.length > 1 ? ` on ${formatMoney(subtotal, currency)}` : ''}`}
+          value={formatMoney(tax, currency)}
+        />
+      ))}
       <DetailRow label="Total" value={formatMoney(totals.total, currency)} isEmphasized />
     </>
   )

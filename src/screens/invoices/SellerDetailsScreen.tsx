@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { useWatch } from 'react-hook-form'
 import { updateSellerDetails } from '@domain/invoices/commands'
-import { sellerFieldsSchema } from '@domain/invoices/fields'
+import { formatDocumentNumber } from '@domain/invoices/numbers'
 import { EditorScreen } from '@/components/EditorScreen'
-import { TextField } from '@/components/form/TextField'
+import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { useBusiness } from '@/store/hooks/useBusiness'
+import { createSettingsEdit, createSettingsValues, settingsFormSchema } from './settingsFormValues'
+import { useLatestInvoices } from './useLatestInvoices'
 
 export function SellerDetailsScreen({ navigation }: ScreenProps<'SellerDetails'>): ReactElement {
   const business = useBusiness()
-  const draft = useDraftForm('sellerDetails', sellerFieldsSchema, business.seller)
+  const values = createSettingsValues(business, useLatestInvoices())
+  const draft = useDraftForm('sellerDetails', settingsFormSchema, values)
   const { control, handleSubmit } = draft.form
+  const [prefix, nextNumber] = useWatch({ control, name: ['prefix', 'nextNumber'] })
 
   const saveDetails = handleSubmit(async (fields) => {
-    const changes = pickChanges(draft.initialValues, fields)
-    await draft.submitCommand(updateSellerDetails, { changes })
+    await draft.submitCommand(updateSellerDetails, createSettingsEdit(draft.initialValues, fields))
     navigation.goBack()
   })
 
@@ -54,6 +57,30 @@ export function SellerDetailsScreen({ navigation }: ScreenProps<'SellerDetails'>
         label="Payment instructions"
         hint="Such as your bank account. They also appear in the email."
         multiline
+      />
+      <Text role="heading" variant="overline" color="secondary">
+        New invoices
+      </Text>
+      <TextField
+        control={control}
+        name="prefix"
+        label="Prefix"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="nextNumber"
+        label="Next number"
+        hint={`The next invoice is ${formatDocumentNumber(prefix.trim(), Number(nextNumber) || 1)}.`}
+        {...INPUT_PRESETS.integer}
+      />
+      <TextField
+        control={control}
+        name="termDayCount"
+        label="Days to pay"
+        hint="Sets the due date, which you can change on each invoice."
+        {...INPUT_PRESETS.integer}
       />
     </EditorScreen>
   )

@@ -8,9 +8,11 @@ import { useSession } from '@/store/hooks/useSession'
 
 interface SharePdfButtonProps {
   invoice: Invoice
+  /** Shares this credit note of the invoice instead. */
+  creditNoteId?: string
 }
 
-export function SharePdfButton({ invoice }: SharePdfButtonProps): ReactElement {
+export function SharePdfButton({ invoice, creditNoteId }: SharePdfButtonProps): ReactElement {
   const session = useSession()
   const { id: invoiceId, businessId } = invoice
 
@@ -20,7 +22,10 @@ export function SharePdfButton({ invoice }: SharePdfButtonProps): ReactElement {
     if (confirmedInvoice?.updatedAt !== invoice.updatedAt) {
       return showWarning('The PDF is ready once your changes have reached the server.')
     }
-    const { fileName, base64 } = await session.runAction(businessId, getInvoicePdf, { invoiceId })
+    const { fileName, base64 } = await session.runAction(businessId, getInvoicePdf, {
+      invoiceId,
+      creditNoteId,
+    })
     await shareFile({ fileName, mime: 'application/pdf', content: base64, encoding: 'base64' })
   }
 

@@ -1,14 +1,16 @@
+import { calculateInvoiceTotals } from '@domain/invoices/totals'
 import {
-  calculateLiveTotals,
   createEmptyFormValues,
-  getInvoiceFormSchema,
+  createInvoiceFormSchema,
+  parsePartialAmounts,
 } from './invoiceFormValues'
 
 const VALID_LINE = { name: 'Mug', qty: '2', unitPrice: '10.00' }
 
-function parseForm(overrides) {
+function parseForm(overrides, memberFields = {}) {
+  const member = { name: 'Maria', company: '', billingAddress: '', taxId: '', ...memberFields }
   const values = { ...createEmptyFormValues('member', '2027-01-31'), lines: [VALID_LINE] }
-  return getInvoiceFormSchema('USD').safeParse({ ...values, ...overrides })
+  return createInvoiceFormSchema('USD', () => member).safeParse({ ...values, ...overrides })
 }
 
 it.each([
@@ -32,6 +34,8 @@ it.each([
 
 it.each([
   ['name', ' ', 'Describe the item'],
+  ['name', 'Mug 🎁', 'The PDF cannot print “🎁”. Use another spelling.'],
+  ['taxPercent', '101', 'Tax can be at most 100%'],
   ['qty', '0', 'Enter at least 1'],
   ['qty', '', 'Enter a whole number'],
   ['qty', '1,000', 'Enter a whole number'],
@@ -41,9 +45,32 @@ it.each([
   expect(error.issues).toMatchObject([{ path: ['lines', 0, field], message }])
 })
 
+it('tells a line’s own rate of 0 from no own rate', () => {
+  const lines = ['0', ' ', undefined].map((taxPercent) => ({ ...VALID_LINE, taxPercent }))
+  expect(parseForm({ lines }).data.lines).toStrictEqual([
+    { name: 'Mug', qty: 2, unitPrice: 1000, taxPercent: 0 },
+    { name: 'Mug', qty: 2, unitPrice: 1000 },
+    { name: 'Mug', qty: 2, unitPrice: 1000 },
+  ])
+})
+
+it.each([
+  ['name', 'billingName'],
+  ['company', 'billingAddress'],
+])('asks for another spelling of the member’s unprintable %s in %s', (memberField, field) => {
+  expect(parseForm({}, { [memberField]: 'דן' }).error.issues).toMatchObject([
+    { path: [field], message: 'The PDF cannot print “ד ן”. Use another spelling.' },
+  ])
+})
+
+it('accepts another spelling of the member’s unprintable name', () => {
+  expect(parseForm({ billingName: 'Dan' }, { name: 'דן' }).data.billingName).toBe('Dan')
+})
+
 it('leaves an unfinished line out of the live totals', () => {
   const lines = [VALID_LINE, { name: '', qty: '1', unitPrice: '' }]
-  expect(calculateLiveTotals(lines, '7,5', 'USD')).toEqual({
+  const amounts = parsePartialAmounts({ lines, taxPercent: '7,5' }, 'USD')
+  expect(calculateInvoiceTotals(amounts.lines, amounts.taxPercent)).toEqual({
     subtotal: 2000,
     tax: 150,
     total: 2150,

@@ -1,54 +1,55 @@
 import { z } from 'zod'
-import type { Line } from '@domain/core/values/lines'
-import { memoize } from '@domain/core/values/memoize'
-import { formatDecimalAmount } from '@domain/core/values/money'
-import { invoiceFieldsSchema, invoiceLineSchema, taxPercentSchema } from '@domain/invoices/fields'
+import { invoiceFieldsSchema } from '@domain/invoices/fields'
+import { formatBillingDetails } from '@domain/invoices/parties'
+import { findPrintError } from '@domain/invoices/printableText'
 import type { Invoice } from '@domain/invoices/records'
-import { calculateInvoiceTotals, type InvoiceTotals } from '@domain/invoices/totals'
-import { createMoneyInputSchema, normalizeDigits } from '@/components/form/moneyInput'
+import type { Member } from '@domain/members/records'
+import {
+  createLineValues,
+  EMPTY_LINE_VALUES,
+  getLinesInputSchema,
+  parsePartialLine,
+  type LinesFormValues,
+} from './lineValues'
+import { taxPercentInputSchema } from './numberInputs'
+import { requirePrintable } from './requirePrintable'
 
-/** NaN, which the number schemas refuse with their own message, unless `text` fits `pattern`. */
-function parseTypedNumber(text: string, pattern: RegExp): number {
-  const numberText = normalizeDigits(text).trim().replace(',', '.')
-  return pattern.test(numberText) ? Number(numberText) : NaN
-}
+type InvoiceFields = Pick<Invoice, keyof typeof invoiceFieldsSchema.shape>
 
-const quantityInputSchema = z
-  .string()
-  .transform((text) => parseTypedNumber(text, /^-?\d{1,15}$/))
-  .pipe(invoiceLineSchema.shape.qty)
-
-/** Accepts a decimal comma and a percent sign. An empty field is 0. */
-const taxPercentInputSchema = z
-  .string()
-  .transform((text) => parseTypedNumber(text.replace(/%\s*$/, ''), /^-?\d*\.?\d*$/))
-  .pipe(taxPercentSchema)
-
-const getPriceInputSchema = memoize(createMoneyInputSchema)
+export type InvoiceFormValues = Omit<InvoiceFields, 'lines' | 'taxPercent'> &
+  LinesFormValues & { taxPercent: string }
+export type InvoiceFormOutput = InvoiceFields & { memberId: string }
 
 /** Converts the editor's text fields to the fields of `createInvoice`. */
-export const getInvoiceFormSchema = memoize((currency: string) =>
-  invoiceFieldsSchema.required().extend({
-    memberId: z.string().nullable().pipe(z.string('Choose a member')),
-    lines: z.array(
-      invoiceLineSchema.extend({
-        qty: quantityInputSchema,
-        unitPrice: getPriceInputSchema(currency),
-      }),
-    ),
-    taxPercent: taxPercentInputSchema,
-  }),
-)
-
-export type InvoiceFormValues = z.input<ReturnType<typeof getInvoiceFormSchema>>
-export type InvoiceFormOutput = z.output<ReturnType<typeof getInvoiceFormSchema>>
-type LineValues = InvoiceFormValues['lines'][number]
-
-export const EMPTY_LINE_VALUES: LineValues = { name: '', qty: '1', unitPrice: '' }
+export function createInvoiceFormSchema(
+  currency: string,
+  findMember: (memberId: string) => Member | undefined,
+): z.ZodType<InvoiceFormOutput, InvoiceFormValues> {
+  const { billingName, billingAddress, notes } = invoiceFieldsSchema.shape
+  return invoiceFieldsSchema
+    .extend({
+      memberId: z.string().nullable().pipe(z.string('Choose a member')),
+      billingName: requirePrintable(billingName.unwrap()),
+      billingAddress: requirePrintable(billingAddress.unwrap()),
+      lines: getLinesInputSchema(currency),
+      taxPercent: taxPercentInputSchema,
+      notes: requirePrintable(notes.unwrap()),
+    })
+    .superRefine((fields, context) => {
+      const member = findMember(fields.memberId)
+      if (!member) return
+      const memberTexts = { billingName: member.name, billingAddress: formatBillingDetails(member) }
+      for (const field of ['billingName', 'billingAddress'] as const) {
+        const message = fields[field] === '' ? findPrintError(memberTexts[field]) : undefined
+        if (message !== undefined) context.addIssue({ code: 'custom', path: [field], message })
+      }
+    })
+}
 
 export function createEmptyFormValues(memberId: string | null, dueDate: string): InvoiceFormValues {
   return {
     memberId,
+    billingName: '',
     billingAddress: '',
     lines: [EMPTY_LINE_VALUES],
     taxPercent: '',
@@ -57,32 +58,20 @@ export function createEmptyFormValues(memberId: string | null, dueDate: string):
   }
 }
 
-export function createFormValues(invoice: Invoice, currency: string): InvoiceFormValues {
-  const { memberId, billingAddress, dueDate, notes } = invoice
-  const lines = invoice.lines.map(({ name, qty, unitPrice }) => ({
-    name,
-    qty: String(qty),
-    unitPrice: formatDecimalAmount(unitPrice, currency),
-  }))
-  return { memberId, billingAddress, lines, taxPercent: String(invoice.taxPercent), dueDate, notes }
+export function createFormValues(invoice: InvoiceFields, currency: string): InvoiceFormValues {
+  const { memberId, billingName, billingAddress, dueDate, notes } = invoice
+  const lines = createLineValues(invoice.lines, currency)
+  const taxPercent = String(invoice.taxPercent)
+  return { memberId, billingName, billingAddress, lines, taxPercent, dueDate, notes }
 }
 
-/** A line as typed so far. A quantity or price that is not valid yet counts as 0. */
-export function parsePartialLine({ name, qty, unitPrice }: LineValues, currency: string): Line {
-  return {
-    name,
-    qty: quantityInputSchema.safeParse(qty).data ?? 0,
-    unitPrice: getPriceInputSchema(currency).safeParse(unitPrice).data ?? 0,
-  }
-}
-
-export function calculateLiveTotals(
-  lines: LineValues[],
-  taxPercent: string,
+/** The lines and the rate as typed so far, without validation. */
+export function parsePartialAmounts(
+  { lines, taxPercent }: Pick<InvoiceFormValues, 'lines' | 'taxPercent'>,
   currency: string,
-): InvoiceTotals {
-  return calculateInvoiceTotals(
-    lines.map((line) => parsePartialLine(line, currency)),
-    taxPercentInputSchema.safeParse(taxPercent).data ?? 0,
-  )
+): Pick<Invoice, 'lines' | 'taxPercent'> {
+  return {
+    lines: lines.map((line) => parsePartialLine(line, currency)),
+    taxPercent: taxPercentInputSchema.safeParse(taxPercent).data ?? 0,
+  }
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { formatBillingDetails } from '@domain/invoices/parties'
 import { deleteMember } from '@domain/members/commands'
 import { memberCollection } from '@domain/members/records'
 import { Button } from '@/components/Button'
@@ -10,6 +11,7 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
+import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { confirmAction } from '@/services/notices'
 import { usePermission } from '@/store/hooks/useBusiness'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
@@ -29,6 +31,10 @@ export function MemberDetailScreen({
   const { record: member, status } = useRecord(memberCollection, id)
   if (!member) return <RecordUnavailableScreen title="Member" status={status} />
 
+  const textSections = [
+    { title: 'Notes', text: member.notes },
+    { title: 'Billing', text: formatBillingDetails(member) },
+  ].filter(({ text }) => text !== '')
   const openEditor = (): void => navigation.navigate('MemberEditor', { id })
 
   async function confirmDelete(): Promise<void> {
@@ -47,16 +53,17 @@ export function MemberDetailScreen({
       actions={<IconButton label="Edit member" icon="create-outline" onPress={openEditor} />}
     >
       <ScrollContent>
+        <UnsentChangeNotices recordId={id} />
         <MemberProfileCard member={member} />
         <MemberShortcuts member={member} />
         <MemberFigures member={member} />
-        {member.notes !== '' && (
-          <Section title="Notes">
+        {textSections.map(({ title, text }) => (
+          <Section key={title} title={title}>
             <Card>
-              <Text selectable>{member.notes}</Text>
+              <Text selectable>{text}</Text>
             </Card>
           </Section>
-        )}
+        ))}
         <Section title="Activity">
           <MemberTimeline member={member} />
         </Section>

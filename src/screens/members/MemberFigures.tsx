@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
 import { formatAge, formatDate } from '@domain/core/values/timeFormat'
 import { memberInvoicesQuery } from '@domain/invoices/queries'
+import { ISSUED_STATUSES } from '@domain/invoices/status'
 import type { Member } from '@domain/members/records'
 import { memberOrdersQuery } from '@domain/orders/queries'
 import { Card } from '@/components/Card'
@@ -21,8 +22,8 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
   const now = useNow()
   const isOnline = useIsOnline()
   const { aggregate: orders, hasError } = useAggregate(memberOrdersQuery({ businessId, memberId }))
-  const { aggregate: paidInvoices } = useAggregate(
-    memberInvoicesQuery({ businessId, memberId, status: 'paid' }),
+  const { aggregate: invoicePayments } = useAggregate(
+    memberInvoicesQuery({ businessId, memberId, status: ISSUED_STATUSES }),
   )
   const placeholderText = isOnline && !hasError ? 'Loading…' : 'Not available'
   return (
@@ -33,8 +34,8 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
         isEmphasized
       />
       <DetailRow label="Orders" value={orders ? orders.count.toLocaleString() : placeholderText} />
-      {paidInvoices && paidInvoices.count > 0 && (
-        <DetailRow label="Paid by invoice" value={formatMoney(paidInvoices.sum, currency)} />
+      {invoicePayments && invoicePayments.sum > 0 && (
+        <DetailRow label="Paid by invoice" value={formatMoney(invoicePayments.sum, currency)} />
       )}
       <DetailRow label="Last active" value={formatAge(member.lastActiveAt, now)} />
       <DetailRow label="Added" value={formatDate(member.createdAt, timeZone)} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
+import { Text } from '@/components/Text'
 import { TagsField } from './TagsField'
 import type { MemberDraft } from './useMemberForm'
 
@@ -35,6 +36,24 @@ export function MemberFormFields({ form, autoFocus }: MemberFormFieldsProps): Re
         label="Notes"
         hint="Only your team sees these."
         multiline
+      />
+      <Text role="heading" variant="overline" color="secondary">
+        For invoices (optional)
+      </Text>
+      <TextField control={control} name="company" label="Company" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="billingAddress"
+        label="Billing address"
+        autoCapitalize="words"
+        multiline
+      />
+      <TextField
+        control={control}
+        name="taxId"
+        label="Tax ID"
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
     </>
   )

@@ -1,29 +1,49 @@
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
+import { createEdit, type Edit } from '@domain/core/commands/expectations'
 import { normalizeEmail } from '@domain/core/values/email'
 import { formatPhone } from '@domain/core/values/phone'
-import { createPhoneSchema, memberFieldsSchema } from '@domain/members/memberFields'
-import { memberCollection, type Member, type MemberProfile } from '@domain/members/records'
-import { formatTags, tagsSchema } from '@domain/members/tags'
+import {
+  createPhoneSchema,
+  memberBillingSchema,
+  memberFieldsSchema,
+} from '@domain/members/memberFields'
+import {
+  memberCollection,
+  type Member,
+  type MemberBilling,
+  type MemberProfile,
+} from '@domain/members/records'
+import { formatTags, normalizeTags, tagsSchema } from '@domain/members/tags'
 import { useDraftForm, type DraftForm } from '@/components/form/useDraftForm'
 import { createId } from '@/services/createId'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
 
-type MemberFormValues = Record<keyof MemberProfile, string>
+type MemberFields = MemberProfile & MemberBilling
+type MemberFormValues = Record<keyof MemberFields, string>
 
-export interface MemberDraft extends DraftForm<MemberFormValues, MemberProfile> {
+export interface MemberDraft extends DraftForm<MemberFormValues, MemberFields> {
   /** For a new member it is chosen in advance, so that the saved member is not its own duplicate. */
   memberId: string
 }
 
+export function getMemberDraftKey(memberId = 'new'): string {
+  return `member/${memberId}`
+}
+
 /** The form of `member`, or of a new member, which starts from `searchText`. */
-export function useMemberForm(member: Member | undefined, searchText = ''): MemberDraft {
+export function useMemberForm(
+  member: Member | undefined,
+  searchText = '',
+  draftKey = getMemberDraftKey(),
+): MemberDraft {
   const session = useSession()
   const { id: businessId, country } = useBusiness()
-  const [memberId] = useState(() => member?.id ?? createId())
+  const [newMemberId] = useState(createId)
+  const memberId = member?.id ?? newMemberId
 
   function findDuplicate(email: string): Member | undefined {
     if (email === member?.email) return undefined
@@ -32,6 +52,7 @@ export function useMemberForm(member: Member | undefined, searchText = ''): Memb
   }
 
   const schema = memberFieldsSchema.extend({
+    ...memberBillingSchema.shape,
     email: memberFieldsSchema.shape.email.superRefine((email, context) => {
       const duplicate = findDuplicate(email)
       if (duplicate) context.addIssue(`${duplicate.name} already has this address`)
@@ -43,7 +64,7 @@ export function useMemberForm(member: Member | undefined, searchText = ''): Memb
       .pipe(tagsSchema),
   })
   const values = member ? getMemberValues(member) : getNewMemberValues(searchText.trim())
-  const draft = useDraftForm(`member/${member?.id ?? 'new'}`, schema, values)
+  const draft = useDraftForm(draftKey, schema, values)
 
   // The listener corrects a cached duplicate that has since been deleted or given another address.
   const typedEmail = useWatch({ control: draft.form.control, name: 'email' })
@@ -52,12 +73,40 @@ export function useMemberForm(member: Member | undefined, searchText = ''): Memb
   return { ...draft, memberId }
 }
 
-function getMemberValues({ name, email, phone, tags, notes }: Member): MemberFormValues {
-  return { name, email, phone: phone ? formatPhone(phone) : '', tags: formatTags(tags), notes }
+/** The edit from the values with which the form began, so that a colleague's later edit is kept. */
+export function createMemberEdit(
+  initialValues: MemberFormValues,
+  fields: MemberFields,
+): Edit<MemberFields> {
+  const phone = initialValues.phone.replace(/[^+\d]/g, '') || null
+  return createEdit({ ...initialValues, phone, tags: normalizeTags([initialValues.tags]) }, fields)
+}
+
+function getMemberValues(member: Member): MemberFormValues {
+  const { name, email, phone, tags, notes, company, billingAddress, taxId } = member
+  return {
+    name,
+    email,
+    phone: phone ? formatPhone(phone) : '',
+    tags: formatTags(tags),
+    notes,
+    company,
+    billingAddress,
+    taxId,
+  }
 }
 
 function getNewMemberValues(searchText: string): MemberFormValues {
-  const emptyValues = { name: '', email: '', phone: '', tags: '', notes: '' }
+  const emptyValues = {
+    name: '',
+    email: '',
+    phone: '',
+    tags: '',
+    notes: '',
+    company: '',
+    billingAddress: '',
+    taxId: '',
+  }
   if (searchText.includes('@')) return { ...emptyValues, email: searchText }
   if (/^[\d\s()+./-]+$/.test(searchText)) return { ...emptyValues, phone: searchText }
   return { ...emptyValues, name: searchText }

@@ -113,7 +113,7 @@ export function describeInvoice(invoice: Invoice, currency: string, today: strin
     id: invoice.id,
     reason: 'overdueInvoice',
     title: `Invoice ${invoice.number ?? ''}`.trim(),
-    detail: joinDetails(formatMoney(invoice.total, currency), invoice.customerName),
+    detail: joinDetails(formatMoney(invoice.amountDue, currency), invoice.customerName),
     status: formatOverdue(invoice.dueDate, today),
     since: Date.parse(invoice.dueDate),
     customerMessageAt: null,

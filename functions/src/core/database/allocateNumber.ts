@@ -9,14 +9,23 @@ export const counterCollection = defineCollection({
   schema: businessRecordSchema.extend({ lastNumber: z.int() }),
 })
 
-/** Returns the next number of one of the business's sequences, starting at 1. */
+function getCounterId({ businessId }: Transaction, sequence: string): string {
+  return `${businessId}_${sequence}`
+}
+
+/** The last allocated number of one of the business's sequences, or 0. */
+export async function loadLastNumber(transaction: Transaction, sequence: string): Promise<number> {
+  const counter = await transaction.load(counterCollection, getCounterId(transaction, sequence))
+  return counter?.lastNumber ?? 0
+}
+
+/** Returns the next number of one of the business's sequences, and at least `minNumber`. */
 export async function allocateNumber(
   transaction: Transaction,
-  sequence: 'tickets' | 'invoices',
+  sequence: string,
+  minNumber = 1,
 ): Promise<number> {
-  const counterId = `${transaction.businessId}_${sequence}`
-  const counter = await transaction.load(counterCollection, counterId)
-  const lastNumber = (counter?.lastNumber ?? 0) + 1
-  transaction.upsert(counterCollection, counterId, { lastNumber })
+  const lastNumber = Math.max(minNumber, (await loadLastNumber(transaction, sequence)) + 1)
+  transaction.upsert(counterCollection, getCounterId(transaction, sequence), { lastNumber })
   return lastNumber
 }

@@ -1,11 +1,13 @@
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces'
-import type { Line } from '@domain/core/values/lines'
 import { memoize } from '@domain/core/values/memoize'
 import { getCurrencyExponent } from '@domain/core/values/money'
-import type { Invoice } from '@domain/invoices/records'
+import { sumTaxGroups } from '@domain/invoices/totals'
+import type { BalanceRow, DocumentContent } from './documentContent'
+import type { TextFormatter } from './fonts'
 import { CONTENT_WIDTH, PRINT_COLORS } from './pageStyle'
 
 const QUANTITY_WIDTH = 56
+const RATE_WIDTH = 52
 /** Holds the largest amount on one line. */
 const AMOUNT_WIDTH = 88
 const TOTALS_WIDTH = QUANTITY_WIDTH + 2 * AMOUNT_WIDTH
@@ -25,23 +27,35 @@ const getAmountFormatter = memoize((currency: string) => {
   return (amount: number) => format(amount / 10 ** exponent)
 })
 
-export function buildLineTable(lines: Line[], currency: string): Content {
+/** It has a column of tax rates only if they differ. */
+export function buildLineTable(content: DocumentContent, formatText: TextFormatter): Content {
+  const { lines, currency, taxGroups, defaultTaxPercent } = content
   const formatAmount = getAmountFormatter(currency)
+  const hasRateColumn = taxGroups.length > 1
+  const includeRate = <Cell>(cell: Cell): Cell[] => (hasRateColumn ? [cell] : [])
+  const headings = [
+    'Qty',
+    `Unit price (${currency})`,
+    ...includeRate('Tax'),
+    `Amount (${currency})`,
+  ]
   const headerRow: TableCell[] = [
     { text: 'Description', style: 'label' },
-    { text: 'Qty', style: ['label', 'amount'] },
-    { text: `Unit price (${currency})`, style: ['label', 'amount'] },
-    { text: `Amount (${currency})`, style: ['label', 'amount'] },
+    ...headings.map((text) => ({ text, style: ['label', 'amount'] })),
   ]
-  const lineRows = lines.map(({ name, qty, unitPrice }): TableCell[] => [
-    name,
-    { text: qty.toLocaleString('en'), style: 'amount' },
-    { text: formatAmount(unitPrice), style: 'amount' },
-    { text: formatAmount(qty * unitPrice), style: 'amount' },
-  ])
+  const lineRows = lines.map(({ name, qty, unitPrice, taxPercent }): TableCell[] => {
+    const figures = [
+      qty.toLocaleString('en'),
+      formatAmount(unitPrice),
+      ...includeRate(`${taxPercent ?? defaultTaxPercent}%`),
+      formatAmount(qty * unitPrice),
+    ]
+    return [{ text: formatText(name) }, ...figures.map((text) => ({ text, style: 'amount' }))]
+  })
+  const nameWidth = CONTENT_WIDTH - TOTALS_WIDTH - (hasRateColumn ? RATE_WIDTH : 0)
   return {
     table: {
-      widths: [CONTENT_WIDTH - TOTALS_WIDTH, QUANTITY_WIDTH, AMOUNT_WIDTH, AMOUNT_WIDTH],
+      widths: [nameWidth, QUANTITY_WIDTH, AMOUNT_WIDTH, ...includeRate(RATE_WIDTH), AMOUNT_WIDTH],
       headerRows: 1,
       keepWithHeaderRows: 1,
       dontBreakRows: true,
@@ -55,29 +69,28 @@ export function buildLineTable(lines: Line[], currency: string): Content {
   }
 }
 
-export function buildTotalsTable(invoice: Invoice, currency: string): Content {
-  const { subtotal, taxPercent, tax, total, status } = invoice
+export function buildTotalsTable({ taxGroups, balanceRows, currency }: DocumentContent): Content {
   const formatAmount = getAmountFormatter(currency)
-  const rows = [
-    buildTotalsRow('Subtotal', formatAmount(subtotal)),
-    buildTotalsRow(`Tax (${taxPercent}%)`, formatAmount(tax)),
+  const rows: BalanceRow[] = [
+    { label: 'Subtotal', amount: sumTaxGroups(taxGroups).subtotal },
+    ...taxGroups.map(({ taxPercent, subtotal, tax }) => ({
+      label: `Tax (${taxPercent}%)${taxGroups.length > 1 ? ` on ${formatAmount(subtotal)}` : ''}`,
+      amount: tax,
+    })),
+    ...balanceRows,
   ]
-  const totalRowIndex = rows.length
-  rows.push(buildTotalsRow('Total', `${currency} ${formatAmount(total)}`, ['total']))
-  if (status === 'paid' || status === 'void') {
-    rows.push(buildTotalsRow('Amount due', `${currency} ${formatAmount(0)}`))
-  }
+  const body = rows.map(({ label, amount, isTotal }): TableCell[] => {
+    const styles = isTotal ? ['total'] : []
+    const figure = isTotal ? `${currency} ${formatAmount(amount)}` : formatAmount(amount)
+    return [
+      { text: label, style: styles },
+      { text: figure, style: [...styles, 'amount'] },
+    ]
+  })
   return {
-    table: { widths: ['*', 'auto'], body: rows },
-    layout: { ...BASE_LAYOUT, hLineWidth: (index) => (index === totalRowIndex ? 0.5 : 0) },
+    table: { widths: ['*', 'auto'], body },
+    layout: { ...BASE_LAYOUT, hLineWidth: (index) => (rows[index]?.isTotal ? 0.5 : 0) },
     unbreakable: true,
     margin: [CONTENT_WIDTH - TOTALS_WIDTH, 6, 0, 12],
   }
-}
-
-function buildTotalsRow(label: string, value: string, styles: string[] = []): TableCell[] {
-  return [
-    { text: label, style: styles },
-    { text: value, style: [...styles, 'amount'] },
-  ]
 }
