@@ -5,7 +5,7 @@ import { runTransaction } from '@functions/core/database/runTransaction'
 import { createBackfillSchedule } from '@functions/core/jobs/backfill'
 import { setUpIsolatedServer } from '../support/isolatedServer'
 
-jest.mock('@functions/core/logError')
+jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation()
 
 const server = setUpIsolatedServer()
 
