@@ -33,10 +33,12 @@ export const refusalSchema = z.object({
   code: refusalCodeSchema,
   message: z.string(),
   conflict: conflictSchema.nullish(),
+  /** With a conflict, the current version of the records that the command declared. */
+  records: z.array(z.object({ collection: z.string(), record: z.unknown() })).nullish(),
   /** The record that the command would create exists. Queued commands use it instead. */
   duplicate: z.object({ newId: z.string(), existingId: z.string() }).nullish(),
 })
-type RefusalRepair = Pick<z.infer<typeof refusalSchema>, 'conflict' | 'duplicate'>
+type RefusalRepair = Omit<z.infer<typeof refusalSchema>, 'code' | 'message'>
 
 /** An expected rejection of a request. The app shows `message` to the user as it is. */
 export class Refusal extends Error {

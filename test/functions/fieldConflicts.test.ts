@@ -108,3 +108,14 @@ it('refuses a form that would drop a sender address that was added meanwhile', a
     },
   ])
 })
+
+it('responds to a conflict with the current record', async () => {
+  await sendCommand('updateBusiness', { changes: { name: 'Theirs' } })
+
+  const request = sendCommand('updateBusiness', {
+    changes: { name: 'Mine' },
+    previous: { name: 'Test Shop' },
+  })
+
+  await expect(request).rejects.toHaveProperty('details.records.0.record.name', 'Theirs')
+})

@@ -58,6 +58,8 @@ function createTransport(session: Session, { showNotice }: SyncOptions): OutboxT
       return session.cache.waitForSave()
     },
     onRefused(entry, refusal) {
+      const records = refusal.repair.records ?? []
+      session.records.storeOutcome(entry.businessId, { records, deleted: [] })
       const hasNewerDraft = entry.draft && session.drafts.find(entry.businessId, entry.draft.key)
       // After a conflict, the author first sees what changed.
       if (!hasNewerDraft && !refusal.repair.conflict) returnDraft(session, entry)

@@ -5,6 +5,7 @@ import {
   defineCollection,
   type Collection,
   type RecordOf,
+  type RecordReference,
   type StoredRecord,
 } from '@domain/core/records/collection'
 import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
@@ -67,8 +68,7 @@ export function saveOutcome(
 ): CommandOutcome {
   const outcome: CommandOutcome = { records: [], deleted: [] }
   for (const { collection, id, record } of transaction.listChanges()) {
-    // A record without `businessId` is a user's profile, which only that user may read.
-    if (collection.isPrivate || (record && !('businessId' in record))) continue
+    if (collection.isPrivate) continue
     if (!record) outcome.deleted.push({ collection: collection.name, id })
     else if (isReadable(collection, record, reader))
       outcome.records.push({ collection: collection.name, record })
@@ -105,14 +105,21 @@ export async function loadOutcome(
     const collection = collections.find(({ name }) => name === key.collection)
     return collection ? [[collection, key.id] as const] : []
   })
+  return { records: await loadReadableRecords(transaction, references, reader), deleted }
+}
+
+export async function loadReadableRecords(
+  transaction: Transaction,
+  references: RecordReference[],
+  reader: Membership | undefined,
+): Promise<CommandOutcome['records']> {
   await transaction.loadAll(references)
-  const records = references.flatMap(([collection, id]) => {
-    const record = transaction.find(collection, id)
+  return references.flatMap(([collection, id]) => {
+    const record = id && transaction.find(collection, id)
     return record && isReadable(collection, record, reader)
       ? [{ collection: collection.name, record }]
       : []
   })
-  return { records, deleted }
 }
 
 /**
@@ -133,5 +140,7 @@ function isReadable(
   record: StoredRecord,
   reader: Membership | undefined,
 ): boolean {
-  return reader !== undefined && (collection.isReadableBy?.(record, reader) ?? true)
+  // A record without `businessId` is a user's profile, which only that user may read.
+  if (!reader || collection.isPrivate || !('businessId' in record)) return false
+  return collection.isReadableBy?.(record, reader) ?? true
 }

@@ -14,6 +14,7 @@ import type { ServerAdapters } from '../server'
 import type { Caller, CommandHandler } from './handlers'
 import {
   loadOutcome,
+  loadReadableRecords,
   receiptCollection,
   restoreRefusal,
   saveOutcome,
@@ -76,15 +77,22 @@ export async function runCommand(
     transaction: Transaction,
     refusal: Refusal,
   ): Promise<CommandOutcome | Refusal> {
-    const receipt = await transaction.load(receiptCollection, receiptId)
-    if (!receipt) {
-      saveRefusal(transaction, receiptId, refusal)
-      return refusal
-    }
-    if (receipt.refusal) return restoreRefusal(receipt.refusal, refusal)
+    const [receipt, membership] = await Promise.all([
+      transaction.load(receiptCollection, receiptId),
+      transaction.load(membershipCollection, membershipId),
+    ])
     // A concurrent duplicate succeeded, and so caused the refusal.
-    const membership = await transaction.load(membershipCollection, membershipId)
-    return loadOutcome(transaction, receipt, registry.collections, membership)
+    if (receipt && !receipt.refusal) {
+      return loadOutcome(transaction, receipt, registry.collections, membership)
+    }
+    if (!receipt) saveRefusal(transaction, receiptId, refusal)
+    const { code, message, repair } = receipt?.refusal
+      ? restoreRefusal(receipt.refusal, refusal)
+      : refusal
+    if (!repair.conflict) return new Refusal(code, message, repair)
+    // The form that the author opens again must not start from the records that caused the conflict.
+    const records = await loadReadableRecords(transaction, [...targets, ...reads], membership)
+    return new Refusal(code, message, { ...repair, records })
   }
 
   try {
