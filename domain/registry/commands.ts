@@ -1,4 +1,5 @@
 import { aiCommands } from '@domain/ai/commands'
+import { awayCommands } from '@domain/away/commands'
 import { blockedSenderCommands } from '@domain/blockedSenders/commands'
 import { businessCommands } from '@domain/businesses/commands'
 import { cartCommands } from '@domain/carts/commands'
@@ -21,6 +22,7 @@ import { ticketCommands } from '@domain/tickets/commands'
 /** Every command that `runCommand` accepts. */
 export const COMMANDS: Command[] = [
   ...aiCommands,
+  ...awayCommands,
   ...blockedSenderCommands,
   ...businessCommands,
   ...cartCommands,

@@ -1,6 +1,7 @@
 import { accountsArea } from '@/screens/accounts'
 import { aiArea } from '@/screens/ai'
 import { attachmentsArea } from '@/screens/attachments'
+import { awayArea } from '@/screens/away'
 import { businessesArea } from '@/screens/businesses'
 import { cartsArea } from '@/screens/carts'
 import { chatArea } from '@/screens/chat'
@@ -28,6 +29,7 @@ export const AREAS: AppArea[] = [
   accountsArea,
   aiArea,
   attachmentsArea,
+  awayArea,
   businessesArea,
   cartsArea,
   chatArea,

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { AccountsRoutes } from '@/screens/accounts'
 import type { AiRoutes } from '@/screens/ai'
 import type { AttachmentsRoutes } from '@/screens/attachments'
+import type { AwayRoutes } from '@/screens/away'
 import type { BusinessesRoutes } from '@/screens/businesses'
 import type { CartsRoutes } from '@/screens/carts'
 import type { ChatRoutes } from '@/screens/chat'
@@ -36,6 +37,7 @@ export type TabRoutes = Record<TabName, TabParams | undefined>
 export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountsRoutes &
   AiRoutes &
   AttachmentsRoutes &
+  AwayRoutes &
   BusinessesRoutes &
   CartsRoutes &
   ChatRoutes &

@@ -11,6 +11,7 @@ import {
   SUPPORT_ADDRESS,
 } from '../support/mail'
 import { listPushesAfterJobs, registerTestDevice } from '../support/push'
+import { buildMultipartMail, buildTypedMail } from '../support/rawMail'
 
 let business
 
@@ -95,7 +96,21 @@ it('stores the reply apart from its quoted history', async () => {
   })
 })
 
-it('stores a mail on which the quote parser would backtrack for minutes', async () => {
+it.each([
+  ['a wrong boundary', buildTypedMail('multipart/mixed; boundary=a', 'Cancel it'), /^Cancel it$/],
+  ['too many parts', buildMultipartMail(Array(1001).fill('\nHi')), /^Part of this email/],
+])('stores a mail with %s with a notice and its original', async (_, source, expectedBody) => {
+  const message = await receiveRawMail(business, source)
+
+  expect(message.body).toMatch(expectedBody)
+  expect(message.readNotice).toMatch(/The original is attached/)
+  expect(await readStoredRecord(attachmentCollection, message.attachmentIds[0])).toMatchObject({
+    fileName: 'Original message.eml',
+    sizeBytes: source.length,
+  })
+})
+
+it('stores a mail of 5,000 dates and addresses on one line', async () => {
   const text = '2027 from <a> '.repeat(5000).trim()
 
   expect((await receiveMail(business, { text })).replyText).toHaveLength(69_999)

@@ -21,6 +21,22 @@ const invoicingSchema = z.object({
   termDayCount: z.int().default(30),
 })
 
+const awaySettingsSchema = z.object({
+  /** Monday to Sunday. `from` and `to` are `HH:mm` in the business's time zone. */
+  openingHours: z
+    .array(z.object({ isOpen: z.boolean(), from: z.string(), to: z.string() }))
+    .default(
+      Array.from({ length: 7 }, (_, index) => ({ isOpen: index < 5, from: '09:00', to: '17:00' })),
+    ),
+  isReplyEnabled: z.boolean().default(false),
+  replyText: z
+    .string()
+    .default(
+      'Thanks for your message. We are closed right now, and will reply as soon as we are back.',
+    ),
+})
+export type AwaySettings = z.infer<typeof awaySettingsSchema>
+
 export const businessCollection = defineCollection({
   name: 'businesses',
   noun: 'business',
@@ -37,6 +53,7 @@ export const businessCollection = defineCollection({
     ticketAddresses: z.array(z.string()),
     /** Ends each ticket reply and inbox mail. */
     signature: z.string().default(''),
+    away: awaySettingsSchema.prefault({}),
     ownerId: z.string(),
     /** Lets agents, who cannot read connections, see which ones exist. */
     connectedKinds: z.array(connectionKindSchema).default([]),

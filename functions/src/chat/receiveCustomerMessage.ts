@@ -3,6 +3,7 @@ import { getCustomerTitle } from '@domain/chat/conversationTitle'
 import { conversationCollection, type ChatMessage } from '@domain/chat/records'
 import { saveConversation, type ConversationDetails } from '@domain/chat/startCommands'
 import { memberCollection } from '@domain/members/records'
+import { addAwayChatReply } from '@functions/away/addAwayChatReply'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { queueChatPush, saveChatActivity } from './announceMessage'
 
@@ -34,5 +35,6 @@ export async function receiveCustomerMessage(
   const conversation = transaction.get(conversationCollection, content.conversationId)
   queueChatPush(transaction, conversation, message)
   await saveChatActivity(transaction, conversation)
+  await addAwayChatReply(transaction, conversation, message)
   return message
 }

@@ -3,6 +3,7 @@ import type { MailFolder } from '@domain/inbox/records'
 import type { MailMessageFields } from '@domain/mail/outgoingMail'
 import type { ThreadLink } from '@domain/mailThreads/threadMessage'
 import { ticketCollection } from '@domain/tickets/records'
+import { sendAwayMail } from '@functions/away/sendAwayMail'
 import { isSenderBlocked } from '@functions/blockedSenders/blockList'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { addInboxMessage } from '@functions/inbox/addInboxMessage'
@@ -10,6 +11,7 @@ import { addMessageToFolder } from '@functions/mail/addMessageToFolder'
 import { addExternalReply } from '@functions/mail/addOutboundMessage'
 import { addCustomerReply } from '@functions/tickets/addCustomerReply'
 import { openTicket, type InboundTicketMessage } from '@functions/tickets/openTicket'
+import { findAutoReplyRecipient } from './findAutoReplyRecipient'
 import { isOutgoingCopy, type ReceivedMail } from './identifySender'
 import type { MailOrigin } from './mailOrigin'
 import { claimThreadKeys, resolveThread } from './resolveThread'
@@ -27,9 +29,8 @@ export async function routeMessage(
     isFromBlockedSender(transaction, mail),
   ])
 
-  function storeInFolder(folder: MailFolder, changes?: Partial<MailMessageFields>): ThreadLink {
-    const changed = { ...message, fields: { ...fields, ...changes } }
-    const thread = addMessageToFolder(transaction, changed, folder, origin.receivedAt)
+  function storeInFolder(folder: MailFolder, storedMessage = message): ThreadLink {
+    const thread = addMessageToFolder(transaction, storedMessage, folder, origin.receivedAt)
     return { kind: 'email', id: thread.id }
   }
 
@@ -40,13 +41,25 @@ export async function routeMessage(
 
   let thread = parent
   if (isSentCopy || isStaffCopy(transaction, mail, parent)) {
-    if (!thread) return storeInFolder('sent', { direction: 'out', deliveryStatus: 'sent' })
+    if (!thread) return storeInFolder('sent', markAsSent(message, mail))
     await addExternalReply(transaction, thread, id, fields)
   } else {
     thread = await addIncomingMessage(transaction, mail, message, parent)
   }
   await claimThreadKeys(transaction, mail, thread, id)
   return thread
+}
+
+function markAsSent(
+  { id, fields }: InboundTicketMessage,
+  mail: ReceivedMail,
+): InboundTicketMessage {
+  const [email] = mail.outsideRecipients
+  return {
+    id,
+    customer: email === undefined ? null : { email, name: email },
+    fields: { ...fields, direction: 'out', deliveryStatus: 'sent' },
+  }
 }
 
 async function addIncomingMessage(
@@ -66,6 +79,9 @@ async function addIncomingMessage(
   const ticket = parentTicket
     ? await addCustomerReply(transaction, parentTicket, message)
     : await openTicket(transaction, message)
+  const isNewTicket = transaction.withoutChanges().find(ticketCollection, ticket.id) === undefined
+  const recipient = isNewTicket && findAutoReplyRecipient(mail, business.senderAddresses)
+  if (recipient) await sendAwayMail(transaction, ticket, message.id, recipient)
   return { kind: 'ticket', id: ticket.id }
 }
 

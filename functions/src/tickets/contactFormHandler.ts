@@ -13,6 +13,7 @@ import {
 import { emailThreadCollection } from '@domain/inbox/records'
 import { customerSchema } from '@domain/members/customer'
 import { ticketCollection } from '@domain/tickets/records'
+import { sendAwayMail } from '@functions/away/sendAwayMail'
 import { isSenderBlocked } from '@functions/blockedSenders/blockList'
 import { deriveId } from '@functions/core/database/deriveId'
 import { addMessageToFolder } from '@functions/mail/addMessageToFolder'
@@ -67,6 +68,7 @@ export const contactFormHandler = defineStorefrontEventHandler({
     }
     const isBlocked = await isSenderBlocked(transaction, customer.email)
     const ticket = isBlocked ? undefined : await openTicket(transaction, message)
+    if (ticket) await sendAwayMail(transaction, ticket, id, customer.email)
     const { id: ticketId } = ticket ?? addMessageToFolder(transaction, message, 'trash')
     return getResult(transaction.create(contactFormReceiptCollection, id, { ticketId, isBlocked }))
   },

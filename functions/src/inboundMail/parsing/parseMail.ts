@@ -1,3 +1,4 @@
+import { replaceLoneSurrogates } from '@domain/core/values/loneSurrogates'
 import { collapseWhitespace, MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
 import type { MailMessage } from '@domain/mail/records'
 import { isValidAddress } from '@domain/mail/replyAddresses'
@@ -57,7 +58,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
   const [groupSender] = await listHeaderMailboxes(mail, ['X-Original-From', 'X-Original-Sender'])
   const [returnPath] = await listHeaderMailboxes(mail, ['Return-Path'])
   const deliveryMailboxes = await listHeaderMailboxes(mail, DELIVERY_HEADERS)
-  return {
+  return replaceLoneSurrogates({
     ...content,
     ...classification,
     isDamaged: content.isDamaged || !hasHeaders,
@@ -77,7 +78,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
     bounce:
       classification.kind === 'bounce' ? parseBounce(mail, content, references.at(-1)) : undefined,
     originMarker: getHeader(mail, ORIGIN_HEADER),
-  }
+  })
 }
 
 export function normalizeSubject(subject: string): string {
