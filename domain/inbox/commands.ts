@@ -89,6 +89,8 @@ export const updateEmailThreads = defineCommand({
     threadIds: threadIdsSchema,
     changes: z.object({ folder: mailFolderSchema, unread: z.boolean() }).partial(),
     lastSeenMessageCounts: lastSeenCountsSchema,
+    /** Leaves a thread with unseen messages unchanged, without a conflict. */
+    shouldSkipUnseen: z.boolean().optional(),
   }),
   describe: ({ threadIds, changes }) => ({
     title: `${changes.folder ? 'Move' : 'Mark'} ${formatCount(threadIds.length, 'conversation')}`,

@@ -44,3 +44,19 @@ function isRelay(address: string, message: AddressedMessage): boolean {
   if (!deliveredTo || recipients.includes(deliveredTo)) return false
   return recipients.length === 1 || address.endsWith(deliveredTo.slice(deliveredTo.indexOf('@')))
 }
+
+/** The newest of `messages`, which are newest first, that a person wrote and that has not failed. */
+export function findAnsweredMessage<M extends MailMessage>(messages: M[]): M | undefined {
+  return messages.find(
+    ({ direction, kind, deliveryStatus, isHeld }) =>
+      direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld,
+  )
+}
+
+/** The name under which `address` wrote one of `messages`. Empty if it is unknown. */
+export function findSenderName(messages: MailMessage[], address: string | undefined): string {
+  const senders = messages.map(
+    ({ originalSender, from, fromName }) => originalSender ?? { email: from, name: fromName },
+  )
+  return senders.find(({ email }) => email === address)?.name ?? ''
+}

@@ -27,3 +27,8 @@ export const tasksByStatusQuery = defineQuery(taskCollection, {
   where: { status: '==' },
   orderBy: ['updatedAt', 'desc'],
 })
+
+export const linkedTasksQuery = defineQuery(taskCollection, {
+  where: { link: '==' },
+  orderBy: ['createdAt', 'desc'],
+})

@@ -19,6 +19,7 @@ interface QueueRowContentProps {
   /** Short states at the end of the second line. */
   marks?: BadgeProps[]
   unreadCount?: number
+  isUnread?: boolean
 }
 
 /** The two lines of a row in a queue. The surrounding control's label must include all of them. */
@@ -29,6 +30,7 @@ export function QueueRowContent({
   detail,
   marks = [],
   unreadCount = 0,
+  isUnread = unreadCount > 0,
 }: QueueRowContentProps): ReactElement {
   return (
     <Row gap="md">
@@ -45,7 +47,7 @@ export function QueueRowContent({
         <Row style={styles.secondLine}>
           <Text
             variant="caption"
-            color={unreadCount > 0 ? 'primary' : 'secondary'}
+            color={isUnread ? 'primary' : 'secondary'}
             numberOfLines={1}
             isFlexible
           >

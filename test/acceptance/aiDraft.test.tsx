@@ -24,8 +24,7 @@ it('puts an editable draft into the composer, and sends nothing before Send', as
   await openSection('Support', 'Tickets')
   await pressControl('Ticket #1: Broken mug')
 
-  await pressControl('AI tools')
-  await pressControl('Draft reply')
+  await pressControl('Draft with AI')
   await pressControl('Use in reply')
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about the mug.')

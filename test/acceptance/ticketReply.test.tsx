@@ -26,7 +26,7 @@ it('delivers a reply with Cc, a photo and a saved reply', async () => {
   await launchIntoBusiness(business.owner)
   await openReplyComposer()
 
-  await pressControl('Add Cc or Bcc')
+  await pressControl('Recipients')
   await fillField('Cc', `"Courier, Claims" <${ccAddress}>`)
   await pressControl('Saved replies')
   await pressControl('Replacement')

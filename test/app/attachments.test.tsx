@@ -36,7 +36,7 @@ it('sends a reply with a file that was queued offline before a restart', async (
   await screen.findByText('label.pdf')
   await phone.goOffline()
   await pressControl('Send')
-  await screen.findByRole('button', { name: 'Reply' })
+  await screen.findByText('Queued until you are back online')
   await phone.restart()
   await openSection('Support', 'Tickets')
   await pressControl('Pending', 'radio')

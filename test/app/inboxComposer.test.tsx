@@ -70,7 +70,7 @@ it('shows an offline reply as queued, and as sent after reconnecting', async () 
   await receiveMail(business)
   const phone = await openInbox()
   await pressControl('Broken mug')
-  await pressControl('Reply')
+  await screen.findByText('From: ana@example.com')
   await phone.goOffline()
 
   await fillField('Message', 'Sorry about that.')

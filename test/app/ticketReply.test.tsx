@@ -51,6 +51,7 @@ it('replies to a raw mail with the expected From and threading headers', async (
 })
 
 it('sends from the chosen address and sets the chosen status', async () => {
+  await pressControl('Recipients')
   await pressControl('From')
   await pressControl('hello@shop.example', 'radio')
   await pressControl('Resolved', 'radio')
@@ -61,6 +62,7 @@ it('sends from the chosen address and sets the chosen status', async () => {
 })
 
 it('names the invalid address of a pasted list', async () => {
+  await pressControl('Recipients')
   await fillField('To', '"Doe, Jane" <jane@example.com>; bob@example')
   await pressControl('Send')
 
@@ -95,7 +97,6 @@ describe('the draft', () => {
     await switchBusiness('Other Shop')
     await openReplyComposer()
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('')
-    await pressControl('Cancel')
     await pressControl('Back')
     await switchBusiness('Test Shop')
     await openReplyComposer()
@@ -106,11 +107,11 @@ describe('the draft', () => {
   it('is restored after a refusal', async () => {
     await phone.goOffline()
     await pressControl('Send')
-    await screen.findByRole('button', { name: 'Reply' })
+    await screen.findByText('Queued until you are back online')
     await removeSmtpConnection()
 
     await phone.goOnline()
-    await pressControl('Finish reply')
+    await screen.findByText('Draft restored')
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about that!')
   })

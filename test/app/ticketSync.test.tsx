@@ -42,7 +42,9 @@ it('applies an offline change exactly once across two restarts', async () => {
     expect((await phone.storage.getAllKeys()).join()).not.toMatch('/outbox/'),
   )
   const receipts = await listStoredRecords(receiptCollection, { businessId: business.id })
-  expect(receipts.filter(({ outcomeJson }) => outcomeJson.includes(ticket.id))).toHaveLength(1)
+  expect(receipts.filter(({ written }) => written.some(({ id }) => id === ticket.id))).toHaveLength(
+    1,
+  )
 })
 
 it('shows the message of a refused change and restores the old value', async () => {

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal'
 import type { StoredRecord } from '../records/collection'
 import { getSearchText } from '../search/searchText'
 import { getCursor, type Cursor, type Filter, type Query } from './query'
@@ -31,7 +32,7 @@ export function matchesFilters(
 }
 
 function matchesFilter({ operator, value }: Filter, fieldValue: unknown): boolean {
-  if (operator === '==') return fieldValue === value
+  if (operator === '==') return isEqual(fieldValue, value)
   if (operator === 'in') return Array.isArray(value) && value.includes(fieldValue)
   if (operator === 'array-contains') return Array.isArray(fieldValue) && fieldValue.includes(value)
   // A range filter matches only values of its own type, so never null.

@@ -6,6 +6,7 @@ import { saveConversion } from '@functions/mail/conversions'
 import { deleteActivity } from '@functions/members/activities'
 import { resolveMember } from '@functions/members/resolveMember'
 import { moveMessages } from '@functions/tickets/moveMessages'
+import { moveTasks } from '@functions/tickets/moveTasks'
 import { registerTicket } from '@functions/tickets/registerTicket'
 
 export const convertThreadHandler = handleCommand(
@@ -20,10 +21,12 @@ export const convertThreadHandler = handleCommand(
     }
     await registerTicket(transaction, ticketId, caller.userId)
     await saveConversion(transaction, threadId, ticketId)
+    const link = { kind: 'email', id: threadId } as const
     await Promise.all([
       deleteActivity(transaction, { kind: 'email', refId: threadId }),
       clearItemFailures(transaction, threadId),
-      moveMessages(transaction, { kind: 'email', id: threadId }),
+      moveMessages(transaction, link),
+      moveTasks(transaction, link, ticketId),
     ])
   },
 )

@@ -10,9 +10,10 @@ import { threadBackfill } from './threadBackfill'
 export const inboxArea: ServerArea = {
   commandHandlers: [
     handleCommand(sendEmail, sendInboxMessage),
-    handleCommand(updateEmailThreads, ({ threadIds, lastSeenMessageCounts }, context) =>
-      requireSeenThreads(context, 'email', threadIds, lastSeenMessageCounts),
-    ),
+    handleCommand(updateEmailThreads, async (update, context) => {
+      if (update.shouldSkipUnseen) return
+      await requireSeenThreads(context, 'email', update.threadIds, update.lastSeenMessageCounts)
+    }),
     replyToEmailHandler,
     deleteThreadsHandler,
     convertThreadHandler,

@@ -7,6 +7,7 @@ import { clearItemFailures } from '@functions/failures/failures'
 import { requireSeenThread } from '@functions/mail/unseenMessages'
 import { deleteActivity } from '@functions/members/activities'
 import { moveMessages } from './moveMessages'
+import { moveTasks } from './moveTasks'
 import { saveTicketActivity } from './saveTicketActivity'
 import { restoreSpamTickets } from './spamHandlers'
 
@@ -32,6 +33,7 @@ export const mergeTicketsHandler = handleCommand(
       deleteActivity(transaction, { kind: 'ticket', refId: ticketId }),
       clearItemFailures(transaction, ticketId),
       moveMessages(transaction, link),
+      moveTasks(transaction, link, targetTicketId),
     ])
   },
 )

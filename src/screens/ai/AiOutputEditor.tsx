@@ -36,7 +36,7 @@ export function AiOutputEditor({ run, isRunning, onRunAgain }: AiOutputEditorPro
 
   const openComposer = handleSubmit(({ output }) => {
     if (link?.kind === 'ticket') {
-      navigation.popTo('TicketReply', { ticketId: link.id, suggestedBody: output })
+      navigation.popTo('TicketDetail', { id: link.id, suggestedBody: output })
     } else if (link?.kind === 'chat') {
       navigation.popTo('Conversation', { id: link.id, suggestedText: output })
     }

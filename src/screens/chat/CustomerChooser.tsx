@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useState, type ReactElement } from 'react'
 import { formatPhone, parsePhone } from '@domain/core/values/phone'
-import { membersQuery } from '@domain/members/queries'
 import type { Member } from '@domain/members/records'
 import { Avatar } from '@/components/Avatar'
 import type { EmptyStateProps } from '@/components/EmptyState'
@@ -12,8 +11,8 @@ import { Screen } from '@/components/Screen'
 import { SearchBar } from '@/components/SearchBar'
 import { useAsyncPress } from '@/components/useAsyncPress'
 import type { ScreenProps } from '@/navigation/routes'
+import { useMemberList } from '@/screens/members/useMemberList'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { useSearchableList } from '@/store/hooks/useRecordSearch'
 import { CONVERSATION_KINDS } from './conversationKinds'
 import { useStartConversation, type CustomerKind } from './useStartConversation'
 
@@ -24,9 +23,9 @@ interface CustomerChooserProps {
 /** Chooses a member to write to or, for a text message, any typed number. */
 export function CustomerChooser({ kind }: CustomerChooserProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'NewConversation'>['navigation']>()
-  const { id: businessId, country } = useBusiness()
+  const { country } = useBusiness()
   const [searchText, setSearchText] = useState('')
-  const list = useSearchableList(membersQuery({ businessId }), searchText)
+  const list = useMemberList(searchText)
   const isSms = kind === 'sms'
   const typedPhone = isSms ? parsePhone(searchText, country) : null
 

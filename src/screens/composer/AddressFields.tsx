@@ -8,12 +8,16 @@ import type { ComposerOutput, ComposerValues } from './composerForm'
 
 interface AddressFieldsProps {
   control: Control<ComposerValues, unknown, ComposerOutput>
+  hasCopyFields?: boolean
 }
 
 /** From and To. Cc and Bcc appear on request, and whenever one of them holds an address. */
-export function AddressFields({ control }: AddressFieldsProps): ReactElement {
+export function AddressFields({
+  control,
+  hasCopyFields = false,
+}: AddressFieldsProps): ReactElement {
   const { senderAddresses } = useBusiness()
-  const [isExpanded, setIsExpanded] = useState(false)
+  const [isExpanded, setIsExpanded] = useState(hasCopyFields)
   const hasCopies = useWatch({ control, compute: ({ cc, bcc }) => cc !== '' || bcc !== '' })
   if (hasCopies && !isExpanded) setIsExpanded(true)
 

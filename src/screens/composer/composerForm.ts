@@ -7,21 +7,52 @@ import {
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
 } from '@domain/core/values/text'
+import { lastSeenCountSchema } from '@domain/mail/threadProgress'
+import { findVariableError } from '@domain/savedReplies/variables'
+import { ticketStatusSchema } from '@domain/tickets/records'
 import { addressListSchema } from './addressList'
 
-const fieldsSchema = z.object({
-  from: z.string().min(1, 'Choose a sender address'),
+export const recipientFieldsSchema = z.object({
   to: addressListSchema.refine((addresses) => addresses.length > 0, 'Add at least one recipient'),
   cc: addressListSchema,
   bcc: addressListSchema,
+})
+
+const fieldsSchema = recipientFieldsSchema.extend({
+  from: z.string().min(1, 'Choose a sender address'),
   subject: z.string(),
-  body: createTextSchema(MAX_BODY_LENGTH),
+  body: createTextSchema(MAX_BODY_LENGTH).superRefine((body, context) => {
+    const message = findVariableError(body)
+    if (message) context.addIssue({ code: 'custom', message })
+  }),
   attachments: z.array(localAttachmentSchema),
   forwardedAttachmentIds: z.array(z.string()),
+  parentMessageId: z.string().nullable(),
+  lastSeenMessageCount: lastSeenCountSchema,
+  /** The ticket's status after sending. */
+  status: ticketStatusSchema.nullable(),
 })
 
 export type ComposerValues = z.input<typeof fieldsSchema>
 export type ComposerOutput = z.output<typeof fieldsSchema>
+
+export type ComposerDefaults = Partial<Omit<ComposerOutput, 'bcc' | 'attachments'>>
+
+export function createComposerValues(defaults: ComposerDefaults): ComposerValues {
+  return {
+    from: defaults.from ?? '',
+    to: defaults.to?.join(', ') ?? '',
+    cc: defaults.cc?.join(', ') ?? '',
+    bcc: '',
+    subject: defaults.subject ?? '',
+    body: defaults.body ?? '',
+    attachments: [],
+    forwardedAttachmentIds: defaults.forwardedAttachmentIds ?? [],
+    parentMessageId: defaults.parentMessageId ?? null,
+    lastSeenMessageCount: defaults.lastSeenMessageCount ?? 0,
+    status: defaults.status ?? null,
+  }
+}
 
 export function createComposerSchema(
   hasSubject: boolean,

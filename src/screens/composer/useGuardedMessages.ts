@@ -4,13 +4,11 @@ import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
 import type { GuardedMessage } from './useDuplicateReplyGuard'
 
-export type MailThread = Pick<ListState<MailMessage>, 'records' | 'status'>
-
 /** What customers and colleagues have written in a mail thread, internal notes included. */
-export function useGuardedMessages(thread: MailThread | undefined): GuardedMessage[] | undefined {
+export function useGuardedMessages(thread: ListState<MailMessage>): GuardedMessage[] | undefined {
   const { userId } = useSession()
   const staff = useStaff()
-  if (!thread || (thread.status !== 'ready' && thread.records.length === 0)) return undefined
+  if (thread.status !== 'ready' && thread.records.length === 0) return undefined
 
   function getAuthorName({ direction, authorId, fromName, from }: MailMessage): string {
     if (direction === 'in') return fromName || from

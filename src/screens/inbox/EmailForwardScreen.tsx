@@ -3,7 +3,7 @@ import { sendEmail } from '@domain/inbox/commands'
 import { getReplyAddresses } from '@domain/mail/replyAddresses'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
-import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { MailEditor } from '@/screens/composer/MailEditor'
 import { createId } from '@/services/createId'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { createForward } from './forward'
@@ -16,12 +16,10 @@ export function EmailForwardScreen({ route }: ScreenProps<'EmailForward'>): Reac
 
   const { from } = getReplyAddresses(message, business)
   return (
-    <ReplyComposer
+    <MailEditor
       title="Forward"
       draftKey={`emailForward/${message.id}`}
-      initialValues={{ from, ...createForward(message, business.timeZone) }}
-      hasSubject
-      customerName=""
+      defaults={{ from, ...createForward(message, business.timeZone) }}
       onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
     />
   )

@@ -6,15 +6,15 @@ import { IconButton } from '@/components/IconButton'
 import { NO_MATCHES } from '@/components/ListPlaceholder'
 import { RecordList } from '@/components/RecordList'
 import { SearchBar } from '@/components/SearchBar'
+import { SelectionBar } from '@/components/SelectionBar'
+import { listSelected, useSelection } from '@/components/useSelection'
 import type { SectionProps } from '@/navigation/area'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useBusiness, usePermission } from '@/store/hooks/useBusiness'
 import { useSearchableList } from '@/store/hooks/useRecordSearch'
 import { EmailThreadRow } from './EmailThreadRow'
 import { FILTER_OPTIONS, INBOX_FILTERS, inboxFilterSchema } from './inboxFilters'
-import { SelectionBar } from './SelectionBar'
-import { SwipeActions } from './SwipeActions'
-import { useThreadSelection } from './useThreadSelection'
+import { useThreadActions } from './useThreadActions'
 
 export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
   const navigation = useAppNavigation()
@@ -24,19 +24,19 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
   const [filter, setFilter] = useState(() => inboxFilterSchema.catch('inbox').parse(initialFilter))
   const { conditions, empty } = INBOX_FILTERS[filter]
   const list = useSearchableList(emailThreadsQuery({ businessId, ...conditions }), searchText)
-  const { selectedIds, setSelectedIds, toggleThread } = useThreadSelection()
+  const selection = useSelection<EmailThread>()
+  const { selected, setSelected, toggleRecord } = selection
+  const { mark, move, remove } = useThreadActions(listSelected(selection, list.records))
 
   const renderRow = useCallback(
     (thread: EmailThread) => (
-      <SwipeActions thread={thread} isEnabled={selectedIds === undefined}>
-        <EmailThreadRow
-          thread={thread}
-          isSelected={selectedIds?.includes(thread.id)}
-          onToggle={toggleThread}
-        />
-      </SwipeActions>
+      <EmailThreadRow
+        thread={thread}
+        isSelected={selected?.some(({ id }) => id === thread.id)}
+        onToggle={toggleRecord}
+      />
     ),
-    [selectedIds, toggleThread],
+    [selected, toggleRecord],
   )
 
   const composeAction = {
@@ -52,8 +52,8 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
 
   return (
     <>
-      {selectedIds ? (
-        <SelectionBar threads={list.records} selectedIds={selectedIds} onChange={setSelectedIds} />
+      {selected ? (
+        <SelectionBar records={list.records} selection={selection} actions={[mark, move, remove]} />
       ) : (
         <SearchBar label="Search email" value={searchText} onChange={setSearchText}>
           {list.records.length > 0 && (
@@ -61,7 +61,7 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
               label="Select conversations"
               icon="checkmark-circle-outline"
               color="secondary"
-              onPress={() => setSelectedIds([])}
+              onPress={() => setSelected([])}
             />
           )}
           <IconButton label="New email" icon="add" isFilled onPress={composeAction.onPress} />
@@ -72,7 +72,7 @@ export function InboxScreen({ initialFilter }: SectionProps): ReactElement {
         value={filter}
         onChange={(nextFilter) => {
           setFilter(nextFilter)
-          setSelectedIds(undefined)
+          setSelected(undefined)
         }}
       />
       <RecordList

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react'
-import type { EmailMessage } from '@domain/inbox/records'
-import { ActionSheet } from '@/components/ActionSheet'
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import { IconButton } from '@/components/IconButton'
 import { useDisclosure } from '@/components/useDisclosure'
-import { useReplyActions } from './useReplyActions'
 
 interface MessageMenuButtonProps {
-  message: EmailMessage
+  actions: SheetAction[]
 }
 
-export function MessageMenuButton({ message }: MessageMenuButtonProps): ReactElement {
+export function MessageMenuButton({ actions }: MessageMenuButtonProps): ReactElement {
   const menu = useDisclosure()
-  const { reply, replyAll, forward } = useReplyActions(message)
   return (
     <>
       <IconButton
@@ -20,11 +17,7 @@ export function MessageMenuButton({ message }: MessageMenuButtonProps): ReactEle
         color="secondary"
         onPress={menu.onOpen}
       />
-      <ActionSheet
-        {...menu}
-        title="Message"
-        actions={replyAll ? [reply, replyAll, forward] : [reply, forward]}
-      />
+      <ActionSheet {...menu} title="Message" actions={actions} />
     </>
   )
 }

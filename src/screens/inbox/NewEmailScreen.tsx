@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { sendEmail } from '@domain/inbox/commands'
 import { memberCollection } from '@domain/members/records'
 import type { ScreenProps } from '@/navigation/routes'
-import { ReplyComposer } from '@/screens/composer/ReplyComposer'
+import { MailEditor } from '@/screens/composer/MailEditor'
 import { createId } from '@/services/createId'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useCollectionView } from '@/store/hooks/useCollectionView'
@@ -12,11 +12,10 @@ export function NewEmailScreen({ route }: ScreenProps<'NewEmail'>): ReactElement
   const members = useCollectionView(useBusiness().id, memberCollection)
   const recipient = members.list().find(({ email }) => email === to)
   return (
-    <ReplyComposer
+    <MailEditor
       title="New email"
       draftKey={`newEmail/${to ?? ''}`}
-      initialValues={{ to: to === undefined ? [] : [to] }}
-      hasSubject
+      defaults={{ to: to === undefined ? [] : [to] }}
       customerName={recipient?.name ?? ''}
       onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
     />

@@ -1,35 +1,42 @@
 import type { ReactElement } from 'react'
+import { blockSender } from '@domain/blockedSenders/commands'
 import type { RecordLink } from '@domain/core/records/recordLink'
 import { convertEmailThread } from '@domain/inbox/commands'
 import { formatThreadSubject } from '@domain/inbox/labels'
 import type { EmailThread } from '@domain/inbox/records'
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import { IconButton } from '@/components/IconButton'
+import type { RowAction } from '@/components/SwipeActions'
 import { useDisclosure } from '@/components/useDisclosure'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { AiToolsButton } from '@/screens/ai/AiToolsButton'
+import { useQueueItem } from '@/screens/needsMe/useQueueItem'
 import { createId } from '@/services/createId'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
-import { useThreadActions, type ThreadAction } from './useThreadActions'
+import { useThreadActions } from './useThreadActions'
 
 interface ThreadHeaderActionsProps {
   thread: EmailThread
+  seenCount: number
 }
 
-export function ThreadHeaderActions({ thread }: ThreadHeaderActionsProps): ReactElement {
+export function ThreadHeaderActions({ thread, seenCount }: ThreadHeaderActionsProps): ReactElement {
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
   const menu = useDisclosure()
-  const { mark, move, remove } = useThreadActions([thread])
-  const { memberId } = thread
+  const { memberId, contactEmail } = thread
   const link: RecordLink = { kind: 'email', id: thread.id }
+  const { isInQueue, openNextItem, reopenItem } = useQueueItem(link)
+  const { mark, move, remove } = useThreadActions([thread], { seenCount, onUndone: reopenItem })
 
-  function closeScreenAfter(action: ThreadAction): SheetAction {
+  function closeScreenAfter(action: RowAction): SheetAction {
     return {
       ...action,
       async onPress() {
-        if (await action.onPress()) navigation.goBack()
+        if (!(await action.onPress())) return
+        if (isInQueue) openNextItem()
+        else navigation.goBack()
       },
     }
   }
@@ -58,6 +65,19 @@ export function ThreadHeaderActions({ thread }: ThreadHeaderActionsProps): React
   if (memberId !== null) {
     const onPress = (): void => openRecord(navigation, { kind: 'member', id: memberId })
     linkActions.push({ label: 'View member', icon: 'person-outline', onPress })
+  }
+  if (contactEmail !== null) {
+    linkActions.push({
+      label: 'Block sender',
+      description: `New mail from ${contactEmail} goes to Trash.`,
+      icon: 'ban',
+      onPress: () =>
+        queueCommand(
+          blockSender,
+          { blockedSenderId: createId(), email: contactEmail },
+          { undo: { message: 'Sender blocked' } },
+        ),
+    })
   }
 
   return (

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { retryMailDelivery } from '@domain/mailThreads/commands'
-import { getMessageLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
+import type { ThreadMessage } from '@domain/mailThreads/threadMessage'
 import { Banner } from '@/components/Banner'
 import { Icon, type IconName } from '@/components/Icon'
 import { Row } from '@/components/Stack'
 import { Text } from '@/components/Text'
-import type { PressHandler } from '@/components/useAsyncPress'
-import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { useIsOnline, useSession } from '@/store/hooks/useSession'
 import { isPending } from '@/store/outbox/outboxEntry'
 import { sizes } from '@/theme'
+import { DeliveryFailure } from './DeliveryFailure'
 
 interface DeliveryStateProps {
   message: ThreadMessage
@@ -20,7 +18,6 @@ interface DeliveryStateProps {
 export function DeliveryState({ message }: DeliveryStateProps): ReactElement | null {
   const { outbox } = useSession()
   const isOnline = useIsOnline()
-  const queueCommand = useQueueCommand()
   const entry = useStore(outbox.state, ({ entries }) =>
     entries.find(
       (candidate) =>
@@ -29,17 +26,23 @@ export function DeliveryState({ message }: DeliveryStateProps): ReactElement | n
   )
 
   if (entry?.status === 'failed') {
-    return renderFailure(entry.errorMessage, () => outbox.retry(entry.id))
+    return (
+      <Banner
+        tone="red"
+        message={`Sending failed. ${entry.errorMessage ?? ''}`.trim()}
+        action={{ label: 'Retry', onPress: () => outbox.retry(entry.id) }}
+      />
+    )
   }
   if (entry && !isOnline) {
     return renderStatus('cloud-offline-outline', 'Queued until you are back online')
   }
   switch (message.deliveryStatus) {
     case 'failed':
-      return renderFailure(message.deliveryError, () =>
-        queueCommand(retryMailDelivery, getMessageLink(message)),
-      )
+      return <DeliveryFailure message={message} />
     case 'sending':
+      if (message.isHeld)
+        return renderStatus('hourglass-outline', 'Waiting for the shop to confirm')
       return renderStatus(
         'time-outline',
         message.deliveryError ? `Still sending. ${message.deliveryError}` : 'Sending…',
@@ -60,9 +63,4 @@ function renderStatus(icon: IconName, label: string): ReactElement {
       </Text>
     </Row>
   )
-}
-
-function renderFailure(reason: string | null, onRetry: PressHandler): ReactElement {
-  const message = `Sending failed. ${reason ?? ''}`.trim()
-  return <Banner tone="red" message={message} action={{ label: 'Retry', onPress: onRetry }} />
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { filterBySearch } from '@domain/core/search/filterBySearch'
 import { splitSearchWords } from '@domain/core/search/searchText'
+import { isMemberHidden } from '@domain/members/hiddenMembers'
 import { membersQuery } from '@domain/members/queries'
 import { memberCollection, type Member } from '@domain/members/records'
 import { useBusiness } from '@/store/hooks/useBusiness'
@@ -18,20 +19,28 @@ export interface MemberList extends ListState<Member> {
 /** The members by recent activity, or those that match `searchText`. */
 export function useMemberList(searchText: string): MemberList {
   const query = membersQuery({ businessId: useBusiness().id })
-  return useFuzzyFallback(useSearchableList(query, searchText), searchText)
+  const list = useSearchableList(query, searchText)
+  // Hidden members sort last, so no later page holds another.
+  const isComplete = searchText === '' && list.records.some(isMemberHidden)
+  return useFuzzyFallback({ ...list, hasMore: list.hasMore && !isComplete }, searchText)
 }
 
-/** Replaces an empty result with the cached members that are spelled like `searchText`. */
+/** Leaves out hidden members. An empty result becomes the cached ones spelled like `searchText`. */
 export function useFuzzyFallback(list: ListState<Member>, searchText: string): MemberList {
   const view = useCollectionView(useBusiness().id, memberCollection)
   const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS)
   const similarMembers = useMemo(() => {
-    const members = view.list()
+    const members = view.list().filter(isShown)
     const words = splitSearchWords(debouncedText)
     // Not taken from `list`, which would run fuse.js on a keystroke.
     const hasMatch = filterBySearch(memberCollection, members, words).length > 0
     return hasMatch ? [] : findSimilarRecords(memberCollection, members, words)
   }, [view, debouncedText])
-  const isApproximate = list.records.length === 0 && similarMembers.length > 0
-  return { ...list, records: isApproximate ? similarMembers : list.records, isApproximate }
+  const records = useMemo(() => list.records.filter(isShown), [list.records])
+  const isApproximate = records.length === 0 && similarMembers.length > 0
+  return { ...list, records: isApproximate ? similarMembers : records, isApproximate }
+}
+
+function isShown(member: Member): boolean {
+  return !isMemberHidden(member)
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { pickChanges } from '@domain/core/records/pickChanges'
+import { createEdit } from '@domain/core/commands/expectations'
 import {
   createSavedReply,
   deleteSavedReply,
@@ -20,19 +20,27 @@ import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { createId } from '@/services/createId'
-import { useRecord } from '@/store/hooks/useRecord'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { CHANNEL_OPTIONS } from './channelLabels'
 
 export function SavedReplyEditorScreen({ route }: ScreenProps<'SavedReplyEditor'>): ReactElement {
   const { id } = route.params
-  const { record, status } = useRecord(savedReplyCollection, id)
-  if (id && !record) return <RecordUnavailableScreen title="Saved reply" status={status} />
-  return <SavedReplyForm reply={record} />
+  const draftKey = `savedReply/${id ?? 'new'}`
+  const { record, unavailableStatus } = useEditedRecord(savedReplyCollection, id, draftKey)
+  if (unavailableStatus) {
+    return <RecordUnavailableScreen title="Saved reply" status={unavailableStatus} />
+  }
+  return <SavedReplyForm reply={record} draftKey={draftKey} />
 }
 
-function SavedReplyForm({ reply }: { reply: SavedReply | undefined }): ReactElement {
+interface SavedReplyFormProps {
+  reply: SavedReply | undefined
+  draftKey: string
+}
+
+function SavedReplyForm({ reply, draftKey }: SavedReplyFormProps): ReactElement {
   const navigation = useAppNavigation()
-  const draft = useDraftForm(`savedReply/${reply?.id ?? 'new'}`, savedReplyFieldsSchema, {
+  const draft = useDraftForm(draftKey, savedReplyFieldsSchema, {
     title: reply?.title ?? '',
     body: reply?.body ?? '',
     channels: reply?.channels ?? ['ticket', 'chat'],
@@ -42,8 +50,8 @@ function SavedReplyForm({ reply }: { reply: SavedReply | undefined }): ReactElem
 
   const saveReply = handleSubmit(async (fields) => {
     if (reply) {
-      const changes = pickChanges(draft.initialValues, fields)
-      await draft.submitCommand(updateSavedReply, { savedReplyId: reply.id, changes })
+      const edit = createEdit(draft.initialValues, fields)
+      await draft.submitCommand(updateSavedReply, { savedReplyId: reply.id, ...edit })
     } else {
       await draft.submitCommand(createSavedReply, { savedReplyId: createId(), ...fields })
     }

@@ -23,12 +23,14 @@ const GENERAL_LINKS: SettingsLink[] = [
   ['Switch business', 'swap-horizontal-outline', 'BusinessPicker'],
   ['Notifications', 'notifications-outline', 'NotificationSettings'],
   ['Saved replies', 'flash-outline', 'SavedReplies'],
+  ['Blocked senders', 'ban', 'BlockedSenders'],
   ['Staff', 'people-outline', 'Staff'],
 ]
 
 const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Business details', 'storefront-outline', 'BusinessEditor', 'manageBusiness'],
   ['Sender addresses', 'at-outline', 'SenderAddresses', 'manageBusiness'],
+  ['Email signature', 'pencil-outline', 'SignatureEditor', 'manageBusiness'],
   ['Invoice details', 'document-text-outline', 'SellerDetails', 'manageBusiness'],
   ['Connections', 'link-outline', 'Connections', 'manageConnections'],
   ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],

@@ -1,26 +1,31 @@
-import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { useCallback, type ReactElement } from 'react'
+import { createReplySubject } from '@domain/mail/outgoingMail'
+import { findAnsweredMessage } from '@domain/mail/replyAddresses'
 import { formatTicketTitle } from '@domain/tickets/labels'
 import { ticketMessagesQuery } from '@domain/tickets/queries'
-import { ticketCollection, type TicketMessage } from '@domain/tickets/records'
-import { Button } from '@/components/Button'
+import { ticketCollection, type Ticket, type TicketMessage } from '@domain/tickets/records'
 import type { EmptyStateProps } from '@/components/EmptyState'
-import { RecordList } from '@/components/RecordList'
+import { IconButton } from '@/components/IconButton'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
-import { Row } from '@/components/Stack'
 import type { ScreenProps } from '@/navigation/routes'
 import { AiToolsButton } from '@/screens/ai/AiToolsButton'
+import { MissingThreadScreen } from '@/screens/composer/MissingThreadScreen'
+import { useAnsweredMessage, useIsDraftWaiting } from '@/screens/composer/useAnsweredMessage'
+import { useThreadReply } from '@/screens/composer/useThreadReply'
 import { MailMessageCard } from '@/screens/mail/MailMessageCard'
+import { useSeenCount } from '@/screens/mail/seenCounts'
+import { ThreadLayout } from '@/screens/mail/ThreadLayout'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { useRecord } from '@/store/hooks/useRecord'
-import { useRecordList } from '@/store/hooks/useRecordList'
-import { useSession } from '@/store/hooks/useSession'
-import { colors, spacing } from '@/theme'
+import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
 import { getTicketDraftKey } from './draftKeys'
-import { TicketMenuButton } from './TicketMenuButton'
+import { MergedTicketScreen } from './MergedTicketScreen'
+import { TicketComposer } from './TicketComposer'
+import { TicketHeaderActions } from './TicketHeaderActions'
 import { TicketSummary } from './TicketSummary'
+import { useReplyAddresses } from './useReplyAddresses'
 
 const NO_MESSAGES: EmptyStateProps = {
   icon: 'chatbubbles-outline',
@@ -28,66 +33,88 @@ const NO_MESSAGES: EmptyStateProps = {
   explanation: 'Write to the customer, or add a note for your team.',
 }
 
-function renderMessage(message: TicketMessage): ReactElement {
-  return <MailMessageCard message={message} />
+const MOVED_MESSAGES: EmptyStateProps = {
+  icon: 'git-merge-outline',
+  title: 'Merged into another ticket',
+  explanation: 'Your reply goes to that ticket.',
 }
 
-export function TicketDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'TicketDetail'>): ReactElement {
+export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): ReactElement {
   const ticketId = route.params.id
   const businessId = useBusiness().id
-  const { userId } = useSession()
   const { record: ticket, status } = useRecord(ticketCollection, ticketId)
   const messages = useRecordList(ticketMessagesQuery({ businessId, ticketId }))
-  const hasReplyDraft = useHasDraft(getTicketDraftKey(ticketId, 'reply'))
-  const hasNoteDraft = useHasDraft(getTicketDraftKey(ticketId, 'note'))
-  if (!ticket) return <RecordUnavailableScreen title="Ticket" status={status} />
+  const draftKey = getTicketDraftKey(ticketId, 'reply')
+  const hasDraft = useHasDraft(draftKey)
+  const isDraftWaiting = useIsDraftWaiting(draftKey, messages)
+  if (!ticket) {
+    return (
+      <MissingThreadScreen title="Ticket" status={status} threadId={ticketId} draftKey={draftKey} />
+    )
+  }
+  if (isDraftWaiting) return <RecordUnavailableScreen title="Ticket" status="loading" />
+  if (ticket.mergedInto && !hasDraft) {
+    return <MergedTicketScreen ticket={ticket} targetTicketId={ticket.mergedInto.ticketId} />
+  }
+  return <TicketView key={ticketId} ticket={ticket} messages={messages} />
+}
 
-  const [latestMessage] = messages.records
+interface TicketViewProps {
+  ticket: Ticket
+  messages: ListState<TicketMessage>
+}
+
+function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
+  const link = { kind: 'ticket', id: ticket.id } as const
+  const draftKey = getTicketDraftKey(ticket.id, 'reply')
+  const getAddresses = useReplyAddresses(ticket)
+  const seenCount = useSeenCount(ticketCollection, ticket, messages.records)
+  const answeredMessage = useAnsweredMessage(draftKey, messages.records)
+  const reply = useThreadReply({
+    link,
+    draftKey,
+    messages,
+    defaults: {
+      ...getAddresses(answeredMessage),
+      subject: createReplySubject(ticket.subject),
+      parentMessageId: answeredMessage?.id,
+      lastSeenMessageCount: seenCount,
+      status: ticket.status === 'open' ? 'pending' : ticket.status,
+    },
+  })
+  const { addressReply } = reply
+
+  const renderMessage = useCallback(
+    (message: TicketMessage) => {
+      const action = findAnsweredMessage([message]) && (
+        <IconButton
+          label="Reply to this message"
+          icon="arrow-undo-outline"
+          color="secondary"
+          onPress={() => addressReply(getAddresses(message), message.id)}
+        />
+      )
+      return <MailMessageCard message={message} action={action} />
+    },
+    [addressReply, getAddresses],
+  )
+
   const actions = (
     <>
-      <AiToolsButton link={{ kind: 'ticket', id: ticketId }} />
-      <TicketMenuButton ticket={ticket} />
+      <AiToolsButton link={link} />
+      <TicketHeaderActions ticket={ticket} messages={messages.records} seenCount={seenCount} />
     </>
   )
   return (
     <Screen title={formatTicketTitle(ticket)} actions={actions}>
-      <TicketSummary ticket={ticket} />
-      <RecordList
-        list={messages}
-        renderRow={renderMessage}
-        empty={NO_MESSAGES}
-        // A single message is read from its top.
-        isInverted={messages.records.length > 1}
-        scrollResetKey={latestMessage?.authorId === userId ? latestMessage.id : undefined}
+      <ThreadLayout
+        threadId={ticket.id}
+        summary={<TicketSummary ticket={ticket} seenCount={seenCount} />}
+        messages={messages}
+        renderMessage={renderMessage}
+        empty={ticket.mergedInto ? MOVED_MESSAGES : NO_MESSAGES}
+        composer={<TicketComposer ticket={ticket} messages={messages.records} reply={reply} />}
       />
-      <Row style={styles.toolbar}>
-        <Button
-          variant="secondary"
-          icon="lock-closed-outline"
-          label={hasNoteDraft ? 'Finish note' : 'Add note'}
-          isFlexible
-          onPress={() => navigation.navigate('TicketNote', { ticketId })}
-        />
-        <Button
-          icon="arrow-undo"
-          label={hasReplyDraft ? 'Finish reply' : 'Reply'}
-          isFlexible
-          onPress={() => navigation.navigate('TicketReply', { ticketId })}
-        />
-      </Row>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    alignItems: 'stretch',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-})

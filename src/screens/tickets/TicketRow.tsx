@@ -1,80 +1,72 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { getFirstName } from '@domain/core/values/text'
 import { formatAge } from '@domain/core/values/timeFormat'
 import { formatTicketCustomer, formatTicketTitle } from '@domain/tickets/labels'
 import type { Ticket } from '@domain/tickets/records'
-import { Badge, type BadgeProps } from '@/components/Badge'
-import { TouchableCard } from '@/components/Card'
-import { Icon } from '@/components/Icon'
-import { Row, Stack } from '@/components/Stack'
-import { Text } from '@/components/Text'
+import type { BadgeProps } from '@/components/Badge'
+import { QueueRowContent } from '@/components/QueueRowContent'
+import { SelectableRow } from '@/components/SelectableRow'
+import { SwipeActions, type RowAction } from '@/components/SwipeActions'
 import { useStaffNames } from '@/components/useStaffNames'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { listThreadMarks } from '@/screens/mail/threadMarks'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { useNow } from '@/store/hooks/useNow'
-import { sizes } from '@/theme'
 import { getTicketDraftKey } from './draftKeys'
-import { PRIORITY_BADGES, STATUS_BADGES } from './ticketBadges'
-
-const DRAFT_BADGE: BadgeProps = { label: 'Draft', tone: 'purple' }
+import { getStatusBadge, PRIORITY_BADGES } from './ticketBadges'
+import { useTicketActions } from './useTicketActions'
 
 interface TicketRowProps {
   ticket: Ticket
+  /** Undefined while the list is not in selection mode. */
+  isSelected: boolean | undefined
+  onToggle: (ticket: Ticket) => void
+  createChangeAction: (tickets: Ticket[]) => RowAction
 }
 
-export function TicketRow({ ticket }: TicketRowProps): ReactElement {
+export function TicketRow({
+  ticket,
+  isSelected,
+  onToggle,
+  createChangeAction,
+}: TicketRowProps): ReactElement {
   const navigation = useAppNavigation()
-  const getStaffName = useStaffNames()
-  const assigneeName = getStaffName(ticket.assigneeId)
-  const hasDraft = useHasDraft(getTicketDraftKey(ticket.id, 'reply'))
+  const { id, number, subject, status, priority, assigneeId, preview } = ticket
+  const { resolve, spam } = useTicketActions([ticket])
+  const assigneeName = useStaffNames()(assigneeId)
   const age = formatAge(ticket.lastMessageAt, useNow())
   const customerName = formatTicketCustomer(ticket)
-  const badges = [
-    ...(hasDraft ? [DRAFT_BADGE] : []),
-    ...(ticket.priority === 'normal' ? [] : [PRIORITY_BADGES[ticket.priority]]),
-    STATUS_BADGES[ticket.status],
-  ]
-  const details = [customerName, ...badges.map(({ label }) => label), assigneeName, age]
+  const statusBadge = getStatusBadge(ticket)
+  const marks = listThreadMarks(ticket, useHasDraft(getTicketDraftKey(id, 'reply')))
+  if (priority !== 'normal') marks.push(PRIORITY_BADGES[priority])
+  const states = [...marks, statusBadge].map(({ label }) => label)
+  const assigneeMark: BadgeProps = { label: getFirstName(assigneeName), tone: 'neutral' }
   return (
-    <TouchableCard
-      label={`${formatTicketTitle(ticket)}: ${ticket.subject}`}
-      aria-valuetext={details.join(', ')}
-      onPress={() => openRecord(navigation, { kind: 'ticket', id: ticket.id })}
+    <SwipeActions
+      subject={subject}
+      leftActions={[resolve]}
+      rightActions={[createChangeAction([ticket]), spam]}
+      isEnabled={isSelected === undefined && ticket.mergedInto === null}
     >
-      <Row>
-        <Text variant="label" color="secondary" numberOfLines={1} isFlexible>
-          {ticket.number === null ? customerName : `#${ticket.number} · ${customerName}`}
-        </Text>
-        <Row gap="xs" isWrapping style={styles.badges}>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      </Row>
-      <Stack gap="none">
-        <Text variant="subheading" numberOfLines={2}>
-          {ticket.subject}
-        </Text>
-        {ticket.preview !== '' && (
-          <Text color="secondary" numberOfLines={1}>
-            {ticket.preview}
-          </Text>
-        )}
-      </Stack>
-      <Row gap="xs">
-        <Icon name="person-circle-outline" size={sizes.smallIcon} />
-        <Text variant="caption" color="secondary" numberOfLines={1} isFlexible>
-          {assigneeName}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {age}
-        </Text>
-      </Row>
-    </TouchableCard>
+      <SelectableRow
+        label={`${formatTicketTitle(ticket)}: ${subject}`}
+        valueText={[customerName, ...states, assigneeName, age, preview].join(', ')}
+        isSelected={isSelected}
+        onOpen={() => openRecord(navigation, { kind: 'ticket', id })}
+        onToggle={() => onToggle(ticket)}
+      >
+        <QueueRowContent
+          title={subject}
+          age={age}
+          detail={[number && `#${number}`, customerName, preview].filter(Boolean).join(' · ')}
+          marks={[
+            ...marks,
+            ...(status === 'open' ? [] : [statusBadge]),
+            ...(assigneeId === null ? [] : [assigneeMark]),
+          ]}
+        />
+      </SelectableRow>
+    </SwipeActions>
   )
 }
-
-const styles = StyleSheet.create({
-  badges: { maxWidth: '70%', justifyContent: 'flex-end' },
-})

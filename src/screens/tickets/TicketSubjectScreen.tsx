@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { createEdit } from '@domain/core/commands/expectations'
 import { ticketCollection, type Ticket } from '@domain/tickets/records'
 import { ticketFieldsSchema, updateTicket } from '@domain/tickets/updateCommands'
 import { EditorScreen } from '@/components/EditorScreen'
@@ -22,8 +23,9 @@ function SubjectForm({ ticket: { id, subject } }: { ticket: Ticket }): ReactElem
   const navigation = useAppNavigation()
   const draft = useDraftForm(getTicketDraftKey(id, 'subject'), formSchema, { subject })
 
-  const saveSubject = draft.form.handleSubmit(async (changes) => {
-    await draft.submitCommand(updateTicket, { ticketId: id, changes })
+  const saveSubject = draft.form.handleSubmit(async (fields) => {
+    const edit = createEdit(draft.initialValues, fields)
+    await draft.submitCommand(updateTicket, { ticketId: id, ...edit })
     navigation.goBack()
   })
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { createEdit } from '@domain/core/commands/expectations'
 import type { Ticket } from '@domain/tickets/records'
-import { updateTicket, type TicketFields } from '@domain/tickets/updateCommands'
+import { updateTicket } from '@domain/tickets/updateCommands'
 import { ChipGroup } from '@/components/Chip'
 import { Icon } from '@/components/Icon'
 import { ListGroup } from '@/components/ListGroup'
@@ -12,26 +13,38 @@ import { useAssigneeOptions } from '@/components/useAssigneeOptions'
 import { useStaffNames } from '@/components/useStaffNames'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useQueueItem } from '@/screens/needsMe/useQueueItem'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
-import { colors, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import { PropertyPicker } from './PropertyPicker'
-import { PRIORITY_BADGES, PRIORITY_OPTIONS, STATUS_BADGES, STATUS_OPTIONS } from './ticketBadges'
+import { getStatusBadge, PRIORITY_BADGES, PRIORITY_OPTIONS, STATUS_OPTIONS } from './ticketBadges'
 import { TicketCustomer } from './TicketCustomer'
+import { TicketTasks } from './TicketTasks'
+import { canHideMessage, type TicketChanges } from './useTicketActions'
 
 interface TicketSummaryProps {
   ticket: Ticket
+  seenCount: number
 }
 
-/** The card above the thread: subject, properties, customer and linked tickets. */
-export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
+/** What is above the thread: subject, properties, customer, linked tickets and tasks. */
+export function TicketSummary({ ticket, seenCount }: TicketSummaryProps): ReactElement {
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
   const assigneeOptions = useAssigneeOptions()
   const getStaffName = useStaffNames()
   const assigneeName = getStaffName(ticket.assigneeId)
+  const { openNextItem, reopenItem } = useQueueItem({ kind: 'ticket', id: ticket.id })
 
-  function saveChanges(changes: Partial<TicketFields>): void {
-    void queueCommand(updateTicket, { ticketId: ticket.id, changes })
+  async function queueChanges(changes: TicketChanges): Promise<void> {
+    const edit = { ticketId: ticket.id, ...createEdit(ticket, changes) }
+    if (!canHideMessage(changes)) {
+      await queueCommand(updateTicket, edit)
+      return
+    }
+    const undo = { message: `Ticket marked as ${changes.status}`, onUndone: reopenItem }
+    const payload = { ...edit, lastSeenMessageCount: seenCount }
+    if (await queueCommand(updateTicket, payload, { undo })) openNextItem()
   }
 
   function renderTicketLink(id: string | null, title: string): ReactElement | null {
@@ -41,7 +54,7 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
   }
 
   return (
-    <ScrollView style={styles.frame} contentContainerStyle={styles.content} bounces={false}>
+    <>
       <ListGroup>
         <Stack gap="xs" style={styles.properties}>
           <Text role="heading" variant="subheading" selectable>
@@ -50,10 +63,10 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
           <ChipGroup>
             <PropertyPicker
               name="Status"
-              badge={STATUS_BADGES[ticket.status]}
+              badge={getStatusBadge(ticket)}
               options={STATUS_OPTIONS}
               value={ticket.status}
-              onChange={(status) => saveChanges({ status })}
+              onChange={(status) => void queueChanges({ status })}
             />
             <PropertyPicker
               name="Priority"
@@ -61,14 +74,14 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
               badge={PRIORITY_BADGES[ticket.priority]}
               options={PRIORITY_OPTIONS}
               value={ticket.priority}
-              onChange={(priority) => saveChanges({ priority })}
+              onChange={(priority) => void queueChanges({ priority })}
             />
             <PropertyPicker
               name="Assignee"
               badge={{ label: assigneeName, tone: 'neutral' }}
               options={assigneeOptions}
               value={ticket.assigneeId}
-              onChange={(assigneeId) => saveChanges({ assigneeId })}
+              onChange={(assigneeId) => void queueChanges({ assigneeId })}
             />
           </ChipGroup>
         </Stack>
@@ -76,19 +89,11 @@ export function TicketSummary({ ticket }: TicketSummaryProps): ReactElement {
         {renderTicketLink(ticket.previousTicketId, 'Follows an earlier ticket')}
         {renderTicketLink(ticket.followUpTicketId, 'Continued in a newer ticket')}
       </ListGroup>
-    </ScrollView>
+      <TicketTasks ticketId={ticket.id} />
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  // With large text or a long subject, the card scrolls and the thread stays in view.
-  frame: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '45%',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.inputBorder,
-  },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   properties: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 })

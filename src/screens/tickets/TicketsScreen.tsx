@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useCallback, useState, type ReactElement } from 'react'
 import { ticketsQuery } from '@domain/tickets/queries'
 import { ticketStatusSchema, type Ticket, type TicketStatus } from '@domain/tickets/records'
 import type { EmptyStateProps } from '@/components/EmptyState'
@@ -7,20 +7,21 @@ import { IconButton } from '@/components/IconButton'
 import { NO_MATCHES } from '@/components/ListPlaceholder'
 import { RecordList } from '@/components/RecordList'
 import { SearchBar } from '@/components/SearchBar'
+import { SelectionBar } from '@/components/SelectionBar'
+import type { RowAction } from '@/components/SwipeActions'
 import { useDisclosure } from '@/components/useDisclosure'
+import { listSelected, useSelection } from '@/components/useSelection'
 import type { SectionProps } from '@/navigation/area'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSearchableList } from '@/store/hooks/useRecordSearch'
 import { STATUS_OPTIONS } from './ticketBadges'
+import { TicketChangeSheet } from './TicketChangeSheet'
 import { TicketFilterSheet, type TicketFilters } from './TicketFilterSheet'
 import { TicketRow } from './TicketRow'
+import { useTicketActions } from './useTicketActions'
 
 const STATUS_FILTERS = [...STATUS_OPTIONS, { value: undefined, label: 'All' }]
-
-function renderRow(ticket: Ticket): ReactElement {
-  return <TicketRow ticket={ticket} />
-}
 
 export function TicketsScreen({ initialFilter }: SectionProps): ReactElement {
   const navigation = useAppNavigation()
@@ -33,6 +34,37 @@ export function TicketsScreen({ initialFilter }: SectionProps): ReactElement {
   const filterSheet = useDisclosure()
   const list = useSearchableList(ticketsQuery({ businessId, status, ...filters }), searchText)
   const filterCount = Object.values(filters).filter((value) => value !== undefined).length
+  const selection = useSelection<Ticket>()
+  const { selected, setSelected, toggleRecord } = selection
+  const selectedTickets = listSelected(selection, list.records)
+  const { resolve, spam } = useTicketActions(selectedTickets)
+  const { onOpen: openChangeSheet, ...changeSheet } = useDisclosure()
+  const [changedTickets, setChangedTickets] = useState<Ticket[]>([])
+
+  const createChangeAction = useCallback(
+    (tickets: Ticket[]): RowAction => ({
+      label: 'Change',
+      icon: 'create-outline',
+      tone: 'blue',
+      onPress() {
+        setChangedTickets(tickets)
+        openChangeSheet()
+        return false
+      },
+    }),
+    [openChangeSheet],
+  )
+  const renderRow = useCallback(
+    (ticket: Ticket) => (
+      <TicketRow
+        ticket={ticket}
+        isSelected={selected?.some(({ id }) => id === ticket.id)}
+        onToggle={toggleRecord}
+        createChangeAction={createChangeAction}
+      />
+    ),
+    [selected, toggleRecord, createChangeAction],
+  )
 
   const openNewTicket = (): void => navigation.navigate('NewTicket', {})
 
@@ -57,18 +89,51 @@ export function TicketsScreen({ initialFilter }: SectionProps): ReactElement {
 
   return (
     <>
-      <SearchBar label="Search tickets" value={searchText} onChange={setSearchText}>
-        <IconButton
-          label={filterCount > 0 ? `Filter tickets, ${filterCount} active` : 'Filter tickets'}
-          icon="options-outline"
-          color={filterCount > 0 ? 'blue' : 'primary'}
-          onPress={filterSheet.onOpen}
+      {selected ? (
+        <SelectionBar
+          records={list.records}
+          selection={selection}
+          actions={[createChangeAction(selectedTickets), resolve, spam]}
         />
-        <IconButton label="New ticket" icon="add" isFilled onPress={openNewTicket} />
-      </SearchBar>
-      <FilterChips options={STATUS_FILTERS} value={status} onChange={setStatus} />
-      <RecordList list={list} renderRow={renderRow} empty={getEmptyState()} />
+      ) : (
+        <SearchBar label="Search tickets" value={searchText} onChange={setSearchText}>
+          {list.records.length > 0 && (
+            <IconButton
+              label="Select tickets"
+              icon="checkmark-circle-outline"
+              color="secondary"
+              onPress={() => setSelected([])}
+            />
+          )}
+          <IconButton
+            label={filterCount > 0 ? `Filter tickets, ${filterCount} active` : 'Filter tickets'}
+            icon="options-outline"
+            color={filterCount > 0 ? 'blue' : 'primary'}
+            onPress={filterSheet.onOpen}
+          />
+          <IconButton label="New ticket" icon="add" isFilled onPress={openNewTicket} />
+        </SearchBar>
+      )}
+      <FilterChips
+        options={STATUS_FILTERS}
+        value={status}
+        onChange={(nextStatus) => {
+          setStatus(nextStatus)
+          setSelected(undefined)
+        }}
+      />
+      <RecordList
+        list={list}
+        renderRow={renderRow}
+        scrollResetKey={status ?? 'all'}
+        empty={getEmptyState()}
+      />
       <TicketFilterSheet {...filterSheet} filters={filters} onChange={setFilters} />
+      <TicketChangeSheet
+        {...changeSheet}
+        tickets={changedTickets}
+        onChanged={() => setSelected(undefined)}
+      />
     </>
   )
 }

@@ -3,14 +3,12 @@ import type { AppArea } from '@/navigation/area'
 import { NewTicketScreen } from './NewTicketScreen'
 import { TicketDetailScreen } from './TicketDetailScreen'
 import { TicketNoteScreen } from './TicketNoteScreen'
-import { TicketReplyScreen } from './TicketReplyScreen'
 import { TicketsScreen } from './TicketsScreen'
 import { TicketSubjectScreen } from './TicketSubjectScreen'
 
 export type TicketsRoutes = {
-  TicketDetail: { id: string }
+  TicketDetail: { id: string; suggestedBody?: string }
   NewTicket: { memberId?: string }
-  TicketReply: { ticketId: string; suggestedBody?: string }
   TicketNote: { ticketId: string }
   TicketSubject: { ticketId: string }
 }
@@ -22,7 +20,6 @@ export const ticketsArea: AppArea = {
   screens: { TicketDetail: TicketDetailScreen },
   modals: {
     NewTicket: NewTicketScreen,
-    TicketReply: TicketReplyScreen,
     TicketNote: TicketNoteScreen,
     TicketSubject: TicketSubjectScreen,
   },

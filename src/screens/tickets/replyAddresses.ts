@@ -1,22 +1,26 @@
 import type { Business } from '@domain/core/tenancy/business'
 import { getReplyAddresses, type ReplyAddresses } from '@domain/mail/replyAddresses'
+import { correctAddresses } from '@domain/tickets/customerAddress'
 import type { Ticket, TicketMessage } from '@domain/tickets/records'
 
-/** The newest of `messages`, which are newest first, that is neither a note nor automatic. */
-export function findLatestMail(messages: TicketMessage[]): TicketMessage | undefined {
-  return messages.find(({ direction, kind }) => direction !== 'note' && kind === 'normal')
+export interface AddressingContext {
+  ticket: Pick<Ticket, 'customerEmail' | 'formerCustomerEmails'>
+  /** From `useCustomerEmail`. */
+  customerEmail: string | null
+  business: Pick<Business, 'senderAddresses' | 'ticketAddresses'>
 }
 
-/** A reply goes to everyone on the latest mail, and always includes the ticket's customer. */
+/** A reply goes to the people on `message`. If there is nobody, it goes to the customer. */
 export function getTicketReplyAddresses(
-  { customerEmail }: Pick<Ticket, 'customerEmail'>,
-  latestMail: TicketMessage | undefined,
-  business: Pick<Business, 'senderAddresses' | 'ticketAddresses'>,
+  message: TicketMessage | undefined,
+  { ticket, customerEmail, business }: AddressingContext,
 ): ReplyAddresses {
   const senderAddresses = [...business.ticketAddresses, ...business.senderAddresses]
-  const { from, to, cc }: ReplyAddresses = latestMail
-    ? getReplyAddresses(latestMail, { senderAddresses })
+  const addresses: ReplyAddresses = message
+    ? getReplyAddresses(message, { senderAddresses })
     : { from: senderAddresses[0] ?? '', to: [], cc: [] }
-  const lacksCustomer = customerEmail !== null && ![...to, ...cc].includes(customerEmail)
-  return { from, to: lacksCustomer ? [customerEmail, ...to] : to, cc }
+  const to = correctAddresses(addresses.to, ticket, customerEmail)
+  if (to.length === 0 && customerEmail !== null) to.push(customerEmail)
+  const cc = correctAddresses(addresses.cc, ticket, customerEmail)
+  return { from: addresses.from, to, cc: cc.filter((address) => !to.includes(address)) }
 }

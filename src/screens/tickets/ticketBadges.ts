@@ -1,6 +1,8 @@
+import { TICKET_PRIORITY_LABELS, TICKET_STATUS_LABELS } from '@domain/tickets/labels'
 import {
   ticketPrioritySchema,
   ticketStatusSchema,
+  type Ticket,
   type TicketPriority,
   type TicketStatus,
 } from '@domain/tickets/records'
@@ -8,10 +10,15 @@ import type { BadgeProps } from '@/components/Badge'
 import { listOptions } from '@/components/options'
 
 export const STATUS_BADGES: Record<TicketStatus, BadgeProps> = {
-  open: { label: 'Open', tone: 'blue' },
-  pending: { label: 'Pending', tone: 'amber' },
-  resolved: { label: 'Resolved', tone: 'green' },
-  closed: { label: 'Closed', tone: 'neutral' },
+  open: { label: TICKET_STATUS_LABELS.open, tone: 'blue' },
+  pending: { label: TICKET_STATUS_LABELS.pending, tone: 'amber' },
+  resolved: { label: TICKET_STATUS_LABELS.resolved, tone: 'green' },
+  closed: { label: TICKET_STATUS_LABELS.closed, tone: 'neutral' },
+}
+
+export function getStatusBadge({ status, isSpam, mergedInto }: Ticket): BadgeProps {
+  if (mergedInto) return { label: 'Merged', tone: 'neutral' }
+  return isSpam ? { label: 'Spam', tone: 'red' } : STATUS_BADGES[status]
 }
 
 export const STATUS_DESCRIPTIONS: Record<TicketStatus, string> = {
@@ -22,10 +29,10 @@ export const STATUS_DESCRIPTIONS: Record<TicketStatus, string> = {
 }
 
 export const PRIORITY_BADGES: Record<TicketPriority, BadgeProps> = {
-  low: { label: 'Low', tone: 'neutral' },
-  normal: { label: 'Normal', tone: 'neutral' },
-  high: { label: 'High', tone: 'amber' },
-  urgent: { label: 'Urgent', tone: 'red' },
+  low: { label: TICKET_PRIORITY_LABELS.low, tone: 'neutral' },
+  normal: { label: TICKET_PRIORITY_LABELS.normal, tone: 'neutral' },
+  high: { label: TICKET_PRIORITY_LABELS.high, tone: 'amber' },
+  urgent: { label: TICKET_PRIORITY_LABELS.urgent, tone: 'red' },
 }
 
 export const STATUS_OPTIONS = listOptions(ticketStatusSchema.options, STATUS_BADGES).map(

@@ -10,20 +10,35 @@ export interface QueueOptions extends Omit<EnqueueOptions, 'holdMs'> {
 }
 
 /** Resolves once the command is in storage. If it rejects, the command has no effect. */
-export async function queueCommand<Payload, Input>(
+export function queueCommand<Payload, Input>(
   session: Session,
   scope: string,
   command: Command<Payload, Input>,
   payload: NoInfer<Input>,
+  options?: QueueOptions,
+): Promise<void> {
+  return queueCommands(session, scope, command, [payload], options)
+}
+
+/** Queues `command` for each of `payloads`, with one Undo for all. */
+export async function queueCommands<Payload, Input>(
+  session: Session,
+  scope: string,
+  command: Command<Payload, Input>,
+  payloads: NoInfer<Input>[],
   { undo, ...options }: QueueOptions = {},
 ): Promise<void> {
   const holdMs = undo ? ACTION_NOTICE_MS : 0
-  const entryId = await session.outbox.enqueue(scope, command, payload, { ...options, holdMs })
+  const entryIds: string[] = []
+  for (const payload of payloads) {
+    entryIds.push(await session.outbox.enqueue(scope, command, payload, { ...options, holdMs }))
+  }
   if (!undo) return
   showSuccess(undo.message, {
     label: 'Undo',
     onPress() {
-      if (undoEntry(session, entryId)) undo.onUndone?.()
+      const sentIds = entryIds.filter((entryId) => !undoEntry(session, entryId))
+      if (sentIds.length === 0) undo.onUndone?.()
       else showWarning('This has already left your phone, so it cannot be undone.')
     },
   })

@@ -1,41 +1,54 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
-import { formatThreadSubject } from '@domain/inbox/labels'
-import type { EmailThread } from '@domain/inbox/records'
-import { Icon } from '@/components/Icon'
-import { Row } from '@/components/Stack'
-import { Text } from '@/components/Text'
-import { Touchable } from '@/components/Touchable'
 import { radii, sizes, spacing, tones, type Tone } from '@/theme'
-import { useThreadActions, type ThreadAction } from './useThreadActions'
+import type { SheetAction } from './ActionSheet'
+import { Icon } from './Icon'
+import { Row } from './Stack'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+export interface RowAction extends SheetAction {
+  tone: Tone
+  /** Gives whether the change was queued. */
+  onPress: () => Promise<boolean> | boolean
+}
 
 interface SwipeActionsProps {
-  thread: EmailThread
+  /** Names the row in each action's label. */
+  subject: string
+  leftActions: RowAction[]
+  rightActions: RowAction[]
   isEnabled: boolean
   children: ReactNode
 }
 
-/** A swipe to the right reveals read or unread, and one to the left Archive and Delete. */
-export function SwipeActions({ thread, isEnabled, children }: SwipeActionsProps): ReactElement {
+/** A swipe to the right reveals `leftActions`, and one to the left `rightActions`. */
+export function SwipeActions({
+  subject,
+  leftActions,
+  rightActions,
+  isEnabled,
+  children,
+}: SwipeActionsProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null)
-  const { mark, move, remove } = useThreadActions([thread])
 
   useEffect(() => {
     if (!isEnabled) swipeable.current?.close()
   }, [isEnabled])
 
-  function renderAction({ label, icon, onPress }: ThreadAction, tone: Tone): ReactElement {
+  function renderAction({ label, icon, tone, onPress }: RowAction): ReactElement {
     return (
       <Touchable
-        label={`${label}: ${formatThreadSubject(thread)}`}
+        key={label}
+        label={`${label}: ${subject}`}
         style={[styles.action, { backgroundColor: tones[tone].tint }]}
         onPress={() => {
           swipeable.current?.close()
           void onPress()
         }}
       >
-        <Icon name={icon} size={sizes.largeIcon} color={tone} />
+        <Icon name={icon} color={tone} />
         <Text variant="badge" color={tone} isCentered>
           {label}
         </Text>
@@ -50,15 +63,10 @@ export function SwipeActions({ thread, isEnabled, children }: SwipeActionsProps)
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={() =>
-        isEnabled && <Row style={styles.leftActions}>{renderAction(mark, 'blue')}</Row>
+        isEnabled && <Row style={styles.leftActions}>{leftActions.map(renderAction)}</Row>
       }
       renderRightActions={() =>
-        isEnabled && (
-          <Row style={styles.rightActions}>
-            {renderAction(move, 'green')}
-            {renderAction(remove, 'red')}
-          </Row>
-        )
+        isEnabled && <Row style={styles.rightActions}>{rightActions.map(renderAction)}</Row>
       }
     >
       {children}
@@ -70,10 +78,9 @@ const styles = StyleSheet.create({
   leftActions: { alignItems: 'stretch', paddingRight: spacing.sm },
   rightActions: { alignItems: 'stretch', paddingLeft: spacing.sm },
   action: {
-    width: sizes.logo,
+    minWidth: sizes.logo,
     alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.xl,
   },
 })

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { idSchema } from '@domain/core/values/ids'
+import { sendEmail } from '@domain/inbox/commands'
+import { replyToTicket } from '@domain/tickets/messageCommands'
+import { ticketMessageCollection } from '@domain/tickets/records'
+import { Banner } from '@/components/Banner'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { createId } from '@/services/createId'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useRecord, type UnavailableStatus } from '@/store/hooks/useRecord'
+import { useSession } from '@/store/hooks/useSession'
+import { MailEditor } from './MailEditor'
+
+interface MissingThreadScreenProps {
+  title: string
+  status: UnavailableStatus
+  threadId: string
+  draftKey: string
+}
+
+/** Stands in for a thread that was deleted or converted. Its unsent reply can still be finished. */
+export function MissingThreadScreen(props: MissingThreadScreenProps): ReactElement {
+  const { title, status, threadId, draftKey } = props
+  const { drafts } = useSession()
+  const businessId = useBusiness().id
+  const storedDraft = useStore(drafts.state, () => drafts.find(businessId, draftKey))
+  // The editor stays while it closes, although sending removes the draft.
+  const [draft, setDraft] = useState(storedDraft)
+  if (!draft && storedDraft) setDraft(storedDraft)
+  // A message keeps its id when it moves to a ticket.
+  const parentId = idSchema.safeParse(draft?.values.parentMessageId).data
+  const parent = useRecord(ticketMessageCollection, parentId)
+  if (status !== 'missing' || !draft)
+    return <RecordUnavailableScreen title={title} status={status} />
+  if (parent.status === 'loading') return <RecordUnavailableScreen title={title} status="loading" />
+
+  const ticketId = parent.record?.ticketId
+  const isConverted = ticketId !== undefined && ticketId !== threadId
+  const message = isConverted
+    ? 'This conversation is now a ticket. Your reply goes there.'
+    : 'This conversation no longer exists. You can send your reply as a new email.'
+  return (
+    <MailEditor
+      key={String(isConverted)}
+      title="Unsent reply"
+      draftKey={draftKey}
+      defaults={{}}
+      hasSubject={!isConverted}
+      notice={<Banner tone="amber" message={message} />}
+      onSend={(mail, submit) =>
+        isConverted
+          ? submit(replyToTicket, { ...mail, ticketId })
+          : submit(sendEmail, { ...mail, threadId: createId() })
+      }
+    />
+  )
+}

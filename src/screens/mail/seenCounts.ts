@@ -1,0 +1,34 @@
+import type { Collection } from '@domain/core/records/collection'
+import type { MailMessage } from '@domain/mail/records'
+import type { MailThread } from '@domain/mailThreads/threadMessage'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import { useSession } from '@/store/hooks/useSession'
+import { CollectionView } from '@/store/records/selectRecords'
+
+/*
+ * A `lastSeenMessageCount` is the number of a message that someone else wrote. Pending commands add
+ * only the user's own messages, so it always comes from a confirmed record.
+ */
+
+export function getSeenCount({ latestWriters }: MailThread, userId: string): number {
+  const otherWriters = latestWriters.filter(({ authorId }) => authorId !== userId)
+  return otherWriters.at(-1)?.messageNumber ?? 0
+}
+
+export function getShownCount(messages: MailMessage[], userId: string): number {
+  const otherMessages = messages.filter(({ authorId }) => authorId !== userId)
+  return Math.max(0, ...otherMessages.map(({ number }) => number ?? 0))
+}
+
+/** For a thread's own screen, whose cached `messages` can be older than `thread`. */
+export function useSeenCount<T extends MailThread>(
+  collection: Collection<T>,
+  thread: T,
+  messages: MailMessage[],
+): number {
+  const { userId } = useSession()
+  const { cached } = useCollectionView(thread.businessId, collection)
+  const lastMessageId = new CollectionView<T>(cached).find(thread.id)?.lastMessageId
+  const isShown = !lastMessageId || messages.some(({ id }) => id === lastMessageId)
+  return Math.max(getShownCount(messages, userId), isShown ? getSeenCount(thread, userId) : 0)
+}

@@ -1,0 +1,103 @@
+import { useNavigation, useRoute } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { findAnsweredMessage, findSenderName } from '@domain/mail/replyAddresses'
+import { replyToTicket } from '@domain/tickets/messageCommands'
+import type { Ticket, TicketMessage } from '@domain/tickets/records'
+import { ChipsField } from '@/components/form/ChipsField'
+import { IconButton } from '@/components/IconButton'
+import type { ScreenProps } from '@/navigation/routes'
+import { ThreadComposer } from '@/screens/composer/ThreadComposer'
+import type { SendMail } from '@/screens/composer/useMailForm'
+import { useSuggestedText } from '@/screens/composer/useSuggestedText'
+import type { ThreadReply } from '@/screens/composer/useThreadReply'
+import { useTypedRecipients } from '@/screens/composer/useTypedRecipients'
+import { useCustomerEmail } from '@/screens/mail/useCurrentRecipients'
+import { useHasDraft } from '@/store/hooks/useHasDraft'
+import { getTicketDraftKey } from './draftKeys'
+import { RecipientNotice } from './RecipientNotice'
+import { STATUS_DESCRIPTIONS, STATUS_OPTIONS } from './ticketBadges'
+import { useReplyAddresses } from './useReplyAddresses'
+
+type TicketScreenProps = ScreenProps<'TicketDetail'>
+
+interface TicketComposerProps {
+  ticket: Ticket
+  messages: TicketMessage[]
+  reply: ThreadReply
+}
+
+export function TicketComposer({ ticket, messages, reply }: TicketComposerProps): ReactElement {
+  const navigation = useNavigation<TicketScreenProps['navigation']>()
+  const { suggestedBody } = useRoute<TicketScreenProps['route']>().params
+  const { form } = reply.draft
+  const { control } = form
+  const ticketId = ticket.id
+  const hasNoteDraft = useHasDraft(getTicketDraftKey(ticketId, 'note'))
+  const customerEmail = useCustomerEmail(ticket)
+  const getAddresses = useReplyAddresses(ticket)
+  const [recipient] = useTypedRecipients(control).to
+  const status = useWatch({ control, name: 'status' }) ?? ticket.status
+  useSuggestedText(
+    { text: suggestedBody, onHandled: () => navigation.setParams({ suggestedBody: undefined }) },
+    () => form.getValues('body'),
+    (text) => form.setValue('body', text),
+  )
+
+  const sendReply: SendMail = (mail, submit) =>
+    submit(replyToTicket, {
+      ...mail,
+      ticketId,
+      expectedStatus: ticket.status,
+      expectedCustomerEmail: customerEmail ?? undefined,
+    })
+
+  function addressCustomer(): void {
+    const message = findAnsweredMessage(
+      messages.filter((candidate) => getAddresses(candidate).to[0] === customerEmail),
+    )
+    reply.addressReply(getAddresses(message), message?.id ?? null)
+  }
+
+  return (
+    <ThreadComposer
+      reply={reply}
+      customerName={
+        recipient === customerEmail ? ticket.customerName : findSenderName(messages, recipient)
+      }
+      notices={<RecipientNotice ticket={ticket} form={form} onAddressCustomer={addressCustomer} />}
+      details={
+        <ChipsField
+          control={control}
+          name="status"
+          label="Status after sending"
+          hint={STATUS_DESCRIPTIONS[status]}
+          options={STATUS_OPTIONS}
+        />
+      }
+      tools={
+        <>
+          <IconButton
+            label={hasNoteDraft ? 'Finish note' : 'Add note'}
+            icon="document-lock-outline"
+            color={hasNoteDraft ? 'amber' : 'secondary'}
+            onPress={() => navigation.navigate('TicketNote', { ticketId })}
+          />
+          <IconButton
+            label="Draft with AI"
+            icon="sparkles-outline"
+            color="secondary"
+            onPress={() =>
+              navigation.push('AiTool', {
+                tool: 'draftReply',
+                link: { kind: 'ticket', id: ticketId },
+              })
+            }
+          />
+        </>
+      }
+      onSend={sendReply}
+      onSendAndResolve={(mail, submit) => sendReply({ ...mail, status: 'resolved' }, submit)}
+    />
+  )
+}
