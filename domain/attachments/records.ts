@@ -9,6 +9,7 @@ import { timestampSchema } from '@domain/core/values/time'
 export const attachmentCollection = defineCollection({
   name: 'attachments',
   noun: 'attachment',
+  hasInheritedAccess: true,
   schema: businessRecordSchema.extend({
     fileName: z.string(),
     mime: z.string(),

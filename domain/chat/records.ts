@@ -73,6 +73,7 @@ export type Conversation = RecordOf<typeof conversationCollection>
 export const chatMessageCollection = defineCollection({
   name: 'messages',
   noun: 'message',
+  hasInheritedAccess: true,
   schema: businessRecordSchema.extend({
     conversationId: z.string(),
     senderId: z.string(),

@@ -23,6 +23,8 @@ interface CollectionDefinition<R extends StoredRecord, Input> {
   isPrivate?: boolean
   /** Mirrors `firestore.rules` for a record that only some of the business's staff may read. */
   isReadableBy?(record: R, reader: { userId: string; role: string }): boolean
+  /** Its readers are those of a conversation, so only a command that writes a record returns it. */
+  hasInheritedAccess?: boolean
   /** Makes the collection searchable by these values. */
   getSearchFields?(record: R): (string | null)[]
 }

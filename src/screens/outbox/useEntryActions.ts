@@ -73,9 +73,10 @@ export function useEntryActions(entry: OutboxEntry): ButtonProps[] {
 }
 
 function listSendActions(session: Session, entry: OutboxEntry): ButtonProps[] {
-  const { id, status, conflict } = entry
+  const { id, status, conflict, duplicate } = entry
   if (status === 'failed') return [{ label: 'Retry', onPress: () => session.outbox.retry(id) }]
-  if (status === 'queued' || conflict?.override === null || !resolveCommand(entry)) return []
+  const canSucceed = !duplicate && conflict?.override !== null && resolveCommand(entry)
+  if (status === 'queued' || !canSucceed) return []
   const labels = { editing: 'Send as it was', refused: conflict ? 'Send anyway' : 'Try again' }
   return [{ label: labels[status], onPress: () => resendEntry(session, entry) }]
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
+import { useStore } from 'zustand'
 import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import { Refusal } from '@domain/core/refusal'
 import { useBusiness } from './useBusiness'
@@ -15,9 +16,11 @@ export type RecordState<R> =
 /** A record of the open business, kept current while the screen is focused. */
 export function useRecord<R extends StoredRecord>(
   collection: Collection<R>,
-  id: string | null | undefined,
+  requestedId: string | null | undefined,
 ): RecordState<R> {
   const session = useSession()
+  const { outbox } = session
+  const id = useStore(outbox.state, () => requestedId && outbox.resolveRecordId(requestedId))
   const isOnline = useIsOnline()
   const businessId = useBusiness().id
   const view = useCollectionView(businessId, collection)

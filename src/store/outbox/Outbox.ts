@@ -26,6 +26,8 @@ export class Outbox {
   private readonly storage: UserStorage
   private readonly createId: () => string
   private readonly entriesById = new Map<string, OutboxEntry>()
+  /** The existing record for each id whose creation was refused as a duplicate. */
+  private readonly existingIdsByNewId = new Map<string, string>()
   /** Undefined after a change that reorders entries, until it is needed again. */
   private graph: DependencyGraph | undefined
   private lastSequence = 0
@@ -40,7 +42,7 @@ export class Outbox {
       .map(([storageKey, text]) => parseEntry(storageKey, text))
       .sort((first, second) => first.sequence - second.sequence)
     this.lastSequence = entries.at(-1)?.sequence ?? 0
-    for (const entry of entries) this.entriesById.set(entry.id, entry)
+    for (const entry of entries) this.indexEntry(entry)
     this.graph = undefined
     this.state.setState({ entries })
   }
@@ -66,6 +68,11 @@ export class Outbox {
     return id === undefined ? undefined : this.entriesById.get(id)
   }
 
+  /** `id`, or the id of the existing record if the creation of `id` was refused as a duplicate. */
+  resolveRecordId(id: string): string {
+    return this.existingIdsByNewId.get(id) ?? id
+  }
+
   /** An earlier entry for which the entry `id` waits. */
   findBlocker(id: string): OutboxEntry | undefined {
     return this.findEntry(this.getGraph().findBlockerId(id))
@@ -83,20 +90,20 @@ export class Outbox {
     const id = this.createId()
     // One write stores the new entry and removes the replaced one, so a crash cannot leave both.
     const storageKey = replaced ? getStorageKey(replaced) : id
-    const text = JSON.stringify(
-      createEntry({
-        id,
-        storageKey,
-        sequence: replaced?.sequence ?? ++this.lastSequence,
-        businessId,
-        type: command.type,
-        payload: input,
-        description: command.describe(parseOrRefuse(command.payloadSchema, input)),
-        draft: options.draft ?? null,
-        uploads: options.uploads ?? [],
-        holdMs: options.holdMs ?? 0,
-      }),
-    )
+    const newEntry = createEntry({
+      id,
+      storageKey,
+      sequence: replaced?.sequence ?? ++this.lastSequence,
+      businessId,
+      type: command.type,
+      payload: input,
+      description: command.describe(parseOrRefuse(command.payloadSchema, input)),
+      draft: options.draft ?? null,
+      uploads: options.uploads ?? [],
+      holdMs: options.holdMs ?? 0,
+    })
+    // A repair of the duplicate itself keeps its own id.
+    const text = JSON.stringify(replaced?.duplicate ? newEntry : this.resolveRecordIds(newEntry))
     await this.storage.write('outbox', storageKey, text)
     const entry = parseEntry(id, text)
     if (replaced) this.replace(replaced, entry)
@@ -164,8 +171,23 @@ export class Outbox {
     return (this.graph ??= new DependencyGraph(this.listEntries(), this.storage.userId))
   }
 
+  private indexEntry(entry: OutboxEntry): void {
+    const { id, duplicate } = entry
+    this.entriesById.set(id, entry)
+    if (duplicate) this.existingIdsByNewId.set(duplicate.newId, duplicate.existingId)
+  }
+
+  /** A form that was open during the refusal of a duplicate still names the refused id. */
+  private resolveRecordIds(entry: OutboxEntry): OutboxEntry {
+    let resolved = entry
+    for (const [newId, existingId] of this.existingIdsByNewId) {
+      resolved = replaceRecordId(resolved, newId, existingId)
+    }
+    return resolved
+  }
+
   private append(entry: OutboxEntry): void {
-    this.entriesById.set(entry.id, entry)
+    this.indexEntry(entry)
     this.graph?.append(entry)
     this.state.setState(({ entries }) => ({ entries: entries.concat(entry) }))
   }
@@ -181,7 +203,7 @@ export class Outbox {
       if (isRenamed) this.redirectDependents(replaced, oldId, newId)
     })
     this.entriesById.delete(replaced.id)
-    this.entriesById.set(entry.id, entry)
+    this.indexEntry(entry)
     this.graph = undefined
     this.spliceEntries(replaced, [entry])
   }
@@ -191,7 +213,7 @@ export class Outbox {
     if (!current) return
     const updated: OutboxEntry = { ...current, ...fields, formatVersion: OUTBOX_FORMAT_VERSION }
     const write = this.storage.write('outbox', getStorageKey(updated), JSON.stringify(updated))
-    this.entriesById.set(id, updated)
+    this.indexEntry(updated)
     const isReordered =
       isPending(updated) !== isPending(current) || updated.payload !== current.payload
     if (isReordered) this.graph = undefined

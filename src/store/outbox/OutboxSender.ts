@@ -108,6 +108,7 @@ export class OutboxSender {
         isInFlight: false,
         errorMessage: error.message,
         conflict,
+        duplicate,
       })
       if (duplicate) this.outbox.redirectDependents(entry, duplicate.newId, duplicate.existingId)
     } else if (error instanceof UnreachableError) {

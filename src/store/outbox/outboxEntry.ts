@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { localAttachmentSchema } from '@domain/attachments/records'
 import type { CommandCall } from '@domain/core/commands/applyCommand'
 import type { Command } from '@domain/core/commands/command'
-import { conflictSchema } from '@domain/core/refusal'
+import { conflictSchema, refusalSchema } from '@domain/core/refusal'
 import { findCommand } from '@domain/registry/commands'
 import { draftSchema } from '../DraftStore'
 import { parseStoredJson } from '../UserStorage'
@@ -39,6 +39,7 @@ const outboxEntrySchema = z.object({
   /** Whether a request may have left whose outcome is unknown. Version 1 did not record it. */
   isInFlight: z.boolean().default(true),
   conflict: conflictSchema.nullable().default(null),
+  duplicate: refusalSchema.shape.duplicate,
   failureCount: z.number(),
   errorMessage: z.string().nullable(),
 })

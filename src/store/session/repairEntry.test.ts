@@ -126,6 +126,17 @@ it('redirects a dependent command to the record that its creation duplicates', a
   expect(phone.requests[1].payload.taskId).toBe('existing')
 })
 
+it('redirects a command that is queued after the refusal of a duplicate and a restart', async () => {
+  await queueCreation('a')
+  const duplicate = { newId: 'a', existingId: 'existing' }
+  await rejectLastRequest(new Refusal('already-exists', 'Exists', { duplicate }))
+  phone = await phone.restart()
+
+  await queueCompletion()
+
+  expect(phone.requests[0].payload.taskId).toBe('existing')
+})
+
 it('redirects a dependent command to the id with which a refused creation is resubmitted', async () => {
   const replacedId = await queueCreation('a')
   await queueCompletion()

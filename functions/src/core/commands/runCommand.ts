@@ -91,7 +91,10 @@ export async function runCommand(
       : refusal
     if (!repair.conflict) return new Refusal(code, message, repair)
     // The form that the author opens again must not start from the records that caused the conflict.
-    const records = await loadReadableRecords(transaction, [...targets, ...reads], membership)
+    const references = [...targets, ...reads].filter(
+      ([{ hasInheritedAccess }]) => !hasInheritedAccess,
+    )
+    const records = await loadReadableRecords(transaction, references, membership)
     return new Refusal(code, message, { ...repair, records })
   }
 
