@@ -190,8 +190,12 @@ service cloud.firestore {
       function isValidSnooze(snooze) {
         return snoozeId == snooze.refId + '_' + snooze.userId
           && hasOnlyFields(snooze, snoozeId, [
-            'businessId', 'userId', 'refId', 'expiresAt', 'customerMessageAt'
+            'businessId', 'userId', 'refId', 'refKind', 'expiresAt', 'customerMessageAt',
+            'assignedAt', 'wasUrgent'
           ])
+          && (snooze.get('refKind', null) == null || isText(snooze.refKind, 20))
+          && (snooze.get('assignedAt', null) == null || snooze.assignedAt is timestamp)
+          && snooze.get('wasUrgent', false) is bool
           && snooze.expiresAt is timestamp
           && (snooze.customerMessageAt == null || snooze.customerMessageAt is timestamp)
           && isStaff(snooze.businessId);

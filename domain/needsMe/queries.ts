@@ -1,16 +1,17 @@
 import { defineQuery } from '@domain/core/query/defineQuery'
-import { orderCollection } from '@domain/orders/records'
 import { ticketCollection } from '@domain/tickets/records'
 import { snoozeCollection } from './records'
 
+/** With a `firstUnansweredAt` of 0, the tickets in which a customer waits, longest first. */
 export const waitingTicketsQuery = defineQuery(ticketCollection, {
-  where: { status: '==', assigneeId: '==', priority: 'in' },
-  orderBy: ['lastCustomerReplyAt', 'asc'],
+  where: { status: '==', assigneeId: '==', priority: '==', firstUnansweredAt: '>' },
+  orderBy: ['firstUnansweredAt', 'asc'],
 })
 
-export const waitingOrdersQuery = defineQuery(orderCollection, {
-  where: { paymentStatus: '==', fulfilment: 'in' },
-  orderBy: ['placedAt', 'asc'],
+/** With a `firstUnansweredAt` of null, the tickets that staff opened, or answered and kept open. */
+export const idleTicketsQuery = defineQuery(ticketCollection, {
+  where: { status: '==', assigneeId: '==', priority: '==', firstUnansweredAt: '==' },
+  orderBy: ['lastMessageAt', 'asc'],
 })
 
 export const snoozesQuery = defineQuery(snoozeCollection, {

@@ -5,6 +5,10 @@ import { Text } from './Text'
 
 const MAX_SHOWN_COUNT = 99
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)
+}
+
 interface CountBadgeProps {
   count: number
 }
@@ -15,7 +19,7 @@ export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   return (
     <View style={styles.badge}>
       <Text variant="badge" style={styles.count} maxFontSizeMultiplier={1.4}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   )

@@ -9,6 +9,7 @@ import { ListPlaceholder } from './ListPlaceholder'
 import { useRefreshControl } from './useRefreshControl'
 
 const INITIAL_ROW_COUNT = 8
+const MIN_ROW_HEIGHT = sizes.touchTarget + spacing.md
 /** A new message does not scroll the history, unless the reader is at the newest one. */
 const THREAD_SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: sizes.logo }
 
@@ -34,6 +35,9 @@ interface RecordListProps<R> {
   isFlush?: boolean
   /** When it changes, the list scrolls back to its first record. */
   scrollResetKey?: string
+  /** An offset from `onScroll`, to which the list returns when it is mounted again. */
+  initialScrollOffset?: number
+  onScroll?: (offset: number) => void
 }
 
 /** The frame of every list: virtualised, with paging, pull to refresh and the four states. */
@@ -45,14 +49,23 @@ export function RecordList<R extends { id: string }>({
   isInverted = false,
   isFlush = false,
   scrollResetKey,
+  initialScrollOffset = 0,
+  onScroll,
 }: RecordListProps<R>): ReactElement {
   const listRef = useRef<FlatList<R>>(null)
+  const isRestoring = useRef(initialScrollOffset > 0)
   const refreshControl = useRefreshControl(list.refresh)
   const hasRecords = list.records.length > 0
 
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0 })
   }, [scrollResetKey])
+
+  function restoreScrollOffset(_width: number, contentHeight: number): void {
+    if (!isRestoring.current || contentHeight === 0) return
+    isRestoring.current = false
+    listRef.current?.scrollToOffset({ offset: initialScrollOffset, animated: false })
+  }
 
   return (
     <FlatList
@@ -62,7 +75,10 @@ export function RecordList<R extends { id: string }>({
       renderItem={({ item }) => <RowSlot record={item} renderRow={renderRow} />}
       inverted={isInverted && hasRecords}
       maintainVisibleContentPosition={isInverted ? THREAD_SCROLL_ANCHOR : undefined}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      // The rows above the offset must have a height before the list can scroll past them.
+      initialNumToRender={INITIAL_ROW_COUNT + Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT)}
+      onContentSizeChange={restoreScrollOffset}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       ListHeaderComponent={header}
       ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}
       ListFooterComponent={<ListFooter list={list} />}

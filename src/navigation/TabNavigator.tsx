@@ -1,6 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { formatBadgeCount } from '@/components/CountBadge'
 import { Icon } from '@/components/Icon'
 import { useUnreadCounts } from '@/screens/chat/useUnreadCounts'
 import { useBusiness } from '@/store/hooks/useBusiness'
@@ -19,6 +23,21 @@ function listSections(tab: Tab): Section[] {
   return tab.sectionIds.flatMap((id) => sections.find((section) => section.id === id) ?? [])
 }
 
+function getBadgeOptions(count: number): BottomTabNavigationOptions {
+  const text = formatBadgeCount(count)
+  return {
+    tabBarBadge: count > 0 ? text : undefined,
+    tabBarBadgeStyle: {
+      backgroundColor: tones.amber.text,
+      color: colors.background,
+      fontSize: typography.badge.fontSize,
+      fontWeight: typography.badge.fontWeight,
+      // The badge is anchored at its end, so each digit would widen it over the icon.
+      end: -spacing.sm - text.length * spacing.xs,
+    },
+  }
+}
+
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets()
   const { mail, chat } = useUnreadCounts(useBusiness().id)
@@ -33,7 +52,6 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarBadgeStyle: { backgroundColor: tones.amber.text, color: colors.background },
         // The label may use the item's padding, which "Members" needs at a width of 320 px.
         tabBarLabelStyle: {
           ...typography.badge,
@@ -49,7 +67,7 @@ export function TabNavigator(): ReactElement {
           name={tab.name}
           options={{
             tabBarAccessibilityLabel: appendUnreadCount(`${tab.name} tab`, countUnread(tab)),
-            tabBarBadge: countUnread(tab) || undefined,
+            ...getBadgeOptions(countUnread(tab)),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? tab.icon : `${tab.icon}-outline`}

@@ -18,7 +18,7 @@ beforeAll(async () => {
 })
 
 async function readConflict(request) {
-  return (await request.catch((error) => error)).repair.conflict
+  return (await request.catch((error) => error)).details.conflict
 }
 
 describe('a customer chat', () => {

@@ -21,6 +21,8 @@ export function defineOwnDocumentTests() {
     ...pushTypeSchema.options.map((type) => ['notificationPrefs', { [type]: false }]),
     ['readMarkers', { readCount: 0 }],
     ['snoozes', { customerMessageAt: TIME }],
+    ['snoozes', { refKind: 'ticket', assignedAt: TIME, wasUrgent: true }],
+    ['snoozes', { refKind: null, assignedAt: null }],
   ])('accepts %s with %j', async (collectionName, overrides) => {
     expect(await canWrite(collectionName, overrides)).toBe(true)
   })
@@ -61,6 +63,9 @@ export function defineOwnDocumentTests() {
     ['snoozes', 'an unknown field', { text: 'x' }],
     ['snoozes', 'a numeric expiresAt', { expiresAt: 1 }],
     ['snoozes', 'a numeric customerMessageAt', { customerMessageAt: 1 }],
+    ['snoozes', 'a numeric assignedAt', { assignedAt: 1 }],
+    ['snoozes', 'a numeric refKind', { refKind: 1 }],
+    ['snoozes', 'text for wasUrgent', { wasUrgent: 'yes' }],
     ['snoozes', 'another business', { businessId: 'other' }],
   ])('denies %s with %s', async (collectionName, _description, overrides) => {
     expect(await canWrite(collectionName, overrides)).toBe(false)

@@ -39,9 +39,13 @@ function CustomerMenu({ state }: ConversationMenuProps): ReactElement {
   const queueCommand = useQueueCommand()
   const sheet = useDisclosure()
   const memberSheet = useDisclosure()
-  const { id: conversationId, memberId, phone, customerEmail } = conversation
+  const { id: conversationId, memberId, phone, customerName, customerEmail } = conversation
   const name = getCustomerTitle(conversation)
   const contact = phone === null ? (recipient ?? customerEmail) : formatPhone(phone)
+  const newMemberValues =
+    phone === null
+      ? { name: customerName, email: customerEmail ?? '' }
+      : { phone: formatPhone(phone) }
 
   function openTaskEditor(): void {
     const link = { kind: 'chat', id: conversationId } as const
@@ -108,7 +112,11 @@ function CustomerMenu({ state }: ConversationMenuProps): ReactElement {
     <>
       <IconButton label="More actions" icon="ellipsis-horizontal" onPress={sheet.onOpen} />
       <ActionSheet {...sheet} title={name} actions={actions.filter((action) => action !== false)} />
-      <MemberPickerSheet {...memberSheet} onSelect={(member) => void linkMember(member.id)} />
+      <MemberPickerSheet
+        {...memberSheet}
+        newMemberValues={newMemberValues}
+        onSelect={(member) => void linkMember(member.id)}
+      />
     </>
   )
 }

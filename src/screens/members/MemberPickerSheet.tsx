@@ -7,8 +7,10 @@ import { SearchBar } from '@/components/SearchBar'
 import { Sheet, type SheetProps } from '@/components/Sheet'
 import { MemberResults } from './MemberResults'
 import { NewMemberForm } from './NewMemberForm'
+import type { MemberFormValues } from './useMemberForm'
 
 interface MemberPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  newMemberValues?: Partial<MemberFormValues>
   onSelect: (member: Member) => void
 }
 
@@ -20,7 +22,11 @@ export function MemberPickerSheet(props: MemberPickerSheetProps): ReactElement {
   )
 }
 
-function MemberChoices({ onSelect, onClose }: MemberPickerSheetProps): ReactElement {
+function MemberChoices({
+  newMemberValues,
+  onSelect,
+  onClose,
+}: MemberPickerSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('')
   const [isAdding, setIsAdding] = useState(false)
   const openForm = (): void => setIsAdding(true)
@@ -46,6 +52,7 @@ function MemberChoices({ onSelect, onClose }: MemberPickerSheetProps): ReactElem
     return (
       <NewMemberForm
         searchText={searchText}
+        knownValues={newMemberValues}
         onCreate={selectMember}
         onBack={() => setIsAdding(false)}
       />

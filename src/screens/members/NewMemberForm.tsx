@@ -9,19 +9,25 @@ import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
 import { spacing } from '@/theme'
 import { MemberFormFields } from './MemberFormFields'
-import { useMemberForm } from './useMemberForm'
+import { getMemberDraftKey, useMemberForm, type MemberFormValues } from './useMemberForm'
 
 interface NewMemberFormProps {
   searchText: string
+  knownValues?: Partial<MemberFormValues>
   onCreate: (member: Member) => void
   onBack: () => void
 }
 
 /** Adds a member inside the picker, so that the editor behind it stays open. */
-export function NewMemberForm({ searchText, onCreate, onBack }: NewMemberFormProps): ReactElement {
+export function NewMemberForm({
+  searchText,
+  knownValues,
+  onCreate,
+  onBack,
+}: NewMemberFormProps): ReactElement {
   const session = useSession()
   const businessId = useBusiness().id
-  const draft = useMemberForm(undefined, searchText)
+  const draft = useMemberForm(undefined, searchText, getMemberDraftKey(), knownValues)
 
   const saveMember = draft.form.handleSubmit(async (profile) => {
     const { memberId } = draft

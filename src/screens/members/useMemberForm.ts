@@ -23,7 +23,7 @@ import { useRecord } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
 
 type MemberFields = MemberProfile & MemberBilling
-type MemberFormValues = Record<keyof MemberFields, string>
+export type MemberFormValues = Record<keyof MemberFields, string>
 
 export interface MemberDraft extends DraftForm<MemberFormValues, MemberFields> {
   /** For a new member it is chosen in advance, so that the saved member is not its own duplicate. */
@@ -34,11 +34,12 @@ export function getMemberDraftKey(memberId = 'new'): string {
   return `member/${memberId}`
 }
 
-/** The form of `member`, or of a new member, which starts from `searchText`. */
+/** The form of `member`, or of a new member, which starts from `knownValues` and `searchText`. */
 export function useMemberForm(
   member: Member | undefined,
   searchText = '',
   draftKey = getMemberDraftKey(),
+  knownValues: Partial<MemberFormValues> = {},
 ): MemberDraft {
   const session = useSession()
   const { id: businessId, country } = useBusiness()
@@ -63,7 +64,9 @@ export function useMemberForm(
       .transform((text) => [text])
       .pipe(tagsSchema),
   })
-  const values = member ? getMemberValues(member) : getNewMemberValues(searchText.trim())
+  const values = member
+    ? getMemberValues(member)
+    : getNewMemberValues(searchText.trim(), knownValues)
   const draft = useDraftForm(draftKey, schema, values)
 
   // The listener corrects a cached duplicate that has since been deleted or given another address.
@@ -96,8 +99,11 @@ function getMemberValues(member: Member): MemberFormValues {
   }
 }
 
-function getNewMemberValues(searchText: string): MemberFormValues {
-  const emptyValues = {
+function getNewMemberValues(
+  searchText: string,
+  knownValues: Partial<MemberFormValues>,
+): MemberFormValues {
+  const values = {
     name: '',
     email: '',
     phone: '',
@@ -106,8 +112,10 @@ function getNewMemberValues(searchText: string): MemberFormValues {
     company: '',
     billingAddress: '',
     taxId: '',
+    ...knownValues,
   }
-  if (searchText.includes('@')) return { ...emptyValues, email: searchText }
-  if (/^[\d\s()+./-]+$/.test(searchText)) return { ...emptyValues, phone: searchText }
-  return { ...emptyValues, name: searchText }
+  if (searchText === '') return values
+  if (searchText.includes('@')) return { ...values, email: searchText }
+  if (/^[\d\s()+./-]+$/.test(searchText)) return { ...values, phone: searchText }
+  return { ...values, name: searchText }
 }

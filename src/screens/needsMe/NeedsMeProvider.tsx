@@ -1,81 +1,31 @@
-import {
-  createContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react'
-import type { StoreApi } from 'zustand'
-import type { Query } from '@domain/core/query/query'
-import { Refusal } from '@domain/core/refusal'
-import { getDay } from '@domain/core/values/time'
+import { createContext, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react'
 import { useBusinesses } from '@/store/hooks/useBusinesses'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
-import { createQueuePosition, type QueuePosition } from './queuePosition'
-import { createNeedsMeSources } from './sources'
+import { QueueStore } from './QueueStore'
 
-interface NeedsMeSync {
-  hasError: boolean
-  restart: () => void
-  position: StoreApi<QueuePosition>
-}
-
-export const NeedsMeContext = createContext<NeedsMeSync | null>(null)
+export const NeedsMeContext = createContext<QueueStore | null>(null)
 NeedsMeContext.displayName = 'NeedsMeContext'
 
 /**
- * Keeps the records behind Needs me current for all of the user's businesses. The listeners outlive
- * screens and business switches, so each record is read once and the cache is ready for offline.
+ * Keeps Needs me current for all of the user's businesses. The listeners outlive screens and
+ * business switches, so each record is read once and the cache is ready for offline.
  */
 export function NeedsMeProvider({ children }: { children: ReactNode }): ReactElement {
+  const session = useSession()
   const { businesses } = useBusinesses()
   const now = useNow()
-  const [restartCount, setRestartCount] = useState(0)
-  const [hasError, setHasError] = useState(false)
-  const [position] = useState(createQueuePosition)
-  const sync = useMemo(() => {
-    function restart(): void {
-      setHasError(false)
-      setRestartCount((count) => count + 1)
-    }
-    return { hasError, restart, position }
-  }, [hasError, position])
+  const queue = useMemo(() => new QueueStore(session), [session])
 
-  return (
-    <NeedsMeContext value={sync}>
-      {children}
-      {businesses.map(({ business }) => (
-        <BusinessListeners
-          key={`${business.id} ${restartCount}`}
-          businessId={business.id}
-          today={getDay(now, business.timeZone)}
-          setHasError={setHasError}
-        />
-      ))}
-    </NeedsMeContext>
+  useLayoutEffect(() => queue.watchSession(), [queue])
+  useLayoutEffect(
+    () =>
+      queue.setInputs(
+        businesses.map(({ business }) => business),
+        now,
+      ),
+    [queue, businesses, now],
   )
-}
 
-interface BusinessListenersProps {
-  businessId: string
-  today: string
-  setHasError: (hasError: boolean) => void
-}
-
-function BusinessListeners({ businessId, today, setHasError }: BusinessListenersProps): null {
-  const session = useSession()
-  useEffect(() => {
-    function handleError(error: unknown): void {
-      // After a refusal, the business leaves the list together with its membership.
-      if (!(error instanceof Refusal)) setHasError(true)
-    }
-    const queries: Query[] = Object.values(
-      createNeedsMeSources(businessId, session.userId, today),
-    ).flat()
-    const subscriptions = queries.map((query) => session.watchList(query, { error: handleError }))
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe())
-  }, [session, businessId, today, setHasError])
-  return null
+  return <NeedsMeContext value={queue}>{children}</NeedsMeContext>
 }

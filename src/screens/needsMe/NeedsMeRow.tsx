@@ -1,95 +1,96 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { formatDateTime } from '@domain/core/values/timeFormat'
-import { Badge } from '@/components/Badge'
+import { formatDateTime, formatDuration } from '@domain/core/values/timeFormat'
+import { dismissFailure } from '@domain/failures/commands'
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { IconTile } from '@/components/IconTile'
-import { Row, Stack } from '@/components/Stack'
-import { Text } from '@/components/Text'
+import { QUEUE_CARD_PADDING, QueueRowContent } from '@/components/QueueRowContent'
 import { Touchable } from '@/components/Touchable'
 import { RECORD_KINDS } from '@/navigation/links'
+import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
-import { spacing, type Tone } from '@/theme'
-import type { QueueReason } from './describeQueueItems'
-import type { NeedsMeItem } from './listQueueItems'
+import { queueCommand } from '@/store/session/queueCommand'
+import { joinDetails } from './describeRecords'
+import type { NeedsMeItem } from './queueItem'
 import { endSnooze } from './snoozes'
 import { useOpenQueueItem } from './useOpenQueueItem'
 
-const REASON_TONES: Record<QueueReason, Tone> = {
-  urgentTicket: 'red',
-  customerChat: 'blue',
-  highTicket: 'amber',
-  overdueTask: 'red',
-  normalTicket: 'amber',
-  teamChat: 'blue',
-  dueTask: 'amber',
-  unfulfilledOrder: 'green',
-  lowTicket: 'neutral',
-  overdueInvoice: 'red',
-}
+const FAILURE_KIND = { label: 'Failure', icon: 'alert-circle', tone: 'red' } as const
 
-interface NeedsMeRowProps {
+interface RowActionProps {
   item: NeedsMeItem
   onSnooze: (item: NeedsMeItem) => void
 }
 
-export function NeedsMeRow({ item, onSnooze }: NeedsMeRowProps): ReactElement {
-  const session = useSession()
+interface NeedsMeRowProps extends RowActionProps {
+  hasBusinessName: boolean
+}
+
+export function NeedsMeRow({ item, hasBusinessName, onSnooze }: NeedsMeRowProps): ReactElement {
   const openItem = useOpenQueueItem()
-  const { kind, title, detail, status, businessName, snoozedUntil } = item
-  const { icon, tone, label } = RECORD_KINDS[kind]
+  const now = useNow()
+  const { link, reason, title, mark, since, businessName, snoozedUntil } = item
+  const isFailure = reason === 'failure' || reason === 'unsentChange'
+  const { icon, tone, label } =
+    isFailure || link.kind === 'invite' || link.kind === 'connection'
+      ? FAILURE_KIND
+      : RECORD_KINDS[link.kind]
+  const age = since === undefined ? '' : formatDuration(now - since)
+  const detail = snoozedUntil === null ? item.detail : `Back on ${formatDateTime(snoozedUntil)}`
   return (
-    <Card style={styles.card}>
+    <Card edge={isFailure ? 'red' : undefined} style={styles.card}>
       <Touchable
         label={`${title}, ${businessName}`}
-        aria-valuetext={`${label}, ${detail}, ${status}`}
+        aria-valuetext={[label, detail, mark?.label, age && `Waiting ${age}`]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => openItem(item)}
-        style={styles.link}
+        style={[styles.link, reason !== 'unsentChange' && styles.besideAction]}
       >
-        <Row gap="md" style={styles.content}>
-          <IconTile icon={icon} tone={tone} />
-          <Stack gap="xs" isFlexible>
-            <Text variant="label" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {snoozedUntil === null ? detail : `Back on ${formatDateTime(snoozedUntil)}`}
-            </Text>
-            <Row isWrapping>
-              <Badge label={status} tone={REASON_TONES[item.reason]} />
-              <Badge label={businessName} tone="neutral" />
-            </Row>
-          </Stack>
-        </Row>
+        <QueueRowContent
+          picture={<IconTile icon={icon} tone={tone} />}
+          title={title}
+          age={age}
+          detail={joinDetails(hasBusinessName && snoozedUntil === null && businessName, detail)}
+          marks={mark && [mark]}
+        />
       </Touchable>
-      {snoozedUntil === null ? (
-        <IconButton
-          label={`Snooze ${title}`}
-          icon="alarm-outline"
-          color="secondary"
-          onPress={() => onSnooze(item)}
-        />
-      ) : (
-        <IconButton
-          label={`Bring back ${title}`}
-          icon="arrow-undo-outline"
-          color="secondary"
-          onPress={() => endSnooze(session, item)}
-        />
-      )}
+      <RowAction item={item} onSnooze={onSnooze} />
     </Card>
   )
 }
 
+function RowAction({ item, onSnooze }: RowActionProps): ReactElement | null {
+  const session = useSession()
+  const { id, reason, title, businessId, snoozedUntil } = item
+  if (reason === 'unsentChange') return null
+  if (reason === 'failure') {
+    const options = { undo: { message: 'Dismissed' } }
+    return (
+      <IconButton
+        label={`Dismiss ${title}`}
+        icon="close"
+        color="secondary"
+        onPress={() =>
+          queueCommand(session, businessId, dismissFailure, { failureId: id }, options)
+        }
+      />
+    )
+  }
+  const isSnoozed = snoozedUntil !== null
+  return (
+    <IconButton
+      label={`${isSnoozed ? 'Bring back' : 'Snooze'} ${title}`}
+      icon={isSnoozed ? 'arrow-undo-outline' : 'alarm-outline'}
+      color="secondary"
+      onPress={() => (isSnoozed ? endSnooze(session, item) : onSnooze(item))}
+    />
+  )
+}
+
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    padding: 0,
-    paddingRight: spacing.xs,
-  },
-  link: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
-  content: { alignItems: 'flex-start' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  link: { flex: 1, ...QUEUE_CARD_PADDING },
+  besideAction: { paddingRight: 0 },
 })

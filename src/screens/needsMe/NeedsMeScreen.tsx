@@ -1,54 +1,69 @@
-import { useCallback, useState, type ReactElement } from 'react'
-import { Banner } from '@/components/Banner'
+import { useCallback, useEffect, useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
 import type { EmptyStateProps } from '@/components/EmptyState'
 import { FilterChips } from '@/components/FilterChips'
 import { OptionSheet } from '@/components/OptionSheet'
 import { RecordList } from '@/components/RecordList'
+import type { SectionProps } from '@/navigation/area'
 import { showError, showSuccess, showWarning } from '@/services/notices'
+import { useBusinesses } from '@/store/hooks/useBusinesses'
 import { useNow } from '@/store/hooks/useNow'
 import { getListStatus, type ListState } from '@/store/hooks/useRecordList'
 import { useIsOnline, useSession } from '@/store/hooks/useSession'
-import { useRequiredContext } from '@/store/useRequiredContext'
-import type { NeedsMeItem } from './listQueueItems'
-import { NeedsMeContext } from './NeedsMeProvider'
+import type { QueueRow } from './mergeSegments'
 import { NeedsMeRow } from './NeedsMeRow'
-import { endSnooze, listSnoozeOptions, snoozeItem } from './snoozes'
-import { MAX_SNOOZE_COUNT } from './sources'
-import { useNeedsMe } from './useNeedsMe'
+import { QueueGroupRow } from './QueueGroupRow'
+import type { NeedsMeItem } from './queueItem'
+import { endSnooze, listSnoozeOptions, MAX_SNOOZE_COUNT, snoozeItem } from './snoozes'
+import { useQueueStore } from './useNeedsMe'
+import { RESUME_FILTER } from './useOpenQueueItem'
 
 const NOTHING_DUE: EmptyStateProps = {
   icon: 'checkmark-done-outline',
   title: 'Nothing needs you right now',
   explanation:
-    'Waiting customers, due tasks, orders to ship and late invoices from all your businesses appear here.',
+    'Waiting customers, unread mail, your tasks, orders to ship and late invoices from all your businesses appear here.',
 }
 const NOTHING_SNOOZED: EmptyStateProps = {
   icon: 'alarm-outline',
   title: 'Nothing is snoozed',
   explanation:
-    'A snoozed item comes back at the time you choose, or as soon as the customer writes.',
+    'A snoozed item comes back at the time you choose, or as soon as the customer writes, it becomes urgent or it is assigned to you.',
 }
 
-export function NeedsMeScreen(): ReactElement {
+export function NeedsMeScreen({ initialFilter }: SectionProps): ReactElement {
   const session = useSession()
   const now = useNow()
-  const { items, isLoaded, isPartial } = useNeedsMe()
-  const { hasError, restart } = useRequiredContext(NeedsMeContext)
-  const [isShowingSnoozed, setIsShowingSnoozed] = useState(false)
+  const queue = useQueueStore()
+  const { rows, snoozedItems, dueCount, hasMore, isLoaded, hasError } = useStore(queue.state)
+  const hasBusinessName = useBusinesses().businesses.length > 1
+  const [resumed] = useState(initialFilter === RESUME_FILTER ? queue.position.getState() : null)
+  const wasShowingSnoozed = Boolean(resumed?.opened?.item.snoozedUntil)
+  const [isShowingSnoozed, setIsShowingSnoozed] = useState(wasShowingSnoozed)
   const [itemToSnooze, setItemToSnooze] = useState<NeedsMeItem>()
-  const dueItems = items.filter((item) => item.snoozedUntil === null)
-  const snoozedItems = items.filter((item) => item.snoozedUntil !== null)
 
-  const list: ListState<NeedsMeItem> = {
-    records: isShowingSnoozed ? snoozedItems : dueItems,
-    status: getListStatus({ isLoaded, hasError, isOnline: useIsOnline() }),
-    hasMore: false,
-    loadMore: () => undefined,
-    refresh: async () => restart(),
+  // An empty list whose next rows are still on the server is not known to be empty.
+  const isKnown = isLoaded && (isShowingSnoozed || rows.length > 0 || !hasMore)
+  const list: ListState<QueueRow> = {
+    records: isShowingSnoozed ? snoozedItems : rows,
+    status: getListStatus({ isLoaded: isKnown, hasError, isOnline: useIsOnline() }),
+    hasMore: hasMore && !isShowingSnoozed,
+    loadMore: () => !isShowingSnoozed && queue.loadMore(),
+    refresh: async () => queue.restartListeners(),
   }
   const renderRow = useCallback(
-    (item: NeedsMeItem) => <NeedsMeRow item={item} onSnooze={setItemToSnooze} />,
-    [],
+    (row: QueueRow) =>
+      'count' in row ? (
+        <QueueGroupRow group={row} hasBusinessName={hasBusinessName} />
+      ) : (
+        <NeedsMeRow item={row} hasBusinessName={hasBusinessName} onSnooze={setItemToSnooze} />
+      ),
+    [hasBusinessName],
+  )
+
+  useEffect(
+    () => queue.position.setState({ scrollOffset: resumed?.scrollOffset ?? 0 }),
+    [queue, resumed],
   )
 
   async function snoozeUntil(item: NeedsMeItem, expiresAt: number): Promise<void> {
@@ -69,7 +84,7 @@ export function NeedsMeScreen(): ReactElement {
     <>
       <FilterChips
         options={[
-          { value: false, label: `Now (${dueItems.length})` },
+          { value: false, label: `Now (${dueCount})` },
           { value: true, label: `Snoozed (${snoozedItems.length})` },
         ]}
         value={isShowingSnoozed}
@@ -79,15 +94,8 @@ export function NeedsMeScreen(): ReactElement {
         list={list}
         renderRow={renderRow}
         empty={isShowingSnoozed ? NOTHING_SNOOZED : NOTHING_DUE}
-        header={
-          isPartial ? (
-            <Banner
-              tone="blue"
-              icon="layers"
-              message="Long queues show their first items. More follow as you work."
-            />
-          ) : undefined
-        }
+        initialScrollOffset={resumed?.scrollOffset}
+        onScroll={(scrollOffset) => queue.position.setState({ scrollOffset })}
       />
       <OptionSheet
         title="Snooze"

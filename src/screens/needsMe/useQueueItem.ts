@@ -2,13 +2,7 @@ import { useNavigationState } from '@react-navigation/native'
 import { useStore } from 'zustand'
 import type { ItemLink } from '@domain/core/records/recordLink'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import { useBusinesses } from '@/store/hooks/useBusinesses'
-import { useSession } from '@/store/hooks/useSession'
-import { getQueryScope } from '@/store/records/RecordStore'
-import { selectPage } from '@/store/records/selectRecords'
-import { useRequiredContext } from '@/store/useRequiredContext'
-import { compareUrgency, listQueueItems } from './listQueueItems'
-import { NeedsMeContext } from './NeedsMeProvider'
+import { useQueueStore } from './useNeedsMe'
 import { useOpenQueueItem } from './useOpenQueueItem'
 
 export interface QueueItemControls {
@@ -22,32 +16,25 @@ export interface QueueItemControls {
 
 /** Lets the screen of `link`, or a modal above it, continue with the next item of Needs me. */
 export function useQueueItem(link: ItemLink): QueueItemControls {
-  const session = useSession()
   const navigation = useAppNavigation()
-  const { businesses } = useBusinesses()
+  const queue = useQueueStore()
   const openItem = useOpenQueueItem()
-  const opened = useStore(useRequiredContext(NeedsMeContext).position, (state) => state.opened)
+  const opened = useStore(queue.position, (position) => position.opened)
   const itemRouteKey = useNavigationState((state) => state.routes[1]?.key)
-  const item = opened?.item.id === link.id && opened.routeKey === itemRouteKey ? opened.item : null
+  const isInQueue = opened?.item.link.id === link.id && opened.routeKey === itemRouteKey
 
   function openNextItem(): void {
-    if (!item) return
-    const nextItem = listQueueItems(
-      businesses.map(({ business }) => business),
-      session.userId,
-      Date.now(),
-      (query) => selectPage(session.getView(getQueryScope(query), query.collection), query).records,
-    ).find(
-      (other) =>
-        other.id !== item.id && other.snoozedUntil === null && compareUrgency(other, item) >= 0,
-    )
-    if (nextItem) openItem(nextItem)
+    if (!isInQueue) return
+    const { item } = opened
+    const finishedIds = [...opened.finishedIds, link.id]
+    const nextItem = item.snoozedUntil === null && queue.findNextItem({ item, finishedIds })
+    if (nextItem) openItem(nextItem, finishedIds)
     else navigation.popToTop()
   }
 
   function reopenItem(): void {
-    if (item) openItem(item)
+    if (isInQueue) openItem(opened.item, opened.finishedIds)
   }
 
-  return { isInQueue: item !== null, openNextItem, reopenItem }
+  return { isInQueue, openNextItem, reopenItem }
 }

@@ -18,6 +18,7 @@ import { useAssigneeOptions } from '@/components/useAssigneeOptions'
 import { FORMER_STAFF_NAME } from '@/components/useStaffNames'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useQueueItem } from '@/screens/needsMe/useQueueItem'
 import { createId } from '@/services/createId'
 import { showSuccess } from '@/services/notices'
 import { useEditedRecord } from '@/store/hooks/useEditedRecord'
@@ -64,6 +65,7 @@ function TaskForm({ draftKey, task, suggestedTitle, link }: TaskFormProps): Reac
   const navigation = useAppNavigation()
   const { userId } = useSession()
   const assigneeOptions = useAssigneeOptions()
+  const queueItem = useQueueItem({ kind: 'task', id: task?.id ?? '' })
   const draft = useDraftForm(draftKey, taskFieldsSchema, {
     title: task?.title ?? suggestedTitle,
     assigneeId: task ? task.assigneeId : userId,
@@ -74,15 +76,18 @@ function TaskForm({ draftKey, task, suggestedTitle, link }: TaskFormProps): Reac
 
   const saveTask = handleSubmit(async (fields) => {
     const edit = createEdit(draft.initialValues, fields)
+    const isFinished = queueItem.isInQueue && edit.changes.status === 'done'
     if (!task) {
       await draft.submitCommand(createTask, { taskId: createId(), ...fields, link })
       showSuccess('Task added')
     } else if (Object.keys(edit.changes).length > 0) {
-      await draft.submitCommand(updateTask, { taskId: task.id, ...edit })
+      const undo = isFinished ? { message: 'Task done', onUndone: queueItem.reopenItem } : undefined
+      await draft.submitCommand(updateTask, { taskId: task.id, ...edit }, { undo })
     } else {
       draft.discardDraft()
     }
-    navigation.goBack()
+    if (isFinished) queueItem.openNextItem()
+    else navigation.goBack()
   })
 
   return (
