@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { defineCommand, type Command } from '@domain/core/commands/command'
-import { Refusal } from '@domain/core/refusal'
+import { defineCommand, type Command, type CommandContext } from '@domain/core/commands/command'
+import { createConflict, Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { emailSchema } from '@domain/core/values/email'
 import { idSchema } from '@domain/core/values/ids'
@@ -10,8 +10,10 @@ import {
   MAX_NOTES_LENGTH,
   MAX_SUBJECT_LENGTH,
 } from '@domain/core/values/text'
+import { DAY_MS, timestampSchema } from '@domain/core/values/time'
 import { requireMailSender } from '@domain/mail/outgoingMail'
-import { cartCollection } from './records'
+import { memberCollection } from '@domain/members/records'
+import { cartCollection, type Cart } from './records'
 import { findRecoveryRefusal } from './recoveryMail'
 import { getOpenStatus } from './status'
 
@@ -21,21 +23,64 @@ export const recoveryMailFieldsSchema = z.object({
   body: createTextSchema(MAX_NOTES_LENGTH, 'Write a message'),
 })
 
+/** Returns the cart's address, or refuses if no recovery mail may be sent at `now`. */
+export function requireRecoverableCart(cart: Cart, now: number): string {
+  const refusalMessage = findRecoveryRefusal(cart, now)
+  if (refusalMessage) throw new Refusal('failed-precondition', refusalMessage)
+  return cart.email ?? ''
+}
+
+/** Without `lastSeenMailAt`, a colleague's mail of the last day counts as unseen. */
+function requireNoUnseenMail(
+  { recoveryMail: mail }: Cart,
+  lastSeenMailAt: number | null | undefined,
+  { records, userId }: CommandContext,
+): void {
+  if (!mail || mail.authorId === userId || mail.deliveryStatus === 'failed') return
+  const isSeen =
+    lastSeenMailAt === undefined
+      ? mail.queuedAt < records.now - DAY_MS
+      : mail.queuedAt === lastSeenMailAt
+  if (isSeen) return
+  throw createConflict('Someone else has already emailed this customer about the cart.', {
+    details: [
+      { label: mail.subject, text: mail.body, userIds: mail.authorId ? [mail.authorId] : [] },
+    ],
+    override: { lastSeenMailAt: mail.queuedAt },
+  })
+}
+
 export const sendCartRecovery = defineCommand({
   type: 'sendCartRecovery',
   permission: 'editRecords',
-  payloadSchema: recoveryMailFieldsSchema.extend({ cartId: idSchema }),
+  payloadSchema: recoveryMailFieldsSchema.extend({
+    cartId: idSchema,
+    /** The cart's member, so that the command waits for a queued correction of the address. */
+    memberId: idSchema.nullish(),
+    expectedRecipient: emailSchema.optional(),
+    /** The `queuedAt` of the latest recovery mail that the author saw, or null if there was none. */
+    lastSeenMailAt: timestampSchema.nullish(),
+  }),
   describe: ({ subject, body }) => ({ title: `Send recovery email “${subject}”`, text: body }),
   listTargets: ({ cartId }) => [[cartCollection, cartId]],
-  listReads: (_, businessId) => [[businessCollection, businessId]],
-  apply({ cartId, ...mail }, { records }) {
-    const refusalMessage = findRecoveryRefusal(records.get(cartCollection, cartId), records.now)
-    if (refusalMessage) throw new Refusal('failed-precondition', refusalMessage)
-    requireMailSender(records.getBusiness(), mail.from)
+  listReads: ({ memberId }, businessId) => [
+    [businessCollection, businessId],
+    [memberCollection, memberId],
+  ],
+  apply({ cartId, from, subject, body, expectedRecipient, lastSeenMailAt }, context) {
+    const { records, userId } = context
+    const cart = records.get(cartCollection, cartId)
+    const email = requireRecoverableCart(cart, records.now)
+    requireMailSender(records.getBusiness(), from)
+    requireNoUnseenMail(cart, lastSeenMailAt, context)
     records.update(cartCollection, cartId, {
       status: 'contacted',
       recoveryMail: {
-        ...mail,
+        from,
+        to: expectedRecipient ?? email,
+        authorId: userId,
+        subject,
+        body,
         queuedAt: records.now,
         deliveryStatus: 'sending',
         deliveryError: null,

@@ -13,6 +13,9 @@ export type CartStatus = z.infer<typeof cartStatusSchema>
 
 const recoveryMailSchema = z.object({
   from: z.string(),
+  /** Null, like `authorId`, on a mail of version 1.0. */
+  to: z.string().nullable().default(null),
+  authorId: z.string().nullable().default(null),
   subject: z.string(),
   body: z.string(),
   queuedAt: timestampSchema,
@@ -29,6 +32,8 @@ export const cartCollection = defineCollection({
     customerName: z.string().default(''),
     /** Null if the customer left before entering an address. */
     email: z.string().nullable(),
+    /** The address in the storefront's cart, if `email` has since followed the member's. */
+    enteredEmail: z.string().nullable().default(null),
     lines: z.array(lineSchema),
     currency: z.string(),
     value: z.int(),

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { emailSchema } from '@domain/core/values/email'
+import { splitIntoBatches } from './splitIntoBatches'
 
 export const MAX_IMPORT_ROW_COUNT = 50_000
 export const MAX_IMPORT_MEGABYTES = 25
@@ -44,20 +45,9 @@ export function createSkippedResult(
   return { lineNumber, name, email, outcome: 'skipped', reason, warnings: [] }
 }
 
-export function splitIntoBatches(rows: ImportRow[]): ImportRow[][] {
-  const batches: ImportRow[][] = []
-  let textLength = 0
-  for (const row of rows) {
-    const { email, name, phone, country, tags, notes } = row
-    const rowLength = (email + name + phone + country + tags + notes).length
-    const batch = batches.at(-1)
-    textLength += rowLength
-    if (batch && batch.length < MAX_BATCH_ROW_COUNT && textLength <= MAX_BATCH_TEXT_LENGTH) {
-      batch.push(row)
-    } else {
-      batches.push([row])
-      textLength = rowLength
-    }
-  }
-  return batches
+export function splitMemberRows(rows: ImportRow[]): ImportRow[][] {
+  const getRowLength = ({ email, name, phone, country, tags, notes }: ImportRow): number =>
+    (email + name + phone + country + tags + notes).length
+  const limits = { maxRowCount: MAX_BATCH_ROW_COUNT, maxLength: MAX_BATCH_TEXT_LENGTH }
+  return splitIntoBatches(rows, getRowLength, limits)
 }

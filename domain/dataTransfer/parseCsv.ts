@@ -1,8 +1,11 @@
 import Papa from 'papaparse'
 import { Refusal } from '@domain/core/refusal'
 
-/** In bytes or characters. The event loop runs between chunks, so the screen stays responsive. */
-const CHUNK_SIZE = 64 * 1024
+/** The event loop runs between chunks, so the screen stays responsive. */
+const CHUNK_BYTES = 64 * 1024
+const DELIMITERS = [',', ';', '\t', '|']
+const MAX_SEARCHED_LINE_COUNT = 50
+const MAX_SEARCHED_LENGTH = 20_000
 
 export interface CsvRow {
   /** The line of the file on which the row starts. */
@@ -12,51 +15,91 @@ export interface CsvRow {
 
 interface CsvLayout {
   delimiter: string
-  /** The line of the file with which the text starts. */
+  /** The line of the file on which the table starts. */
   lineNumber: number
+  /** The index in the first chunk at which the table starts. */
+  offset: number
 }
 
-export async function decodeUtf8(bytes: Uint8Array): Promise<string> {
+export interface HeaderCandidate extends CsvLayout {
+  line: string
+  headings: string[]
+}
+
+/** The text of a UTF-8 file in chunks, with normalised line ends. It is never held as one string. */
+export function* decodeCsvChunks(bytes: Uint8Array): Generator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true })
-  const parts: string[] = []
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
-    const end = offset + CHUNK_SIZE
+  const carriageReturn = '\r'.charCodeAt(0)
+  for (let start = 0; start < bytes.length;) {
+    let end = start + CHUNK_BYTES
+    while (bytes[end - 1] === carriageReturn) end++
+    let text: string
     try {
-      parts.push(decoder.decode(bytes.subarray(offset, end), { stream: end < bytes.length }))
+      text = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
     } catch {
       throw new Refusal(
         'invalid-argument',
         'This file is not UTF-8 text, so names could come out wrong. Open it in your spreadsheet and save it as “CSV UTF-8”.',
       )
     }
-    await new Promise((resolve) => setTimeout(resolve, 0))
+    yield normalizeLineEnds(text)
+    start = end
   }
-  return parts.join('')
 }
 
+/** A file that was converted for Windows twice ends its lines with CR CR LF. */
 export function normalizeLineEnds(text: string): string {
-  return text.replace(/\r*\n|\r/g, '\n')
+  return text.replace(/\r\r?\n|\r/g, '\n')
 }
 
-export function parseFirstRow(text: string, delimiter: string): string[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: 1 })
-  return errors.length === 0 ? (data[0] ?? []) : []
+export function isBlankRow(cells: string[]): boolean {
+  return cells.every((cell) => cell.trim() === '')
 }
 
 /**
- * Calls `handleRow` for each row of `text`, whose line ends must be normalised. It rejects with what
- * `handleRow` throws, and at an unbalanced quotation mark, after which rows cannot be told apart.
+ * Each of the first lines of `text` with each delimiter. papaparse's own guess of the delimiter is
+ * misled by a title and by commas within cells.
  */
-export function parseCsvRows(
-  text: string,
+export function* listHeaderCandidates(text: string): Generator<HeaderCandidate> {
+  const searchedText = text.slice(0, MAX_SEARCHED_LENGTH)
+  let offset = 0
+  for (const [lineIndex, line] of searchedText.split('\n', MAX_SEARCHED_LINE_COUNT).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const options = { delimiter, newline: '\n', preview: 1 } as const
+      const { data, errors } = Papa.parse<string[]>(searchedText.slice(offset), options)
+      const headings = errors.length === 0 ? (data[0] ?? []) : []
+      yield { lineNumber: lineIndex + 1, offset, delimiter, line, headings }
+    }
+    offset += line.length + 1
+  }
+}
+
+/**
+ * Calls `handleRow` for each row of the text in `chunks`. It rejects with what `handleRow` throws, and
+ * at an unbalanced quotation mark, after which rows cannot be told apart.
+ */
+export async function parseCsvRows(
+  chunks: Iterable<string>,
   layout: CsvLayout,
   handleRow: (row: CsvRow) => void,
 ): Promise<void> {
-  let { lineNumber } = layout
+  let { lineNumber, offset } = layout
 
-  function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
-    data.forEach((cells, rowIndex) => {
-      if (errors.some((error) => error.row === rowIndex)) {
+  /** Returns the text of the last row, which a further chunk can continue unless `isFinal`. */
+  function parseText(text: string, isFinal: boolean): string {
+    // papaparse would drop a byte order mark itself, and then count `cursor` from after it.
+    const input = text.replace(/^\ufeff+/, '')
+    const rows: Papa.ParseStepResult<string[]>[] = []
+    const { delimiter } = layout
+    Papa.parse<string[]>(input, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step: (row) => rows.push(row),
+    })
+    if (!isFinal) rows.pop()
+    for (const { data: cells, errors } of rows) {
+      if (errors.length > 0) {
         throw new Refusal(
           'invalid-argument',
           `Line ${lineNumber} has a quotation mark (") that is not closed at the end of its cell. Correct it and choose the file again.`,
@@ -64,24 +107,20 @@ export function parseCsvRows(
       }
       handleRow({ lineNumber, cells })
       lineNumber += cells.join('').split('\n').length
-    })
+    }
+    return input.slice(rows.at(-1)?.meta.cursor ?? 0)
   }
 
-  return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(text, {
-      delimiter: layout.delimiter,
-      newline: '\n',
-      chunkSize: CHUNK_SIZE,
-      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        parser.pause()
-        try {
-          handleChunk(results)
-          setTimeout(() => parser.resume(), 0)
-        } catch (error) {
-          reject(error)
-        }
-      },
-      complete: () => resolve(),
-    })
-  })
+  let buffer = ''
+  let parsedLength = 0
+  for (const chunk of chunks) {
+    buffer += chunk.slice(offset)
+    offset = 0
+    // An unfinished row is parsed again only once it has doubled, which keeps the cost linear.
+    if (buffer.length < 2 * parsedLength) continue
+    buffer = parseText(buffer, false)
+    parsedLength = buffer.length
+    await new Promise((resolve) => setTimeout(resolve, 0))
+  }
+  parseText(buffer, true)
 }

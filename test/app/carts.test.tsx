@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { updateStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
 import { cartCollection } from '@domain/carts/records'
 import { DAY_MS } from '@domain/core/values/time'
-import { createTestBusiness } from '../support/builders'
+import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestCart, getPastTime, readCart, sendTestRecovery } from '../support/carts'
 import { listRowLabels, expectAccessibilityValue } from '../support/dashboard'
 import { openSection, pressControl } from '../support/interactions'
@@ -23,9 +23,10 @@ function buildCustomer(name) {
 }
 
 async function openCart() {
-  await launchIntoBusiness(business.owner)
+  const phone = await launchIntoBusiness(business.owner)
   await openSection('Sales', 'Carts')
   await pressControl('Cart of Casey Customer')
+  return phone
 }
 
 it('lists and counts only the carts that were left for an hour', async () => {
@@ -97,4 +98,33 @@ describe('a recovery email that the mail server refuses', () => {
     await screen.findByText('Sent')
     expect(smtpServer.deliveries).toHaveLength(1)
   })
+})
+
+it('says that the customer gave no marketing consent', async () => {
+  await createTestCart(business, { hasMarketingConsent: false })
+
+  await openCart()
+
+  expect(
+    await screen.findByText('The customer did not agree to marketing email.'),
+  ).toBeOnTheScreen()
+})
+
+it('reopens a queued recovery email after a colleague has sent one', async () => {
+  const cartId = await createTestCart(business)
+  const agent = await createTestAgent(business)
+  const phone = await openCart()
+  await pressControl('Send recovery email')
+  await phone.goOffline()
+  fireEvent.changeText(await screen.findByLabelText('Subject'), 'Ten percent off')
+  await pressControl('Send')
+  await screen.findByText('Sending')
+  await sendTestRecovery({ ...business, owner: agent }, cartId)
+
+  await phone.goOnline()
+  await screen.findByRole('button', { name: /^Send anyway/ })
+  await pressControl(/^Edit/)
+
+  expect(await screen.findByDisplayValue('Ten percent off')).toBeOnTheScreen()
+  expect((await readCart(cartId)).recoveryMail.subject).toBe('Your cart')
 })

@@ -1,9 +1,15 @@
 import { getEmulatedFunctionsOrigin, MAIL_CATCHER_ORIGIN } from '@dev/addresses'
+import { runCommand } from '@dev/client/callables'
+import { listStoredRecords } from '@dev/client/database'
 import { fetchLocal } from '@dev/client/fetchLocal'
+import { sendWebhook } from '@dev/client/webhooks'
 import { waitUntil } from '@dev/waitUntil'
-import { createTestBusiness, createTestEmail } from '../support/builders'
+import { failureCollection } from '@domain/failures/records'
+import { createTestAgent, createTestBusiness, createTestEmail } from '../support/builders'
 import { createTestCart, getPastTime, readCart, sendTestRecovery } from '../support/carts'
+import { buildBounce } from '../support/mail'
 import { waitForMail } from '../support/mailCatcher'
+import { createTestOrder } from '../support/orders'
 
 let business
 let customer
@@ -20,6 +26,12 @@ async function receiveUnsubscribeUrl() {
   return (await waitForMail(customer.email)).text.match(/\S+\/unsubscribe\/\S+/)[0]
 }
 
+async function receiveMailSource() {
+  const { id } = await waitForMail(customer.email)
+  const response = await fetchLocal(`${MAIL_CATCHER_ORIGIN}/api/email/${id}/source`)
+  return (await response.text()).replace(/\r\n /g, ' ')
+}
+
 it('appends the cart’s link to a body that lacks it', async () => {
   await sendTestRecovery(business, cartId)
 
@@ -31,9 +43,7 @@ it('appends the cart’s link to a body that lacks it', async () => {
 it('sends the one-click unsubscribe headers', async () => {
   const unsubscribeUrl = await receiveUnsubscribeUrl()
 
-  const { id } = await waitForMail(customer.email)
-  const response = await fetchLocal(`${MAIL_CATCHER_ORIGIN}/api/email/${id}/source`)
-  const unfoldedSource = (await response.text()).replace(/\r\n /g, ' ')
+  const unfoldedSource = await receiveMailSource()
   expect(unfoldedSource).toContain(`List-Unsubscribe: <${unsubscribeUrl}>`)
   expect(unfoldedSource).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click')
 })
@@ -82,4 +92,72 @@ it('refuses a cart that is not abandoned yet', async () => {
   await expect(sendTestRecovery(business, recentCartId)).rejects.toThrow(
     'The customer used this cart less than an hour ago.',
   )
+})
+
+it('marks a bounced mail on the cart and reports it to its author', async () => {
+  const agent = await createTestAgent(business)
+  await sendTestRecovery({ ...business, owner: agent }, cartId)
+  const [returnedHeaders] = (await receiveMailSource()).match(/^Message-ID: .*/im)
+
+  await sendWebhook(
+    business.id,
+    'email',
+    buildBounce({ recipient: customer.email, returnedHeaders }),
+  )
+
+  expect(await readCart(cartId)).toMatchObject({
+    status: 'active',
+    recoveryMail: { deliveryStatus: 'failed' },
+  })
+  expect(await listStoredRecords(failureCollection, { refId: cartId })).toMatchObject([
+    { userId: agent.id },
+  ])
+})
+
+describe('after a colleague’s mail', () => {
+  beforeEach(async () => {
+    await sendTestRecovery({ ...business, owner: await createTestAgent(business) }, cartId)
+  })
+
+  it.each([{}, { lastSeenMailAt: null }])('refuses a mail with %j', async (overrides) => {
+    await expect(sendTestRecovery(business, cartId, overrides)).rejects.toThrow(
+      'Someone else has already emailed this customer about the cart.',
+    )
+  })
+
+  it('accepts a mail whose author has seen it', async () => {
+    const lastSeenMailAt = (await readCart(cartId)).recoveryMail.queuedAt
+
+    await sendTestRecovery(business, cartId, { lastSeenMailAt, subject: 'Last call' })
+
+    expect((await readCart(cartId)).recoveryMail.subject).toBe('Last call')
+  })
+})
+
+describe('after the member’s address is corrected', () => {
+  let email
+
+  beforeEach(async () => {
+    email = createTestEmail()
+    const { memberId } = await readCart(cartId)
+    await runCommand(business.owner, business.id, 'updateMember', { memberId, changes: { email } })
+  })
+
+  it('mails the new address', async () => {
+    await sendTestRecovery(business, cartId)
+
+    expect((await waitForMail(email)).subject).toBe('Your cart')
+  })
+
+  it('refuses a mail whose author saw the old address', async () => {
+    await expect(
+      sendTestRecovery(business, cartId, { expectedRecipient: customer.email }),
+    ).rejects.toMatchObject({ code: 'failed-precondition' })
+  })
+
+  it('recovers the cart by an order from the new address', async () => {
+    await createTestOrder(business, { customer: { email } })
+
+    expect((await readCart(cartId)).status).toBe('recovered')
+  })
 })

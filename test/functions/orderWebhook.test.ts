@@ -111,9 +111,19 @@ describe('ingestion', () => {
     const shipment = { fulfilment: 'shipped', trackingNumber: '1Z999' }
     await runCommand(business.owner, business.id, 'setOrderFulfilment', { orderId, ...shipment })
 
-    await createTestOrder(business, { ...SECOND_VERSION, fulfilment: 'processing', total: 3000 })
+    await createTestOrder(business, { ...SECOND_VERSION, total: 3000 })
 
     expect(await readOrder(orderId)).toMatchObject({ ...shipment, total: 3000 })
+  })
+
+  it('shows the storefront’s cancellation of an order that staff are processing', async () => {
+    const orderId = await createTestOrder(business, FIRST_VERSION)
+    const payload = { orderId, fulfilment: 'processing' }
+    await runCommand(business.owner, business.id, 'setOrderFulfilment', payload)
+
+    await createTestOrder(business, { ...SECOND_VERSION, fulfilment: 'cancelled' })
+
+    expect(await readOrder(orderId)).toMatchObject({ fulfilment: 'cancelled', revenue: 0 })
   })
 
   it('refuses to set the fulfilment of another business’s order', async () => {

@@ -1,5 +1,5 @@
 import { runAction } from '@dev/client/callables'
-import { readMemberFile } from '@/screens/dataTransfer/readMemberFile'
+import { MEMBER_FORMAT } from '@/screens/dataTransfer/memberFormat'
 import { fetchExport } from '@/services/dataTransfer/fetchExport'
 import { sendImportRows } from '@/services/dataTransfer/sendImportRows'
 
@@ -16,9 +16,11 @@ function createTransfer(business) {
 }
 
 /** Imports `csv` as the app does, and returns the outcome of each row that reaches the server. */
-export async function importCsv(business, csv, { isPreview = false } = {}) {
-  const { rows } = await readMemberFile(Buffer.from(csv))
-  const { results, error } = await sendImportRows(createTransfer(business), rows, { isPreview })
+export async function importCsv(business, csv, { isPreview = false, format = MEMBER_FORMAT } = {}) {
+  const { rows } = await format.readFile(Buffer.from(csv))
+  const { results, error } = await sendImportRows(createTransfer(business), format, rows, {
+    isPreview,
+  })
   if (error) throw error
   return results.map(({ outcome }) => outcome)
 }

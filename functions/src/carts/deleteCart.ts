@@ -60,7 +60,12 @@ export async function deleteCart(
   const cart = transaction.find(cartCollection, id) ?? (await transaction.loadQuery(aliasQuery))[0]
   if (!cart) return { collection: cartDeletionCollection.name, id }
   if (cart.status !== 'recovered') {
-    transaction.update(cartCollection, cart.id, { status: 'closed', lines: [], recoveryUrl: null })
+    transaction.update(cartCollection, cart.id, {
+      status: 'closed',
+      lines: [],
+      value: 0,
+      recoveryUrl: null,
+    })
   }
   return { collection: cartCollection.name, id: cart.id }
 }

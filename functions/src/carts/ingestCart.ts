@@ -57,7 +57,10 @@ export async function ingestCart(
   await saveCart(transaction, event, { id, eventVersion })
   await matchCart(transaction, id)
   const cart = transaction.get(cartCollection, id)
-  const { purchases } = transaction.get(shopperCollection, shopperId)
+  const { purchases } = transaction.get(
+    shopperCollection,
+    getShopperId(businessId, cart.email ?? id),
+  )
   const hasVoidOrder = purchases.some(({ cartId, isVoid }) => isVoid && cartId === id)
   if (isCheckedOut && cart.orderId === null && !hasVoidOrder) {
     checkOutCart(transaction, cart, { orderId: null, placedAt: event.updatedAt })
@@ -76,9 +79,8 @@ async function saveCart(
   const cart = transaction.upsert(cartCollection, id, {
     ...details,
     eventVersion,
-    memberId: await resolveMemberId(transaction, event, previous),
+    ...(await resolveCustomer(transaction, event, previous)),
     customerName: getCustomerName(customer),
-    email: customer?.email ?? null,
     countedValue: getCountedValue(transaction, details.value, details.currency),
     abandonedAt: updatedAt + CART_INACTIVITY_MS,
     previouslyAbandonedAt: previous ? findAbandonmentBefore(previous, updatedAt) : null,
@@ -89,14 +91,17 @@ async function saveCart(
 }
 
 /** A cart keeps its member, even a deleted one, until the customer enters another address. */
-async function resolveMemberId(
+async function resolveCustomer(
   transaction: Transaction,
   { customer, updatedAt }: CartEvent,
   previous: Cart | undefined,
-): Promise<string | null> {
-  if (!customer) return null
-  if (previous?.memberId && previous.email === customer.email) return previous.memberId
-  return (await resolveMember(transaction, customer, updatedAt)).id
+): Promise<Pick<Cart, 'memberId' | 'email' | 'enteredEmail'>> {
+  if (previous && (previous.enteredEmail ?? previous.email) === customer?.email) {
+    const { memberId, email, enteredEmail } = previous
+    return { memberId, email, enteredEmail }
+  }
+  const member = customer && (await resolveMember(transaction, customer, updatedAt))
+  return { memberId: member?.id ?? null, email: customer?.email ?? null, enteredEmail: null }
 }
 
 function findAbandonmentBefore(cart: Cart, time: number): number | null {

@@ -23,7 +23,7 @@ interface PurchaseContext {
 }
 
 export function createPurchase(order: Order, cartId: string | null = null): Purchase {
-  const isCancelled = (order.storefrontFulfilment ?? order.fulfilment) === 'cancelled'
+  const isCancelled = order.storefrontFulfilment === 'cancelled'
   const isVoid = order.isTest || order.isPaymentFailed || isCancelled
   return { orderId: order.id, cartId, placedAt: order.placedAt, isVoid }
 }

@@ -25,11 +25,23 @@ async function readRecipient(
 
 export const recoveryMailJob = defineMailDelivery({
   kind: 'cartRecoveryMail',
-  payloadSchema: recoveryMailFieldsSchema.extend({ cartId: z.string(), queuedAt: z.int() }),
+  payloadSchema: recoveryMailFieldsSchema.extend({
+    cartId: z.string(),
+    /** Absent from a job of version 1.0. */
+    to: z.string().optional(),
+    queuedAt: z.int(),
+    /** The cart's `contactedAt` before this mail, to which a failure returns it. */
+    previousContactedAt: z.int().nullable().default(null),
+  }),
 
-  async buildMail({ cartId, from, subject, body }, context) {
+  async buildMail({ cartId, from, to, subject, body }, context) {
     const { server, businessId } = context
     const { email, recoveryUrl } = await readRecipient(context, cartId)
+    if (to !== undefined && to !== email) {
+      throw new JobFailure('The customer’s email address changed before this was sent.', {
+        isTemporary: false,
+      })
+    }
     const unsubscribeUrl = createUnsubscribeUrl(server, { businessId, email })
     const paragraphs = [
       body,
@@ -48,25 +60,33 @@ export const recoveryMailJob = defineMailDelivery({
     }
   },
 
-  async markRecord({ cartId, queuedAt }, transaction, { status, reason: deliveryError }) {
+  async markRecord(payload, transaction, { status, reason: deliveryError }) {
+    const { cartId, queuedAt, previousContactedAt } = payload
     const cart = await transaction.load(cartCollection, cartId)
     if (!cart || status === 'delayed') return undefined
     const isSent = deliveryError === null
-    if (isSent) transaction.update(cartCollection, cartId, { contactedAt: transaction.now })
-    if (cart.recoveryMail?.queuedAt !== queuedAt) return undefined
-    const isUncontacted = !isSent && cart.status === 'contacted' && cart.contactedAt === null
+    const { recoveryMail: mail } = cart
+    if (mail?.queuedAt !== queuedAt) {
+      if (isSent) transaction.update(cartCollection, cartId, { contactedAt: transaction.now })
+      return undefined
+    }
+    // The bounce was received before the send had ended.
+    if (isSent && mail.deliveryStatus === 'failed') return undefined
+
+    const earlierContactedAt =
+      mail.deliveryStatus === 'sent' ? previousContactedAt : cart.contactedAt
+    const contactedAt = isSent ? transaction.now : earlierContactedAt
     transaction.update(cartCollection, cartId, {
-      status: isUncontacted ? 'active' : cart.status,
-      recoveryMail: {
-        ...cart.recoveryMail,
-        deliveryStatus: isSent ? 'sent' : 'failed',
-        deliveryError,
-      },
+      contactedAt,
+      status: cart.status === 'contacted' && contactedAt === null ? 'active' : cart.status,
+      recoveryMail: { ...mail, deliveryStatus: isSent ? 'sent' : 'failed', deliveryError },
     })
+    // Once the customer has ordered, the failure needs nobody's attention.
+    if (cart.orderId !== null) return undefined
     return {
       link: { kind: 'cart', id: cartId },
       title: 'A recovery email was not delivered',
-      authorId: null,
+      authorId: mail.authorId,
     }
   },
 })

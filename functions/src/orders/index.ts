@@ -1,8 +1,8 @@
 import type { ServerArea } from '@functions/core/area'
-import { activityBackfill, orderBackfill } from './backfills'
+import { activityBackfill, cartBackfill, orderBackfill } from './backfills'
 import { orderSyncStateCollection } from './orderSyncState'
 
 export const ordersArea: ServerArea = {
   collections: [orderSyncStateCollection],
-  backfills: [orderBackfill, activityBackfill],
+  backfills: [orderBackfill, activityBackfill, cartBackfill],
 }

@@ -9,7 +9,7 @@ export function listOrderRefunds(order: Order, state: OrderSyncState): Refund[] 
   // Shopify's sum is only implied by its status, so it yields to a refund of another event.
   const isSumImplied = order.source === 'shopify' && sumAmounts(listedRefunds) > 0
   const refunds = [...listedRefunds, ...(isSumImplied ? [] : splitRefundSums(state.refundSums))]
-  return [...refunds, ...listImportedRemainder(state, refunds)]
+  return [...refunds, ...listImportedRemainders(state, refunds)]
     .filter(({ amount }) => amount > 0)
     .sort((first, second) => first.refundedAt - second.refundedAt)
 }
@@ -41,10 +41,13 @@ function splitRefundSums(sums: OrderSyncState['refundSums']): Refund[] {
   return refunds
 }
 
-/** The part of an imported file's sum that no refund from before the import accounts for. */
-function listImportedRemainder({ importedRefund }: OrderSyncState, refunds: Refund[]): Refund[] {
-  if (!importedRefund) return []
-  const { amount, refundedAt, importedAt } = importedRefund
-  const knownAmount = sumAmounts(refunds.filter((refund) => refund.refundedAt < importedAt))
-  return [createUndatedRefund('imported', amount - knownAmount, refundedAt)]
+/** The part of each imported sum that no refund from before its import accounts for. */
+function listImportedRemainders({ importedRefunds }: OrderSyncState, refunds: Refund[]): Refund[] {
+  const remainders: Refund[] = []
+  for (const [index, { amount, refundedAt, importedAt }] of importedRefunds.entries()) {
+    const earlierRefunds = refunds.filter((refund) => refund.refundedAt < importedAt)
+    const remainder = Math.max(0, amount - sumAmounts([...earlierRefunds, ...remainders]))
+    remainders.push(createUndatedRefund(`import-${index + 1}`, remainder, refundedAt))
+  }
+  return remainders
 }

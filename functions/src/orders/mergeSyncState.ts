@@ -10,7 +10,7 @@ export function mergeSyncState(
   eventVersion: string,
   isLatest: boolean,
 ): OrderSyncFields {
-  const { refunds = [], refundSums = [], paidAmount = 0, importedRefund = null } = state ?? {}
+  const { refunds = [], refundSums = [], paidAmount = 0, importedRefunds = [] } = state ?? {}
   const refundSum = { eventVersion, amount: event.unlistedRefundAmount ?? 0 }
   const datedEvent = {
     ...event,
@@ -20,36 +20,28 @@ export function mergeSyncState(
     refunds: mergeEventRefunds(refunds, datedEvent, isLatest),
     refundSums: addRefundSum(refundSums, refundSum, isLatest),
     paidAmount: Math.max(paidAmount, event.payment?.amount ?? 0),
-    paymentTimes: mergePaymentTimes(state?.paymentTimes, event),
   }
   if (!isLatest) return history
   return {
     ...history,
     ...event.exchange,
     eventVersion,
+    ...mergePaymentTime(state, event),
     maxPaidAmount: event.payment?.maxAmount ?? null,
     // An event from after the import lists every refund that the file included.
-    importedRefund:
-      importedRefund && event.updatedAt < importedRefund.importedAt ? importedRefund : null,
+    importedRefunds: importedRefunds.filter(({ importedAt }) => event.updatedAt < importedAt),
     isFromFile: false,
     deletion: null,
   }
 }
 
-export function mergePaymentTimes(
-  times: OrderSyncState['paymentTimes'] | undefined,
+/** Without a stated time, an order that was never seen unpaid was paid when it was placed. */
+export function mergePaymentTime(
+  state: OrderSyncState | undefined,
   { details, payment, paidAt, updatedAt }: OrderEvent,
-): OrderSyncState['paymentTimes'] {
-  const hasMoney = details.paymentStatus !== 'unpaid' || Boolean(payment?.amount)
-  return {
-    stated: findEarliest(times?.stated, paidAt),
-    firstPaid: findEarliest(times?.firstPaid, hasMoney ? updatedAt : null),
-    firstUnpaid: findEarliest(times?.firstUnpaid, hasMoney ? null : updatedAt),
-  }
-}
-
-function findEarliest(first: number | null = null, second: number | null = null): number | null {
-  return first === null || second === null ? (first ?? second) : Math.min(first, second)
+): OrderSyncFields {
+  if (details.paymentStatus === 'unpaid' && !payment?.amount) return { wasUnpaid: true }
+  return { paidAt: state?.paidAt ?? paidAt ?? (state?.wasUnpaid ? updatedAt : details.placedAt) }
 }
 
 /** An undated refund gets the time of the first sum that included it, or else that of `event`. */

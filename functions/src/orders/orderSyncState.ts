@@ -32,11 +32,10 @@ export const orderSyncStateCollection = defineCollection({
     refunds: z.array(reportedRefundSchema).default([]),
     /** The events' `unlistedRefundAmount`, oldest first, from which those refunds are dated. */
     refundSums: z.array(z.object({ eventVersion: z.string(), amount: z.int() })).default([]),
-    /** The sum of all refunds in an imported file, which has no refund dates. */
-    importedRefund: z
-      .object({ amount: z.int(), refundedAt: z.int(), importedAt: z.int() })
-      .nullable()
-      .default(null),
+    /** Each higher sum of all refunds that an imported file stated, oldest first. */
+    importedRefunds: z
+      .array(z.object({ amount: z.int(), refundedAt: z.int(), importedAt: z.int() }))
+      .default([]),
     /** Whether a file is the only source of the order so far. */
     isFromFile: z.boolean().default(false),
     presentmentTotal: z.int().default(0),
@@ -46,14 +45,9 @@ export const orderSyncStateCollection = defineCollection({
     paidAmount: z.int().default(0),
     /** The `payment.maxAmount` of the latest event. */
     maxPaidAmount: z.int().nullable().default(null),
-    /** The stated time of payment, and the times of the first events with and without money. */
-    paymentTimes: z
-      .object({
-        stated: z.int().nullable(),
-        firstPaid: z.int().nullable(),
-        firstUnpaid: z.int().nullable(),
-      })
-      .default({ stated: null, firstPaid: null, firstUnpaid: null }),
+    /** Set once, by the first event with money received. */
+    paidAt: z.int().nullable().default(null),
+    wasUnpaid: z.boolean().default(false),
     isPushQueued: z.boolean().default(false),
     deletion: z
       .object({

@@ -49,17 +49,9 @@ function deriveOrder(stored: Order, state: OrderSyncState, businessCurrency: str
   return {
     ...order,
     ...(order.isAnonymous && getAnonymousFields(order)),
-    paidAt: findPaymentTime(order, state),
+    paidAt: order.paymentStatus === 'unpaid' && !order.statedPaidAmount ? null : state.paidAt,
     revenue: calculateRevenue(order, businessCurrency),
   }
-}
-
-/** Without a stated time, an order that was never seen unpaid was paid when it was placed. */
-function findPaymentTime(order: Order, { paymentTimes }: OrderSyncState): number | null {
-  if (order.paymentStatus === 'unpaid' && !order.statedPaidAmount) return null
-  const { stated, firstPaid, firstUnpaid } = paymentTimes
-  const wasPaidLater = firstPaid !== null && firstUnpaid !== null && firstUnpaid < firstPaid
-  return stated ?? (wasPaidLater ? firstPaid : order.placedAt)
 }
 
 function isShippable(order: Order): boolean {

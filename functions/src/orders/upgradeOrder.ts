@@ -18,11 +18,8 @@ export function upgradeOrder(transaction: Transaction, orderId: string): void {
   saveSyncState(transaction, orderId, {
     eventVersion,
     refundSums: [{ eventVersion, amount: unlistedAmount }],
-    paymentTimes: {
-      stated: null,
-      firstPaid: null,
-      firstUnpaid: order.paymentStatus === 'unpaid' ? order.placedAt : null,
-    },
+    wasUnpaid: order.paymentStatus === 'unpaid',
+    paidAt: order.paymentStatus === 'unpaid' ? null : order.placedAt,
   })
 
   // After a change by staff, only the event version still holds the storefront's fulfilment.

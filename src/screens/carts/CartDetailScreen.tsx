@@ -14,6 +14,7 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
 import { CustomerItem } from '@/screens/members/CustomerItem'
+import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { copyText } from '@/services/clipboard'
 import { useRecord } from '@/store/hooks/useRecord'
 import { CartSummary } from './CartSummary'
@@ -30,6 +31,7 @@ export function CartDetailScreen({ route, navigation }: ScreenProps<'CartDetail'
   return (
     <Screen title="Abandoned cart">
       <ScrollContent>
+        <UnsentChangeNotices recordId={id} />
         <CartSummary cart={cart} />
         <Section title="Customer">
           <ListGroup>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { z } from 'zod'
 import { recoveryMailFieldsSchema, sendCartRecovery } from '@domain/carts/commands'
 import { cartCollection, type Cart } from '@domain/carts/records'
 import { createRecoveryTemplate } from '@domain/carts/recoveryMail'
@@ -15,6 +16,11 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
 import { useBusiness, useMembership } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
+import { ConsentBanner } from './ConsentBanner'
+import { useRecipient } from './useRecipient'
+
+/** The draft keeps which mail its author had seen when it began. */
+const formSchema = recoveryMailFieldsSchema.extend({ lastSeenMailAt: z.int().nullable() })
 
 export function CartRecoveryScreen({ route }: ScreenProps<'CartRecovery'>): ReactElement {
   const { record, status } = useRecord(cartCollection, route.params.cartId)
@@ -25,8 +31,10 @@ export function CartRecoveryScreen({ route }: ScreenProps<'CartRecovery'>): Reac
 function RecoveryForm({ cart }: { cart: Cart }): ReactElement {
   const navigation = useAppNavigation()
   const business = useBusiness()
+  const recipient = useRecipient(cart)
   const names = { agentName: useMembership().displayName, businessName: business.name }
-  const draft = useDraftForm(`cartRecovery/${cart.id}`, recoveryMailFieldsSchema, {
+  const draft = useDraftForm(`cartRecovery/${cart.id}`, formSchema, {
+    lastSeenMailAt: cart.recoveryMail?.queuedAt ?? null,
     from: business.senderAddresses[0] ?? '',
     ...createRecoveryTemplate(cart, names),
   })
@@ -34,15 +42,21 @@ function RecoveryForm({ cart }: { cart: Cart }): ReactElement {
 
   const sendMail = handleSubmit(async (mail) => {
     requireMailSender(business, mail.from)
-    await draft.submitCommand(sendCartRecovery, { cartId: cart.id, ...mail })
+    await draft.submitCommand(sendCartRecovery, {
+      ...mail,
+      cartId: cart.id,
+      memberId: cart.memberId,
+      expectedRecipient: recipient,
+    })
     navigation.goBack()
   })
 
   return (
     <EditorScreen title="Recovery email" submitLabel="Send" draft={draft} onSubmit={sendMail}>
       <MissingSmtpBanner />
+      <ConsentBanner cart={cart} />
       <Field label="To">
-        <Text variant="paragraph">{cart.email}</Text>
+        <Text variant="paragraph">{recipient}</Text>
       </Field>
       <SelectField
         control={control}

@@ -24,10 +24,11 @@ export function CartRow({ cart }: CartRowProps): ReactElement {
   const value = formatMoney(cart.value, cart.currency)
   const age = `Left ${formatDuration(now - getLastActivity(cart))} ago`
   const badge = CART_BADGES[getCartStatus(cart, now)]
+  const failure = cart.recoveryMail?.deliveryStatus === 'failed' && 'Email not delivered'
   return (
     <TouchableCard
       label={`Cart of ${customerName}`}
-      aria-valuetext={[value, age, badge.label].join(', ')}
+      aria-valuetext={[value, age, badge.label, failure].filter(Boolean).join(', ')}
       onPress={() => openRecord(navigation, { kind: 'cart', id: cart.id })}
     >
       <Row>
@@ -47,9 +48,9 @@ export function CartRow({ cart }: CartRowProps): ReactElement {
           <Text variant="caption" color="secondary">
             {age}
           </Text>
-          {cart.recoveryMail?.deliveryStatus === 'failed' && (
+          {failure && (
             <Text variant="caption" color="red">
-              Email not sent
+              {failure}
             </Text>
           )}
         </Row>

@@ -19,13 +19,14 @@ import { useNow } from '@/store/hooks/useNow'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { spacing } from '@/theme'
 import { CART_BADGES } from './cartBadges'
+import { ConsentBanner } from './ConsentBanner'
 
 interface CartSummaryProps {
   cart: Cart
 }
 
 export function CartSummary({ cart }: CartSummaryProps): ReactElement {
-  const { timeZone } = useBusiness()
+  const { currency, timeZone } = useBusiness()
   const status = getCartStatus(cart, useNow())
   return (
     <Card>
@@ -35,6 +36,9 @@ export function CartSummary({ cart }: CartSummaryProps): ReactElement {
       <Stack gap="none">
         <Text variant="display">{formatMoney(cart.value, cart.currency)}</Text>
         <Text color="secondary">Last active {formatDateTime(getLastActivity(cart), timeZone)}</Text>
+        {status === 'recovered' && cart.orderId !== null && cart.countedValue > 0 && (
+          <Text color="secondary">Ordered for {formatMoney(cart.countedValue, currency)}</Text>
+        )}
       </Stack>
       {status !== 'closed' && (
         <Stack gap="sm" style={styles.actions}>
@@ -61,6 +65,7 @@ function CartActions({ cart }: CartSummaryProps): ReactElement {
   }
   return (
     <>
+      <ConsentBanner cart={cart} />
       {refusalMessage ? (
         <Banner tone="neutral" icon="information-circle" message={refusalMessage} />
       ) : (

@@ -10,11 +10,12 @@ import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { useNow } from '@/store/hooks/useNow'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
+import { useRecipient } from './useRecipient'
 
 const DELIVERY_BADGES: Record<RecoveryMail['deliveryStatus'], BadgeProps> = {
   sending: { label: 'Sending', tone: 'neutral' },
   sent: { label: 'Sent', tone: 'green' },
-  failed: { label: 'Not sent', tone: 'red' },
+  failed: { label: 'Not delivered', tone: 'red' },
 }
 
 interface RecoveryMailCardProps {
@@ -26,9 +27,20 @@ export function RecoveryMailCard({ cart, mail }: RecoveryMailCardProps): ReactEl
   const queueCommand = useQueueCommand()
   const now = useNow()
   const { from, subject, body } = mail
+  const recipient = useRecipient(cart)
+  const canRetry = mail.deliveryStatus === 'failed' && !findRecoveryRefusal(cart, now)
   const retryAction = {
     label: 'Retry',
-    onPress: () => queueCommand(sendCartRecovery, { cartId: cart.id, from, subject, body }),
+    onPress: () =>
+      queueCommand(sendCartRecovery, {
+        cartId: cart.id,
+        memberId: cart.memberId,
+        expectedRecipient: recipient,
+        lastSeenMailAt: mail.queuedAt,
+        from,
+        subject,
+        body,
+      }),
   }
   return (
     <Card>
@@ -38,6 +50,11 @@ export function RecoveryMailCard({ cart, mail }: RecoveryMailCardProps): ReactEl
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {formatAge(mail.queuedAt, now)} · {from}
           </Text>
+          {mail.to !== null && (
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              To {mail.to}
+            </Text>
+          )}
         </Stack>
         <Badge {...DELIVERY_BADGES[mail.deliveryStatus]} />
       </Row>
@@ -45,9 +62,10 @@ export function RecoveryMailCard({ cart, mail }: RecoveryMailCardProps): ReactEl
         <Banner
           tone="red"
           message={mail.deliveryError}
-          action={findRecoveryRefusal(cart, now) ? undefined : retryAction}
+          action={canRetry ? retryAction : undefined}
         />
       )}
+      {canRetry && recipient !== mail.to && <Text>Retry sends it to {recipient}.</Text>}
       <Text color="secondary" selectable>
         {body}
       </Text>

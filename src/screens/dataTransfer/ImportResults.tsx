@@ -5,7 +5,6 @@ import { Banner } from '@/components/Banner'
 import { Chip, ChipGroup } from '@/components/Chip'
 import { Stack } from '@/components/Stack'
 import { spacing } from '@/theme'
-import { ImportFileCard } from './ImportFileCard'
 import type { ImportPlan } from './importPlan'
 import { RowResultCard } from './RowResultCard'
 
@@ -25,11 +24,11 @@ function matchesFilter({ outcome, warnings }: RowResult, filter: ResultFilter): 
 
 interface ImportResultsProps {
   plan: ImportPlan
-  onChangeFile: (() => void) | undefined
+  fileCard: ReactElement
 }
 
-/** The file's columns, and its rows by what the import does with them. */
-export function ImportResults({ plan, onChangeFile }: ImportResultsProps): ReactElement {
+/** A file's rows, by what the import does with them. */
+export function ImportResults({ plan, fileCard }: ImportResultsProps): ReactElement {
   const { results, stage, pendingRows } = plan
   const [selectedFilter, setSelectedFilter] = useState<ResultFilter>()
   const groups = useMemo(
@@ -50,7 +49,7 @@ export function ImportResults({ plan, onChangeFile }: ImportResultsProps): React
       {stage === 'preview' && pendingRows.length === 0 && (
         <Banner tone="blue" icon="information-circle" message="This file changes nothing." />
       )}
-      <ImportFileCard plan={plan} onChangeFile={onChangeFile} />
+      {fileCard}
       <ChipGroup>
         {groups.map((group) => (
           <Chip

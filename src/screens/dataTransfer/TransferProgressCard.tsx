@@ -11,16 +11,19 @@ import { tones } from '@/theme'
 
 interface TransferProgressCardProps {
   title: string
+  /** What `progress` counts. */
+  noun?: string
   progress: TransferProgress
   onStop: () => void
 }
 
 export function TransferProgressCard({
   title,
+  noun = 'row',
   progress: { completedCount, totalCount },
   onStop,
 }: TransferProgressCardProps): ReactElement {
-  const countText = `${completedCount.toLocaleString()} of ${formatCount(totalCount, 'row')}. `
+  const countText = `${completedCount.toLocaleString()} of ${formatCount(totalCount, noun)}. `
   return (
     <Card>
       <Row>

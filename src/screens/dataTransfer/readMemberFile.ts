@@ -9,60 +9,47 @@ import {
   type RowResult,
 } from '@domain/dataTransfer/importRows'
 import {
-  decodeUtf8,
-  normalizeLineEnds,
+  decodeCsvChunks,
+  isBlankRow,
   parseCsvRows,
   type CsvRow,
 } from '@domain/dataTransfer/parseCsv'
 import { findHeader, hasEmailColumn, type Header } from './findHeader'
+import { requireRowCount, type ImportFile } from './importPlan'
 import { readMemberCells, recognizeColumns } from './memberColumns'
 
 /** A control character, or what an earlier conversion left of a letter that it could not decode. */
 const UNREADABLE_CHARACTER = /[\0-\x08\x0e-\x1f\ufffd]/
 
-export interface MemberFile {
+/** Its rows have valid, distinct addresses. The server validates their other cells. */
+export interface MemberFile extends ImportFile<ImportRow> {
   header: Header
-  /** Rows with valid, distinct addresses. The server validates their other cells. */
-  rows: ImportRow[]
-  skippedResults: RowResult[]
 }
 
 /** Reads a CSV file of members, or rejects with a `Refusal` that says how to correct the file. */
 export async function readMemberFile(bytes: Uint8Array): Promise<MemberFile> {
-  const text = normalizeLineEnds(await decodeUtf8(bytes))
-  const header = findHeader(text)
+  const [firstChunk = ''] = decodeCsvChunks(bytes)
+  const header = findHeader(firstChunk)
   const rowsByEmail = new Map<string, ImportRow>()
   const skippedResults: RowResult[] = []
   let rowCount = 0
 
-  await parseCsvRows(text.slice(header.offset), header, (csvRow) => {
+  await parseCsvRows(decodeCsvChunks(bytes), header, (csvRow) => {
     const { lineNumber, cells } = csvRow
-    if (isBlank(cells) || isHeaderRow(csvRow, header)) return
-    if (++rowCount > MAX_IMPORT_ROW_COUNT) {
-      const limit = MAX_IMPORT_ROW_COUNT.toLocaleString('en')
-      throw new Refusal(
-        'invalid-argument',
-        `This file has more than ${limit} rows. Split it into smaller files.`,
-      )
-    }
+    if (isBlankRow(cells) || isHeaderRow(csvRow, header)) return
+    requireRowCount(++rowCount, MAX_IMPORT_ROW_COUNT)
     const values = readMemberCells(header.columns, cells)
     const isRagged = cells.length !== header.headings.length
     const row = { ...values, email: normalizeEmail(values.email), lineNumber, isRagged }
-    const skipReason = isBlank(cells.slice(header.headings.length))
+    const skipReason = isBlankRow(cells.slice(header.headings.length))
       ? findSkipReason(row, rowsByEmail.get(row.email))
       : 'More cells than there are column names'
     if (skipReason === undefined) rowsByEmail.set(row.email, row)
     else skippedResults.push(createSkippedResult(row, skipReason))
   })
 
-  if (rowCount === 0) {
-    throw new Refusal('invalid-argument', 'This file has no rows below its column names.')
-  }
+  requireRowCount(rowCount, MAX_IMPORT_ROW_COUNT)
   return { header, rows: [...rowsByEmail.values()], skippedResults }
-}
-
-function isBlank(cells: string[]): boolean {
-  return cells.every((cell) => cell.trim() === '')
 }
 
 /** True for the header and its repeats in concatenated files. Refuses a header of other columns. */

@@ -1,8 +1,14 @@
-import { importMembers } from '@domain/dataTransfer/actions'
-import { splitIntoBatches, type ImportRow, type RowResult } from '@domain/dataTransfer/importRows'
+import type { Action } from '@domain/core/commands/action'
+import type { RowResult } from '@domain/dataTransfer/importRows'
 import type { Transfer } from './transfer'
 
 const CONCURRENT_REQUEST_COUNT = 3
+
+export interface RowSender<Row> {
+  /** Takes `{ rows, isPreview }`. */
+  action: Action<unknown, unknown, RowResult[]>
+  splitRows(rows: Row[]): Row[][]
+}
 
 interface SendOutcome {
   /** In no fixed order. After an error or an abort, some rows have none. */
@@ -11,12 +17,13 @@ interface SendOutcome {
 }
 
 /** Sends `rows` in batches, and stops at the first failure. It never rejects. */
-export async function sendImportRows(
+export async function sendImportRows<Row>(
   { session, businessId, signal, onProgress }: Transfer,
-  rows: ImportRow[],
+  { action, splitRows }: RowSender<Row>,
+  rows: Row[],
   { isPreview }: { isPreview: boolean },
 ): Promise<SendOutcome> {
-  const batches = splitIntoBatches(rows)
+  const batches = splitRows(rows)
   const outcome: SendOutcome = { results: [] }
 
   function reportProgress(): void {
@@ -29,7 +36,7 @@ export async function sendImportRows(
       if (!batch) return
       try {
         const payload = { rows: batch, isPreview }
-        outcome.results.push(...(await session.runAction(businessId, importMembers, payload)))
+        outcome.results.push(...(await session.runAction(businessId, action, payload)))
         reportProgress()
       } catch (error) {
         outcome.error = error

@@ -2,35 +2,44 @@ import { useState } from 'react'
 import { pickCsvFile } from '@/services/dataTransfer/pickCsvFile'
 import { sendImportRows } from '@/services/dataTransfer/sendImportRows'
 import type { Transfer } from '@/services/dataTransfer/transfer'
-import { applyImportResults, createImportPlan, type ImportPlan } from './importPlan'
-import { readMemberFile } from './readMemberFile'
+import {
+  applyImportResults,
+  createImportPlan,
+  type ImportFile,
+  type ImportFormat,
+  type ImportPlan,
+} from './importPlan'
 import { useTransfer, type TransferState } from './useTransfer'
 
-export interface MemberImport extends TransferState {
+interface FileImport<File extends ImportFile> extends TransferState {
   /** Undefined until a file has been checked. */
-  plan: ImportPlan | undefined
+  plan: ImportPlan<File> | undefined
   chooseFile: () => Promise<void>
   /** Also continues after an interruption. */
   startImport: () => Promise<void>
 }
 
-export function useMemberImport(): MemberImport {
+export function useFileImport<File extends ImportFile>(
+  format: ImportFormat<File>,
+): FileImport<File> {
   const { startTransfer, ...transferState } = useTransfer()
-  const [plan, setPlan] = useState<ImportPlan>()
+  const [plan, setPlan] = useState<ImportPlan<File>>()
 
   async function previewFile(transfer: Transfer): Promise<void> {
     setPlan(undefined)
-    const pickedFile = await pickCsvFile()
+    const pickedFile = await pickCsvFile(format.maxMegabytes)
     if (!pickedFile) return setPlan(plan)
-    const file = await readMemberFile(pickedFile.bytes)
-    const { results, error } = await sendImportRows(transfer, file.rows, { isPreview: true })
+    const file = await format.readFile(pickedFile.bytes)
+    const { results, error } = await sendImportRows(transfer, format, file.rows, {
+      isPreview: true,
+    })
     if (error) throw error
     if (!transfer.signal.aborted) setPlan(createImportPlan(pickedFile.name, file, results))
   }
 
   async function importPendingRows(transfer: Transfer): Promise<void> {
     if (!plan) return
-    const { results, error } = await sendImportRows(transfer, plan.pendingRows, {
+    const { results, error } = await sendImportRows(transfer, format, plan.pendingRows, {
       isPreview: false,
     })
     setPlan(applyImportResults(plan, results))
