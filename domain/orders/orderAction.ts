@@ -1,14 +1,6 @@
 import { z } from 'zod'
 import { postalAddressSchema } from './postalAddress'
 
-/** A ticket reply that is mailed once the storefront has confirmed the action. */
-const heldReplySchema = z.object({
-  messageId: z.string(),
-  /** The ticket's status after that. */
-  ticketStatus: z.string(),
-})
-export type HeldReply = z.infer<typeof heldReplySchema>
-
 const baseSchema = z.object({
   id: z.string(),
   authorId: z.string(),
@@ -26,7 +18,8 @@ const baseSchema = z.object({
   resolverId: z.string().nullable().default(null),
   /** An earlier action that must have been confirmed. */
   prerequisiteId: z.string().nullable().default(null),
-  reply: heldReplySchema.nullable().default(null),
+  /** A ticket reply that is mailed once the storefront has confirmed the action. */
+  heldMessageId: z.string().nullable().default(null),
 })
 
 const trackingFields = { trackingNumber: z.string().nullable(), carrier: z.string().nullable() }
@@ -54,6 +47,10 @@ export const orderActionSchema = z.discriminatedUnion('type', [
     /** Whether it counts against the business's `agentRefundLimit`. */
     isLimited: z.boolean(),
     expectedRefundedAmount: z.int().nullable(),
+    /** The sum of the order's confirmed refunds when this one was first sent. */
+    previousRefundedAmount: z.int().default(0),
+    /** True while it is confirmed but not part of the order's `refundedAmount`. */
+    isUnlisted: z.boolean().default(false),
   }),
   baseSchema.extend({
     type: z.literal('updateAddress'),

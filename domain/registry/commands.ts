@@ -13,7 +13,8 @@ import { inboxCommands } from '@domain/inbox/commands'
 import { invoiceCommands } from '@domain/invoices/commands'
 import { mailCommands } from '@domain/mailThreads/commands'
 import { memberCommands } from '@domain/members/commands'
-import { orderCommands } from '@domain/orders/commands'
+import { orderActionCommands } from '@domain/orderActions/commands'
+import { orderThreadCommands } from '@domain/orderThreads/commands'
 import { savedReplyCommands } from '@domain/savedReplies/commands'
 import { staffCommands } from '@domain/staff/commands'
 import { taskCommands } from '@domain/tasks/commands'
@@ -35,7 +36,8 @@ export const COMMANDS: Command[] = [
   ...invoiceCommands,
   ...mailCommands,
   ...memberCommands,
-  ...orderCommands,
+  ...orderActionCommands,
+  ...orderThreadCommands,
   ...savedReplyCommands,
   ...staffCommands,
   ...taskCommands,

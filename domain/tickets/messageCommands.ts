@@ -13,6 +13,8 @@ import {
   type MailMessageFields,
 } from '@domain/mail/outgoingMail'
 import { hasUnseenMessages } from '@domain/mail/threadProgress'
+import { applyReplyAction, replyActionSchema } from '@domain/orderActions/replyAction'
+import { orderCollection } from '@domain/orders/records'
 import { appendTicketMessage, markTicketAnswered } from './appendTicketMessage'
 import { ticketCollection, ticketMessageCollection, ticketStatusSchema } from './records'
 
@@ -35,23 +37,23 @@ const ticketReplySchema = replyMailSchema.extend({
   expectedStatus: ticketStatusSchema.optional(),
   /** The member's address as the author saw it. */
   expectedCustomerEmail: emailSchema.optional(),
+  /** The mail and `status`, which then defaults to `resolved`, wait for the storefront. */
+  orderAction: replyActionSchema.optional(),
   /** Sent by version 1: the `lastCustomerReplyAt` that its author saw. */
   seenCustomerReplyAt: timestampSchema.optional(),
 })
 export type TicketReply = z.infer<typeof ticketReplySchema>
 
 /** A held reply is not mailed, and changes no status, until `releaseHeldReply`. */
-export function addTicketReply(
-  reply: TicketReply,
-  context: CommandContext,
-  { isHeld = false } = {},
-): void {
+export function addTicketReply(reply: TicketReply, context: CommandContext): void {
   const { records, userId } = context
-  const { ticketId, messageId, status, lastSeenMessageCount, seenCustomerReplyAt } = reply
+  const { ticketId, messageId, status, lastSeenMessageCount, seenCustomerReplyAt, orderAction } =
+    reply
+  const isHeld = orderAction !== undefined && applyReplyAction(orderAction, messageId, context)
   const ticket = records.get(ticketCollection, ticketId)
   const message = appendTicketMessage(records, ticketId, messageId, {
     ...createReplyFields(reply, ticket.subject, context),
-    statusAfterSending: status,
+    statusAfterSending: status ?? (orderAction && 'resolved'),
     isHeld,
   })
   const isOutdated =
@@ -65,7 +67,10 @@ export const replyToTicket = defineCommand({
   permission: 'editRecords',
   payloadSchema: ticketReplySchema,
   describe: ({ to, body }) => ({ title: `Reply to ${to.join(', ')}`, text: body }),
-  listTargets: ({ ticketId, messageId }) => listMessageTargets(ticketId, messageId),
+  listTargets: ({ ticketId, messageId, orderAction }) => [
+    ...listMessageTargets(ticketId, messageId),
+    [orderCollection, orderAction?.payload.orderId],
+  ],
   listReads: ({ attachmentIds }, businessId) => [
     [businessCollection, businessId],
     ...listAttachmentReferences(attachmentIds),

@@ -7,7 +7,7 @@ import { Text } from './Text'
 
 interface LineItemsProps {
   /** A line's `total` defaults to `qty` times `unitPrice`. */
-  lines: (Line & { total?: number })[]
+  lines: (Line & { total?: number; caption?: string })[]
   currency: string
 }
 
@@ -15,17 +15,24 @@ interface LineItemsProps {
 export function LineItems({ lines, currency }: LineItemsProps): ReactElement {
   return (
     <Stack>
-      {lines.map(({ name, qty, unitPrice, total = Math.round(qty * unitPrice) }, index) => (
-        <Stack key={index} accessible gap="none">
-          <Text variant="label">{name}</Text>
-          <Row isWrapping style={styles.amounts}>
-            <Text color="secondary">
-              {qty.toLocaleString()} × {formatMoney(unitPrice, currency)}
-            </Text>
-            <Text>{formatMoney(total, currency)}</Text>
-          </Row>
-        </Stack>
-      ))}
+      {lines.map(
+        ({ name, caption, qty, unitPrice, total = Math.round(qty * unitPrice) }, index) => (
+          <Stack key={index} accessible gap="none">
+            <Text variant="label">{name}</Text>
+            {Boolean(caption) && (
+              <Text variant="caption" color="secondary">
+                {caption}
+              </Text>
+            )}
+            <Row isWrapping style={styles.amounts}>
+              <Text color="secondary">
+                {qty.toLocaleString()} × {formatMoney(unitPrice, currency)}
+              </Text>
+              <Text>{formatMoney(total, currency)}</Text>
+            </Row>
+          </Stack>
+        ),
+      )}
     </Stack>
   )
 }

@@ -57,6 +57,10 @@ export const businessCollection = defineCollection({
     ownerId: z.string(),
     /** Lets agents, who cannot read connections, see which ones exist. */
     connectedKinds: z.array(connectionKindSchema).default([]),
+    /** The storefront connections that take order actions. */
+    writableKinds: z.array(connectionKindSchema).default([]),
+    /** How much of each order all agents together can refund. */
+    agentRefundLimit: z.int().default(0),
     seller: sellerDetailsSchema.prefault({}),
     invoicing: invoicingSchema.prefault({}),
   }),

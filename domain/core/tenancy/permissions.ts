@@ -11,6 +11,7 @@ const ROLES_BY_PERMISSION = {
   manageBusiness: ['owner'],
   manageConnections: ['owner'],
   manageStaff: ['owner'],
+  refundWithoutLimit: ['owner'],
   transferData: ['owner'],
 } satisfies Record<string, Role[]>
 

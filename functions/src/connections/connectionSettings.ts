@@ -1,3 +1,4 @@
+import { isWritableStorefront } from '@domain/connections/isWritableStorefront'
 import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
 import {
   connectionSettingsSchema,
@@ -71,8 +72,7 @@ export async function storeConnection(
   transaction.upsert(connectionSecretCollection, id, {
     ciphertext: encryptJson(masterKey, `connection ${id}`, settings),
   })
-  const connectedKinds = [...new Set([...transaction.getBusiness().connectedKinds, kind])]
-  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
+  updateBusinessKinds(transaction, kind, settings)
 }
 
 export async function deleteConnection(
@@ -80,8 +80,24 @@ export async function deleteConnection(
   kind: ConnectionKind,
 ): Promise<void> {
   await deleteConnectionRecords(transaction, kind)
-  const connectedKinds = transaction.getBusiness().connectedKinds.filter((other) => other !== kind)
-  transaction.update(businessCollection, transaction.businessId, { connectedKinds })
+  updateBusinessKinds(transaction, kind, undefined)
+}
+
+function updateBusinessKinds(
+  transaction: Transaction,
+  kind: ConnectionKind,
+  settings: ConnectionSettings | undefined,
+): void {
+  const { id, connectedKinds, writableKinds } = transaction.getBusiness()
+  const updateKinds = (kinds: ConnectionKind[], isIncluded: boolean): ConnectionKind[] =>
+    isIncluded ? [...new Set([...kinds, kind])] : kinds.filter((other) => other !== kind)
+  transaction.update(businessCollection, id, {
+    connectedKinds: updateKinds(connectedKinds, settings !== undefined),
+    writableKinds: updateKinds(
+      writableKinds,
+      settings !== undefined && isWritableStorefront(settings),
+    ),
+  })
 }
 
 /** Deletes the connection and its secrets, without updating the business. */

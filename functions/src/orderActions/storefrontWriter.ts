@@ -23,8 +23,8 @@ export type ActionOutcome =
   | { status: 'refused'; reason: string }
   /** The storefront may or may not have applied the request. */
   | { status: 'unknown'; reason: string }
-  /** The request was certainly not applied, and another attempt may succeed. */
-  | { status: 'unsent'; reason: string }
+  /** The request was certainly not applied. It is tried again unless `isPermanent`. */
+  | { status: 'unsent'; reason: string; isPermanent?: boolean }
 
 /** Writes to one storefront. After an `unknown` outcome, a request is repeated with the same `id`. */
 export interface StorefrontWriter {

@@ -7,6 +7,7 @@ import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { loadOrders } from './loadOrders'
 import { orderSyncStateCollection, saveSyncState } from './orderSyncState'
 import { recordOrderChange } from './recordOrderChange'
+import { abortActions } from './settleActions'
 
 /**
  * Removes an order that the storefront has deleted or trashed, with its share of the totals, its
@@ -18,6 +19,7 @@ export async function deleteOrder(
   { deletedAt = transaction.now, isPermanent = false } = {},
 ): Promise<WebhookResult> {
   await loadOrders(transaction, [orderId])
+  await abortActions(transaction, orderId)
   const order = transaction.find(orderCollection, orderId)
   if (!transaction.find(orderSyncStateCollection, orderId)?.deletion) {
     const deletion = { deletedAt, isPermanent, order: order ? createRestorableCopy(order) : null }

@@ -19,6 +19,7 @@ import { getOrderId, getOrderVersion, type OrderEvent } from './orderEvent'
 import { orderSyncStateCollection, saveSyncState } from './orderSyncState'
 import { recalculateOrder } from './recalculateOrder'
 import { saveOrder } from './saveOrder'
+import { settleListedRefunds } from './settleActions'
 
 /** Stores an order with its member, totals, activity, carts and push, unless it is outdated. */
 export async function ingestOrder(
@@ -48,6 +49,7 @@ export async function ingestOrder(
   } else if (previous) {
     recalculateOrder(transaction, id, previous)
   }
+  await settleListedRefunds(transaction, id)
   return { collection: orderCollection.name, id }
 }
 

@@ -1,61 +1,50 @@
 import type { ReactElement } from 'react'
-import { setOrderFulfilment } from '@domain/orders/commands'
-import { orderCollection, UNFULFILLED_STATUSES } from '@domain/orders/records'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ListGroup } from '@/components/ListGroup'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { OrderInvoices } from '@/screens/invoices/OrderInvoices'
 import { CustomerItem } from '@/screens/members/CustomerItem'
-import { confirmAction } from '@/services/notices'
-import { useBusiness } from '@/store/hooks/useBusiness'
-import { useQueueCommand } from '@/store/hooks/useQueueCommand'
-import { useRecord } from '@/store/hooks/useRecord'
+import { OrderHistory } from '@/screens/orderActions/OrderHistory'
+import { OrderLoader, type OrderProps } from '@/screens/orderActions/OrderLoader'
+import { useOrderActions } from '@/screens/orderActions/useOrderActions'
+import { CustomerNote } from './CustomerNote'
 import { OrderAmounts } from './OrderAmounts'
 import { OrderDelivery } from './OrderDelivery'
+import { OrderNotices } from './OrderNotices'
 import { OrderSummary } from './OrderSummary'
 
-export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>): ReactElement {
-  const { id } = route.params
-  const { currency } = useBusiness()
-  const queueCommand = useQueueCommand()
-  const { record: order, status } = useRecord(orderCollection, id)
-  if (!order) return <RecordUnavailableScreen title="Order" status={status} />
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
+  return <OrderLoader orderId={route.params.id} component={OrderDetail} />
+}
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Mark this order as cancelled?',
-      message: 'This does not refund the customer. Refunds are made in your storefront.',
-      confirmLabel: 'Mark cancelled',
-    })
-    if (isConfirmed)
-      await queueCommand(setOrderFulfilment, { orderId: id, fulfilment: 'cancelled' })
-  }
-
-  const taskTitle = `Follow up on order ${order.reference}`
+function OrderDetail({ order }: OrderProps): ReactElement {
+  const { id, reference } = order
+  const navigation = useAppNavigation()
+  const { refund, openAdmin, cancel } = useOrderActions(order)
+  const taskTitle = `Follow up on order ${reference}`
   return (
-    <Screen title={`Order ${order.reference}`}>
+    <Screen title={`Order ${reference}`}>
       <ScrollContent>
         <OrderSummary order={order} />
-        {order.currency !== currency && (
-          <Banner
-            tone="blue"
-            icon="information-circle"
-            message={`This order is in ${order.currency}, so it is not part of your ${currency} revenue.`}
-          />
-        )}
+        <OrderNotices order={order} />
         <Section title="Customer">
           <ListGroup>
             <CustomerItem record={order} />
           </ListGroup>
         </Section>
+        <CustomerNote order={order} />
         <Section title="Items">
           <OrderAmounts order={order} />
+          {refund && <Button variant="secondary" {...refund} />}
         </Section>
         <OrderDelivery order={order} />
+        <OrderInvoices order={order} />
+        <OrderHistory order={order} />
+        {openAdmin && <Button variant="secondary" {...openAdmin} />}
         <Button
           variant="secondary"
           icon="checkbox-outline"
@@ -64,9 +53,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
             navigation.navigate('TaskEditor', { title: taskTitle, link: { kind: 'order', id } })
           }
         />
-        {UNFULFILLED_STATUSES.includes(order.fulfilment) && (
-          <Button variant="destructive" label="Cancel order" onPress={confirmCancellation} />
-        )}
+        {cancel && <Button variant="destructive" label={cancel.label} onPress={cancel.onPress} />}
       </ScrollContent>
     </Screen>
   )

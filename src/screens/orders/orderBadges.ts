@@ -1,4 +1,7 @@
-import type { Fulfilment, PaymentStatus } from '@domain/orders/records'
+import { FULFILMENT_LABELS } from '@domain/orderActions/describeAction'
+import { isUnfulfilled } from '@domain/orderActions/orderState'
+import { getPaidAmount } from '@domain/orders/amounts'
+import type { Fulfilment, Order, PaymentStatus } from '@domain/orders/records'
 import type { BadgeProps } from '@/components/Badge'
 
 export const PAYMENT_BADGES: Record<PaymentStatus, BadgeProps> = {
@@ -8,8 +11,27 @@ export const PAYMENT_BADGES: Record<PaymentStatus, BadgeProps> = {
 }
 
 export const FULFILMENT_BADGES: Record<Fulfilment, BadgeProps> = {
-  new: { label: 'New', tone: 'blue' },
-  processing: { label: 'Processing', tone: 'purple' },
-  shipped: { label: 'Shipped', tone: 'neutral' },
-  cancelled: { label: 'Cancelled', tone: 'red' },
+  new: { label: FULFILMENT_LABELS.new, tone: 'blue' },
+  processing: { label: FULFILMENT_LABELS.processing, tone: 'purple' },
+  shipped: { label: FULFILMENT_LABELS.shipped, tone: 'neutral' },
+  cancelled: { label: FULFILMENT_LABELS.cancelled, tone: 'red' },
+}
+
+function getPaymentBadge(order: Order): BadgeProps {
+  const { paymentStatus, total } = order
+  const paidAmount = getPaidAmount(order)
+  if (paymentStatus !== 'refunded' && paidAmount > 0 && paidAmount < total) {
+    return { label: 'Part paid', tone: 'amber' }
+  }
+  if (paymentStatus !== 'unpaid') return PAYMENT_BADGES[paymentStatus]
+  if (order.isPaymentFailed) return { label: 'Payment failed', tone: 'red' }
+  return order.isCashOnDelivery
+    ? { label: 'Cash on delivery', tone: 'amber' }
+    : PAYMENT_BADGES.unpaid
+}
+
+export function listOrderBadges(order: Order): BadgeProps[] {
+  const badges = [getPaymentBadge(order), FULFILMENT_BADGES[order.fulfilment]]
+  if (order.isOnHold && isUnfulfilled(order)) badges.push({ label: 'On hold', tone: 'amber' })
+  return order.isTest ? [{ label: 'Test', tone: 'purple' }, ...badges] : badges
 }

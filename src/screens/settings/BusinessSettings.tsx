@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { hasPermission, type Permission } from '@domain/core/tenancy/permissions'
 import type { IconName } from '@/components/Icon'
@@ -32,6 +33,8 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Sender addresses', 'at-outline', 'SenderAddresses', 'manageBusiness'],
   ['Email signature', 'pencil-outline', 'SignatureEditor', 'manageBusiness'],
   ['Invoice details', 'document-text-outline', 'SellerDetails', 'manageBusiness'],
+  ['Opening hours', 'moon-outline', 'OpeningHours', 'manageBusiness'],
+  ['Refund limit', 'cash-outline', 'RefundLimit', 'manageBusiness'],
   ['Connections', 'link-outline', 'Connections', 'manageConnections'],
   ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],
   ['Import members', 'cloud-upload-outline', 'MemberImport', 'transferData'],
@@ -65,7 +68,7 @@ function LinkSection({ title, links }: LinkSectionProps): ReactElement | null {
         key={routeName}
         title={linkTitle}
         icon={icon}
-        onPress={() => navigation.navigate(routeName)}
+        onPress={() => navigation.dispatch(CommonActions.navigate(routeName))}
       />
     ),
   )

@@ -1,0 +1,20 @@
+import type { ComponentType, ReactElement } from 'react'
+import { orderCollection, type Order } from '@domain/orders/records'
+import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { useRecord } from '@/store/hooks/useRecord'
+
+export interface OrderProps {
+  order: Order
+}
+
+interface OrderLoaderProps {
+  orderId: string
+  component: ComponentType<OrderProps>
+}
+
+/** Shows `component` as a screen once the order is available. */
+export function OrderLoader({ orderId, component: Content }: OrderLoaderProps): ReactElement {
+  const { record, status } = useRecord(orderCollection, orderId)
+  if (!record) return <RecordUnavailableScreen title="Order" status={status} />
+  return <Content order={record} />
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo } from 'react'
+import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { getIntendedOrder, isUnfulfilled } from '@domain/orderActions/orderState'
+import type { Order } from '@domain/orders/records'
+import {
+  createUnansweredQuery,
+  listUnansweredThreads,
+  MAX_QUERIED_MEMBER_COUNT,
+  type ThreadKind,
+  type UnansweredThread,
+} from '@domain/orderThreads/unansweredThreads'
+import { reportError } from '@/services/reportError'
+import { useBusiness } from '@/store/hooks/useBusiness'
+import { useCollectionView } from '@/store/hooks/useCollectionView'
+import { useIsOnline, useSession } from '@/store/hooks/useSession'
+import { selectPage } from '@/store/records/selectRecords'
+
+function isAwaitingShipment(order: Order): boolean {
+  return isUnfulfilled(getIntendedOrder(order))
+}
+
+/** Returns the function that lists the unanswered threads of the customer of an unshipped order. */
+export function useUnansweredThreads(orders: Order[]): (order: Order) => UnansweredThread[] {
+  const memberIds = orders.filter(isAwaitingShipment).flatMap(({ memberId }) => memberId ?? [])
+  const memberIdsKey = [...new Set(memberIds)].join(' ')
+  const tickets = useThreadsOfKind('ticket', memberIdsKey)
+  const chats = useThreadsOfKind('chat', memberIdsKey)
+  const emails = useThreadsOfKind('email', memberIdsKey)
+  return useCallback(
+    (order) =>
+      isAwaitingShipment(order)
+        ? [...tickets, ...chats, ...emails].filter(({ memberId }) => memberId === order.memberId)
+        : [],
+    [tickets, chats, emails],
+  )
+}
+
+function useThreadsOfKind(kind: ThreadKind, memberIdsKey: string): UnansweredThread[] {
+  const session = useSession()
+  const isOnline = useIsOnline()
+  const businessId = useBusiness().id
+  const view = useCollectionView(businessId, createUnansweredQuery(kind, businessId, []).collection)
+  const queries = useMemo(() => {
+    const memberIds = memberIdsKey.split(' ').filter(Boolean)
+    return Array.from({ length: Math.ceil(memberIds.length / MAX_QUERIED_MEMBER_COUNT) }, () =>
+      createUnansweredQuery(kind, businessId, memberIds.splice(0, MAX_QUERIED_MEMBER_COUNT)),
+    )
+  }, [kind, businessId, memberIdsKey])
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscriptions = queries.map((query) =>
+        session.watchList(query, {
+          error: (error) => reportError('Unanswered messages could not be loaded', error),
+        }),
+      )
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+    }, [session, queries]),
+  )
+
+  return useMemo(() => {
+    // Offline, another list may have cached a thread after these queries last ran.
+    const records = queries.flatMap((query) =>
+      isOnline ? selectPage(view, query).records : evaluateQuery(query, view.list()),
+    )
+    return listUnansweredThreads(kind, records)
+  }, [kind, view, queries, isOnline])
+}
