@@ -1,15 +1,20 @@
 import { truncateText } from '@domain/core/values/text'
 import { formatDateTime } from '@domain/core/values/timeFormat'
-import type { MailMessage } from './records'
+import { isAnswerable, type MailMessage } from './records'
 
 const MAX_QUOTE_LENGTH = 10_000
 
+export function listParticipants({ from, replyTo, to, cc }: MailMessage): string[] {
+  return [from, replyTo ?? from, ...to, ...cc]
+}
+
 /** Whether a mail to `to` may quote `parent`: each of those people wrote it or received it. */
-export function isQuotable(parent: MailMessage, { to }: Pick<MailMessage, 'to'>): boolean {
-  if (parent.direction === 'note' || parent.kind !== 'normal') return false
-  if (parent.isHeld || parent.deliveryStatus === 'failed') return false
-  const participants = [parent.from, parent.replyTo, ...parent.to, ...parent.cc]
-  return to.every((address) => participants.includes(address))
+export function isQuotable(
+  parent: MailMessage,
+  { to }: Pick<MailMessage, 'to'>,
+  participants = listParticipants(parent),
+): boolean {
+  return isAnswerable(parent) && to.every((address) => participants.includes(address))
 }
 
 /** The attribution line and the quoted text of `parent`. Empty if it has no text of its own. */

@@ -56,6 +56,11 @@ export const mailMessageSchema = businessRecordSchema.extend({
 })
 export type MailMessage = z.infer<typeof mailMessageSchema>
 
+/** Whether it is a mail that a person wrote, and that has reached or will reach its recipients. */
+export function isAnswerable({ direction, kind, deliveryStatus, isHeld }: MailMessage): boolean {
+  return direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld
+}
+
 /** The addresses to which the next attempt to deliver the message goes. */
 export function listPendingRecipients(message: MailMessage): string[] {
   const { to, cc, bcc, undeliveredRecipients } = message

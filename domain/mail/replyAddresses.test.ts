@@ -42,3 +42,26 @@ it('follows up an own mail to its recipients, without those on Bcc', () => {
     cc: [],
   })
 })
+
+it.each([
+  [{ replyTo: 'support@shop.example' }, ['ana@example.com']],
+  [{ from: 'support@shop.example' }, []],
+])('never replies to an own address in %j', (fields, expected) => {
+  expect(getReplyAddresses({ ...MESSAGE, ...fields }, BUSINESS).to).toEqual(expected)
+})
+
+it('replies from the address behind an alias, and leaves the alias off Cc', () => {
+  const message = { ...MESSAGE, to: ['returns@shop.example'], deliveredTo: 'hello@shop.example' }
+
+  expect(getReplyAddresses(message, BUSINESS)).toMatchObject({
+    from: 'hello@shop.example',
+    cc: ['cleo@example.com'],
+  })
+})
+
+it('leaves a forwarder’s other recipients off the reply to the customer', () => {
+  const originalSender = { email: 'casey@example.com', name: 'Casey' }
+  const message = { ...MESSAGE, originalSender, replyTo: originalSender.email }
+
+  expect(getReplyAddresses(message, BUSINESS)).toMatchObject({ to: ['casey@example.com'], cc: [] })
+})

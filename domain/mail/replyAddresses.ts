@@ -45,14 +45,6 @@ function isRelay(address: string, message: AddressedMessage): boolean {
   return recipients.length === 1 || address.endsWith(deliveredTo.slice(deliveredTo.indexOf('@')))
 }
 
-/** The newest of `messages`, which are newest first, that a person wrote and that has not failed. */
-export function findAnsweredMessage<M extends MailMessage>(messages: M[]): M | undefined {
-  return messages.find(
-    ({ direction, kind, deliveryStatus, isHeld }) =>
-      direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld,
-  )
-}
-
 /** The name under which `address` wrote one of `messages`. Empty if it is unknown. */
 export function findSenderName(messages: MailMessage[], address: string | undefined): string {
   const senders = messages.map(

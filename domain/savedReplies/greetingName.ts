@@ -4,7 +4,9 @@ import { collapseWhitespace } from '@domain/core/values/text'
 const FALLBACK_NAME = 'there'
 
 const TITLE = /^(dr|prof|mr|mrs|ms|miss|mx|sir|dame|rev|herr|frau|mme|mlle|sra)\.?$/i
-const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d|dds|esq|mba|cpa|rn)\.?$/i
+/** What follows a comma without being a given name. */
+const SUFFIX =
+  /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d|dds|esq|mba|cpa|rn|c[eft]o|owner|founder|purchasing|marketing)\.?$|(manager|director)$/i
 const INITIALS = /^([A-Za-z]|(\p{L}\.)+)$/u
 const ORGANIZATION_NAME =
   /^the\s|[@\d&]|(^|[\s,])(inc|llc|llp|ltd|limited|gmbh|plc|corp|company|team|support|sales|billing|accounts|services?|info|shop|store|studio|no-?reply)\.?($|[\s,])/i

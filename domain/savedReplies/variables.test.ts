@@ -1,4 +1,4 @@
-import { fillVariables } from './variables'
+import { fillVariables, findVariableError } from './variables'
 
 it.each([
   ['{{customer}}, {{agent}}, {{business}}', 'Ana Silva', 'Ana, Olive, Test Shop'],
@@ -11,4 +11,24 @@ it.each([
   expect(fillVariables(body, { customerName, agentName: 'Olive', businessName: 'Test Shop' })).toBe(
     expected,
   )
+})
+
+it('fills the order variables that have a value', () => {
+  const names = { customerName: 'Ana', agentName: 'Olive', businessName: 'Test Shop' }
+  const order = { reference: '#1001', trackingNumber: '1Z99', trackingUrl: null }
+
+  expect(
+    fillVariables('{{order}} {{tracking_number}} {{tracking_link}}', { ...names, order }),
+  ).toBe('#1001 1Z99 {{tracking_link}}')
+})
+
+it.each([
+  ['Hi Ana, {{unknown}}', undefined],
+  ['See {{ Tracking_Link }}', '{{tracking_link}} has no value. Replace or remove it.'],
+  [
+    '{{tracking_link}} {{order}}',
+    '{{order}}, {{tracking_link}} have no value. Replace or remove them.',
+  ],
+])('finds the error of %j', (text, expected) => {
+  expect(findVariableError(text)).toBe(expected)
 })

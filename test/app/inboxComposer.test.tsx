@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto'
 import { screen } from '@testing-library/react-native'
 import { createTestBusiness, createTestEmail } from '../support/builders'
 import { fillField, openSection, pressControl } from '../support/interactions'
 import { receiveMail, runOwnerCommand } from '../support/mail'
 import { waitForMail } from '../support/mailCatcher'
 import { launchIntoBusiness } from '../support/TestPhone'
+import { listTicketMessages } from '../support/tickets'
 
 let business
 let address
@@ -91,4 +93,33 @@ it('says that there is no SMTP connection, and keeps the draft', async () => {
     await screen.findByText('Outgoing mail is not set up, so nothing was sent.'),
   ).toBeOnTheScreen()
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Your mug is back.')
+})
+
+it('sends a draft to the ticket that a colleague has made of its thread', async () => {
+  const { threadId } = await receiveMail(business, { from: address })
+  await openInbox()
+  await pressControl('Broken mug')
+  await screen.findByText(`From: ${address}`)
+  await fillField('Message', 'Sorry about that.')
+  const ticketId = randomUUID()
+  await runOwnerCommand(business, 'convertEmailThread', { threadId, ticketId })
+  await screen.findByText('This conversation is now a ticket. Your reply goes there.')
+
+  await pressControl('Send')
+
+  await waitForMail(address)
+  expect((await listTicketMessages(ticketId))[1].body).toBe('Sorry about that.')
+})
+
+it('ends a mail with the signature that the owner has saved', async () => {
+  await openInbox()
+  await pressControl('Settings')
+  await pressControl('Email signature')
+  await fillField('Signature', '{{agent}} at {{business}}')
+  await pressControl('Save')
+  await pressControl('Back')
+
+  await sendNewEmail()
+
+  expect((await waitForMail(address)).text).toContain('Olive Owner at Test Shop')
 })

@@ -8,7 +8,7 @@ import { deliverWebhook } from '../../client/webhooks'
 import { SAMPLE_CUSTOMERS, type SampleCustomer } from '../sampleBusinesses'
 import type { SampleBusiness, Seeder } from '../seeder'
 
-const { amara, daniel, hotel, jonas, priya } = SAMPLE_CUSTOMERS
+const { amara, chloe, daniel, hotel, jonas, marcus, priya, yuki } = SAMPLE_CUSTOMERS
 
 async function receiveMail(
   business: SampleBusiness,
@@ -69,12 +69,20 @@ async function seedOpenTickets(business: SampleBusiness): Promise<void> {
     subject: 'Discount code not accepted',
     body: 'WELCOME10 says it has expired, but I only got it yesterday.',
   })
+  const urgentTicketId = await receiveMail(business, hotel, {
+    subject: 'Purchase order 88213: delivery window for the reopening of our harbour restaurant',
+    text: `Please confirm that 240 × ${products[0].name} can reach our loading dock by the 20th.`,
+  })
   await runCommand(owner, id, 'updateTicket', {
-    ticketId: await receiveMail(business, hotel, {
-      subject: 'Purchase order 88213: delivery window for the reopening of our harbour restaurant',
-      text: `Please confirm that 240 × ${products[0].name} can reach our loading dock by the 20th.`,
-    }),
+    ticketId: urgentTicketId,
     changes: { priority: 'urgent', assigneeId: agent.id },
+  })
+  await runCommand(owner, id, 'createTask', {
+    taskId: randomUUID(),
+    title: 'Book a pallet delivery',
+    status: 'todo',
+    assigneeId: agent.id,
+    link: { kind: 'ticket', id: urgentTicketId },
   })
 
   const ticketId = await receiveMail(business, amara, {
@@ -92,7 +100,54 @@ async function seedOpenTickets(business: SampleBusiness): Promise<void> {
   })
 }
 
+async function seedFailedReply(business: SampleBusiness): Promise<void> {
+  const messageId = randomUUID()
+  await sendReply(business, {
+    ticketId: await receiveContactForm(business, marcus, {
+      subject: 'Receipt for my last order',
+      body: 'Could you send me a receipt with my company’s name on it?',
+    }),
+    messageId,
+    to: ['marcus.bel@example.net'],
+    body: 'Hi Marcus,\n\nOf course. Which name and tax number should it show?',
+  })
+  const reply = await readStoredRecord(ticketMessageCollection, messageId)
+  await deliverMail(business.id, {
+    from: 'Mail Delivery System <mailer-daemon@example.net>',
+    to: business.supportAddress,
+    subject: 'Mail delivery failed',
+    text: 'There is no such mailbox.',
+    inReplyTo: reply?.internetMessageId ?? undefined,
+    headers: { 'X-Failed-Recipients': 'marcus.bel@example.net' },
+  })
+}
+
+async function seedShortTickets(business: SampleBusiness): Promise<void> {
+  const sender = { name: 'Growth Team', email: 'offers@rank-first.example' }
+  const ticketId = await receiveContactForm(business, sender, {
+    subject: 'First page of every search, guaranteed',
+    body: 'Reply today for a free audit.',
+  })
+  await runCommand(business.agent, business.id, 'markTicketsSpam', { ticketIds: [ticketId] })
+  await receiveContactForm(business, chloe, {
+    subject: 'Gift note for my order',
+    body: 'Could you add a card that says “Happy birthday, Maman”?',
+  })
+  await receiveContactForm(business, yuki, {
+    subject: 'When will you restock?',
+    body: 'The one I wanted has been sold out for two weeks.',
+  })
+  await receiveContactForm(business, amara, {
+    subject: 'The box was dented',
+    body: 'The courier left a dented box. I’ll write again once I’ve opened it.',
+  })
+}
+
 export const seed: Seeder = async (business) => {
+  const changes = { signature: '{{agent}}\n{{business}}' }
+  await runCommand(business.owner, business.id, 'updateSignature', { changes })
   await seedRepliedTickets(business)
+  await seedShortTickets(business)
+  await seedFailedReply(business)
   await seedOpenTickets(business)
 }

@@ -11,9 +11,10 @@ async function openSampleTicket(page: Page): Promise<void> {
 }
 
 /** A scene that presses the controls `labels`, in order, on the ticket list. */
-function createListScene(name: string, ...labels: string[]): Scene {
+function createListScene(name: string, ...labels: (string | RegExp)[]): Scene {
   return {
     name,
+    needsRecords: labels.some((label) => label instanceof RegExp),
     async open(page) {
       await openTickets(page)
       for (const label of labels) await pressControl(page, label)
@@ -36,17 +37,17 @@ function createTicketScene(name: string, ...labels: string[]): Scene {
 /** Sends a draft that is dated before the ticket's messages. */
 async function openUnseenMessages(page: Page): Promise<void> {
   await openSampleTicket(page)
-  await pressControl(page, 'Reply')
+  await page.getByLabel('Reply to this message').waitFor()
   await fillField(page, 'Message', 'Hi Amara, could you send us a photo?')
   await page.evaluate(() => {
     for (const [key, text] of Object.entries<string>(localStorage)) {
-      if (key.endsWith('/seen'))
+      if (key.endsWith('/reply'))
         localStorage.setItem(key, text.replace(/"seenAt":\d+/, '"seenAt":0'))
     }
   })
   await page.reload()
   await openSampleTicket(page)
-  await pressControl(page, 'Finish reply')
+  await page.getByLabel('Reply to this message').waitFor()
   await pressControl(page, 'Send')
 }
 
@@ -54,6 +55,18 @@ export const scenes: Scene[] = [
   createListScene('tickets'),
   createListScene('ticket-filters', 'Filter tickets'),
   createListScene('ticket-new', 'New ticket'),
+  createListScene('ticket-selection', 'Select tickets', /: Gift note/, /: When will/),
+  createListScene(
+    'ticket-selection-change',
+    'Select tickets',
+    /: Gift note/,
+    /: When will/,
+    'Change',
+  ),
+  createListScene('ticket-failure', /^Ticket #\d+: Receipt/),
+  createListScene('ticket-readdress', /^Ticket #\d+: Receipt/, 'Change recipients'),
+  createListScene('ticket-blocked-senders', 'Settings', 'Blocked senders'),
+  createListScene('ticket-signature', 'Settings', 'Email signature'),
   createTicketScene('ticket-detail'),
   {
     name: 'ticket-long-subject',
@@ -67,10 +80,12 @@ export const scenes: Scene[] = [
   createTicketScene('ticket-status', 'Status'),
   createTicketScene('ticket-menu', 'More actions'),
   createTicketScene('ticket-subject', 'More actions', 'Edit subject'),
+  createTicketScene('ticket-merge', 'More actions', 'Merge into another ticket'),
   createTicketScene('ticket-note', 'Add note'),
-  createTicketScene('ticket-reply', 'Reply', 'Saved replies', 'Damaged in transit'),
-  createTicketScene('ticket-reply-saved', 'Reply', 'Saved replies'),
-  createTicketScene('ticket-reply-attach', 'Reply', 'Add Cc or Bcc', 'Attach'),
+  createTicketScene('ticket-reply', 'Saved replies', 'Damaged in transit'),
+  createTicketScene('ticket-reply-saved', 'Saved replies'),
+  createTicketScene('ticket-reply-recipients', 'Recipients'),
+  createTicketScene('ticket-reply-attach', 'Attach'),
   { name: 'ticket-reply-unseen', needsRecords: true, open: openUnseenMessages },
   createTicketScene('ticket-attachment', 'Open crack.jpg'),
 ]

@@ -1,9 +1,11 @@
 import { formatFileSize } from '@domain/attachments/fileMetadata'
 import type { Attachment } from '@domain/attachments/records'
 import { formatDate } from '@domain/core/values/timeFormat'
-import { formatQuote, isQuotable } from '@domain/mail/quoting'
+import { formatQuote, isQuotable, listParticipants } from '@domain/mail/quoting'
 import { listPendingRecipients, type MailMessage } from '@domain/mail/records'
 import { getThreadLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
+import { correctAddresses } from '@domain/tickets/customerAddress'
+import { ticketCollection } from '@domain/tickets/records'
 import { createDownloadLink } from '@functions/attachments/downloadLinks'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import type { ServerAdapters } from '@functions/core/server'
@@ -51,11 +53,15 @@ async function readQuote({ firestore }: ServerAdapters, message: ThreadMessage):
   const { businessId, parentMessageId: messageId, kind } = message
   if (messageId === null || kind !== 'normal') return ''
   return runTransaction(firestore, businessId, async (transaction) => {
-    const [parent, { timeZone }] = await Promise.all([
+    const [parent, { timeZone }, ticket] = await Promise.all([
       loadMessage(transaction, { threadKind: getThreadLink(message).kind, messageId }),
       transaction.loadBusiness(),
+      'ticketId' in message ? transaction.load(ticketCollection, message.ticketId) : undefined,
     ])
-    return parent && isQuotable(parent, message) ? formatQuote(parent, timeZone) : ''
+    if (!parent) return ''
+    const participants = listParticipants(parent)
+    if (ticket) participants.push(...correctAddresses(participants, ticket))
+    return isQuotable(parent, message, participants) ? formatQuote(parent, timeZone) : ''
   })
 }
 

@@ -28,6 +28,5 @@ export function useColleagueGuard(
   return useDuplicateReplyGuard({
     draftKey,
     messages: kind !== 'team' && status === 'ready' ? colleagueReplies : undefined,
-    isThreadVisible: true,
   })
 }

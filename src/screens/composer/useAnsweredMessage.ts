@@ -1,6 +1,5 @@
 import { useStore } from 'zustand'
-import type { MailMessage } from '@domain/mail/records'
-import { findAnsweredMessage } from '@domain/mail/replyAddresses'
+import { isAnswerable, type MailMessage } from '@domain/mail/records'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
@@ -28,7 +27,7 @@ export function useAnsweredMessage<M extends MailMessage>(
 ): M | undefined {
   const { userId } = useSession()
   const seenAt = useVersionOneSeenAt(draftKey) ?? Infinity
-  return findAnsweredMessage(
-    messages.filter(({ createdAt, authorId }) => createdAt <= seenAt || authorId === userId),
-  )
+  return messages
+    .filter(({ createdAt, authorId }) => createdAt <= seenAt || authorId === userId)
+    .find(isAnswerable)
 }

@@ -19,8 +19,6 @@ interface GuardOptions {
   draftKey: string
   /** The thread's messages without the user's own. Undefined until the thread has loaded. */
   messages: GuardedMessage[] | undefined
-  /** If false, the draft counts as begun when the composer opened, not at the first keystroke. */
-  isThreadVisible: boolean
 }
 
 export interface DuplicateReplyGuard {
@@ -41,11 +39,7 @@ function saveSeenAt(drafts: DraftStore, scope: string, draftKey: string, seenAt?
  * Finds the messages received since a draft was created. The time of the last seen message is
  * stored with the draft, so it survives a restart.
  */
-export function useDuplicateReplyGuard({
-  draftKey,
-  messages,
-  isThreadVisible,
-}: GuardOptions): DuplicateReplyGuard {
+export function useDuplicateReplyGuard({ draftKey, messages }: GuardOptions): DuplicateReplyGuard {
   const { drafts } = useSession()
   const scope = useBusiness().id
   const { isOpen, onOpen, onClose } = useDisclosure()
@@ -54,16 +48,14 @@ export function useDuplicateReplyGuard({
   const seenAtWithoutDraft = useRef<number>(undefined)
 
   useEffect(() => {
-    if (isThreadVisible || seenAtWithoutDraft.current === undefined) {
-      seenAtWithoutDraft.current = latestAt
-    }
+    seenAtWithoutDraft.current = latestAt
     function initializeSeenAt(): void {
       if (drafts.find(scope, draftKey)?.seenAt !== undefined) return
       saveSeenAt(drafts, scope, draftKey, seenAtWithoutDraft.current)
     }
     initializeSeenAt()
     return drafts.state.subscribe(initializeSeenAt)
-  }, [drafts, scope, draftKey, latestAt, isThreadVisible])
+  }, [drafts, scope, draftKey, latestAt])
 
   function showUnseenMessages(): boolean {
     const seenAt = drafts.find(scope, draftKey)?.seenAt ?? seenAtWithoutDraft.current ?? Infinity

@@ -42,7 +42,6 @@ export function useThreadReply(options: ThreadReplyOptions): ThreadReply {
   const guard = useDuplicateReplyGuard({
     draftKey,
     messages: useGuardedMessages(messages),
-    isThreadVisible: true,
   })
 
   const isOutdated = !isEqual(initialValues, values)

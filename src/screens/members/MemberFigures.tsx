@@ -3,6 +3,7 @@ import { formatMoney } from '@domain/core/values/money'
 import { formatAge, formatDate } from '@domain/core/values/timeFormat'
 import { memberInvoicesQuery } from '@domain/invoices/queries'
 import { ISSUED_STATUSES } from '@domain/invoices/status'
+import { isMemberHidden } from '@domain/members/hiddenMembers'
 import type { Member } from '@domain/members/records'
 import { memberOrdersQuery } from '@domain/orders/queries'
 import { Card } from '@/components/Card'
@@ -37,7 +38,10 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
       {invoicePayments && invoicePayments.sum > 0 && (
         <DetailRow label="Paid by invoice" value={formatMoney(invoicePayments.sum, currency)} />
       )}
-      <DetailRow label="Last active" value={formatAge(member.lastActiveAt, now)} />
+      <DetailRow
+        label="Last active"
+        value={isMemberHidden(member) ? 'Has only sent spam' : formatAge(member.lastActiveAt, now)}
+      />
       <DetailRow label="Added" value={formatDate(member.createdAt, timeZone)} />
     </Card>
   )

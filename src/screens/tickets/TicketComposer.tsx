@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { findAnsweredMessage, findSenderName } from '@domain/mail/replyAddresses'
+import { isAnswerable } from '@domain/mail/records'
+import { findSenderName } from '@domain/mail/replyAddresses'
 import { replyToTicket } from '@domain/tickets/messageCommands'
 import type { Ticket, TicketMessage } from '@domain/tickets/records'
 import { ChipsField } from '@/components/form/ChipsField'
@@ -53,9 +54,9 @@ export function TicketComposer({ ticket, messages, reply }: TicketComposerProps)
     })
 
   function addressCustomer(): void {
-    const message = findAnsweredMessage(
-      messages.filter((candidate) => getAddresses(candidate).to[0] === customerEmail),
-    )
+    const message = messages
+      .filter(isAnswerable)
+      .find((candidate) => getAddresses(candidate).to[0] === customerEmail)
     reply.addressReply(getAddresses(message), message?.id ?? null)
   }
 

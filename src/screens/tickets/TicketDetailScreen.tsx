@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react'
 import { createReplySubject } from '@domain/mail/outgoingMail'
-import { findAnsweredMessage } from '@domain/mail/replyAddresses'
+import { isAnswerable } from '@domain/mail/records'
 import { formatTicketTitle } from '@domain/tickets/labels'
 import { ticketMessagesQuery } from '@domain/tickets/queries'
 import { ticketCollection, type Ticket, type TicketMessage } from '@domain/tickets/records'
@@ -86,7 +86,7 @@ function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
 
   const renderMessage = useCallback(
     (message: TicketMessage) => {
-      const action = findAnsweredMessage([message]) && (
+      const action = isAnswerable(message) && (
         <IconButton
           label="Reply to this message"
           icon="arrow-undo-outline"
