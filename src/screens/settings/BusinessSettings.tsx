@@ -32,6 +32,7 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Business details', 'storefront-outline', 'BusinessEditor', 'manageBusiness'],
   ['Sender addresses', 'at-outline', 'SenderAddresses', 'manageBusiness'],
   ['Email signature', 'pencil-outline', 'SignatureEditor', 'manageBusiness'],
+  ['Opening hours', 'moon-outline', 'OpeningHours', 'manageBusiness'],
   ['Invoice details', 'document-text-outline', 'SellerDetails', 'manageBusiness'],
   ['Opening hours', 'moon-outline', 'OpeningHours', 'manageBusiness'],
   ['Refund limit', 'cash-outline', 'RefundLimit', 'manageBusiness'],

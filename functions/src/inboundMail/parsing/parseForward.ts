@@ -9,6 +9,7 @@ import {
 } from './quotedHeaders'
 
 const MAX_SENDER_LENGTH = 500
+const MAX_COMMENT_LINE_COUNT = 500
 
 export interface Forward {
   /** What the forwarder wrote above the message. */
@@ -23,7 +24,9 @@ export interface Forward {
 export async function parseForward(text: string, subject: string): Promise<Forward | undefined> {
   const lines = text.split('\n')
   const unquotedLines = lines.map(removeQuotePrefix)
-  const startIndex = unquotedLines.findIndex((_, index) => readQuotedHeaders(unquotedLines, index))
+  const startIndex = unquotedLines
+    .slice(0, MAX_COMMENT_LINE_COUNT)
+    .findIndex((_, index) => readQuotedHeaders(unquotedLines, index))
   const headers = readQuotedHeaders(unquotedLines, startIndex)
   if (!headers) return undefined
 

@@ -1,0 +1,28 @@
+import { openSection, pressControl, pressFirst, type Scene } from '../scene'
+
+export const scenes: Scene[] = [
+  {
+    name: 'mail-forwarded',
+    needsRecords: true,
+    async open(page) {
+      await openSection(page, 'Support', 'Tickets')
+      await pressFirst(page, /Gift note missing/)
+    },
+  },
+  {
+    name: 'mail-damaged',
+    needsRecords: true,
+    async open(page) {
+      await openSection(page, 'Support', 'Inbox')
+      await pressFirst(page, /Collection moved to Thursday/)
+    },
+  },
+  {
+    name: 'opening-hours',
+    async open(page) {
+      for (const label of ['Settings', 'Opening hours', 'Send an automatic reply', 'Monday']) {
+        await pressControl(page, label)
+      }
+    },
+  },
+]
