@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { MAX_AMOUNT } from '@domain/core/values/money'
 import { taxPercentSchema } from './fields'
-import { calculateInvoiceTotals } from './totals'
+import { calculateInvoiceTotals, calculateTaxGroups } from './totals'
 
 function createLine(unitPrice, qty = 1) {
   return { name: 'Item', qty, unitPrice }
@@ -33,6 +33,22 @@ it.each([
 
 it('rounds the tax once, and not for each line', () => {
   expect(calculateInvoiceTotals([createLine(5), createLine(5)], 10).tax).toBe(1)
+})
+
+it('rounds the tax once for each rate', () => {
+  const lines = [
+    createLine(5),
+    { ...createLine(5), taxPercent: 10 },
+    { ...createLine(50), taxPercent: 7 },
+    { ...createLine(50), taxPercent: 7 },
+    { ...createLine(99), taxPercent: 0 },
+  ]
+
+  expect(calculateTaxGroups(lines, 10)).toEqual([
+    { taxPercent: 0, subtotal: 99, tax: 0 },
+    { taxPercent: 7, subtotal: 100, tax: 7 },
+    { taxPercent: 10, subtotal: 10, tax: 1 },
+  ])
 })
 
 it('rounds the tax half up for every subtotal and every rate with four decimals', () => {

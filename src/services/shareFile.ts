@@ -19,11 +19,17 @@ export async function shareFile({
   content,
   encoding = 'utf8',
 }: GeneratedFile): Promise<void> {
+  const file = createSharedFile(fileName)
+  file.write(content, { encoding })
+  await openShareSheet(file, mime)
+}
+
+/** Creates an empty file in the cache directory. */
+export function createSharedFile(fileName: string): File {
   const directory = createSubdirectory(getSharedFilesDirectory(), createId())
   const file = new File(directory, sanitizeFileName(fileName))
   file.create()
-  file.write(content, { encoding })
-  await openShareSheet(file, mime)
+  return file
 }
 
 export function openShareSheet(file: File, mime: string): Promise<void> {

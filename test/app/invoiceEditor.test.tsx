@@ -3,8 +3,10 @@ import { listStoredRecords } from '@dev/client/database'
 import { invoiceCollection } from '@domain/invoices/records'
 import { createTestBusiness } from '../support/builders'
 import { fillField, openSection, pressControl } from '../support/interactions'
-import { createTestInvoice, waitForInvoice } from '../support/invoices'
+import { createTestInvoice, getRelativeDay, waitForInvoice } from '../support/invoices'
 import { fillInvoiceLine, launchIntoInvoice } from '../support/invoiceScreens'
+import { createTestMember } from '../support/members'
+import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 let business
@@ -73,6 +75,67 @@ it('saves a draft with a line removed and a decimal comma in the price and the t
     lines: [{ name: 'Coaster', qty: 1, unitPrice: 1500 }],
     tax: 62,
   })
+})
+
+it('saves a line’s own tax rate', async () => {
+  const invoiceId = await createTestInvoice(business)
+  await launchIntoInvoice(business.owner)
+  await pressControl('Edit invoice')
+
+  await pressControl('Own tax rate for line 2')
+  await fillField('Line 2 tax', '7')
+  await pressControl('Save')
+
+  await waitForInvoice(invoiceId, ({ total }) => total === 2935)
+  expect(screen.getByLabelText('Tax (7%) on $5.00: $0.35')).toBeOnTheScreen()
+})
+
+it('takes another spelling for a name that the PDF cannot print', async () => {
+  const { id: memberId } = await createTestMember(business, { name: 'דן' })
+  const invoiceId = await createTestInvoice(business, { memberId })
+  await launchIntoInvoice(business.owner)
+  await pressControl('Edit invoice')
+  await screen.findByPlaceholderText('דן')
+  await pressControl('Save')
+  await screen.findByText('The PDF cannot print “ד ן”. Use another spelling.')
+
+  await fillField('Name on the invoice', 'Dan')
+  await pressControl('Save')
+
+  await waitForInvoice(invoiceId, ({ billingName }) => billingName === 'Dan')
+  expect(screen.getByRole('button', { name: 'Send invoice' })).toBeEnabled()
+})
+
+it('starts a draft from an order, and shows the difference from its total', async () => {
+  const orderId = await createTestOrder(business, { total: 2995 })
+  await launchIntoBusiness(business.owner)
+  await openSection('Sales', 'Orders')
+  await pressControl(/^Order #1001/)
+
+  await pressControl('Invoice this order')
+  await pressControl('Save')
+
+  await screen.findByRole('heading', { name: 'INV-0001' })
+  expect(screen.getByText('$4.95 less than the $29.95 of order #1001.')).toBeOnTheScreen()
+  expect(await listStoredRecords(invoiceCollection, { orderId })).toMatchObject([
+    { customerName: 'Casey Customer', lines: [{ name: 'Stoneware mug', qty: 2, unitPrice: 1250 }] },
+  ])
+})
+
+it('numbers and dates a new invoice as the owner has set', async () => {
+  await createTestInvoice(business)
+  await launchIntoInvoice(business.owner)
+  await pressControl('Edit your details')
+  await fillField('Prefix', 'W-')
+  await fillField('Days to pay', '45')
+  await pressControl('Save')
+
+  await pressControl('Duplicate')
+  await pressControl('Save')
+
+  await screen.findByRole('heading', { name: 'W-0002' })
+  const [, invoice] = await listStoredRecords(invoiceCollection, { businessId: business.id })
+  expect(invoice.dueDate).toBe(getRelativeDay(45))
 })
 
 it('keeps typed lines, and not removed ones, across a restart', async () => {

@@ -9,9 +9,23 @@ import { launchIntoBusiness } from '../support/TestPhone'
 const INVOICES = [
   { number: 'INV-0001', status: 'overdue', dueDate: '2020-01-01' },
   { number: 'INV-0002', status: 'sent', dueDate: '2020-01-02' },
-  { number: 'INV-0003', status: 'sent' },
+  {
+    number: 'INV-0003',
+    status: 'sent',
+    payments: [{ id: 'deposit', amount: 1000, date: '2026-12-20' }],
+  },
   { number: 'INV-0004', status: 'draft' },
-  { number: 'INV-0005', status: 'paid' },
+  {
+    number: 'INV-0005',
+    status: 'paid',
+    delivery: {
+      kind: 'invoice',
+      status: 'failed',
+      recipient: 'typo@example.com',
+      error: 'No such mailbox.',
+      date: '2027-01-01',
+    },
+  },
   { number: 'INV-0006', status: 'void', customerName: 'Chloé Lefèvre' },
 ]
 
@@ -29,11 +43,11 @@ beforeEach(async () => {
 })
 
 it('opens exactly the invoices that the dashboard’s unpaid card adds up', async () => {
-  await screen.findByText('$90.00')
+  await screen.findByText('$80.00')
 
   await pressControl(/^Unpaid invoices/)
 
-  await screen.findByLabelText('3 invoices: $90.00')
+  await screen.findByLabelText('3 invoices: $80.00')
   await screen.findByText('INV-0003')
   expect(listShownNumbers()).toEqual(['INV-0001', 'INV-0002', 'INV-0003'])
 })
@@ -45,6 +59,17 @@ it('lists an invoice as overdue whether or not the schedule has marked it', asyn
 
   await screen.findByLabelText('2 invoices: $60.00')
   expect(listShownNumbers()).toEqual(['INV-0001', 'INV-0002'])
+})
+
+it.each([
+  ['INV-0003', /\$20\.00.*due of \$30\.00/],
+  ['INV-0005', /Email failed/],
+])('shows on the row of %s the text %s', async (number, expectedText) => {
+  await openSection('Sales', 'Invoices')
+
+  expect(await screen.findByRole('button', { name: `Invoice ${number}` })).toHaveTextContent(
+    expectedText,
+  )
 })
 
 it('finds an invoice by its customer', async () => {

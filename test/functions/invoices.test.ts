@@ -87,6 +87,39 @@ describe('createInvoice', () => {
   })
 })
 
+describe('numbering', () => {
+  function updateSettings(changes) {
+    return runCommand(business.owner, business.id, 'updateSellerDetails', { changes })
+  }
+
+  async function createNumber() {
+    return (await readInvoice(await createTestInvoice(business))).number
+  }
+
+  it('continues from the owner’s prefix and next number', async () => {
+    await updateSettings({ prefix: '2027/', nextNumber: 480 })
+
+    expect([await createNumber(), await createNumber()]).toEqual(['2027/0480', '2027/0481'])
+  })
+
+  it('starts again at 1 under a new prefix', async () => {
+    await createNumber()
+
+    await updateSettings({ prefix: 'W-', nextNumber: 1 })
+
+    expect(await createNumber()).toBe('W-0001')
+  })
+
+  it('refuses a next number that its prefix has used', async () => {
+    await createNumber()
+    await updateSettings({ prefix: 'W-', nextNumber: 1 })
+
+    await expect(updateSettings({ prefix: 'inv-', nextNumber: 1 })).rejects.toThrow(
+      'inv-0001 has been used, so the next number must be 2 or higher.',
+    )
+  })
+})
+
 describe('updateInvoice', () => {
   it('recomputes the totals', async () => {
     const invoiceId = await createTestInvoice(business)
@@ -142,6 +175,17 @@ describe('status changes', () => {
     await runInvoiceCommand(business, type, invoiceId)
 
     expect((await readInvoice(invoiceId)).status).toBe(expectedStatus)
+  })
+
+  it('copies the member’s billing details on issuing', async () => {
+    const billing = { company: 'Quay Hotels', billingAddress: '1 Quayside', taxId: 'GB123' }
+    const { id: memberId } = await createTestMember(business, billing)
+
+    const invoiceId = await createTestInvoice(business, { memberId, status: 'sent' })
+
+    expect((await readInvoice(invoiceId)).billingAddress).toBe(
+      'Quay Hotels\n1 Quayside\nTax ID: GB123',
+    )
   })
 
   it('deletes the timeline entry with the invoice', async () => {

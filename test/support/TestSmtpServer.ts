@@ -9,6 +9,8 @@ export class TestSmtpServer {
   refusedRecipients = []
   /** Closes the connection after the message instead of confirming it. */
   dropsConfirmation = false
+  /** Awaited after a message has arrived and before it is confirmed. */
+  beforeConfirmation = async () => undefined
   #port = 0
   #server
   #sockets = new Set()
@@ -46,6 +48,7 @@ export class TestSmtpServer {
     const source = Buffer.concat(await stream.toArray()).toString()
     const recipients = envelope.rcptTo.map(({ address }) => address)
     this.deliveries.push({ recipients, source, mail: await simpleParser(source) })
+    await this.beforeConfirmation()
     if (this.dropsConfirmation) this.#closeSockets()
   }
 

@@ -45,6 +45,18 @@ export async function createTestInvoice(business, { status = 'draft', ...overrid
   return invoiceId
 }
 
+export function recordTestPayment(business, invoiceId, amount, date = '2026-12-20') {
+  const payment = { paymentId: randomUUID(), amount, date }
+  return runInvoiceCommand(business, 'recordInvoicePayment', invoiceId, payment)
+}
+
+/** Credits the coaster, which is 6.00 with tax, and returns the credit note's id. */
+export async function createTestCreditNote(business, invoiceId) {
+  const fields = { creditNoteId: randomUUID(), lines: DEFAULT_FIELDS.lines.slice(1) }
+  await runInvoiceCommand(business, 'createCreditNote', invoiceId, fields)
+  return fields.creditNoteId
+}
+
 /** A sent invoice as it would be stored. */
 export function buildInvoice(overrides = {}) {
   const fields = { ...DEFAULT_FIELDS, ...overrides }

@@ -5,6 +5,7 @@ import { getDay, getTimeOfDay } from '@domain/core/values/time'
 import type { Cell } from '@domain/dataTransfer/formatCsv'
 import type { Invoice } from '@domain/invoices/records'
 import { getInvoiceStatus } from '@domain/invoices/status'
+import { calculateTaxGroups } from '@domain/invoices/totals'
 import type { Member } from '@domain/members/records'
 import { formatTags } from '@domain/members/tags'
 import type { Order } from '@domain/orders/records'
@@ -59,7 +60,10 @@ export const INVOICE_COLUMNS: ExportColumns<Invoice> = {
   Email: (invoice) => invoice.customerEmail,
   Currency: (_, { currency }) => currency,
   Subtotal: (invoice, { currency }) => formatDecimalAmount(invoice.subtotal, currency),
-  'Tax %': (invoice) => invoice.taxPercent,
+  'Tax %': ({ lines, taxPercent }) =>
+    calculateTaxGroups(lines, taxPercent)
+      .map((group) => group.taxPercent)
+      .join(' | '),
   Tax: (invoice, { currency }) => formatDecimalAmount(invoice.tax, currency),
   Total: (invoice, { currency }) => formatDecimalAmount(invoice.total, currency),
   Items: (invoice) => formatLines(invoice.lines),

@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useState, type ReactElement } from 'react'
 import { exportKindSchema, type ExportKind } from '@domain/dataTransfer/actions'
-import { Banner } from '@/components/Banner'
-import { Button } from '@/components/Button'
-import { ChipsField } from '@/components/form/ChipsField'
-import { DayField } from '@/components/form/DayField'
+import { ChoiceChips } from '@/components/ChoiceChips'
 import { listOptions } from '@/components/options'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Text } from '@/components/Text'
+import { fetchExport } from '@/services/dataTransfer/fetchExport'
+import { showWarning } from '@/services/notices'
+import { shareFile } from '@/services/shareFile'
+import { ExportControls } from './ExportControls'
 import { exportPeriodSchema } from './exportPeriods'
-import { TransferProgressCard } from './TransferProgressCard'
 import { useExportForm } from './useExportForm'
 
 const KIND_DETAILS: Record<ExportKind, { label: string; periodHint: string }> = {
@@ -22,49 +21,38 @@ const KIND_DETAILS: Record<ExportKind, { label: string; periodHint: string }> = 
   },
 }
 const KIND_OPTIONS = listOptions(exportKindSchema.options, KIND_DETAILS)
-const PERIOD_OPTIONS = listOptions(exportPeriodSchema.options, {
-  allTime: { label: 'All time' },
-  thisMonth: { label: 'This month' },
-  lastMonth: { label: 'Last month' },
-  thisYear: { label: 'This year' },
-  lastYear: { label: 'Last year' },
-  custom: { label: 'Choose dates' },
-})
 
 export function DataExportScreen(): ReactElement {
-  const { control, progress, errorMessage, startExport, stopTransfer } = useExportForm()
-  const [kind, period] = useWatch({ control, name: ['kind', 'period'] })
+  const [kind, setKind] = useState<ExportKind>('members')
   const { label, periodHint } = KIND_DETAILS[kind]
+  const form = useExportForm({
+    initialPeriod: 'allTime',
+    subject: kind,
+    async shareExport(transfer, range, fileStem) {
+      const file = await fetchExport(transfer, { kind, range })
+      if (!file) return
+      if (file.rowCount === 0) return showWarning(`There are no ${kind} in this period.`)
+      await shareFile({ fileName: `${fileStem}.csv`, mime: 'text/csv', content: file.csv })
+    },
+  })
   return (
     <Screen title="Export data">
       <ScrollContent>
-        <ChipsField control={control} name="kind" label="What to export" options={KIND_OPTIONS} />
-        <ChipsField
-          control={control}
-          name="period"
-          label="Period"
-          hint={periodHint}
-          options={PERIOD_OPTIONS}
+        <ChoiceChips
+          label="What to export"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={setKind}
         />
-        {period === 'custom' && (
-          <>
-            <DayField control={control} name="customRange.firstDay" label="First day" />
-            <DayField control={control} name="customRange.lastDay" label="Last day" />
-          </>
-        )}
-        {errorMessage !== undefined && <Banner tone="red" message={errorMessage} />}
-        {progress ? (
-          <TransferProgressCard title="Exporting" progress={progress} onStop={stopTransfer} />
-        ) : (
-          <Button
-            label={`Export ${label.toLowerCase()}`}
-            icon="share-outline"
-            onPress={startExport}
-          />
-        )}
+        <ExportControls
+          form={form}
+          periods={exportPeriodSchema.options}
+          periodHint={periodHint}
+          buttonLabel={`Export ${label.toLowerCase()}`}
+        />
         <Text variant="caption" color="secondary">
-          You get a CSV file for your spreadsheet. Dates and times are in the time zone of your
-          business.
+          You get a CSV file for your spreadsheet, with each record as it is now. Dates and times
+          are in the time zone of your business.
         </Text>
       </ScrollContent>
     </Screen>
