@@ -14,6 +14,9 @@ export const BACKEND_PORTS = {
   mailCatcher: 1080 + PORT_OFFSET,
   standIns: 5050 + PORT_OFFSET,
   grpcProxy: 5051 + PORT_OFFSET,
+  mailboxImap: 5056 + PORT_OFFSET,
+  mailboxSmtp: 5057 + PORT_OFFSET,
+  mailboxIssuer: 5058 + PORT_OFFSET,
 }
 /** The ports for the Firebase SDK under Node, which reaches Firestore through `startGrpcProxy`. */
 export const NODE_CLIENT_PORTS = { ...BACKEND_PORTS, firestore: BACKEND_PORTS.grpcProxy }

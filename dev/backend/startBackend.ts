@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os'
 import { join, relative } from 'node:path'
 import firebaseConfig from '../../firebase.dev.json'
 import { BACKEND_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../addresses'
+import { startDevMailbox } from '../standIns/mailbox/startDevMailbox'
 import { startStandInServer } from '../standIns/server'
 import { waitUntil } from '../waitUntil'
 import { buildFunctions } from './buildFunctions'
@@ -40,6 +41,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<void> 
   const filesDirectory = join(dataDirectory, 'files')
   await buildFunctions({ filesDirectory, publicHost: lanHost ?? LOOPBACK_HOST, isWatching })
   await startStandInServer(bindHost)
+  await startDevMailbox()
   await startGrpcProxy()
 
   await writeFile(BACKEND_LOG_PATH, '')

@@ -8,6 +8,7 @@ import { getEmulatedFunctionsOrigin, LOOPBACK_HOST } from '../addresses'
 import { DEFAULT_CONNECTIONS } from '../defaultConnections'
 import { createDiskAttachmentStore } from './diskAttachmentStore'
 import { createIngestionBaselines } from './ingestionBaselines'
+import { resolveStandInSrv } from './standInDns'
 import { standInPushSender } from './standInPushSender'
 
 // Inlined by `buildFunctions`.
@@ -25,6 +26,7 @@ const server: ServerAdapters = {
     isAllowedAddress: (address) =>
       [LOOPBACK_HOST, '::1'].includes(address) || isPublicAddress(address),
   },
+  resolveSrv: resolveStandInSrv,
   pushSenders: { android: standInPushSender, ios: standInPushSender },
   defaultConnections: DEFAULT_CONNECTIONS,
   // A development build, Expo Go, or the browser preview.

@@ -3,7 +3,7 @@ import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { createLineSchema, MAX_NAME_LENGTH } from '@domain/core/values/text'
 
 const MIN_SECRET_LENGTH = 8
-const MAX_SETTING_LENGTH = 1000
+export const MAX_SETTING_LENGTH = 1000
 
 /** Settings with these names are stored encrypted only, and never returned to a client. */
 export const SECRET_SETTINGS = ['secret', 'password', 'apiKey', 'consumerKey', 'consumerSecret']
@@ -12,7 +12,7 @@ const secretSchema = createLineSchema(MAX_SETTING_LENGTH).min(
   MIN_SECRET_LENGTH,
   `Use at least ${MIN_SECRET_LENGTH} characters`,
 )
-const baseUrlSchema = createLineSchema(MAX_SETTING_LENGTH)
+export const baseUrlSchema = createLineSchema(MAX_SETTING_LENGTH)
   .regex(/^(?!\w+:\/\/[^/]*@)/, 'Leave the username and password out of the address')
   .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address that starts with https://' }))
 /** Also accepts a bare host name, and the address of a page in the WordPress admin. */
@@ -37,7 +37,7 @@ const credentials = {
   username: createLineSchema(MAX_SETTING_LENGTH).default(''),
   password: z.string().max(MAX_SETTING_LENGTH).default(''),
 }
-const mailServer = {
+export const mailServerSchema = z.object({
   host: createLineSchema(253, 'Enter the server name')
     .toLowerCase()
     .regex(/^[\w.:-]*$/, 'Enter a server name like mail.example.com'),
@@ -46,8 +46,8 @@ const mailServer = {
     .min(1, 'Enter a port number')
     .max(65_535, 'Enter a port number'),
   security: z.enum(['tls', 'starttls', 'none']).default('starttls'),
-  ...credentials,
-}
+})
+export type MailServer = z.infer<typeof mailServerSchema>
 
 const apiKeySchema = createLineSchema(MAX_SETTING_LENGTH).regex(
   /^[ -~]*$/,
@@ -86,8 +86,8 @@ export const connectionSettingsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('shopify'), secret: secretSchema }),
   wooCommerceSchema,
   z.object({ kind: z.literal('email'), secret: secretSchema }),
-  z.object({ kind: z.literal('smtp'), ...mailServer }),
-  z.object({ kind: z.literal('imap'), ...mailServer }),
+  z.object({ kind: z.literal('smtp'), ...mailServerSchema.shape, ...credentials }),
+  z.object({ kind: z.literal('imap'), ...mailServerSchema.shape, ...credentials }),
   z.object({
     kind: z.literal('sms'),
     baseUrl: baseUrlSchema,

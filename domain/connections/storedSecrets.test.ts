@@ -16,6 +16,12 @@ it('keeps the stored key when only the model changes', () => {
   expect(settings).toMatchObject({ model: 'large', apiKey: 'first-key' })
 })
 
+it('keeps the stored key when only the path of the address is corrected', () => {
+  const settings = { ...AI, baseUrl: 'https://ai.example/api/v1', apiKey: STORED_SECRET }
+
+  expect(resolveStoredSecrets(settings, AI).apiKey).toBe('first-key')
+})
+
 it('accepts a new password for a new host', () => {
   const settings = { ...SMTP, host: 'smtp.other.example', password: 'new' }
 

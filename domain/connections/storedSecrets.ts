@@ -10,7 +10,12 @@ const DESTINATION_SETTINGS = ['host', 'port', 'security', 'baseUrl', 'username']
 type SettingValues = Record<string, unknown>
 
 export function isSameDestination(first: SettingValues, second: SettingValues): boolean {
+  if (first.kind === 'ai') return getOrigin(first.baseUrl) === getOrigin(second.baseUrl)
   return DESTINATION_SETTINGS.every((name) => first[name] === second[name])
+}
+
+function getOrigin(url: unknown): string {
+  return /^https?:\/\/[^/]+/.exec(String(url).toLowerCase())?.[0] ?? String(url)
 }
 
 /**

@@ -15,6 +15,7 @@ import { inboundMailArea } from './inboundMail'
 import { inboxArea } from './inbox'
 import { invoicesArea } from './invoices'
 import { mailArea } from './mail'
+import { mailboxArea } from './mailbox'
 import { membersArea } from './members'
 import { ordersArea } from './orders'
 import { pushArea } from './push'
@@ -42,6 +43,7 @@ export const AREAS: ServerArea[] = [
   inboxArea,
   invoicesArea,
   mailArea,
+  mailboxArea,
   membersArea,
   ordersArea,
   pushArea,

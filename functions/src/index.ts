@@ -1,3 +1,4 @@
+import { resolveSrv } from 'node:dns/promises'
 import { initializeApp } from 'firebase-admin/app'
 import { getFirestore } from 'firebase-admin/firestore'
 import { setGlobalOptions } from 'firebase-functions/options'
@@ -24,6 +25,7 @@ export = createFunctions({
   loadAuth: async () => (await import('firebase-admin/auth')).getAuth(),
   attachmentStore: createCloudAttachmentStore(),
   hostPolicy: publicHostPolicy,
+  resolveSrv,
   pushSenders: {
     android: createFcmSender(async () => (await import('firebase-admin/messaging')).getMessaging()),
     ios: createApnsSender(() => loadApnsClient(apnsCredentials.value())),

@@ -6,11 +6,15 @@ import { generate } from 'selfsigned'
 import { SMTPServer } from 'smtp-server'
 import { LOOPBACK_HOST } from '@dev/addresses'
 import { createGuardedFetch } from '@functions/core/network/guardedFetch'
-import { imapConnectionTest } from '@functions/imap/imapConnection'
-import { smtpConnectionTest } from '@functions/mail/smtpConnection'
+import { testImapLogin, testSmtpLogin } from '@functions/mailbox/connectionTests'
 
 const CERTIFIED_HOST = 'mail.shop.example'
 const LOGIN = { username: 'testuser', password: 'testpass' }
+const TEST_MESSAGE = {
+  business: { id: 'shop', name: 'Shop' },
+  from: 'help@shop.example',
+  to: 'owner@example.com',
+}
 const TLS_FAILURE = 'No secure connection could be made'
 
 /** The fake resolver maps every name to the test's own server. */
@@ -67,11 +71,11 @@ function createImapServer(security) {
 }
 
 describe.each([
-  ['SMTP', createSmtpServer, smtpConnectionTest],
-  ['IMAP', createImapServer, imapConnectionTest],
-])('%s', (_, createMailServer, connectionTest) => {
+  ['SMTP', createSmtpServer, testSmtpLogin],
+  ['IMAP', createImapServer, testImapLogin],
+])('%s', (_, createMailServer, testLogin) => {
   function testConnection(settings) {
-    return connectionTest.run({ host: CERTIFIED_HOST, ...LOGIN, ...settings }, { hostPolicy })
+    return testLogin(hostPolicy, { host: CERTIFIED_HOST, ...LOGIN, ...settings }, TEST_MESSAGE)
   }
 
   describe.each(['tls', 'starttls'])('with %s', (security) => {

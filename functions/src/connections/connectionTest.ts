@@ -4,13 +4,17 @@ import type { ConnectionSettings } from '@domain/connections/settings'
 import { Refusal } from '@domain/core/refusal'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { HOUR_MS } from '@domain/core/values/time'
-import { handleAction, type ActionHandler } from '@functions/core/commands/handlers'
+import { handleAction, type ActionHandler, type Caller } from '@functions/core/commands/handlers'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { JobFailure } from '@functions/core/jobs/job'
 import { consumeQuota, type Quota } from '@functions/core/limits/quota'
 import type { ServerAdapters } from '@functions/core/server'
 import { scheduleConnection } from './connectionSchedule'
-import { readConnectionSettings, type SettingsVersion } from './connectionSettings'
+import {
+  readConnectionSettings,
+  type SettingsVersion,
+  type StoredSettings,
+} from './connectionSettings'
 import { recordConnectionStatus } from './recordConnectionStatus'
 import { connectionScheduleCollection } from './records'
 
@@ -28,25 +32,30 @@ export interface ConnectionTest<Settings extends ConnectionSettings = Connection
   /** Whether the outcome becomes the connection's last success or last error. */
   updatesStatus: boolean
   /** Resolves with a sentence for the owner, or throws a `Refusal` or a `JobFailure`. */
-  run(settings: Settings, server: ServerAdapters, businessId: string): Promise<string>
+  run(
+    settings: Settings,
+    server: ServerAdapters,
+    businessId: string,
+    caller: Caller,
+  ): Promise<string>
 }
 
 export function defineConnectionTest<Kind extends ConnectionKind>(
   kind: Kind,
-  run: ConnectionTest<ConnectionSettings<Kind>>['run'],
+  run: ConnectionTest<StoredSettings<Kind>>['run'],
 ): ConnectionTest {
   return { kind, updatesStatus: true, run }
 }
 
 export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHandler {
-  return handleAction(testConnection, async ({ kind }, { server, businessId }) => {
+  return handleAction(testConnection, async ({ kind }, { server, businessId, caller }) => {
     const test = tests.find((candidate) => candidate.kind === kind)
     if (!test) throw new Error(`No connection test is registered for kind: ${kind}`)
     const settings = await readConnectionSettings(server, businessId, kind)
     if (!settings) throw new Refusal('failed-precondition', 'Save this connection first.')
     await consumeTestQuota(server, businessId)
     try {
-      const message = await test.run(settings, server, businessId)
+      const message = await test.run(settings, server, businessId, caller)
       if (test.updatesStatus) await recordTestSuccess(server, settings)
       return { message }
     } catch (error) {

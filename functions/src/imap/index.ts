@@ -1,12 +1,11 @@
 import { saveConnection } from '@domain/connections/commands'
 import type { ServerArea } from '@functions/core/area'
 import { handleCommand } from '@functions/core/commands/handlers'
-import { imapConnectionTest } from './imapConnection'
-import { imapCursorCollection } from './imapCursor'
 import { pollSchedule, pollScheduleBackfill, scheduleMailbox } from './pollSchedule'
+import { inboxCursorCollection, mailboxCursorCollection } from './records'
 
 export const imapArea: ServerArea = {
-  collections: [imapCursorCollection],
+  collections: [inboxCursorCollection, mailboxCursorCollection],
   commandHandlers: [
     handleCommand(saveConnection, async (settings, { transaction }) => {
       if (settings.kind === 'imap') await scheduleMailbox(transaction, settings)
@@ -14,5 +13,4 @@ export const imapArea: ServerArea = {
   ],
   schedules: [pollSchedule],
   backfills: [pollScheduleBackfill],
-  connectionTests: [imapConnectionTest],
 }

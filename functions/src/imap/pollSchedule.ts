@@ -6,20 +6,20 @@ import {
 } from '@functions/connections/connectionSchedule'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { defineBackfill } from '@functions/core/jobs/backfill'
-import { runImapSession } from './imapConnection'
-import { openImapCursor } from './imapCursor'
-import { syncMailbox } from './syncMailbox'
+import { runImapSession } from '@functions/mailServers/imapSession'
+import { runWithLogin } from '@functions/mailServers/mailLogin'
+import { MailboxSync } from './MailboxSync'
 
 export const pollSchedule = defineConnectionSchedule({
   name: 'pollMailboxes',
   kind: 'imap',
   intervalMs: MINUTE_MS,
-  async run(settings, server) {
-    const cursor = await openImapCursor(server, settings)
-    await runImapSession(server.hostPolicy, settings, (client, mailbox) =>
-      syncMailbox(server, client, mailbox, cursor),
-    )
-  },
+  run: (settings, server) =>
+    runWithLogin(server, settings, (login) =>
+      runImapSession(server.hostPolicy, login, (client) =>
+        MailboxSync.run(server, client, settings),
+      ),
+    ),
 })
 
 export function scheduleMailbox(

@@ -5,13 +5,12 @@ import { deliverMessageJob } from './deliverMessageJob'
 import { sentMailCollection } from './mailDelivery'
 import { readMailBodyHandler } from './readMailBodyHandler'
 import { retryDeliveryHandler } from './retryDeliveryHandler'
-import { smtpConnectionTest } from './smtpConnection'
+import { sentCopyJob } from './sentCopyJob'
 import { threadKeyCollection } from './threadKeys'
 
 export const mailArea: ServerArea = {
   collections: [conversionCollection, sentMailCollection, threadKeyCollection],
   commandHandlers: [retryDeliveryHandler],
   actionHandlers: [readMailBodyHandler],
-  jobs: [deliverMessageJob, ...Object.values(MESSAGE_DELETION_JOBS)],
-  connectionTests: [smtpConnectionTest],
+  jobs: [deliverMessageJob, sentCopyJob, ...Object.values(MESSAGE_DELETION_JOBS)],
 }

@@ -1,4 +1,3 @@
-import { domainToASCII } from 'node:url'
 import { z } from 'zod'
 import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 import { DAY_MS, timestampSchema } from '@domain/core/values/time'
@@ -7,6 +6,7 @@ import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
 import type { Job, JobContext } from '@functions/core/jobs/job'
 import { clearFailure, reportFailure, type FailureSubject } from '@functions/failures/failures'
+import { getAsciiDomain } from '@functions/mailServers/smtpSession'
 import { MESSAGE_ID_COPY_HEADER } from './ownHeaders'
 import { sendMail, type Mail, type SendResult } from './sendMail'
 
@@ -112,7 +112,7 @@ async function sendIndexedMail(context: JobContext, mail: Mail): Promise<SendRes
 }
 
 export function createMessageId(uniqueId: string, from: string): string {
-  return `<${uniqueId}@${domainToASCII(from.slice(from.lastIndexOf('@') + 1))}>`
+  return `<${uniqueId}@${getAsciiDomain(from)}>`
 }
 
 async function indexSentMail(

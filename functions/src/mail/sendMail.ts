@@ -1,14 +1,14 @@
-import { promisify } from 'node:util'
-import type MimeNode from 'nodemailer/lib/mime-node'
 import { businessCollection, type Business } from '@domain/core/tenancy/business'
 import { collapseWhitespace } from '@domain/core/values/text'
 import { readConnectionSettings } from '@functions/connections/connectionSettings'
 import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
 import { readRecord } from '@functions/core/database/readRecords'
 import { JobFailure, type JobContext } from '@functions/core/jobs/job'
+import { runWithLogin } from '@functions/mailServers/mailLogin'
+import { MessageFailure, quoteSmtpReply } from '@functions/mailServers/smtpFailure'
+import { submitMail, type ComposedMail } from '@functions/mailServers/smtpSession'
 import { getOriginMarker, ORIGIN_HEADER } from './ownHeaders'
-import { runSmtpSession } from './smtpConnection'
-import { createSmtpFailure, quoteSmtpReply } from './smtpFailure'
+import { queueSentCopy } from './sentCopyJob'
 
 export interface MailAttachment {
   fileName: string
@@ -50,18 +50,21 @@ export async function sendMail(
   if (!settings || !business) {
     throw new JobFailure('Outgoing mail is not set up.', { isTemporary: false })
   }
-  const envelope = { from: mail.from, to: mail.recipients ?? [...mail.to, ...(mail.cc ?? [])] }
-  const message = (await composeMail(business, mail)).setEnvelope(envelope)
-  const stream = message.createReadStream()
-
-  const info = await runSmtpSession(server.hostPolicy, settings, (connection) =>
-    promisify(connection.send).call(connection, message.getEnvelope(), stream),
+  const composedMail = await composeMail(business, mail)
+  const info = await runWithLogin(server, settings, (login) =>
+    submitMail(server.hostPolicy, login, composedMail),
   ).catch(async (error: unknown) => {
-    const failure = createSmtpFailure(error, settings, { isTransmitted: stream.readableEnded })
-    await recordConnectionStatus(server, settings, { message: failure.message })
-    throw failure
+    if (error instanceof JobFailure && !(error instanceof MessageFailure)) {
+      await recordConnectionStatus(server, settings, error)
+    }
+    throw error
   })
-  await recordConnectionStatus(server, settings, null)
+  const messageId = mail.headers?.['Message-ID']
+  const shouldSaveCopy = messageId !== undefined && business.connectedKinds.includes('imap')
+  await Promise.all([
+    recordConnectionStatus(server, settings, null),
+    shouldSaveCopy && queueSentCopy(server, businessId, messageId, composedMail.source),
+  ])
   return {
     rejectedRecipients: info.rejected,
     rejectionReply: quoteSmtpReply(info.rejectedErrors?.[0]?.response),
@@ -69,9 +72,9 @@ export async function sendMail(
   }
 }
 
-async function composeMail(business: Business, mail: Mail): Promise<MimeNode> {
+export async function composeMail(business: Business, mail: Mail): Promise<ComposedMail> {
   const { default: MailComposer } = await import('nodemailer/lib/mail-composer')
-  return new MailComposer({
+  const message = new MailComposer({
     from: { name: collapseWhitespace(business.name), address: mail.from },
     to: mail.to,
     cc: mail.cc,
@@ -84,7 +87,12 @@ async function composeMail(business: Business, mail: Mail): Promise<MimeNode> {
       contentDisposition: 'attachment',
       content,
     })),
+    // An IMAP server may refuse the copy of a mail with bare line feeds.
+    newline: '\r\n',
     disableFileAccess: true,
     disableUrlAccess: true,
   }).compile()
+  message.setEnvelope({ from: mail.from, to: mail.recipients ?? [...mail.to, ...(mail.cc ?? [])] })
+  const envelope = { from: message.getEnvelope().from || mail.from, to: message.getEnvelope().to }
+  return { envelope, source: await message.build() }
 }

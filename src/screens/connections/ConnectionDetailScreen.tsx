@@ -70,6 +70,14 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
     <Screen title={label}>
       <ScrollContent>
         <ConnectionStatusCard connection={connection} />
+        {'issuer' in connection.publicSettings && connection.firstErrorAt !== null && (
+          <Button
+            variant="secondary"
+            icon="log-in-outline"
+            label="Sign in again"
+            onPress={() => navigation.navigate('ConnectionEditor', { kind })}
+          />
+        )}
         {(isWebhook || kind === 'sms') && <WebhookAddressSection kind={kind} />}
         <Section title="Settings">
           <Card>

@@ -6,10 +6,11 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import { ConnectionItem } from './ConnectionItem'
 import { ConnectionsLoader } from './ConnectionsLoader'
+import { ConnectMailboxItem } from './mailbox/ConnectMailboxItem'
 
 const GROUPS: { title: string; kinds: ConnectionKind[] }[] = [
   { title: 'Storefront', kinds: ['shopify', 'woocommerce', 'storefront'] },
-  { title: 'Mail', kinds: ['smtp', 'imap', 'email'] },
+  { title: 'Mail', kinds: ['imap', 'smtp', 'email'] },
   { title: 'More', kinds: ['sms', 'ai'] },
 ]
 
@@ -22,9 +23,13 @@ export function ConnectionsScreen(): ReactElement {
             {GROUPS.map(({ title, kinds }) => (
               <Section key={title} title={title}>
                 <ListGroup>
-                  {kinds.map((kind) => (
-                    <ConnectionItem key={kind} kind={kind} connection={connections.get(kind)} />
-                  ))}
+                  {kinds.map((kind) => {
+                    const connection = connections.get(kind)
+                    // One flow sets up both directions.
+                    if (!connection && kind === 'imap') return <ConnectMailboxItem key={kind} />
+                    if (!connection && kind === 'smtp' && !connections.has('imap')) return null
+                    return <ConnectionItem key={kind} kind={kind} connection={connection} />
+                  })}
                 </ListGroup>
               </Section>
             ))}

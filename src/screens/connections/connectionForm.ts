@@ -35,10 +35,12 @@ export function createConnectionFormValues(
 export function createConnectionFormSchema(
   kind: ConnectionKind,
   connection: Connection | undefined,
+  { needsNoKey = false } = {},
 ): z.ZodType<ConnectionSettings, ConnectionFormValues> {
   /** An empty secret field keeps the stored secret, unless the destination has changed. */
   function buildSettings(values: ConnectionFormValues): unknown {
     const typedSettings = { ...values, kind, port: Number(values.port) }
+    if (needsNoKey) return { ...typedSettings, apiKey: '' }
     if (!connection) return typedSettings
     const emptyNames = SECRET_SETTINGS.filter((name) => values[name] === '')
     const keptSecrets = Object.fromEntries(emptyNames.map((name) => [name, STORED_SECRET]))
@@ -56,4 +58,8 @@ export function createConnectionFormSchema(
       (settings) => !('username' in settings) || !settings.username || settings.password !== '',
       { path: ['password'], error: 'Enter the password for this server and username' },
     )
+    .refine((settings) => settings.kind !== 'ai' || !connection || needsNoKey || settings.apiKey, {
+      path: ['apiKey'],
+      error: 'Enter the key for this server',
+    })
 }

@@ -9,7 +9,7 @@ import { ConnectionsScreen } from './ConnectionsScreen'
 export type ConnectionsRoutes = {
   Connections: undefined
   ConnectionDetail: { kind: ConnectionKind }
-  ConnectionEditor: { kind: ConnectionKind; shouldKeepSecret?: boolean }
+  ConnectionEditor: { kind: ConnectionKind; shouldKeepSecret?: boolean; isOutgoingOnly?: boolean }
 }
 
 export const connectionsArea: AppArea = {

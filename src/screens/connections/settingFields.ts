@@ -18,6 +18,11 @@ export const SECURITY_OPTIONS: Option<string>[] = [
   { value: 'none', label: 'None' },
 ]
 
+export const PORT_HINTS = {
+  imap: 'Usually 993 with SSL/TLS, or 143 with STARTTLS.',
+  smtp: 'Usually 587 with STARTTLS, or 465 with SSL/TLS.',
+}
+
 const GENERATED_SECRET: SettingField = { name: 'secret', label: 'Secret', isGenerated: true }
 const HOST: SettingField = { name: 'host', label: 'Server', inputMode: 'url' }
 const PORT: SettingField = { name: 'port', label: 'Port', inputMode: 'numeric' }
@@ -47,15 +52,10 @@ export const SETTING_FIELDS: Record<ConnectionKind, SettingField[]> = {
   smtp: [
     { ...HOST, placeholder: 'smtp.example.com' },
     { ...SECURITY, initialValue: 'starttls' },
-    { ...PORT, initialValue: '587', hint: 'Usually 587 with STARTTLS, or 465 with SSL/TLS.' },
+    { ...PORT, initialValue: '587', hint: PORT_HINTS.smtp },
     ...LOGIN,
   ],
-  imap: [
-    { ...HOST, placeholder: 'imap.example.com' },
-    { ...SECURITY, initialValue: 'tls' },
-    { ...PORT, initialValue: '993', hint: 'Usually 993 with SSL/TLS, or 143 with STARTTLS.' },
-    ...LOGIN,
-  ],
+  imap: [HOST, SECURITY, PORT, ...LOGIN],
   sms: [
     { ...BASE_URL, placeholder: 'https://sms.example.com/api' },
     ...LOGIN,
@@ -64,11 +64,12 @@ export const SETTING_FIELDS: Record<ConnectionKind, SettingField[]> = {
   ai: [
     { ...BASE_URL, placeholder: 'https://ai.example.com/v1' },
     { name: 'model', label: 'Model' },
-    { name: 'apiKey', label: 'API key', hint: 'Leave it empty if your server needs none.' },
+    { name: 'apiKey', label: 'API key' },
   ],
 }
 
 export function formatSetting({ publicSettings }: Connection, name: string): string {
+  if (name === 'password' && publicSettings.issuer) return 'None, signed in with the browser'
   if (SECRET_SETTINGS.includes(name)) return 'Hidden'
   const value = String(publicSettings[name] ?? '')
   if (name !== 'security') return value || 'None'

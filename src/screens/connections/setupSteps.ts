@@ -24,8 +24,8 @@ export const SETUP_STEPS: Record<ConnectionKind, string[]> = {
   ],
   imap: [
     'Turn on IMAP for the mailbox that receives mail for your sender addresses.',
-    'Enter its server and login. With two-step verification, create an app password for it.',
-    'Save, then tap Test connection. New mail shows within a few minutes.',
+    'Sign in with its password, an app password, or in the browser.',
+    'New mail shows within a few minutes, and so do replies that you write in another mail app. Tilldesk’s own mail goes in your Sent folder.',
   ],
   email: [
     'Give the webhook address and the secret to whoever runs your mail server. Then save in Tilldesk.',

@@ -1,14 +1,12 @@
 import { isIP } from 'node:net'
+import type { MailServer } from '@domain/connections/settings'
 import { Refusal } from '@domain/core/refusal'
+import { collapseWhitespace, truncateText } from '@domain/core/values/text'
 import { SECOND_MS } from '@domain/core/values/time'
 import { JobFailure } from '@functions/core/jobs/job'
 import { resolveAllowedAddress, type HostPolicy } from '@functions/core/network/hostPolicy'
 
-interface MailServer {
-  host: string
-  port: number
-  security: 'tls' | 'starttls' | 'none'
-}
+const MAX_QUOTE_LENGTH = 200
 
 /** The options that nodemailer and imapflow share. */
 interface SocketOptions {
@@ -49,6 +47,8 @@ export function describeTlsFailure({ host }: MailServer): string {
   return `No secure connection could be made to ${host}. Check the port and the security setting.`
 }
 
-export function describeLoginFailure({ host }: MailServer): string {
-  return `The mail server ${host} did not accept the username and password.`
+/** A sentence to append to a reason. Empty if there is no text. */
+export function quoteServerText(serverText = ''): string {
+  const text = truncateText(collapseWhitespace(serverText), MAX_QUOTE_LENGTH)
+  return text === '' ? '' : ` The server said: “${text}”`
 }

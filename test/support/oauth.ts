@@ -1,0 +1,39 @@
+import { fetchLocal } from '@dev/client/fetchLocal'
+import { getSignInReturnAddress } from '@domain/connections/signInReturnAddress'
+import { requireNatively } from './requireNatively'
+
+jest.doMock('oidc-provider', () => ({ __esModule: true, ...requireNatively('oidc-provider') }))
+jest.doMock('openid-client', () => requireNatively('openid-client'))
+
+export function startTestIssuer(functionsOrigin, port) {
+  // Not an import, which would load oidc-provider before the line above has taken effect.
+  const { startIssuer } = jest.requireActual('@dev/standIns/mailbox/startIssuer')
+  return startIssuer(getSignInReturnAddress(functionsOrigin), port)
+}
+
+/** Follows the stand-in issuer's redirects as a browser does, and returns the first that leaves it. */
+export async function approveSignIn(authorizationUrl) {
+  const cookies = []
+  let url = new URL(authorizationUrl)
+  const { origin } = url
+  while (url.origin === origin) {
+    const headers = { Cookie: cookies.join('; ') }
+    const response = await fetchLocal(url.href, { redirect: 'manual', headers })
+    const location = response.headers.get('Location')
+    if (!location) throw new Error(`${url} did not redirect: ${await response.text()}`)
+    cookies.push(...response.headers.getSetCookie().map((cookie) => cookie.split(';')[0]))
+    url = new URL(location, url)
+  }
+  return url
+}
+
+/** Starts and approves a sign-in, and returns the payload of `completeMailboxSignIn`. */
+export async function authorizeMailbox(shop, mailbox, client) {
+  const payload = { ...mailbox.settings, client, appUrl: 'tilldesk://signed-in' }
+  const { url } = await shop.runAction('startMailboxSignIn', payload)
+  return { responseQuery: (await approveSignIn(url)).search }
+}
+
+export async function signInToMailbox(shop, mailbox, client) {
+  return shop.runAction('completeMailboxSignIn', await authorizeMailbox(shop, mailbox, client))
+}
