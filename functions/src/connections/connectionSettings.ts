@@ -5,10 +5,11 @@ import {
   SECRET_SETTINGS,
   type ConnectionSettings,
 } from '@domain/connections/settings'
+import type { RecordOf } from '@domain/core/records/collection'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { readRecord } from '@functions/core/database/readRecords'
-import type { Transaction } from '@functions/core/database/Transaction'
+import { Transaction } from '@functions/core/database/Transaction'
 import { decryptJson, encryptJson } from '@functions/core/security/encryption'
 import type { ServerAdapters } from '@functions/core/server'
 import { clearFailure } from '@functions/failures/failures'
@@ -32,15 +33,37 @@ export async function readConnectionSettings<Kind extends ConnectionKind>(
 ): Promise<StoredSettings<Kind> | undefined> {
   const id = getConnectionId(businessId, kind)
   const secret = await readRecord(server.firestore, businessId, connectionSecretCollection, id)
-  if (!secret) return undefined
-  const settings = decryptJson(
-    server.getMasterKey(),
-    `connection ${id}`,
-    secret.ciphertext,
-    connectionSettingsSchema,
-  )
+  return secret && decryptSettings(server, secret, kind)
+}
+
+/** Reads the settings and the status of a connection in one round trip. */
+export async function readSettingsWithStatus<Kind extends ConnectionKind>(
+  server: ServerAdapters,
+  businessId: string,
+  kind: Kind,
+): Promise<{ settings?: StoredSettings<Kind>; connection?: Connection }> {
+  const records = new Transaction(server.firestore, businessId)
+  const id = getConnectionId(businessId, kind)
+  await records.loadAll([
+    [connectionSecretCollection, id],
+    [connectionCollection, id],
+  ])
+  const secret = records.find(connectionSecretCollection, id)
+  return {
+    settings: secret && decryptSettings(server, secret, kind),
+    connection: records.find(connectionCollection, id),
+  }
+}
+
+function decryptSettings<Kind extends ConnectionKind>(
+  server: ServerAdapters,
+  { id, businessId, ciphertext, updatedAt }: RecordOf<typeof connectionSecretCollection>,
+  kind: Kind,
+): StoredSettings<Kind> | undefined {
+  const purpose = `connection ${id}`
+  const settings = decryptJson(server.getMasterKey(), purpose, ciphertext, connectionSettingsSchema)
   if (!settings || !hasKind(settings, kind)) return undefined
-  return { ...settings, businessId, version: secret.updatedAt }
+  return { ...settings, businessId, version: updatedAt }
 }
 
 function hasKind<Kind extends ConnectionKind>(

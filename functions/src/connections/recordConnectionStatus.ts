@@ -67,7 +67,7 @@ export async function recordWrongSignature(
 }
 
 /** Successes are written once a minute, so that busy webhooks do not contend for the document. */
-function hasRecentSuccess({ lastSuccessAt, lastErrorAt }: Connection, now: number): boolean {
+export function hasRecentSuccess({ lastSuccessAt, lastErrorAt }: Connection, now: number): boolean {
   return lastSuccessAt !== null && lastSuccessAt > Math.max(now - MINUTE_MS, lastErrorAt ?? 0)
 }
 

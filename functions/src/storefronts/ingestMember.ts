@@ -6,6 +6,7 @@ import { parsePhone } from '@domain/core/values/phone'
 import type { Customer } from '@domain/members/customer'
 import { memberCollection, type Member } from '@domain/members/records'
 import type { StorefrontKind } from '@domain/orders/records'
+import { readdressMemberCarts } from '@functions/carts/readdressCart'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
 import {
@@ -109,5 +110,6 @@ async function changeEmail(
   const changedMember = transaction.update(memberCollection, member.id, { email })
   await claimMemberEmail(transaction, changedMember)
   await releaseMemberEmail(transaction, member)
+  await readdressMemberCarts(transaction, changedMember, member.email)
   return changedMember
 }

@@ -1,7 +1,8 @@
 import { Refusal } from '@domain/core/refusal'
 import { newIdSchema } from '@domain/core/values/ids'
-import { readConnectionSettings } from '@functions/connections/connectionSettings'
+import { readSettingsWithStatus } from '@functions/connections/connectionSettings'
 import {
+  hasRecentSuccess,
   recordConnectionStatus,
   recordWrongSignature,
 } from '@functions/connections/recordConnectionStatus'
@@ -41,9 +42,9 @@ export function createWebhookHandler(
       return
     }
 
-    const settings = newIdSchema.safeParse(businessId).success
-      ? await readConnectionSettings(server, businessId, source.kind)
-      : undefined
+    const { settings, connection } = newIdSchema.safeParse(businessId).success
+      ? await readSettingsWithStatus(server, businessId, source.kind)
+      : {}
     if (!settings || !source.verify(request, settings.secret)) {
       if (settings) await recordWrongSignature(server, settings)
       throw new HttpError(401, 'Unauthorized')
@@ -61,7 +62,9 @@ export function createWebhookHandler(
         }
         throw error
       })
-    await recordConnectionStatus(server, settings, senderError ? { message: senderError } : null)
+    if (senderError || !connection || !hasRecentSuccess(connection, Date.now())) {
+      await recordConnectionStatus(server, settings, senderError ? { message: senderError } : null)
+    }
     response.json(result)
   })
 }

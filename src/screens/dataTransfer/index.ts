@@ -1,12 +1,18 @@
 import type { AppArea } from '@/navigation/area'
 import { DataExportScreen } from './DataExportScreen'
 import { MemberImportScreen } from './MemberImportScreen'
+import { OrderImportScreen } from './orders/OrderImportScreen'
 
 export type DataTransferRoutes = {
   MemberImport: undefined
+  OrderImport: undefined
   DataExport: undefined
 }
 
 export const dataTransferArea: AppArea = {
-  screens: { MemberImport: MemberImportScreen, DataExport: DataExportScreen },
+  screens: {
+    MemberImport: MemberImportScreen,
+    OrderImport: OrderImportScreen,
+    DataExport: DataExportScreen,
+  },
 }

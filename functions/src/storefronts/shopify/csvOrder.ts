@@ -79,7 +79,7 @@ export function convertCsvOrder({ cells, items }: ParsedOrderRow): FileOrder {
   const refuseCell = (field: OrderField, expected: string): never => {
     throw createCellRefusal(ORDER_HEADINGS[field], cells[field], expected)
   }
-  if (!/^\d{1,20}$/.test(cells.id)) refuseCell('id', 'an order id')
+  const sourceId = /^(\d{1,20})(?:\.0+)?$/.exec(cells.id)?.[1] ?? refuseCell('id', 'an order id')
   const financialStatus = normalizeStatus(cells.financialStatus)
   if (!FINANCIAL_STATUSES.includes(financialStatus))
     refuseCell('financialStatus', 'a Shopify status')
@@ -101,7 +101,7 @@ export function convertCsvOrder({ cells, items }: ParsedOrderRow): FileOrder {
   return {
     ...convertBuyer(cells),
     source: 'shopify',
-    sourceId: cells.id,
+    sourceId,
     updatedAt: Math.max(placedAt, paidAt ?? 0, fulfilmentChangedAt ?? 0),
     fulfilmentChangedAt,
     paidAt,
