@@ -12,7 +12,7 @@ import { setUpIsolatedServer } from './isolatedServer'
 
 export const FUNCTIONS_ORIGIN = 'https://functions.example'
 
-const OWNER = { userId: 'owner', email: 'owner@example.com', isEmailVerified: true }
+export const OWNER = { userId: 'owner', email: 'owner@example.com', isEmailVerified: true }
 const listAreaItems = (name) => AREAS.flatMap((area) => area[name] ?? [])
 
 /** An isolated server that resolves every host name to loopback, and keeps files in memory. */
@@ -53,8 +53,8 @@ export async function createIsolatedShop(server, businessId = randomUUID()) {
 
   const shop = {
     id: businessId,
-    runCommand: (type, payload) =>
-      runCommand(server, registry, OWNER, { id: randomUUID(), businessId, type, payload }),
+    runCommand: (type, payload, { id = randomUUID(), caller = OWNER } = {}) =>
+      runCommand(server, registry, caller, { id, businessId, type, payload }),
     runAction: (type, payload) =>
       runAction(server, actionHandlers, OWNER, { businessId, type, payload }),
     listRecords: async (collectionName) =>
