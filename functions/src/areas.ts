@@ -17,6 +17,7 @@ import { invoicesArea } from './invoices'
 import { mailArea } from './mail'
 import { mailboxArea } from './mailbox'
 import { membersArea } from './members'
+import { monthEndArea } from './monthEnd'
 import { ordersArea } from './orders'
 import { pushArea } from './push'
 import { smsArea } from './sms'
@@ -45,6 +46,7 @@ export const AREAS: ServerArea[] = [
   mailArea,
   mailboxArea,
   membersArea,
+  monthEndArea,
   ordersArea,
   pushArea,
   smsArea,

@@ -3,7 +3,7 @@ import { MEMBER_FORMAT } from '@/screens/dataTransfer/memberFormat'
 import { fetchExport } from '@/services/dataTransfer/fetchExport'
 import { sendImportRows } from '@/services/dataTransfer/sendImportRows'
 
-function createTransfer(business) {
+export function createTransfer(business) {
   return {
     session: {
       runAction: (businessId, action, payload) =>

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core'
-import { fillField, openSection, pressControl, type Scene } from '../scene'
+import { fillField, openSection, pressControl, pressFirst, type Scene } from '../scene'
 
 function openInvoices(page: Page): Promise<void> {
   return openSection(page, 'Sales', 'Invoices')
@@ -27,6 +27,16 @@ export const scenes: Scene[] = [
   createScene('invoices-unpaid', ['Unpaid']),
   createScene('invoice-void', ['Invoice INV-0001']),
   createScene('invoice-overdue', ['Invoice INV-0002']),
+  createScene('invoice-payments', ['Invoice INV-0002'], scrollTo('CN-0001')),
+  createScene('invoice-payment-editor', ['Invoice INV-0002', 'Record payment']),
+  createScene('invoice-mark-paid', ['Invoice INV-0002', 'Mark as paid']),
+  createScene('invoice-credit-note', ['Invoice INV-0002', 'CN-0001']),
+  createScene(
+    'invoice-credit-note-editor',
+    ['Invoice INV-0002', 'Create credit note'],
+    scrollTo('Line 3 tax'),
+  ),
+  createScene('invoice-bounced', ['Invoice INV-0006']),
   createScene('invoice-paid', ['Invoice INV-0003']),
   createScene('invoice-sent', ['Invoice INV-0004']),
   createScene('invoice-draft', ['Invoice INV-0005']),
@@ -39,4 +49,17 @@ export const scenes: Scene[] = [
     await pressControl(page, 'Save')
   }),
   createScene('invoice-seller-details', ['Settings', 'Invoice details']),
+  createScene('invoice-numbering', ['Settings', 'Invoice details'], scrollTo('Days to pay')),
+  createScene('invoice-month-end', ['Settings', 'Month-end export']),
+  {
+    name: 'invoice-from-order',
+    needsRecords: true,
+    async open(page) {
+      await openSection(page, 'Sales', 'Orders')
+      await pressFirst(page, /^Order #/)
+      await pressControl(page, 'Invoice this order')
+      await fillField(page, 'Line 1 quantity', '9')
+      await scrollTo('Tax (%)')(page)
+    },
+  },
 ]

@@ -51,7 +51,12 @@ export function ExportControls({
       )}
       {errorMessage !== undefined && <Banner tone="red" message={errorMessage} />}
       {progress ? (
-        <TransferProgressCard title="Exporting" progress={progress} onStop={stopTransfer} />
+        <TransferProgressCard
+          title="Exporting"
+          noun="item"
+          progress={progress}
+          onStop={stopTransfer}
+        />
       ) : (
         <Button label={buttonLabel} icon="share-outline" onPress={startExport} />
       )}
