@@ -5,14 +5,16 @@ import { BACKEND_PORTS } from '../addresses'
 import { aiStandIn } from './ai'
 import { pushStandIn } from './push'
 import { smsStandIn } from './sms'
+import { createWooCommerceStandIn } from './wooCommerce'
 
-/** Serves the stand-ins for an AI server, an SMS gateway and the push services. */
-export async function startStandInServer(host: string): Promise<Server> {
+/** Serves the stand-ins for an AI server, an SMS gateway, WooCommerce and the push services. */
+export async function startStandInServer(host: string, shopDirectory?: string): Promise<Server> {
   const server = express()
     .use(express.json({ limit: '1mb' }))
     .use('/ai', aiStandIn)
     .use('/push', pushStandIn)
     .use('/sms', smsStandIn)
+    .use('/woocommerce', createWooCommerceStandIn(shopDirectory))
     .listen(BACKEND_PORTS.standIns, host)
   await once(server, 'listening')
   return server

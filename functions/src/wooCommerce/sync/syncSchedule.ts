@@ -1,7 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { z } from 'zod'
 import { connectionCollection, getConnectionId } from '@domain/connections/records'
 import { Refusal } from '@domain/core/refusal'
-import { HOUR_MS, MINUTE_MS } from '@domain/core/values/time'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
 import { syncWooCommerce } from '@domain/wooCommerce/actions'
 import {
   defineConnectionSchedule,
@@ -9,13 +10,17 @@ import {
   scheduleConnection,
   type ConnectionTask,
 } from '@functions/connections/connectionSchedule'
+import { connectionScheduleCollection } from '@functions/connections/records'
 import { handleAction } from '@functions/core/commands/handlers'
+import { readRecord } from '@functions/core/database/readRecords'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { defineJob, queueJob } from '@functions/core/jobs/job'
+import { defineJob, queueJob, type JobContext } from '@functions/core/jobs/job'
 import { consumeQuota, type Quota } from '@functions/core/limits/quota'
 import { shopSyncCollection } from './records'
 import { startReconciliation, syncShop } from './syncShop'
+
+const MAX_CLAIM_CHECK_COUNT = 10
 
 const SYNC_QUOTA: Quota = {
   name: 'shopSyncs',
@@ -38,8 +43,26 @@ export const syncJob = defineJob({
   kind: 'syncShop',
   payloadSchema: z.object({}),
   isIdempotent: true,
-  run: (_, { server, businessId }) => runConnectionTask(server, SYNC_TASK, businessId),
+  async run(_, context) {
+    await waitForEndingRun(context)
+    await runConnectionTask(context.server, SYNC_TASK, context.businessId)
+  },
 })
+
+/** A run holds its claim briefly after it has finished, or after its settings were replaced. */
+async function waitForEndingRun({ server, businessId }: JobContext): Promise<void> {
+  const id = getConnectionId(businessId, 'woocommerce')
+  for (let checkCount = 0; checkCount < MAX_CLAIM_CHECK_COUNT; checkCount++) {
+    const schedule = await readRecord(
+      server.firestore,
+      businessId,
+      connectionScheduleCollection,
+      id,
+    )
+    if (!schedule?.claimExpiresAt) return
+    await sleep(SECOND_MS)
+  }
+}
 
 export async function queueSync(transaction: Transaction, baseUrl: string): Promise<void> {
   await scheduleConnection(transaction, 'woocommerce', new URL(baseUrl).host)
