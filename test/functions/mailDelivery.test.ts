@@ -219,7 +219,9 @@ describe('the connection test', () => {
   }
 
   it('signs in to the server', async () => {
-    expect(await testConnection()).toEqual({ message: 'Connected to 127.0.0.1. Mail can be sent.' })
+    expect(await testConnection()).toEqual({
+      message: `Connected to 127.0.0.1. A test message was sent to ${business.owner.email}.`,
+    })
   })
 
   it.each([

@@ -1,12 +1,28 @@
+import { runInThisContext } from 'node:vm'
 import { fetchLocal } from '@dev/client/fetchLocal'
 import { getSignInReturnAddress } from '@domain/connections/signInReturnAddress'
 import { requireNatively } from './requireNatively'
 
-jest.doMock('oidc-provider', () => ({ __esModule: true, ...requireNatively('oidc-provider') }))
+/** oidc-provider recognises an options object only by Node's own `Object`, which Jest replaces. */
+function copyToNodeRealm(value) {
+  if (Array.isArray(value)) return value.map(copyToNodeRealm)
+  if (value?.constructor !== Object) return value
+  const entries = Object.entries(value).map(([name, item]) => [name, copyToNodeRealm(item)])
+  return runInThisContext('Object').fromEntries(entries)
+}
+
+jest.doMock('oidc-provider', () => {
+  const { default: Provider } = requireNatively('oidc-provider')
+  return class extends Provider {
+    constructor(origin, configuration) {
+      super(origin, copyToNodeRealm(configuration))
+    }
+  }
+})
 jest.doMock('openid-client', () => requireNatively('openid-client'))
 
 export function startTestIssuer(functionsOrigin, port) {
-  // Not an import, which would load oidc-provider before the line above has taken effect.
+  // Not an import, which would load oidc-provider before the mock above has taken effect.
   const { startIssuer } = jest.requireActual('@dev/standIns/mailbox/startIssuer')
   return startIssuer(getSignInReturnAddress(functionsOrigin), port)
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@domain/core/values/time'
 import {
   defineConnectionSchedule,
   scheduleConnection,
+  type ConnectionTask,
 } from '@functions/connections/connectionSchedule'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { defineBackfill } from '@functions/core/jobs/backfill'
@@ -10,7 +11,7 @@ import { runImapSession } from '@functions/mailServers/imapSession'
 import { runWithLogin } from '@functions/mailServers/mailLogin'
 import { MailboxSync } from './MailboxSync'
 
-export const pollSchedule = defineConnectionSchedule({
+export const pollTask: ConnectionTask<'imap'> = {
   name: 'pollMailboxes',
   kind: 'imap',
   intervalMs: MINUTE_MS,
@@ -20,7 +21,9 @@ export const pollSchedule = defineConnectionSchedule({
         MailboxSync.run(server, client, settings),
       ),
     ),
-})
+}
+
+export const pollSchedule = defineConnectionSchedule(pollTask)
 
 export function scheduleMailbox(
   transaction: Transaction,
@@ -33,6 +36,7 @@ export function scheduleMailbox(
 export const pollScheduleBackfill = defineBackfill({
   name: 'mailboxSchedules',
   collection: connectionCollection,
+  isUrgent: true,
   async migrate({ kind, publicSettings }, transaction) {
     if (kind === 'imap') await scheduleMailbox(transaction, publicSettings)
     return undefined

@@ -48,7 +48,7 @@ export async function saveMailbox(
       address,
       ...(client && { issuer: client.issuer, scopes: client.scopes, clientId: client.clientId }),
     }
-    transaction.update(connectionCollection, id, { publicSettings })
+    transaction.update(connectionCollection, id, { publicSettings, lastSuccessAt: transaction.now })
   }
 
   async function storeMailbox(transaction: Transaction): Promise<void> {

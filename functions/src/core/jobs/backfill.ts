@@ -26,6 +26,8 @@ export interface Backfill<R extends StoredRecord = StoredRecord> {
   /** Identifies its progress. A new name runs it again. */
   name: string
   collection: Collection<R>
+  /** Runs before the others, because a feature pauses until it is done. */
+  isUrgent?: boolean
   /**
    * The fields to set, or undefined to leave the document alone. An empty object still writes schema
    * defaults and search terms. It may run twice, and on documents that are already current.
@@ -47,12 +49,13 @@ export const backfillProgressCollection = defineCollection({
 })
 
 export function createBackfillSchedule(backfills: Backfill[]): Schedule {
+  const orderedBackfills = [...backfills].sort((a, b) => Number(!a.isUrgent) - Number(!b.isUrgent))
   return {
     name: 'runBackfills',
     interval: 'every 1 minutes',
     async run(server) {
       const deadline = Date.now() + MAX_RUN_DURATION_MS
-      for (const backfill of backfills) {
+      for (const backfill of orderedBackfills) {
         await continueBackfill(server, backfill, deadline).catch((error: unknown) =>
           logError(`Backfill ${backfill.name} failed`, error),
         )
