@@ -9,7 +9,7 @@ const SUFFIX =
   /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d|dds|esq|mba|cpa|rn|c[eft]o|owner|founder|purchasing|marketing)\.?$|(manager|director)$/i
 const INITIALS = /^([A-Za-z]|(\p{L}\.)+)$/u
 const ORGANIZATION_NAME =
-  /^the\s|[@\d&]|(^|[\s,])(inc|llc|llp|ltd|limited|gmbh|plc|corp|company|team|support|sales|billing|accounts|services?|info|shop|store|studio|no-?reply)\.?($|[\s,])/i
+  /^the\s|[@\d]|\s&\s|(^|[\s,])(inc|llc|llp|ltd|limited|gmbh|plc|corp|company|team|support|sales|billing|accounts|services?|info|shop|store|studio|no-?reply)\.?($|[\s,])/i
 
 /** The name for "Hi …": a person's given name, else their title and surname, else "there". */
 export function getGreetingName(displayName: string): string {

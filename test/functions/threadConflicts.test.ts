@@ -5,7 +5,6 @@ import { emailThreadCollection } from '@domain/inbox/records'
 import { createTestAgent, createTestBusiness, createTestEmail } from '../support/builders'
 import { receiveMail, runOwnerCommand, sendTestMail } from '../support/mail'
 import { waitForMail } from '../support/mailCatcher'
-import { createTestSavedReply } from '../support/savedReplies'
 import {
   createTestTicket,
   deliverCustomerReply,
@@ -199,7 +198,9 @@ describe('an inbox thread', () => {
 })
 
 it('keeps a colleague’s text of a saved reply', async () => {
-  const savedReplyId = await createTestSavedReply(business, { body: 'Theirs' })
+  const savedReplyId = randomUUID()
+  const fields = { title: 'Returns', body: 'Theirs', channels: ['ticket'] }
+  await runAgentCommand('createSavedReply', { savedReplyId, ...fields })
 
   const edit = { changes: { body: 'Mine' }, previous: { body: 'Original' } }
   const request = runOwnerCommand(business, 'updateSavedReply', { savedReplyId, ...edit })
