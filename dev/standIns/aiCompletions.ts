@@ -6,7 +6,7 @@ import { getInstructions } from '@functions/ai/instructions'
 const threadDataSchema = z.object({
   businessName: z.string(),
   staffName: z.string(),
-  recentOrders: z.array(z.object({ reference: z.string() })),
+  pinnedOrder: z.object({ reference: z.string() }).optional(),
   thread: z.object({
     channel: z.string(),
     customerName: z.string(),
@@ -53,9 +53,9 @@ function hasProblemKeyword({ thread }: ThreadData): boolean {
 }
 
 function composeDraft(data: ThreadData): string {
-  const { thread, recentOrders, staffName, businessName } = data
+  const { thread, pinnedOrder, staffName, businessName } = data
   const greeting = `Hi ${getFirstName(thread.customerName) || 'there'},`
-  const topic = recentOrders[0] ? `your order ${recentOrders[0].reference}` : 'this'
+  const topic = pinnedOrder ? `your order ${pinnedOrder.reference}` : 'this'
   const opening = hasProblemKeyword(data) ? 'I’m sorry about this.' : 'I’m glad you got in touch.'
   const body = `${opening} I’m looking into ${topic} now and will write again as soon as I know more.`
   if (thread.channel !== 'ticket') return `${greeting} ${body}`

@@ -6,6 +6,7 @@ import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { fulfilmentSchema, orderCollection, type Order } from '@domain/orders/records'
 import { carrierSchema, trackingNumberSchema } from '@domain/orders/tracking'
 import { FULFILMENT_LABELS } from './describeAction'
+import { nestConflict } from './nestConflict'
 import { getIntendedOrder, getTrackingChanges, isUnfulfilled } from './orderState'
 import { refundSchema, requestRefund } from './refundCommand'
 import { appendAction, requestAction } from './saveAction'
@@ -60,8 +61,7 @@ export const setOrderFulfilment = defineCommand({
     if (shouldUpdateStorefront && fulfilment === 'shipped') {
       requestShipment(context, order, delivery, change)
     } else if (shouldUpdateStorefront && fulfilment === 'cancelled') {
-      const { id } = requestAction(context, orderId, { type: 'cancel', id: change.actionId })
-      if (change.refund) requestRefund(context, orderId, change.refund, id)
+      requestCancellation(context, change)
     } else {
       saveLocalChange(context, delivery, change)
     }
@@ -102,6 +102,18 @@ function requestShipment(
     ? { trackingNumber: null, carrier: null }
     : { trackingNumber, carrier }
   requestAction(context, order.id, { type: 'fulfil', id: actionId, shouldMarkPaid, ...tracking })
+}
+
+function requestCancellation(
+  context: CommandContext,
+  { orderId, actionId, refund }: FulfilmentChange,
+): void {
+  const { id } = requestAction(context, orderId, { type: 'cancel', id: actionId })
+  if (!refund) return
+  nestConflict(
+    () => requestRefund(context, orderId, refund, id),
+    (override) => ({ refund: { ...refund, ...override } }),
+  )
 }
 
 function saveLocalChange(

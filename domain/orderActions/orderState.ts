@@ -52,6 +52,11 @@ export function getIntendedOrder(order: Order): Order {
   )
 }
 
+/** Whether the order is neither shipped nor cancelled, and neither has been requested. */
+export function isAwaitingShipment(order: Order): boolean {
+  return isUnfulfilled(getIntendedOrder(order))
+}
+
 export function listRequestedActions({ actions }: Order): OrderAction[] {
   return actions.filter(({ status }) => status === 'requested')
 }

@@ -3,6 +3,7 @@ import type { CommandContext } from '@domain/core/commands/command'
 import { orderCollection } from '@domain/orders/records'
 import { updateOrderAddress } from './addressCommand'
 import { setOrderFulfilment } from './fulfilmentCommand'
+import { nestConflict } from './nestConflict'
 import { findAction, listRequestedActions } from './orderState'
 import { refundOrder } from './refundCommand'
 import { saveAction } from './saveAction'
@@ -24,9 +25,14 @@ export function applyReplyAction(
 ): boolean {
   const { records } = context
   const previous = records.get(orderCollection, payload.orderId)
-  if (type === 'refundOrder') refundOrder.apply?.(payload, context)
-  else if (type === 'setOrderFulfilment') setOrderFulfilment.apply?.(payload, context)
-  else updateOrderAddress.apply?.(payload, context)
+  nestConflict(
+    () => {
+      if (type === 'refundOrder') refundOrder.apply?.(payload, context)
+      else if (type === 'setOrderFulfilment') setOrderFulfilment.apply?.(payload, context)
+      else updateOrderAddress.apply?.(payload, context)
+    },
+    (override) => ({ orderAction: { type, payload: { ...payload, ...override } } }),
+  )
 
   const action = listRequestedActions(records.get(orderCollection, previous.id)).at(-1)
   if (!action || findAction(previous, action.id)) return false

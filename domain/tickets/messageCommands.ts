@@ -13,6 +13,7 @@ import {
   type MailMessageFields,
 } from '@domain/mail/outgoingMail'
 import { hasUnseenMessages } from '@domain/mail/threadProgress'
+import { memberCollection } from '@domain/members/records'
 import { applyReplyAction, replyActionSchema } from '@domain/orderActions/replyAction'
 import { orderCollection } from '@domain/orders/records'
 import { appendTicketMessage, markTicketAnswered } from './appendTicketMessage'
@@ -37,6 +38,8 @@ const ticketReplySchema = replyMailSchema.extend({
   expectedStatus: ticketStatusSchema.optional(),
   /** The member's address as the author saw it. */
   expectedCustomerEmail: emailSchema.optional(),
+  /** Makes the reply wait for a queued correction of this member. */
+  memberId: idSchema.nullish(),
   /** The mail and `status`, which then defaults to `resolved`, wait for the storefront. */
   orderAction: replyActionSchema.optional(),
   /** Sent by version 1: the `lastCustomerReplyAt` that its author saw. */
@@ -71,7 +74,8 @@ export const replyToTicket = defineCommand({
     ...listMessageTargets(ticketId, messageId),
     [orderCollection, orderAction?.payload.orderId],
   ],
-  listReads: ({ attachmentIds }, businessId) => [
+  listReads: ({ attachmentIds, memberId }, businessId) => [
+    [memberCollection, memberId],
     [businessCollection, businessId],
     ...listAttachmentReferences(attachmentIds),
   ],

@@ -18,6 +18,7 @@ import { mailArea } from './mail'
 import { mailboxArea } from './mailbox'
 import { membersArea } from './members'
 import { monthEndArea } from './monthEnd'
+import { createOrderActionsArea } from './orderActions'
 import { ordersArea } from './orders'
 import { pushArea } from './push'
 import { smsArea } from './sms'
@@ -27,7 +28,7 @@ import { tasksArea } from './tasks'
 import { ticketsArea } from './tickets'
 import { webhooksArea } from './webhooks'
 
-export const AREAS: ServerArea[] = [
+const STATIC_AREAS: ServerArea[] = [
   accountsArea,
   aiArea,
   attachmentsArea,
@@ -55,4 +56,9 @@ export const AREAS: ServerArea[] = [
   tasksArea,
   ticketsArea,
   webhooksArea,
+]
+
+export const AREAS: ServerArea[] = [
+  ...STATIC_AREAS,
+  createOrderActionsArea(STATIC_AREAS.flatMap((area) => area.storefrontWriters ?? [])),
 ]

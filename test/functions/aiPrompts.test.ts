@@ -33,6 +33,18 @@ it('gives a draft the customer’s own orders only', async () => {
   ])
 })
 
+it('gives a draft the tracking of the order that the customer names, however old', async () => {
+  const tracking = { trackingNumber: '1Z999', carrier: 'UPS' }
+  await createTestOrder(business, { number: 900, createdAt: '2020-01-01T00:00:00Z', ...tracking })
+  const [memberId] = await Promise.all(Array.from({ length: 5 }, createMemberWithOrder))
+  const link = await insertThread(business, 'ticket', [{ text: 'Where is #900?' }], { memberId })
+
+  expect((await capturePrompt('draftReply', link)).data.pinnedOrder).toMatchObject({
+    reference: '#900',
+    trackingLink: 'https://www.ups.com/track?tracknum=1Z999',
+  })
+})
+
 it.each([
   [false, 1],
   [true, 0],

@@ -2,9 +2,19 @@ import DateTimePicker from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Alert } from 'react-native'
 
+let tapCount = 0
+
+/** The number of controls and dialog buttons that `run` presses. */
+export async function countTaps(run) {
+  const initialCount = tapCount
+  await run()
+  return tapCount - initialCount
+}
+
 /** Waits for the control with this label and role, and presses it. */
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false, busy: false })
+  tapCount++
   await act(async () => fireEvent.press(control))
 }
 
@@ -24,6 +34,7 @@ export async function pressAlertButton(buttonText) {
   await waitFor(() => expect(Alert.alert).toHaveBeenCalled())
   const [title, message, buttons] = Alert.alert.mock.lastCall
   Alert.alert.mockClear()
+  tapCount++
   await act(async () => buttons.find(({ text }) => text === buttonText).onPress?.())
   return { title, message }
 }

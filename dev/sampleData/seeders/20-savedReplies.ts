@@ -18,6 +18,11 @@ const REPLIES = [
     body: 'Hi {{customer}},\n\nYou can return anything unused within 30 days. Reply with your order number and we’ll send a prepaid label.\n\n{{agent}}',
     channels: ['ticket'],
   },
+  {
+    title: 'Tracking link',
+    body: 'Hi {{customer}}, you can follow order {{order}} here: {{tracking_link}}',
+    channels: ['ticket', 'chat', 'sms'],
+  },
 ]
 
 export const seed: Seeder = async ({ id, owner }) => {

@@ -16,8 +16,12 @@ const { hotel, ...regularCustomers } = SAMPLE_CUSTOMERS
 /** Overrides of the default paid and shipped order, by index from the newest. */
 function listExceptions({ products }: SampleBusiness): Record<number, object> {
   return {
-    0: { fulfilment: 'new', trackingNumber: null },
-    1: { fulfilment: 'processing', trackingNumber: null },
+    0: {
+      fulfilment: 'new',
+      shipments: [],
+      customerNote: 'It’s a gift, so please leave out the receipt.',
+    },
+    1: { fulfilment: 'processing', shipments: [] },
     3: {
       customer: hotel,
       currency: 'HUF',
@@ -28,11 +32,11 @@ function listExceptions({ products }: SampleBusiness): Record<number, object> {
       total: 123_456_789,
       paymentStatus: 'unpaid',
       fulfilment: 'new',
-      trackingNumber: null,
+      shipments: [],
       shippingAddress: [hotel.name, 'Loading bay 2, Váci utca 14', '1052 Budapest', 'Hungary'],
     },
     5: { refundedAmount: products[0].unitPrice },
-    9: { paymentStatus: 'refunded', fulfilment: 'cancelled', trackingNumber: null },
+    9: { paymentStatus: 'refunded', fulfilment: 'cancelled', shipments: [] },
   }
 }
 
@@ -50,7 +54,8 @@ export const seed: Seeder = async (business) => {
     return {
       ...buildSampleOrder(business, customer, number, placedAt),
       fulfilment: 'shipped',
-      trackingNumber: `1Z84F2W903${number * 7919}`,
+      shippingMethod: 'Standard parcel',
+      shipments: [{ carrier: 'UPS', trackingNumber: `1Z84F2W903${number * 7919}` }],
       ...exceptions[index],
     }
   })

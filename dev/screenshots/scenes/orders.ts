@@ -16,10 +16,35 @@ function createOrderScene(name: string, ...labels: string[]): Scene {
 export const scenes: Scene[] = [
   createOrderScene('orders'),
   { name: 'orders-today', open: (page) => pressControl(page, 'Today') },
-  createOrderScene('orders-filter', 'Filter orders'),
+  createOrderScene('orders-filter', 'Filter orders', 'Choose dates'),
   createOrderScene('order-detail', 'Order #1052'),
   createOrderScene('order-detail-other-currency', 'Order #1049'),
   createOrderScene('order-detail-refund', 'Order #1047'),
-  createOrderScene('order-fulfilment', 'Order #1047', 'Fulfilment status'),
-  createOrderScene('order-shipment', 'Order #1052', 'Mark shipped'),
+  createOrderScene('order-detail-failure', 'Order #1050'),
+  {
+    name: 'order-history',
+    needsRecords: true,
+    async open(page) {
+      await createOrderScene('', 'Order #1047').open(page)
+      await page.getByLabel('Add a task').scrollIntoViewIfNeeded()
+    },
+  },
+  createOrderScene('order-fulfilment', 'Order #1052', 'Fulfilment status'),
+  createOrderScene('order-shipment', 'Order #1052', 'Ship order'),
+  createOrderScene('order-refund', 'Order #1052', 'Refund', 'Refund everything'),
+  createOrderScene('order-address', 'Order #1052', 'Change address'),
+  createOrderScene('orders-selection', 'Select orders to ship', 'Order #1052'),
+  createOrderScene(
+    'orders-shipment',
+    'Select orders to ship',
+    'Order #1052',
+    'Order #1051',
+    'Ship selected',
+  ),
+  {
+    name: 'order-refund-limit',
+    async open(page) {
+      for (const label of ['Settings', 'Refund limit']) await pressControl(page, label)
+    },
+  },
 ]

@@ -8,6 +8,7 @@ Use only the facts in it. Do not invent orders, dates, prices, tracking numbers 
 const TASKS: Record<AiTool, string> = {
   draftReply: `Write the next message that "staffName" of "businessName" sends in "thread".
 Answer in the language of the latest message from the other side.
+"pinnedOrder" is the order that the thread is about. Its "unconfirmedRequests" have not happened yet.
 "recentOrders" are the customer's own. "savedReplies" show the shop's tone and policies.
 Promise no refund, discount or date that the data does not support. If a fact is missing, ask for it.
 For the channel "ticket", write a short email with a greeting and a sign-off.

@@ -26,6 +26,7 @@ export interface Thread {
   customerName: string
   /** Null unless the other party is known to be this member. */
   verifiedMemberId: string | null
+  pinnedOrderId?: string | null
   /** Newest first. */
   messages: ThreadMessage[]
 }
@@ -46,6 +47,7 @@ async function readTicket(context: ToolContext, ticketId: string): Promise<Threa
     title: ticket.subject,
     customerName: ticket.customerName,
     verifiedMemberId: ticket.memberId,
+    pinnedOrderId: ticket.pinnedOrderId,
     messages: (await readPage(context.firestore, query)).map(convertMailMessage),
   }
 }
@@ -78,6 +80,7 @@ async function readConversation(context: ToolContext, conversationId: string): P
     title: getConversationTitle(conversation, userId),
     customerName: conversation.customerName,
     verifiedMemberId: conversation.isUnverified ? null : conversation.memberId,
+    pinnedOrderId: conversation.pinnedOrderId,
     messages: (await readPage(context.firestore, query)).map(convertChatMessage),
   }
 }

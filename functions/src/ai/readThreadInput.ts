@@ -1,18 +1,12 @@
 import type { AiTool } from '@domain/ai/records'
 import type { RecordLink } from '@domain/core/records/recordLink'
 import { Refusal } from '@domain/core/refusal'
-import { formatMoney } from '@domain/core/values/money'
-import { truncateText } from '@domain/core/values/text'
 import { getDay } from '@domain/core/values/time'
-import { memberOrdersQuery } from '@domain/orders/queries'
-import { readPage } from '@functions/core/database/readRecords'
+import { readOrderFacts } from './readOrderFacts'
 import { readRelevantReplies } from './readRelevantReplies'
-import { readThread, type Thread } from './readThread'
+import { readThread } from './readThread'
 import { isVisibleToCustomer, MAX_MESSAGE_COUNT, selectWithinBudget } from './threadMessages'
 import type { ToolContext, ToolInput } from './toolInput'
-
-const MAX_ORDER_COUNT = 5
-const MAX_ORDER_ITEMS_LENGTH = 300
 
 export async function readThreadInput(
   context: ToolContext,
@@ -28,8 +22,8 @@ export async function readThreadInput(
     throw new Refusal('failed-precondition', 'There are no messages to work from yet.')
   }
 
-  const [recentOrders, savedReplies] = await Promise.all([
-    readRecentOrders(context, thread),
+  const [orderFacts, savedReplies] = await Promise.all([
+    readOrderFacts(context, thread),
     isDraft ? readRelevantReplies(context, thread) : undefined,
   ])
   const { channel, title, customerName } = thread
@@ -43,29 +37,8 @@ export async function readThreadInput(
       staffName: membership.displayName,
       today: getDay(Date.now(), business.timeZone),
       savedReplies,
-      recentOrders,
+      ...orderFacts,
       thread: { channel, title, customerName, hasEarlierMessages, messages },
     },
   }
-}
-
-async function readRecentOrders(
-  { firestore, business }: ToolContext,
-  { verifiedMemberId: memberId }: Thread,
-): Promise<object[]> {
-  if (memberId === null) return []
-  const query = memberOrdersQuery({ businessId: business.id, memberId, limit: MAX_ORDER_COUNT })
-  return (await readPage(firestore, query)).map((order) => ({
-    reference: order.reference,
-    placedOn: getDay(order.placedAt, business.timeZone),
-    items: truncateText(
-      order.lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '),
-      MAX_ORDER_ITEMS_LENGTH,
-    ),
-    total: formatMoney(order.total, order.currency),
-    refunded: formatMoney(order.refundedAmount, order.currency),
-    paymentStatus: order.paymentStatus,
-    fulfilment: order.fulfilment,
-    trackingNumber: order.trackingNumber,
-  }))
 }

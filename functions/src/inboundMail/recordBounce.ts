@@ -9,10 +9,12 @@ import { loadMessage } from '@functions/mail/loadMessage'
 import { getSentMailId, sentMailCollection, type MailDelivery } from '@functions/mail/mailDelivery'
 import { getThreadKeyId, threadKeyCollection } from '@functions/mail/threadKeys'
 import { quoteSmtpReply } from '@functions/mailServers/smtpFailure'
+import { addressMailJob } from '@functions/orderActions/addressMailJob'
 import { inviteMailJob } from '@functions/staff/inviteMail'
 import type { Bounce } from './parsing/parseBounce'
 
 const MAIL_DELIVERIES: MailDelivery[] = [
+  addressMailJob,
   deliverInvoiceJob,
   deliverMessageJob,
   inviteMailJob,

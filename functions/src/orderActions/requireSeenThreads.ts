@@ -1,6 +1,6 @@
 import { createConflict } from '@domain/core/refusal'
 import type { FulfilmentChangeInput } from '@domain/orderActions/fulfilmentCommand'
-import { getIntendedOrder, isUnfulfilled } from '@domain/orderActions/orderState'
+import { isAwaitingShipment } from '@domain/orderActions/orderState'
 import { orderCollection } from '@domain/orders/records'
 import {
   createUnansweredQuery,
@@ -15,9 +15,9 @@ export async function requireSeenThreads(
   { orderId, seenThreadIds }: FulfilmentChangeInput,
   { transaction, previous }: CommandHandlerContext,
 ): Promise<void> {
-  const order = getIntendedOrder(previous.get(orderCollection, orderId))
+  const order = previous.get(orderCollection, orderId)
   const { businessId, memberId } = order
-  if (!seenThreadIds || !memberId || !isUnfulfilled(order)) return
+  if (!seenThreadIds || !memberId || !isAwaitingShipment(order)) return
   const lists = THREAD_KINDS.map(async (kind) => {
     const query = createUnansweredQuery(kind, businessId, [memberId])
     return listUnansweredThreads(kind, await readPage(transaction.firestore, query))

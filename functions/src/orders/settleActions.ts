@@ -53,11 +53,7 @@ export async function announceOutcome(
   if (heldMessageId === null || status === 'unconfirmed') return
   if (status === 'confirmed') return releaseHeldReply(transaction, heldMessageId)
   const name = describeAction(action, order.currency)
-  await failHeldReply(
-    transaction,
-    heldMessageId,
-    `${name} failed, so this was not sent. ${failureReason}`,
-  )
+  await failHeldReply(transaction, heldMessageId, `${name} failed. ${failureReason}`)
 }
 
 /** The owner also gets a notice of an agent's refund, because only the owner can resolve it. */

@@ -6,6 +6,7 @@ import { Transaction } from '@functions/core/database/Transaction'
 import { customerAccountCollection } from './ingestMember'
 import { importOrderRows } from './shopify/importOrderRows'
 import { shopifySource } from './shopify/shopifySource'
+import { actionUrlHandler, actionUrlWriter } from './tilldesk/actionUrlWriter'
 import { cartDeletionHandler, cartHandler } from './tilldesk/cartHandler'
 import { memberHandler } from './tilldesk/memberHandler'
 import { orderDeletionHandler, orderHandler } from './tilldesk/orderHandler'
@@ -22,6 +23,8 @@ export const storefrontsArea: ServerArea = {
       )
     }),
   ],
+  commandHandlers: [actionUrlHandler],
+  storefrontWriters: [actionUrlWriter],
   webhookSources: [shopifySource, wooCommerceSource],
   storefrontEventHandlers: [
     orderHandler,

@@ -114,6 +114,7 @@ export function ChatComposer({ state }: ChatComposerProps): ReactElement {
       <SavedReplyPickerSheet
         {...replySheet}
         channel={isSms ? 'sms' : 'chat'}
+        order={state.pinned.variables}
         customerName={conversation.customerName}
         onSelect={(reply) => text.onChange(insertText(text.value, reply))}
       />

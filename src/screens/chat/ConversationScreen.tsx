@@ -10,9 +10,11 @@ import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/routes'
 import { AiToolsButton } from '@/screens/ai/AiToolsButton'
+import { PinnedOrderCard } from '@/screens/pinnedOrder/PinnedOrderCard'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
+import { spacing } from '@/theme'
 import { ChatComposer } from './ChatComposer'
 import { ConversationMenu } from './ConversationMenu'
 import { ConversationNotice, SmsRestrictionNotice } from './ConversationNotices'
@@ -48,6 +50,9 @@ function ConversationView({ conversation }: { conversation: Conversation }): Rea
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ConversationNotice state={state} />
+        {conversation.kind !== 'team' && (
+          <PinnedOrderCard pinned={state.pinned} style={styles.order} />
+        )}
         <MessageList conversation={conversation} messages={messages} />
         {restriction === null ? (
           <ChatComposer state={state} />
@@ -76,4 +81,5 @@ function getSubtitle({ conversation, recipient }: ConversationState): string {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  order: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 })

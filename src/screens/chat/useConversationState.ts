@@ -3,6 +3,8 @@ import type { ChatMessage, Conversation } from '@domain/chat/records'
 import { getReplyMailRecipient } from '@domain/chat/replyMail'
 import { memberCollection, type Member } from '@domain/members/records'
 import { useQueueItem, type QueueItemControls } from '@/screens/needsMe/useQueueItem'
+import { useChatOrder } from '@/screens/pinnedOrder/useChatOrder'
+import type { PinnedOrder } from '@/screens/pinnedOrder/usePinnedOrder'
 import { useRecord, type RecordState } from '@/store/hooks/useRecord'
 import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
@@ -19,6 +21,7 @@ export interface ConversationState {
   newPhone: string | undefined
   lastSeenSentAt: number
   queueItem: QueueItemControls
+  pinned: PinnedOrder
 }
 
 export function useConversationState(conversation: Conversation): ConversationState {
@@ -33,6 +36,7 @@ export function useConversationState(conversation: Conversation): ConversationSt
     newPhone: getNewPhone(conversation, member.record),
     // Only the user's own messages can be unconfirmed.
     lastSeenSentAt: messages.records.find(({ senderId }) => senderId !== userId)?.sentAt ?? 0,
+    pinned: useChatOrder(conversation, messages.records),
     queueItem: useQueueItem({ kind: 'chat', id: conversation.id }),
   }
 }

@@ -11,6 +11,7 @@ import { isWithinSmsLimit, SMS_LENGTH_MESSAGE } from '@domain/sms/segments'
 import { useDraftForm } from '@/components/form/useDraftForm'
 import type { ScreenProps } from '@/navigation/routes'
 import { useSuggestedText } from '@/screens/composer/useSuggestedText'
+import { confirmDisclosure } from '@/screens/pinnedOrder/confirmCustomer'
 import { createId } from '@/services/createId'
 import { confirmAction } from '@/services/notices'
 import type { ConversationState } from './useConversationState'
@@ -62,6 +63,7 @@ export function useMessageDraft(state: ConversationState): MessageDraft {
     { shouldMail }: SendOptions,
   ): Promise<void> {
     if (newPhone && !(await confirmOldNumber(newPhone))) return
+    if (!(await confirmDisclosure(state.pinned, text))) return
     const submittedLength = form.getValues('text').length
     const payload = {
       conversationId,

@@ -7,10 +7,18 @@ import { ticketMessageCollection } from '@domain/tickets/records'
 import { Banner } from '@/components/Banner'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { createId } from '@/services/createId'
+import { confirmAction, type Confirmation } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord, type UnavailableStatus } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
 import { MailEditor } from './MailEditor'
+import type { SendMail } from './useMailForm'
+
+const ORDER_ACTION_CONFIRMATION: Confirmation = {
+  title: 'Send the reply alone?',
+  message: 'The refund or cancellation that you chose for this reply will not be made.',
+  confirmLabel: 'Send',
+}
 
 interface MissingThreadScreenProps {
   title: string
@@ -40,6 +48,13 @@ export function MissingThreadScreen(props: MissingThreadScreenProps): ReactEleme
   const message = isConverted
     ? 'This conversation is now a ticket. Your reply goes there.'
     : 'This conversation no longer exists. You can send your reply as a new email.'
+
+  const sendReply: SendMail = async ({ orderAction, ...mail }, submit) => {
+    if (orderAction && !(await confirmAction(ORDER_ACTION_CONFIRMATION))) return
+    if (isConverted) await submit(replyToTicket, { ...mail, ticketId })
+    else await submit(sendEmail, { ...mail, threadId: createId() })
+  }
+
   return (
     <MailEditor
       key={String(isConverted)}
@@ -48,11 +63,7 @@ export function MissingThreadScreen(props: MissingThreadScreenProps): ReactEleme
       defaults={{}}
       hasSubject={!isConverted}
       notice={<Banner tone="amber" message={message} />}
-      onSend={(mail, submit) =>
-        isConverted
-          ? submit(replyToTicket, { ...mail, ticketId })
-          : submit(sendEmail, { ...mail, threadId: createId() })
-      }
+      onSend={sendReply}
     />
   )
 }

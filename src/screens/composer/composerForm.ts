@@ -8,6 +8,7 @@ import {
   MAX_SUBJECT_LENGTH,
 } from '@domain/core/values/text'
 import { lastSeenCountSchema } from '@domain/mail/threadProgress'
+import { replyActionSchema } from '@domain/orderActions/replyAction'
 import { findVariableError } from '@domain/savedReplies/variables'
 import { ticketStatusSchema } from '@domain/tickets/records'
 import { addressListSchema } from './addressList'
@@ -31,12 +32,13 @@ const fieldsSchema = recipientFieldsSchema.extend({
   lastSeenMessageCount: lastSeenCountSchema,
   /** The ticket's status after sending. */
   status: ticketStatusSchema.nullable(),
+  orderAction: replyActionSchema.nullable(),
 })
 
 export type ComposerValues = z.input<typeof fieldsSchema>
 export type ComposerOutput = z.output<typeof fieldsSchema>
 
-export type ComposerDefaults = Partial<Omit<ComposerOutput, 'bcc' | 'attachments'>>
+export type ComposerDefaults = Partial<Omit<ComposerOutput, 'bcc' | 'attachments' | 'orderAction'>>
 
 export function createComposerValues(defaults: ComposerDefaults): ComposerValues {
   return {
@@ -51,6 +53,7 @@ export function createComposerValues(defaults: ComposerDefaults): ComposerValues
     parentMessageId: defaults.parentMessageId ?? null,
     lastSeenMessageCount: defaults.lastSeenMessageCount ?? 0,
     status: defaults.status ?? null,
+    orderAction: null,
   }
 }
 

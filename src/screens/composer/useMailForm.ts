@@ -62,6 +62,7 @@ export function useMailForm(
       attachmentIds,
       parentMessageId: fields.parentMessageId ?? undefined,
       status: fields.status ?? undefined,
+      orderAction: fields.orderAction ?? undefined,
     }
     await send(mail, (command, payload, undo) =>
       draft.submitCommand(command, payload, { uploads: attachments, undo }),

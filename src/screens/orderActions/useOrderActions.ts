@@ -1,4 +1,4 @@
-import { getIntendedOrder, isOrderWritable, isUnfulfilled } from '@domain/orderActions/orderState'
+import { isOrderWritable, isAwaitingShipment } from '@domain/orderActions/orderState'
 import type { Order } from '@domain/orders/records'
 import type { SheetAction } from '@/components/ActionSheet'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -16,7 +16,7 @@ export function useOrderActions(order: Order): Partial<Record<ActionName, SheetA
   const cancelOrder = useCancelOrder(order)
   const refundLimit = useRefundLimit(order)
   const isWritable = isOrderWritable(order, useBusiness())
-  const isOpen = isUnfulfilled(getIntendedOrder(order))
+  const isOpen = isAwaitingShipment(order)
   const { id: orderId, adminUrl } = order
   const actions: Partial<Record<ActionName, SheetAction>> = {}
   if (isOpen) {

@@ -5,7 +5,7 @@ import {
   getIntendedOrder,
   isOrderWritable,
   isPaidOnCompletion,
-  isUnfulfilled,
+  isAwaitingShipment,
 } from '@domain/orderActions/orderState'
 import { fulfilmentSchema, type Order } from '@domain/orders/records'
 import { carrierSchema, trackingNumberSchema } from '@domain/orders/tracking'
@@ -55,7 +55,7 @@ export function useShipment(orders: Order[]): ShipmentControls {
     }
     const unpaidOrders = orders
       .filter((order) => isOrderWritable(order, business) && isPaidOnCompletion(order))
-      .filter((order) => isUnfulfilled(getIntendedOrder(order)))
+      .filter((order) => isAwaitingShipment(order))
     const shouldMarkPaid = await askCompletion(unpaidOrders)
     if (shouldMarkPaid === undefined) return undefined
 

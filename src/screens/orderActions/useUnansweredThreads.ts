@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo } from 'react'
 import { evaluateQuery } from '@domain/core/query/evaluateQuery'
-import { getIntendedOrder, isUnfulfilled } from '@domain/orderActions/orderState'
+import { isAwaitingShipment } from '@domain/orderActions/orderState'
 import type { Order } from '@domain/orders/records'
 import {
   createUnansweredQuery,
@@ -15,10 +15,6 @@ import { useBusiness } from '@/store/hooks/useBusiness'
 import { useCollectionView } from '@/store/hooks/useCollectionView'
 import { useIsOnline, useSession } from '@/store/hooks/useSession'
 import { selectPage } from '@/store/records/selectRecords'
-
-function isAwaitingShipment(order: Order): boolean {
-  return isUnfulfilled(getIntendedOrder(order))
-}
 
 /** Returns the function that lists the unanswered threads of the customer of an unshipped order. */
 export function useUnansweredThreads(orders: Order[]): (order: Order) => UnansweredThread[] {

@@ -1,6 +1,6 @@
 import { formatMoney } from '@domain/core/values/money'
 import { formatItems } from '@domain/orderActions/describeAction'
-import { getIntendedOrder, isUnfulfilled } from '@domain/orderActions/orderState'
+import { isAwaitingShipment } from '@domain/orderActions/orderState'
 import { listRefundableLines } from '@domain/orderActions/refundableItems'
 import { getAvailableRefundAmount } from '@domain/orderActions/refundAmounts'
 import type { RefundInput } from '@domain/orderActions/refundCommand'
@@ -51,7 +51,7 @@ export function listReplyActions(order: Order, refundLimit: number): ReplyAction
         payload: { ...createRefund(order, items.amount), ...items, orderId },
       },
     }))
-  if (!isUnfulfilled(getIntendedOrder(order)) || availableAmount > refundLimit) return choices
+  if (!isAwaitingShipment(order) || availableAmount > refundLimit) return choices
 
   const refund = availableAmount > 0 ? createRefund(order, availableAmount) : undefined
   const action: ReplyActionInput = {

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { isAnswerable } from '@domain/mail/records'
 import { findSenderName } from '@domain/mail/replyAddresses'
 import { replyToTicket } from '@domain/tickets/messageCommands'
@@ -14,6 +14,8 @@ import { useSuggestedText } from '@/screens/composer/useSuggestedText'
 import type { ThreadReply } from '@/screens/composer/useThreadReply'
 import { useTypedRecipients } from '@/screens/composer/useTypedRecipients'
 import { useCustomerEmail } from '@/screens/mail/useCurrentRecipients'
+import type { PinnedOrder } from '@/screens/pinnedOrder/usePinnedOrder'
+import { useReplyAction } from '@/screens/pinnedOrder/useReplyAction'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { getTicketDraftKey } from './draftKeys'
 import { RecipientNotice } from './RecipientNotice'
@@ -26,9 +28,15 @@ interface TicketComposerProps {
   ticket: Ticket
   messages: TicketMessage[]
   reply: ThreadReply
+  pinned: PinnedOrder
 }
 
-export function TicketComposer({ ticket, messages, reply }: TicketComposerProps): ReactElement {
+export function TicketComposer({
+  ticket,
+  messages,
+  reply,
+  pinned,
+}: TicketComposerProps): ReactElement {
   const navigation = useNavigation<TicketScreenProps['navigation']>()
   const { suggestedBody } = useRoute<TicketScreenProps['route']>().params
   const { form } = reply.draft
@@ -39,19 +47,26 @@ export function TicketComposer({ ticket, messages, reply }: TicketComposerProps)
   const getAddresses = useReplyAddresses(ticket)
   const [recipient] = useTypedRecipients(control).to
   const status = useWatch({ control, name: 'status' }) ?? ticket.status
+  const orderAction = useController({ control, name: 'orderAction' }).field
   useSuggestedText(
     { text: suggestedBody, onHandled: () => navigation.setParams({ suggestedBody: undefined }) },
     () => form.getValues('body'),
     (text) => form.setValue('body', text),
   )
 
-  const sendReply: SendMail = (mail, submit) =>
-    submit(replyToTicket, {
+  const orderParts = useReplyAction(pinned, orderAction.value, orderAction.onChange)
+
+  const sendReply: SendMail = async (mail, submit) => {
+    if (!(await orderParts.confirmReply(mail.body, [...mail.to, ...mail.cc, ...mail.bcc]))) return
+    await submit(replyToTicket, {
       ...mail,
       ticketId,
+      memberId: ticket.memberId,
+      status: mail.orderAction ? 'resolved' : mail.status,
       expectedStatus: ticket.status,
       expectedCustomerEmail: customerEmail ?? undefined,
     })
+  }
 
   function addressCustomer(): void {
     const message = messages
@@ -66,18 +81,27 @@ export function TicketComposer({ ticket, messages, reply }: TicketComposerProps)
       customerName={
         recipient === customerEmail ? ticket.customerName : findSenderName(messages, recipient)
       }
-      notices={<RecipientNotice ticket={ticket} form={form} onAddressCustomer={addressCustomer} />}
+      order={pinned.variables}
+      notices={
+        <>
+          <RecipientNotice ticket={ticket} form={form} onAddressCustomer={addressCustomer} />
+          {orderParts.notice}
+        </>
+      }
       details={
-        <ChipsField
-          control={control}
-          name="status"
-          label="Status after sending"
-          hint={STATUS_DESCRIPTIONS[status]}
-          options={STATUS_OPTIONS}
-        />
+        !orderAction.value && (
+          <ChipsField
+            control={control}
+            name="status"
+            label="Status after sending"
+            hint={STATUS_DESCRIPTIONS[status]}
+            options={STATUS_OPTIONS}
+          />
+        )
       }
       tools={
         <>
+          {orderParts.tool}
           <IconButton
             label={hasNoteDraft ? 'Finish note' : 'Add note'}
             icon="document-lock-outline"

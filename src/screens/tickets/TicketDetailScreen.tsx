@@ -16,6 +16,7 @@ import { useThreadReply } from '@/screens/composer/useThreadReply'
 import { MailMessageCard } from '@/screens/mail/MailMessageCard'
 import { useSeenCount } from '@/screens/mail/seenCounts'
 import { ThreadLayout } from '@/screens/mail/ThreadLayout'
+import { useTicketOrder } from '@/screens/pinnedOrder/useTicketOrder'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import { useRecord } from '@/store/hooks/useRecord'
@@ -83,6 +84,7 @@ function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
     },
   })
   const { addressReply } = reply
+  const pinned = useTicketOrder(ticket, messages.records)
 
   const renderMessage = useCallback(
     (message: TicketMessage) => {
@@ -109,11 +111,18 @@ function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
     <Screen title={formatTicketTitle(ticket)} actions={actions}>
       <ThreadLayout
         threadId={ticket.id}
-        summary={<TicketSummary ticket={ticket} seenCount={seenCount} />}
+        summary={<TicketSummary pinned={pinned} ticket={ticket} seenCount={seenCount} />}
         messages={messages}
         renderMessage={renderMessage}
         empty={ticket.mergedInto ? MOVED_MESSAGES : NO_MESSAGES}
-        composer={<TicketComposer ticket={ticket} messages={messages.records} reply={reply} />}
+        composer={
+          <TicketComposer
+            pinned={pinned}
+            ticket={ticket}
+            messages={messages.records}
+            reply={reply}
+          />
+        }
       />
     </Screen>
   )

@@ -14,6 +14,8 @@ import { useStaffNames } from '@/components/useStaffNames'
 import { openRecord } from '@/navigation/links'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useQueueItem } from '@/screens/needsMe/useQueueItem'
+import { PinnedOrderCard } from '@/screens/pinnedOrder/PinnedOrderCard'
+import type { PinnedOrder } from '@/screens/pinnedOrder/usePinnedOrder'
 import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { spacing } from '@/theme'
 import { PropertyPicker } from './PropertyPicker'
@@ -25,10 +27,11 @@ import { canHideMessage, type TicketChanges } from './useTicketActions'
 interface TicketSummaryProps {
   ticket: Ticket
   seenCount: number
+  pinned: PinnedOrder
 }
 
-/** What is above the thread: subject, properties, customer, linked tickets and tasks. */
-export function TicketSummary({ ticket, seenCount }: TicketSummaryProps): ReactElement {
+/** What is above the thread: subject, properties, customer, linked tickets, order and tasks. */
+export function TicketSummary({ ticket, seenCount, pinned }: TicketSummaryProps): ReactElement {
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
   const assigneeOptions = useAssigneeOptions()
@@ -89,6 +92,7 @@ export function TicketSummary({ ticket, seenCount }: TicketSummaryProps): ReactE
         {renderTicketLink(ticket.previousTicketId, 'Follows an earlier ticket')}
         {renderTicketLink(ticket.followUpTicketId, 'Continued in a newer ticket')}
       </ListGroup>
+      <PinnedOrderCard pinned={pinned} />
       <TicketTasks ticketId={ticket.id} />
     </>
   )
