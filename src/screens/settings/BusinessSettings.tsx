@@ -34,7 +34,6 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Email signature', 'pencil-outline', 'SignatureEditor', 'manageBusiness'],
   ['Opening hours', 'moon-outline', 'OpeningHours', 'manageBusiness'],
   ['Invoice details', 'document-text-outline', 'SellerDetails', 'manageBusiness'],
-  ['Opening hours', 'moon-outline', 'OpeningHours', 'manageBusiness'],
   ['Refund limit', 'cash-outline', 'RefundLimit', 'manageBusiness'],
   ['Connections', 'link-outline', 'Connections', 'manageConnections'],
   ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],

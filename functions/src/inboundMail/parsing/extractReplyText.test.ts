@@ -39,6 +39,8 @@ it.each([
     `Look\n\n---------- Forwarded message ---------\n${OUTLOOK_HEADERS}\n\nLost`,
   ],
   ['answers that are announced within the quote', `See below\n\n${OUTLOOK_HEADERS}\n\nRed? NO`],
+  ['a postscript below Outlook’s history', `Fine\n\n${OUTLOOK_HEADERS}\n\nRed?\n\nP.S. cancel it`],
+  ['an answer below headers and a quote', `Hi\n\n${OUTLOOK_HEADERS}\n\n> Red?\nCancel it`],
   ['nothing but a quote', `${ATTRIBUTION}\n> Red?`],
 ])('keeps %s', (_, text) => {
   expect(extractReplyText(text, REPLY)).toBe(text)

@@ -46,14 +46,23 @@ export function extractReplyText(text: string, { subject, references }: ReplyCon
 function findUnprefixedHistoryIndex(lines: string[], isReply: boolean): number {
   for (const [index, line] of lines.entries()) {
     if (isForwardMarker(line)) break
-    const { sent, date, to, subject } = readQuotedHeaders(lines, index)?.values ?? {}
+    const headers = readQuotedHeaders(lines, index)
+    if (!headers) continue
+    const { sent, date, to, subject } = headers.values
     // A contact form prints such fields too, but is no reply, and has no "Sent".
     const isHistory = isReply ? (sent ?? date) && (to ?? subject) : sent && to && subject
     if (!isHistory) continue
+    if (mayHoldOwnText(lines.slice(headers.endIndex).join('\n').trim())) break
     const previousIndex = findPreviousTextIndex(lines, index)
     return isSeparator(lines[previousIndex] ?? '') ? previousIndex : index
   }
   return lines.length
+}
+
+/** Whether the text below quoted headers marks its own quote, or ends with a postscript. */
+function mayHoldOwnText(history: string): boolean {
+  const lastParagraph = history.slice(history.lastIndexOf('\n\n') + 1)
+  return QUOTED_LINE.test(history) || /^p\.? ?s\b/im.test(lastParagraph)
 }
 
 function removePrefixedQuotes(lines: string[], isReply: boolean): string[] {
