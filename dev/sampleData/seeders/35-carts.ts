@@ -14,7 +14,8 @@ export const seed: Seeder = async (business) => {
     ageHours: number,
   ): Promise<string> {
     const event = buildSampleCart(business, customer, number, Date.now() - ageHours * HOUR_MS)
-    return deliverWebhook(business.id, 'storefront', event)
+    const hasMarketingConsent = customer !== hotel
+    return deliverWebhook(business.id, 'storefront', { ...event, hasMarketingConsent })
   }
 
   await deliverCart(marcus, 301, 2.5)

@@ -1,7 +1,11 @@
+import { HOUR_MS } from '@domain/core/values/time'
 import { parseEventVersion } from '@functions/webhooks/eventVersion'
 import { addRefundSum, mergeEventRefunds } from './mergeRefunds'
 import { sumAmounts, type OrderEvent } from './orderEvent'
 import type { OrderSyncFields, OrderSyncState, RefundReport } from './orderSyncState'
+
+/** The events of one checkout are delivered in any order, which must not change its payment time. */
+const MAX_CHECKOUT_DURATION_MS = HOUR_MS
 
 /** The state after `event`. An outdated event also counts, so the order of delivery has no effect. */
 export function mergeSyncState(
@@ -35,13 +39,16 @@ export function mergeSyncState(
   }
 }
 
-/** Without a stated time, an order that was never seen unpaid was paid when it was placed. */
+/** Without a stated time, only an order that stayed unpaid beyond checkout was paid later. */
 export function mergePaymentTime(
   state: OrderSyncState | undefined,
   { details, payment, paidAt, updatedAt }: OrderEvent,
 ): OrderSyncFields {
-  if (details.paymentStatus === 'unpaid' && !payment?.amount) return { wasUnpaid: true }
-  return { paidAt: state?.paidAt ?? paidAt ?? (state?.wasUnpaid ? updatedAt : details.placedAt) }
+  if (state?.wasPaid) return {}
+  const firstUnpaidAt = state?.firstUnpaidAt ?? updatedAt
+  if (details.paymentStatus === 'unpaid' && !payment?.amount) return { firstUnpaidAt }
+  const isPaidLater = updatedAt - firstUnpaidAt > MAX_CHECKOUT_DURATION_MS
+  return { wasPaid: true, paidAt: paidAt ?? (isPaidLater ? updatedAt : null) }
 }
 
 /** An undated refund gets the time of the first sum that included it, or else that of `event`. */

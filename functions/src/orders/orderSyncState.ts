@@ -45,9 +45,11 @@ export const orderSyncStateCollection = defineCollection({
     paidAmount: z.int().default(0),
     /** The `payment.maxAmount` of the latest event. */
     maxPaidAmount: z.int().nullable().default(null),
-    /** Set once, by the first event with money received. */
+    /** The time of the first event without money received. */
+    firstUnpaidAt: z.int().nullable().default(null),
+    /** Set once. Null while the order is unpaid, and if it was paid when it was placed. */
     paidAt: z.int().nullable().default(null),
-    wasUnpaid: z.boolean().default(false),
+    wasPaid: z.boolean().default(false),
     isPushQueued: z.boolean().default(false),
     deletion: z
       .object({

@@ -49,7 +49,10 @@ function deriveOrder(stored: Order, state: OrderSyncState, businessCurrency: str
   return {
     ...order,
     ...(order.isAnonymous && getAnonymousFields(order)),
-    paidAt: order.paymentStatus === 'unpaid' && !order.statedPaidAmount ? null : state.paidAt,
+    paidAt:
+      order.paymentStatus === 'unpaid' && !order.statedPaidAmount
+        ? null
+        : (state.paidAt ?? order.placedAt),
     revenue: calculateRevenue(order, businessCurrency),
   }
 }

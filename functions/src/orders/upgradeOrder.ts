@@ -18,8 +18,8 @@ export function upgradeOrder(transaction: Transaction, orderId: string): void {
   saveSyncState(transaction, orderId, {
     eventVersion,
     refundSums: [{ eventVersion, amount: unlistedAmount }],
-    wasUnpaid: order.paymentStatus === 'unpaid',
-    paidAt: order.paymentStatus === 'unpaid' ? null : order.placedAt,
+    firstUnpaidAt: order.placedAt,
+    wasPaid: order.paymentStatus !== 'unpaid',
   })
 
   // After a change by staff, only the event version still holds the storefront's fulfilment.
