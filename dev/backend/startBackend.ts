@@ -40,7 +40,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<void> 
   const bindHost = lanHost ? '0.0.0.0' : LOOPBACK_HOST
   const filesDirectory = join(dataDirectory, 'files')
   await buildFunctions({ filesDirectory, publicHost: lanHost ?? LOOPBACK_HOST, isWatching })
-  await startStandInServer(bindHost)
+  await startStandInServer(bindHost, join(dataDirectory, 'shops'))
   await startDevMailbox()
   await startGrpcProxy()
 

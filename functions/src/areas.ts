@@ -27,6 +27,7 @@ import { storefrontsArea } from './storefronts'
 import { tasksArea } from './tasks'
 import { ticketsArea } from './tickets'
 import { webhooksArea } from './webhooks'
+import { wooCommerceArea } from './wooCommerce'
 
 const STATIC_AREAS: ServerArea[] = [
   accountsArea,
@@ -56,6 +57,7 @@ const STATIC_AREAS: ServerArea[] = [
   tasksArea,
   ticketsArea,
   webhooksArea,
+  wooCommerceArea,
 ]
 
 export const AREAS: ServerArea[] = [

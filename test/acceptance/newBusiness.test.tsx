@@ -62,6 +62,15 @@ it('shows the empty state of the saved replies', async () => {
   expect(await screen.findByText('No saved replies yet')).toBeOnTheScreen()
 })
 
+it('shows the set-up checklist above the figures', async () => {
+  await expectAccessibilityValue('Today', '$0.00, 0 orders')
+
+  const [firstControl] = screen.getAllByRole('button', {
+    name: /^(Today|Connect your storefront)$/,
+  })
+  expect(firstControl).toHaveAccessibleName('Connect your storefront')
+})
+
 it('leads from the set-up checklist to the connections', async () => {
   await pressControl('Connect your storefront')
 

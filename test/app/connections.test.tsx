@@ -26,6 +26,7 @@ async function openSmsEditor() {
 
 it('connects a webhook with a generated secret that is not shown again', async () => {
   await pressControl('WooCommerce, Set up')
+  await pressControl('Set up webhooks by hand')
   await pressControl('Copy secret')
   const [secret] = setStringAsync.mock.lastCall
 
@@ -34,6 +35,19 @@ it('connects a webhook with a generated secret that is not shown again', async (
   expect(await screen.findByLabelText('Secret: Hidden')).toBeOnTheScreen()
   const event = { type: 'connectionTest' }
   expect((await sendWebhook(business.id, 'woocommerce', event, { secret })).status).toBe(200)
+})
+
+it('keeps the secret when the action URL is edited', async () => {
+  await pressControl(/^Custom storefront,/)
+  await pressControl('Edit action URL')
+
+  await fillField('Action URL (optional)', 'https://shop.example/actions')
+  await pressControl('Save')
+
+  await screen.findByLabelText('Action URL (optional): https://shop.example/actions')
+  expect((await sendWebhook(business.id, 'storefront', { type: 'connectionTest' })).status).toBe(
+    200,
+  )
 })
 
 it('copies the webhook address', async () => {

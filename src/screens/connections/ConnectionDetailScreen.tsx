@@ -2,12 +2,9 @@ import type { ReactElement } from 'react'
 import { removeConnection } from '@domain/connections/commands'
 import type { Connection } from '@domain/connections/records'
 import { Button } from '@/components/Button'
-import { Card } from '@/components/Card'
-import { DetailRow } from '@/components/DetailRow'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
-import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { confirmAction, showSuccess } from '@/services/notices'
@@ -15,9 +12,8 @@ import { useSession } from '@/store/hooks/useSession'
 import { CONNECTION_KINDS } from './connectionKinds'
 import { ConnectionsLoader } from './ConnectionsLoader'
 import { ConnectionStatusCard } from './ConnectionStatusCard'
-import { formatSetting, SETTING_FIELDS } from './settingFields'
-import { SetupSection } from './SetupSection'
-import { WebhookAddressSection } from './WebhookAddressSection'
+import { SettingsSections } from './SettingsSections'
+import { ShopSections } from './wooCommerce/ShopSections'
 
 export function ConnectionDetailScreen({
   navigation,
@@ -52,7 +48,7 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
   const navigation = useAppNavigation()
   const session = useSession()
   const { businessId, kind } = connection
-  const { label, isWebhook } = CONNECTION_KINDS[kind]
+  const { label } = CONNECTION_KINDS[kind]
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -78,33 +74,16 @@ function ConnectionDetail({ connection }: { connection: Connection }): ReactElem
             onPress={() => navigation.navigate('ConnectionEditor', { kind })}
           />
         )}
-        {(isWebhook || kind === 'sms') && <WebhookAddressSection kind={kind} />}
-        <Section title="Settings">
-          <Card>
-            {SETTING_FIELDS[kind].map((field) => (
-              <DetailRow
-                key={field.name}
-                label={field.label}
-                value={formatSetting(connection, field.name)}
-              />
-            ))}
-            {kind === 'storefront' && (
-              <Button
-                variant="secondary"
-                label="Edit action URL"
-                onPress={() =>
-                  navigation.navigate('ConnectionEditor', { kind, shouldKeepSecret: true })
-                }
-              />
-            )}
-            <Button
-              variant="secondary"
-              label={isWebhook ? 'Replace secret' : 'Edit settings'}
-              onPress={() => navigation.navigate('ConnectionEditor', { kind })}
-            />
-          </Card>
-        </Section>
-        <SetupSection kind={kind} />
+        {kind === 'woocommerce' && <ShopSections connection={connection} />}
+        {kind === 'shopify' && (
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label="Import order history"
+            onPress={() => navigation.navigate('OrderImport')}
+          />
+        )}
+        {!connection.sync && <SettingsSections connection={connection} />}
         <Button variant="destructive" label="Remove connection" onPress={confirmRemoval} />
       </ScrollContent>
     </Screen>

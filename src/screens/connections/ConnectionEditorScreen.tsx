@@ -6,6 +6,7 @@ import { CONNECTION_KINDS } from './connectionKinds'
 import { ConnectionsLoader } from './ConnectionsLoader'
 import { MailboxEditor } from './mailbox/MailboxEditor'
 import { SettingsEditor } from './SettingsEditor'
+import { WooCommerceEditor } from './wooCommerce/WooCommerceEditor'
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactElement {
   return (
@@ -24,6 +25,7 @@ function ConnectionEditor({
   connections,
   shouldKeepSecret = false,
   isOutgoingOnly = false,
+  isManual = false,
 }: ConnectionEditorProps): ReactElement {
   const imap = connections.get('imap')?.publicSettings
   const smtp = connections.get('smtp')?.publicSettings
@@ -32,5 +34,6 @@ function ConnectionEditor({
   const [isMailbox] = useState(kind === 'imap' || (kind === 'smtp' && isSmtpOfMailbox))
   if (isMailbox) return <MailboxEditor imap={imap} smtp={smtp} />
   const connection = connections.get(kind)
+  if (kind === 'woocommerce' && !isManual) return <WooCommerceEditor connection={connection} />
   return <SettingsEditor kind={kind} connection={connection} shouldKeepSecret={shouldKeepSecret} />
 }

@@ -9,7 +9,12 @@ import { ConnectionsScreen } from './ConnectionsScreen'
 export type ConnectionsRoutes = {
   Connections: undefined
   ConnectionDetail: { kind: ConnectionKind }
-  ConnectionEditor: { kind: ConnectionKind; shouldKeepSecret?: boolean; isOutgoingOnly?: boolean }
+  ConnectionEditor: {
+    kind: ConnectionKind
+    shouldKeepSecret?: boolean
+    isOutgoingOnly?: boolean
+    isManual?: boolean
+  }
 }
 
 export const connectionsArea: AppArea = {

@@ -5,6 +5,7 @@ export const SETUP_STEPS: Record<ConnectionKind, string[]> = {
     'In your Shopify admin, open Settings › Notifications › Webhooks.',
     'Create a webhook in JSON format, with the webhook address as its URL, for each of these events: Order creation, Order update, Order deletion, Refund create, Customer creation, Customer update, Checkout creation, Checkout update and Checkout deletion.',
     'Under the list, Shopify shows the key that your webhooks are signed with. Paste it into Tilldesk as the secret, and save.',
+    'For your earlier orders, export them in Shopify as a CSV file, and tap Import order history on the saved connection.',
   ],
   woocommerce: [
     'In WordPress, open WooCommerce › Settings › Advanced › Webhooks.',
