@@ -179,6 +179,12 @@ describe('a name that the PDF cannot print', () => {
     )
   })
 
+  it('stops the draft from being shared', async () => {
+    await expect(
+      runAction(business.owner, business.id, 'getInvoicePdf', { invoiceId }),
+    ).rejects.toMatchObject({ code: 'failed-precondition' })
+  })
+
   it('is replaced by the invoice’s own spelling', async () => {
     await runInvoiceCommand(business, 'updateInvoice', invoiceId, {
       changes: { billingName: 'Dan' },

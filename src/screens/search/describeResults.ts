@@ -4,14 +4,13 @@ import type { Deal } from '@domain/deals/records'
 import { formatThreadSubject } from '@domain/inbox/labels'
 import type { EmailThread } from '@domain/inbox/records'
 import type { Invoice } from '@domain/invoices/records'
-import { getInvoiceStatus } from '@domain/invoices/status'
 import type { Member } from '@domain/members/records'
 import type { Order } from '@domain/orders/records'
 import type { Task } from '@domain/tasks/records'
 import type { Ticket } from '@domain/tickets/records'
 import type { BadgeProps } from '@/components/Badge'
 import { STAGE_LABELS } from '@/screens/deals/stageLabels'
-import { getInvoiceTitle, INVOICE_BADGES } from '@/screens/invoices/invoiceLabels'
+import { getInvoiceBadge, getInvoiceTitle } from '@/screens/invoices/invoiceLabels'
 import { PAYMENT_BADGES } from '@/screens/orders/orderBadges'
 import { TASK_STATUS_BADGES } from '@/screens/tasks/taskLabels'
 import { STATUS_BADGES } from '@/screens/tickets/ticketBadges'
@@ -58,7 +57,7 @@ export const describeOrder: ResultDescriber<Order> = (order) => ({
 export const describeInvoice: ResultDescriber<Invoice> = (invoice, { currency, today }) => ({
   title: getInvoiceTitle(invoice),
   subtitle: joinParts(formatMoney(invoice.total, currency), invoice.customerName),
-  badge: INVOICE_BADGES[getInvoiceStatus(invoice, today)],
+  badge: getInvoiceBadge(invoice, today),
 })
 
 export const describeTask: ResultDescriber<Task> = ({ title, dueDate, status }) => ({

@@ -39,6 +39,7 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],
   ['Import members', 'cloud-upload-outline', 'MemberImport', 'transferData'],
   ['Export data', 'download-outline', 'DataExport', 'transferData'],
+  ['Month-end export', 'calendar-number-outline', 'MonthEnd', 'transferData'],
 ]
 
 /** The sections of Settings that concern the open business. */
