@@ -3,9 +3,9 @@ import { runCommand } from '@dev/client/callables'
 import { SEND_TIMEOUT_MS } from '@domain/chat/messageCommands'
 import { DAY_MS } from '@domain/core/values/time'
 import { createTestBusiness } from '../support/builders'
-import { listMessageTexts, receiveChatMessage } from '../support/chat'
+import { listMessageTexts, readConversation, receiveChatMessage } from '../support/chat'
 import { openConversation, typeAndSend } from '../support/chatScreens'
-import { pressAlertButton, pressControl } from '../support/interactions'
+import { openSection, pressAlertButton, pressControl } from '../support/interactions'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 const readRealTime = Date.now
@@ -82,6 +82,32 @@ it('marks a failed message as sent if it did reach the server', async () => {
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen()
   await waitFor(async () => expect(await readQueuedMessage()).toBeUndefined())
+})
+
+it('shows what the customer wrote meanwhile before it sends a queued reply', async () => {
+  await typeAndSend('It ships today')
+  const { customerEmail: email } = await readConversation(conversationId)
+  await receiveChatMessage(business, 'Cancel it', { email })
+  await phone.goOnline()
+  await screen.findByText('Maria Member wrote')
+  await pressControl('Send anyway')
+  await waitForSentCount(1)
+
+  expect(await listMessageTexts(conversationId)).toEqual([
+    'Question',
+    'Cancel it',
+    'It ships today',
+  ])
+})
+
+it('lists a message that timed out in Needs me', async () => {
+  await typeAndSend('Answer')
+  await restartAfterTimeout()
+  await pressControl('Back')
+  await screen.findByText('Not sent')
+  await openSection('Home', 'Needs me')
+
+  expect(await screen.findByLabelText('Send a message, Test Shop')).toBeOnTheScreen()
 })
 
 it('shows new messages last when the phone’s clock is a day behind', async () => {

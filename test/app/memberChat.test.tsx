@@ -4,7 +4,7 @@ import { runCommand } from '@dev/client/callables'
 import { callChatApi, createChatVisitor, sendVisitorMessage } from '@dev/client/chatPage'
 import { insertStoredRecords } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
-import { chatMessageCollection } from '@domain/chat/records'
+import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import {
   buildHistory,
@@ -36,6 +36,21 @@ it('clears the unread count for all staff when the chat is opened', async () => 
   await pressControl('Back')
 
   expect(await screen.findByRole('button', { name: 'Maria Member' })).toBeOnTheScreen()
+})
+
+it('counts the unread chats beyond the first page', async () => {
+  const fields = { businessId: business.id, participantIds: [], lastMessageAt: 1, unreadCount: 1 }
+  await insertStoredRecords(
+    conversationCollection,
+    Array.from({ length: 70 }, (_, index) => ({
+      ...fields,
+      id: `${business.id}-${index}`,
+      kind: 'sms',
+    })),
+  )
+  await openChatList()
+
+  expect(await screen.findByText('SMS (70)')).toBeOnTheScreen()
 })
 
 it('marks a chat as unread again', async () => {

@@ -65,6 +65,8 @@ async function seedSmsThreads({ id, owner }: SampleBusiness): Promise<void> {
   const { daniel, priya } = SAMPLE_CUSTOMERS
   await sendSmsEvent(id, buildReceivedSms(daniel.phone, 'STOP'))
   await sendText(UNDELIVERABLE_PHONE, 'You left your umbrella in the shop. We’ll keep it for you.')
+  const mms = { messageId: 'mms-header:1', sender: '+12025550187' }
+  await sendSmsEvent(id, { event: 'mms:received', payload: mms })
   await sendText(priya.phone, 'Hi Priya, your order is ready to collect.')
   await sendSmsEvent(id, buildReceivedSms(priya.phone, 'Thanks! Are you open until 6 today?'))
 }

@@ -45,13 +45,24 @@ export const scenes: Scene[] = [
   defineConversationScene('chat-conversation-menu', 'Members', /^The Grand/, (page) =>
     pressControl(page, 'More actions'),
   ),
-  defineConversationScene('chat-visitor', 'Members', /^Tom/),
+  defineConversationScene('chat-visitor', 'Members', /^Tom/, (page) =>
+    fillField(page, 'Message', 'We do. It takes about a week.'),
+  ),
+  defineConversationScene('chat-visitor-new-member', 'Members', /^Tom/, async (page) => {
+    await pressControl(page, 'More actions')
+    await pressControl(page, 'Link to a member')
+    await pressControl(page, 'New member')
+  }),
   defineConversationScene('chat-group', 'Team', /^Spring market/, (page) =>
     pressControl(page, 'Group details'),
   ),
   defineConversationScene('chat-sms-thread', 'SMS', /^Priya/, (page) =>
     fillField(page, 'Message', 'Until 7. See you later!'),
   ),
-  defineConversationScene('chat-sms-failed', 'SMS', /^\+1 202/),
+  defineConversationScene('chat-sms-failed', 'SMS', /^\+1 202 555 0199/),
+  defineConversationScene('chat-sms-other-number', 'SMS', /^\+1 202 555 0199/, (page) =>
+    pressControl(page, 'Other number'),
+  ),
+  defineConversationScene('chat-sms-picture', 'SMS', /^\+1 202 555 0187/),
   defineConversationScene('chat-sms-opted-out', 'SMS', /^Daniel/),
 ]

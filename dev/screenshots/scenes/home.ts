@@ -11,6 +11,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'needs-me-group',
+    needsRecords: true,
+    async open(page) {
+      await openSection(page, 'Home', 'Needs me')
+      await pressFirst(page, /^\d+ to ship$/)
+      await page
+        .getByRole('button', { name: /^Order / })
+        .nth(5)
+        .scrollIntoViewIfNeeded()
+    },
+  },
+  {
     name: 'notification-settings',
     async open(page) {
       await pressControl(page, 'Settings')
