@@ -132,14 +132,16 @@ it('refunds a line and the shipping with their tax', async () => {
   const order = await createOrder()
   const lines = [{ id: String(order.line_items[0].id), name: 'Mug', qty: 1, amount: 1190 }]
 
-  const stored = await refundOrder(order, {
+  await refundOrder(order, {
     amount: 1785,
     lines,
     shippingAmount: 595,
     reason: 'Broken',
   })
 
-  expect(stored.refunds).toMatchObject([
+  // A webhook, which lacks the lines, can confirm the refund before the response does.
+  await waitUntil(async () => (await readShopOrder(business, order)).refundedLines.length)
+  expect((await readShopOrder(business, order)).refunds).toMatchObject([
     { amount: 1785, reason: 'Broken', lines: [{ name: 'Mug', qty: 1 }] },
   ])
   expect(await fetchOrder(order, '/refunds')).toMatchObject([

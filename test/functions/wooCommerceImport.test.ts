@@ -146,8 +146,9 @@ it('finds an old deletion and an old deleted refund without reading every order'
   const orders = shop.addHistory(230)
   const { date_modified_gmt } = orders[7]
   createRefund(shop.state, orders[7], { amount: '4.00' })
+  Object.assign(orders[7], { date_modified_gmt })
   await connectShop()
-  Object.assign(orders[7], { refunds: [], date_modified_gmt })
+  orders[7].refunds = []
   shop.state.orders.splice(40, 1)
 
   await runScheduledSync()

@@ -62,7 +62,11 @@ export async function attemptAction(
   const { order, action } = prepared
   const readAt = Date.now()
   const outcome = await sendAction(writer, order, action)
-  if (outcome.status === 'refused') return { settlement: outcome }
+  if (outcome.status === 'refused') {
+    // The writer may have undone a change within one second, so its webhooks cannot be ordered.
+    await refreshOrder(context, writer, order).catch(() => undefined)
+    return { settlement: outcome }
+  }
   if (outcome.status === 'confirmed') {
     const { status, event } = outcome
     return { settlement: { status }, response: event ? { event, readAt } : undefined }
