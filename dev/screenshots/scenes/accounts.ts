@@ -58,5 +58,4 @@ export const scenes: Scene[] = [
       await page.getByRole('alert').waitFor()
     },
   },
-  { name: 'connection-editor', open: pressInOrder('Settings', 'Connections', /^Incoming mail,/) },
 ]

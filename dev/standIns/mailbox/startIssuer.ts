@@ -1,8 +1,10 @@
+import { generateKeyPairSync } from 'node:crypto'
 import { createServer } from 'node:http'
 import express from 'express'
 import Provider, { type Configuration } from 'oidc-provider'
 import type { OAuthClient } from '@domain/mailbox/settings'
 import { LOOPBACK_HOST } from '../../addresses'
+import { createIssuerStore } from './createIssuerStore'
 import { listenOnLoopback, type LoopbackListener } from './listenOnLoopback'
 
 const SCOPES = ['openid', 'offline_access', 'mail']
@@ -58,17 +60,22 @@ export async function startIssuer(redirectUri: string, port = 0): Promise<StandI
     if (record) response.json({ email: record.accountId })
     else response.status(401).json({ error: 'invalid_token' })
   })
-  app.use(provider.callback())
+  const handleRequest = provider.callback()
+  app.use((request, response) => void handleRequest(request, response))
   return issuer
 }
 
 function createConfiguration(redirectUri: string, issuer: StandInIssuer): Configuration {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' })
   return {
+    adapter: createIssuerStore,
+    jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     clients: [
       {
         client_id: CLIENT_CREDENTIALS.clientId,
         client_secret: CLIENT_CREDENTIALS.clientSecret,
         token_endpoint_auth_method: 'client_secret_post',
+        id_token_signed_response_alg: 'ES256',
         grant_types: ['authorization_code', 'refresh_token'],
         redirect_uris: [redirectUri],
       },
