@@ -53,27 +53,41 @@ export class SimulatedClient {
     return selectPage(this.session.getView(query.businessId, query.collection), query).records
   }
 
-  /** Reads and dismisses refusals as a user would, and returns how many commands are pending. */
-  countPending() {
+  /** What the user does with a refused entry. */
+  async repairEntry(entry) {
+    this.session.outbox.remove(entry.id)
+  }
+
+  /** Repairs each refusal, and returns how many commands are pending. */
+  async countPending() {
     for (const entry of this.session.outbox.listEntries()) {
       if (isPending(entry)) continue
       this.shownRefusalIds.add(entry.id)
-      this.session.outbox.remove(entry.id)
+      await this.repairEntry(entry)
     }
     return this.session.outbox.listEntries().length
   }
 
   /** Drains the outbox. A reconnect ends each backoff, which would otherwise take seconds. */
   async drainOutbox(maxPendingCount) {
-    while (this.countPending() > maxPendingCount) {
+    while ((await this.countPending()) > maxPendingCount) {
       this.network.setConnected(false)
       this.network.setConnected(true)
       do await new Promise((resolve) => setTimeout(resolve, 5))
-      while (this.#requests.size > 0 && this.countPending() > maxPendingCount)
+      while (this.#requests.size > 0 && (await this.countPending()) > maxPendingCount)
     }
   }
 
-  async waitForRequests() {
+  /** Follows a command with a crash or a lost connection, and drains a full outbox in part. */
+  async applyEvent(event, maxPendingCount) {
+    if (event === 'restart') await this.restart()
+    if (event === 'disconnect') this.network.setConnected(false)
+    if ((await this.countPending()) > maxPendingCount) await this.drainOutbox(maxPendingCount / 3)
+  }
+
+  async finishCommands() {
+    this.network.setConnected(true)
+    await this.drainOutbox(0)
     await Promise.all(this.#requests)
   }
 

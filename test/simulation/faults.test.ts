@@ -27,8 +27,12 @@ function isRefused({ responses }) {
   return responses.every((response) => response instanceof Refusal)
 }
 
+/** The original outcome comes first. A repeat reads the record afresh, so it is newer or gone. */
 function listOutcomes({ responses }) {
-  return responses.filter((response) => !(response instanceof Refusal))
+  const getVersion = ({ records }) => records[0]?.record.updatedAt ?? Number.MAX_SAFE_INTEGER
+  return responses
+    .filter((response) => !(response instanceof Refusal))
+    .sort((first, second) => getVersion(first) - getVersion(second))
 }
 
 async function readServerRecords(query) {
@@ -68,8 +72,19 @@ it('receives a response to every queued command', () => {
   expect(exchanges.map(({ request }) => request.id).sort()).toEqual(queuedIds.sort())
 })
 
-it('responds to every repeat of an accepted command with its first outcome', () => {
-  const repeats = exchanges.map(listOutcomes).filter((outcomes) => outcomes.length > 1)
+it('responds to every repeat of an accepted command with the records of its first outcome', () => {
+  const outcomeLists = exchanges.map(listOutcomes)
+  const deletedIds = new Set(
+    outcomeLists.flat().flatMap(({ deleted }) => deleted.map(({ id }) => id)),
+  )
+  const getKeys = ({ records, deleted }) => ({
+    remainingIds: records.map(({ record }) => record.id).filter((id) => !deletedIds.has(id)),
+    deleted,
+  })
+
+  const repeats = outcomeLists
+    .filter(({ length }) => length > 1)
+    .map((outcomes) => outcomes.map(getKeys))
 
   expect(repeats.length).toBeGreaterThan(0)
   expect(

@@ -7,6 +7,7 @@ import { savedReplyCollection } from '@domain/savedReplies/records'
 import { taskCollection } from '@domain/tasks/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { connectBackend } from '../support/connectBackend'
+import { chooseWeighted, eventArbitrary, sampleFaults } from './arbitraries'
 import { SimulatedClient } from './SimulatedClient'
 
 /** With few records, the two clients often edit and delete the same ones. */
@@ -30,23 +31,13 @@ const RECORD_TYPES = [
   },
 ]
 
-function chooseWeighted(weights) {
-  return fc.oneof(
-    ...Object.entries(weights).map(([value, weight]) => ({
-      arbitrary: fc.constant(value),
-      weight,
-    })),
-  )
-}
-
-const faultArbitrary = chooseWeighted({ none: 8, dropRequest: 1, dropResponse: 1 })
 const stepArbitrary = fc.record({
   clientIndex: fc.nat(1),
   typeIndex: fc.nat(RECORD_TYPES.length - 1),
   operation: chooseWeighted({ create: 3, update: 10, delete: 1 }),
   recordIndex: fc.nat(MAX_RECORD_COUNT),
   editIndex: fc.nat(2),
-  event: chooseWeighted({ none: 30, restart: 1, disconnect: 1 }),
+  event: eventArbitrary,
 })
 
 function queueRandomCommand(client, step, text) {
@@ -79,7 +70,7 @@ export async function runSimulation({ seed, commandCount }) {
       limit: 60,
     }),
   )
-  const faults = fc.sample(fc.noBias(faultArbitrary), { seed, numRuns: 4 * commandCount }).values()
+  const faults = sampleFaults(seed, commandCount)
   const clients = users.map(
     (user, index) => new SimulatedClient(user, connections[index].backend, queries, faults),
   )
@@ -89,19 +80,13 @@ export async function runSimulation({ seed, commandCount }) {
   for (const [stepIndex, step] of steps.entries()) {
     const client = clients[step.clientIndex]
     await queueRandomCommand(client, step, `Step ${stepIndex}`)
-    if (step.event === 'restart') await client.restart()
-    if (step.event === 'disconnect') client.network.setConnected(false)
     if (stepIndex === Math.floor(commandCount * 0.9)) {
       await runCommand(business.owner, business.id, 'removeStaff', { userId: users[1].id })
     }
-    if (client.countPending() > MAX_PENDING_COUNT) await client.drainOutbox(MAX_PENDING_COUNT / 3)
+    await client.applyEvent(step.event, MAX_PENDING_COUNT)
   }
 
-  for (const client of clients) {
-    client.network.setConnected(true)
-    await client.drainOutbox(0)
-    await client.waitForRequests()
-  }
+  for (const client of clients) await client.finishCommands()
   async function stop() {
     for (const client of clients) await client.kill()
     for (const { disconnect } of connections) await disconnect()
