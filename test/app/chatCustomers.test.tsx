@@ -81,7 +81,7 @@ describe('a text to a mistyped number', () => {
   it('is sent to the corrected number from Needs me', async () => {
     const changes = { phone: createTestPhone() }
     await openSection('Home', 'Needs me')
-    await pressControl('Text to Maria Member was not delivered, Test Shop')
+    await pressControl('Text not delivered to Maria Member, Test Shop')
     await runOwnerCommand(business, 'updateMember', { memberId: member.id, changes })
     await pressControl(/^Send to \+1/)
 

@@ -89,7 +89,7 @@ describe('after a first reply was mailed to a member', () => {
     await receiveBounce()
 
     expect(await listChatFailures(conversationId)).toMatchObject([
-      { userId: business.owner.id, title: 'Chat reply to Maria Member was not emailed' },
+      { userId: business.owner.id, title: 'Chat reply not emailed to Maria Member' },
     ])
   })
 

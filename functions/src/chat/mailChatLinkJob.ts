@@ -70,7 +70,7 @@ export const mailChatLinkJob = defineMailDelivery({
     })
     return {
       link: { kind: 'chat', id: conversationId },
-      title: `Chat reply to ${getCustomerTitle(conversation)} was not emailed`,
+      title: `Chat reply not emailed to ${getCustomerTitle(conversation)}`,
       authorId: authorId ?? conversation.lastSenderId,
     }
   },

@@ -26,7 +26,7 @@ export async function recordSmsFailure(
   const thread = await transaction.load(conversationCollection, message.conversationId)
   if (!thread || message.resentToPhone !== null) return
   setFailureMark(transaction, message, true)
-  const title = `Text to ${getCustomerTitle(thread)} was not delivered`
+  const title = `Text not delivered to ${getCustomerTitle(thread)}`
   const subject = { ...getSmsFailureKey(message), title, authorId: message.senderId }
   await reportFailure(transaction, subject, failureReason)
 }

@@ -207,6 +207,15 @@ it('lists a failure, a chat that was read, unread mail and an undated task', asy
   expect(await readRowIds()).toEqual(['failure', 'waitingChat', 'unreadMail', 'task'])
 })
 
+it('lists an unpaid cash on delivery order as one to ship', async () => {
+  const [order] = buildOrders(1)
+  await queue.saveRecords(orderCollection, [
+    { ...order, paymentStatus: 'unpaid', isCashOnDelivery: true },
+  ])
+
+  expect((await queue.readState()).rows).toMatchObject([{ mark: { label: 'Cash on delivery' } }])
+})
+
 describe('36 orders to ship', () => {
   beforeEach(() => queue.saveRecords(orderCollection, buildOrders(36)))
 

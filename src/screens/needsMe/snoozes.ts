@@ -49,13 +49,14 @@ export function endSnooze(session: Session, item: NeedsMeItem): Promise<void> {
 export function listSnoozeOptions(now: number): Option<number>[] {
   function getMorning(dayCount: number): number {
     const date = new Date(now)
-    date.setDate(date.getDate() + dayCount - (date.getHours() < DAY_START_HOUR ? 1 : 0))
+    date.setDate(date.getDate() + dayCount)
     return date.setHours(MORNING_HOUR, 0, 0, 0)
   }
+  const isNight = new Date(now).getHours() < DAY_START_HOUR
   return [
     { label: 'For an hour', value: now + HOUR_MS },
     { label: 'For four hours', value: now + 4 * HOUR_MS },
-    { label: 'Until tomorrow', value: getMorning(1) },
+    { label: 'Until tomorrow', value: getMorning(isNight ? 0 : 1) },
     { label: 'For a week', value: getMorning(7) },
   ].map((option) => ({ ...option, description: formatDateTime(option.value) }))
 }
