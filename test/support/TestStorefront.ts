@@ -11,9 +11,9 @@ import { requireNatively } from './requireNatively'
 function loadDocumentedHandler() {
   const [, source] = /```js\n(.*?)```/s.exec(readFileSync('docs/order-actions.md', 'utf8'))
   const { code } = requireNatively('esbuild').transformSync(source, { format: 'cjs' })
-  const moduleExports = { createActionHandler: undefined }
-  compileFunction(code, ['exports', 'require'])(moduleExports, require)
-  return moduleExports.createActionHandler
+  const handlerModule = { exports: undefined }
+  compileFunction(code, ['module', 'require'])(handlerModule, require)
+  return handlerModule.exports.createActionHandler
 }
 
 const createActionHandler = loadDocumentedHandler()

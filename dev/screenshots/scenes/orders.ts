@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core'
-import { openSection, pressControl, type Scene } from '../scene'
+import { openSection, pressControl, pressFirst, type Scene } from '../scene'
 
 /** Opens the list, and then presses each control in turn. */
 function createOrderScene(name: string, ...labels: string[]): Scene {
@@ -13,7 +13,25 @@ function createOrderScene(name: string, ...labels: string[]): Scene {
   }
 }
 
+/** Opens a ticket whose customer has an order, and then presses each control in turn. */
+function createPinnedOrderScene(name: string, ...labels: (string | RegExp)[]): Scene {
+  return {
+    name,
+    needsRecords: true,
+    async open(page: Page) {
+      await openSection(page, 'Support', 'Tickets')
+      await pressFirst(page, /^Ticket #\d+: My order arrived cracked/)
+      await page.getByLabel('Order actions').waitFor()
+      for (const label of labels) await pressControl(page, label)
+    },
+  }
+}
+
 export const scenes: Scene[] = [
+  createPinnedOrderScene('order-pinned-actions', 'Order actions'),
+  createPinnedOrderScene('order-pinned-picker', 'Order actions', 'Pin another order'),
+  createPinnedOrderScene('order-reply-choices', 'Refund or cancel'),
+  createPinnedOrderScene('order-reply-refund', 'Refund or cancel', /^Refund 1 ×/),
   createOrderScene('orders'),
   { name: 'orders-today', open: (page) => pressControl(page, 'Today') },
   createOrderScene('orders-filter', 'Filter orders', 'Choose dates'),
