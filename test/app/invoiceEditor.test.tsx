@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { runCommand } from '@dev/client/callables'
 import { listStoredRecords } from '@dev/client/database'
 import { invoiceCollection } from '@domain/invoices/records'
 import { createTestBusiness } from '../support/builders'
@@ -136,6 +137,25 @@ it('numbers and dates a new invoice as the owner has set', async () => {
   await screen.findByRole('heading', { name: 'W-0002' })
   const [, invoice] = await listStoredRecords(invoiceCollection, { businessId: business.id })
   expect(invoice.dueDate).toBe(getRelativeDay(45))
+})
+
+it('returns an invoice to its form if the currency changed while it was queued', async () => {
+  await createTestMember(business)
+  const phone = await launchIntoBusiness(business.owner)
+  await openNewInvoice()
+  await pressControl('Member')
+  await pressControl('Maria Member')
+  await phone.goOffline()
+  await fillInvoiceLine(1, 'Mug', '1', '50')
+  await pressControl('Save')
+  await runCommand(business.owner, business.id, 'updateBusiness', { changes: { currency: 'JPY' } })
+  await phone.goOnline()
+  await screen.findByText('What changed')
+
+  await pressControl(/^Edit/)
+
+  expect(await screen.findByLabelText('Total: ¥50')).toBeOnTheScreen()
+  expect(await listStoredRecords(invoiceCollection, { businessId: business.id })).toEqual([])
 })
 
 it('keeps typed lines, and not removed ones, across a restart', async () => {

@@ -14,6 +14,8 @@ import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
+import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
 import { DeliveryBanner } from './DeliveryBanner'
@@ -29,7 +31,13 @@ export function CreditNoteDetailScreen({ route }: ScreenProps<'CreditNoteDetail'
   const invoice = useRecord(invoiceCollection, creditNote.record?.invoiceId)
   const { record: member } = useRecord(memberCollection, invoice.record?.memberId)
   if (creditNote.status !== 'ready')
-    return <RecordUnavailableScreen title="Credit note" status={creditNote.status} />
+    return (
+      <UnsavedRecordScreen
+        title="Credit note"
+        recordId={route.params.id}
+        status={creditNote.status}
+      />
+    )
   if (invoice.status !== 'ready')
     return <RecordUnavailableScreen title="Credit note" status={invoice.status} />
   return (
@@ -66,6 +74,7 @@ function CreditNoteDetail({ creditNote, invoice, member }: CreditNoteDetailProps
       actions={<SharePdfButton invoice={invoice} creditNoteId={creditNoteId} />}
     >
       <ScrollContent>
+        <UnsentChangeNotices recordId={invoice.id} />
         <Card>
           <Text color="secondary">Credited on {formatDay(issueDate)}</Text>
           <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>

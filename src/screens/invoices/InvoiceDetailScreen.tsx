@@ -6,12 +6,12 @@ import { calculateTaxGroups } from '@domain/invoices/totals'
 import { memberCollection } from '@domain/members/records'
 import { IconButton } from '@/components/IconButton'
 import { ListGroup } from '@/components/ListGroup'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
 import { CustomerItem } from '@/screens/members/CustomerItem'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
@@ -35,7 +35,7 @@ export function InvoiceDetailScreen({
   const business = useBusiness()
   const { record, status } = useRecord(invoiceCollection, id)
   const { record: member } = useRecord(memberCollection, record?.memberId)
-  if (!record) return <RecordUnavailableScreen title="Invoice" status={status} />
+  if (!record) return <UnsavedRecordScreen title="Invoice" recordId={id} status={status} />
 
   const invoice = getPrintedInvoice(record, business, member)
   const actions = (
