@@ -60,8 +60,7 @@ it('replies from the address behind an alias, and leaves the alias off Cc', () =
 })
 
 it('leaves a forwarder’s other recipients off the reply to the customer', () => {
-  const originalSender = { email: 'casey@example.com', name: 'Casey' }
-  const message = { ...MESSAGE, originalSender, replyTo: originalSender.email }
+  const message = { ...MESSAGE, forwarderComment: '', replyTo: 'casey@example.com' }
 
   expect(getReplyAddresses(message, BUSINESS)).toMatchObject({ to: ['casey@example.com'], cc: [] })
 })

@@ -15,7 +15,7 @@ export function isValidAddress(address: string): boolean {
 }
 
 type AddressedMessage = Pick<MailMessage, 'direction' | 'from' | 'replyTo' | 'to' | 'cc'> &
-  Partial<Pick<MailMessage, 'deliveredTo' | 'originalSender'>>
+  Partial<Pick<MailMessage, 'deliveredTo' | 'forwarderComment'>>
 
 /** The addresses with which a reply to `message` starts. None of the recipients is the business. */
 export function getReplyAddresses(
@@ -36,11 +36,11 @@ export function getReplyAddresses(
   return { from: ownCandidates.find(isOwn) ?? senderAddresses[0] ?? '', to, cc }
 }
 
-/** Whether the recipient `address` is an alias or a list of the business, or a forwarder's colleague. */
+/** Whether the recipient `address` is an alias of the business, or a forwarder's colleague. */
 function isRelay(address: string, message: AddressedMessage): boolean {
-  const { originalSender, deliveredTo } = message
+  const { forwarderComment = null, deliveredTo } = message
   const recipients = [...message.to, ...message.cc]
-  if (originalSender) return true
+  if (forwarderComment !== null) return true
   if (!deliveredTo || recipients.includes(deliveredTo)) return false
   return recipients.length === 1 || address.endsWith(deliveredTo.slice(deliveredTo.indexOf('@')))
 }

@@ -57,6 +57,10 @@ export const ticketCollection = defineCollection({
 })
 export type Ticket = RecordOf<typeof ticketCollection>
 
+export function isFinished({ status }: Pick<Ticket, 'status'>): boolean {
+  return status === 'resolved' || status === 'closed'
+}
+
 export const ticketMessageCollection = defineCollection({
   name: 'ticketMessages',
   noun: 'message',

@@ -89,15 +89,27 @@ it('shows the end of an oversized body on request', async () => {
 
 describe('a failed delivery', () => {
   const smtp = new TestSmtpServer()
-  beforeEach(() => smtp.start())
   afterEach(() => smtp.stop())
 
-  it('shows its reason, and is sent by Retry', async () => {
+  beforeEach(async () => {
+    await smtp.start()
     await runOwnerCommand(business, 'saveConnection', smtp.settings)
     const { threadId } = await openMail()
     smtp.refusedRecipients = ['ana@example.com']
     await sendTestMail(business, 'replyToEmail', { threadId })
     await screen.findByText(/The mail server refused ana@example.com/)
+  })
+
+  it('can be sent to another address', async () => {
+    await pressControl('Change recipients')
+    await fillField('To', 'ana@home.example')
+    await pressControl('Send')
+
+    await screen.findByText('Sent')
+    expect(smtp.deliveries.at(-1).recipients).toEqual(['ana@home.example'])
+  })
+
+  it('is sent by Retry', async () => {
     smtp.refusedRecipients = []
 
     await pressControl('Retry')

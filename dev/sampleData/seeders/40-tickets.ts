@@ -130,8 +130,8 @@ async function seedShortTickets(business: SampleBusiness): Promise<void> {
   })
   await runCommand(business.agent, business.id, 'markTicketsSpam', { ticketIds: [ticketId] })
   await receiveContactForm(business, chloe, {
-    subject: 'Gift note for my order',
-    body: 'Could you add a card that says “Happy birthday, Maman”?',
+    subject: 'How do I care for it?',
+    body: 'The care card was missing from my parcel, and I don’t want to ruin it.',
   })
   await receiveContactForm(business, yuki, {
     subject: 'When will you restock?',

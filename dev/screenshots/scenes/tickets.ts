@@ -55,11 +55,11 @@ export const scenes: Scene[] = [
   createListScene('tickets'),
   createListScene('ticket-filters', 'Filter tickets'),
   createListScene('ticket-new', 'New ticket'),
-  createListScene('ticket-selection', 'Select tickets', /: Gift note/, /: When will/),
+  createListScene('ticket-selection', 'Select tickets', /: Discount code/, /: When will/),
   createListScene(
     'ticket-selection-change',
     'Select tickets',
-    /: Gift note/,
+    /: Discount code/,
     /: When will/,
     'Change',
   ),

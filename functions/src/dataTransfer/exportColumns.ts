@@ -6,6 +6,7 @@ import type { Cell } from '@domain/dataTransfer/formatCsv'
 import type { Invoice } from '@domain/invoices/records'
 import { getInvoiceStatus } from '@domain/invoices/status'
 import { calculateTaxGroups } from '@domain/invoices/totals'
+import { isMemberHidden } from '@domain/members/hiddenMembers'
 import type { Member } from '@domain/members/records'
 import { formatTags } from '@domain/members/tags'
 import type { Order } from '@domain/orders/records'
@@ -28,7 +29,8 @@ export const MEMBER_COLUMNS: ExportColumns<Member> = {
   Tags: (member) => formatTags(member.tags),
   Notes: (member) => member.notes,
   Added: (member, business) => formatTimestamp(member.createdAt, business),
-  'Last active': (member, business) => formatTimestamp(member.lastActiveAt, business),
+  'Last active': (member, business) =>
+    isMemberHidden(member) ? null : formatTimestamp(member.lastActiveAt, business),
 }
 
 export const ORDER_COLUMNS: ExportColumns<Order> = {

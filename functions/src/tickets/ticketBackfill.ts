@@ -1,5 +1,5 @@
 import { memberCollection } from '@domain/members/records'
-import { ticketCollection } from '@domain/tickets/records'
+import { isFinished, ticketCollection } from '@domain/tickets/records'
 import { defineBackfill } from '@functions/core/jobs/backfill'
 import { readThreadHistory } from '@functions/mail/readThreadHistory'
 import { getMemberDetails } from './copyMemberDetails'
@@ -8,12 +8,11 @@ export const ticketBackfill = defineBackfill({
   name: 'ticketProgress',
   collection: ticketCollection,
   async migrate(ticket, transaction) {
-    const { id, memberId, status, assigneeId } = ticket
+    const { id, memberId, assigneeId } = ticket
     const [{ progress, firstReply }, member] = await Promise.all([
       readThreadHistory(transaction, { kind: 'ticket', id }, ticket),
       memberId === null ? undefined : transaction.load(memberCollection, memberId),
     ])
-    const isFinished = status === 'resolved' || status === 'closed'
     return {
       ...progress,
       ...(member && getMemberDetails(ticket, member)),
@@ -21,7 +20,7 @@ export const ticketBackfill = defineBackfill({
         firstReplyAt: firstReply?.createdAt,
         firstReplyAuthorId: firstReply?.authorId,
       }),
-      ...(isFinished && {
+      ...(isFinished(ticket) && {
         firstUnansweredAt: null,
         resolvedAt: ticket.resolvedAt ?? ticket.updatedAt,
       }),

@@ -102,7 +102,7 @@ export function ThreadComposer(props: ThreadComposerProps): ReactElement {
         onChangeText={body.onChange}
         onSelectionChange={onSelectionChange}
         hasError={error !== undefined}
-        style={styles.input}
+        style={[styles.input, body.value.includes('\n') && styles.tallInput]}
       />
       {error !== undefined && (
         <Text role="alert" variant="caption" color="red" style={styles.error}>
@@ -155,6 +155,7 @@ const styles = StyleSheet.create({
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.sm },
   input: { maxHeight: 3 * sizes.control },
+  tallInput: { minHeight: 2.5 * sizes.control },
   error: { flexShrink: 0, paddingTop: spacing.xs },
   toolbar: { marginLeft: -spacing.sm, paddingVertical: spacing.sm },
 })

@@ -1,25 +1,36 @@
 import type { ReactElement } from 'react'
 import { sendEmail } from '@domain/inbox/commands'
+import { emailMessageCollection } from '@domain/inbox/records'
 import { getReplyAddresses } from '@domain/mail/replyAddresses'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
 import { MailEditor } from '@/screens/composer/MailEditor'
 import { createId } from '@/services/createId'
 import { useBusiness } from '@/store/hooks/useBusiness'
+import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { createForward } from './forward'
-import { useSourceMessage } from './useSourceMessage'
 
 export function EmailForwardScreen({ route }: ScreenProps<'EmailForward'>): ReactElement {
   const business = useBusiness()
-  const { record: message, status } = useSourceMessage(route.params.messageId)
-  if (!message) return <RecordUnavailableScreen title="Forward" status={status} />
+  const { messageId } = route.params
+  const draftKey = `emailForward/${messageId}`
+  const { record: message, unavailableStatus } = useEditedRecord(
+    emailMessageCollection,
+    messageId,
+    draftKey,
+  )
+  if (unavailableStatus)
+    return <RecordUnavailableScreen title="Forward" status={unavailableStatus} />
 
-  const { from } = getReplyAddresses(message, business)
+  const defaults = message && {
+    from: getReplyAddresses(message, business).from,
+    ...createForward(message, business.timeZone),
+  }
   return (
     <MailEditor
       title="Forward"
-      draftKey={`emailForward/${message.id}`}
-      defaults={{ from, ...createForward(message, business.timeZone) }}
+      draftKey={draftKey}
+      defaults={defaults ?? {}}
       onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
     />
   )

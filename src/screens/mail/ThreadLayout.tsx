@@ -16,6 +16,8 @@ interface ThreadLayoutProps<M> {
   summary: ReactNode
   messages: ListState<M>
   renderMessage: (message: M) => ReactElement
+  /** Shown next to the newest message. */
+  extraRows?: ReactNode
   empty: EmptyStateProps
   composer: ReactNode
 }
@@ -43,6 +45,7 @@ export function ThreadLayout<M extends ThreadMessage>(props: ThreadLayoutProps<M
           empty={props.empty}
           header={
             <Stack>
+              {props.extraRows}
               <UnsentChangeNotices recordId={props.threadId} />
             </Stack>
           }

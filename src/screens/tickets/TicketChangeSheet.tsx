@@ -7,7 +7,7 @@ import { Sheet, type SheetProps } from '@/components/Sheet'
 import { useAssigneeOptions } from '@/components/useAssigneeOptions'
 import { spacing } from '@/theme'
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from './ticketBadges'
-import { useTicketActions, type TicketChanges } from './useTicketActions'
+import { useChangeTickets, type TicketChanges } from './useTicketActions'
 
 interface TicketChangeSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   tickets: Ticket[]
@@ -22,7 +22,7 @@ export function TicketChangeSheet({
   onClose,
 }: TicketChangeSheetProps): ReactElement {
   const assigneeOptions = useAssigneeOptions()
-  const { changeTickets } = useTicketActions(tickets)
+  const changeTickets = useChangeTickets(tickets)
 
   function getSharedValue<Field extends keyof TicketChanges>(
     field: Field,

@@ -26,6 +26,7 @@ import { MergedTicketScreen } from './MergedTicketScreen'
 import { TicketComposer } from './TicketComposer'
 import { TicketHeaderActions } from './TicketHeaderActions'
 import { TicketSummary } from './TicketSummary'
+import { TicketTasks } from './TicketTasks'
 import { useReplyAddresses } from './useReplyAddresses'
 
 const NO_MESSAGES: EmptyStateProps = {
@@ -114,6 +115,7 @@ function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
         summary={<TicketSummary pinned={pinned} ticket={ticket} seenCount={seenCount} />}
         messages={messages}
         renderMessage={renderMessage}
+        extraRows={<TicketTasks ticketId={ticket.id} />}
         empty={ticket.mergedInto ? MOVED_MESSAGES : NO_MESSAGES}
         composer={
           <TicketComposer

@@ -21,7 +21,6 @@ import { spacing } from '@/theme'
 import { PropertyPicker } from './PropertyPicker'
 import { getStatusBadge, PRIORITY_BADGES, PRIORITY_OPTIONS, STATUS_OPTIONS } from './ticketBadges'
 import { TicketCustomer } from './TicketCustomer'
-import { TicketTasks } from './TicketTasks'
 import { canHideMessage, type TicketChanges } from './useTicketActions'
 
 interface TicketSummaryProps {
@@ -30,7 +29,7 @@ interface TicketSummaryProps {
   pinned: PinnedOrder
 }
 
-/** What is above the thread: subject, properties, customer, linked tickets, order and tasks. */
+/** What is above the thread: subject, properties, customer, linked tickets and order. */
 export function TicketSummary({ ticket, seenCount, pinned }: TicketSummaryProps): ReactElement {
   const navigation = useAppNavigation()
   const queueCommand = useQueueCommand()
@@ -93,7 +92,6 @@ export function TicketSummary({ ticket, seenCount, pinned }: TicketSummaryProps)
         {renderTicketLink(ticket.followUpTicketId, 'Continued in a newer ticket')}
       </ListGroup>
       <PinnedOrderCard pinned={pinned} />
-      <TicketTasks ticketId={ticket.id} />
     </>
   )
 }

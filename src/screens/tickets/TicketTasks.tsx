@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { getDay } from '@domain/core/values/time'
 import { linkedTasksQuery } from '@domain/tasks/queries'
 import { Button } from '@/components/Button'
@@ -12,17 +12,27 @@ interface TicketTasksProps {
   ticketId: string
 }
 
-/** The tasks that were made from the ticket. It renders nothing without one. */
+/** The ticket's newest unfinished task, and the others on request. */
 export function TicketTasks({ ticketId }: TicketTasksProps): ReactElement {
   const { id: businessId, timeZone } = useBusiness()
   const today = getDay(useNow(), timeZone)
+  const [isExpanded, setIsExpanded] = useState(false)
   const getStaffName = useStaffNames()
   const tasks = useRecordList(
     linkedTasksQuery({ businessId, link: { kind: 'ticket', id: ticketId } }),
   )
+  const shownTasks = isExpanded
+    ? tasks.records
+    : tasks.records.filter(({ status }) => status !== 'done').slice(0, 1)
+
+  function showMoreTasks(): void {
+    setIsExpanded(true)
+    tasks.loadMore()
+  }
+
   return (
     <>
-      {tasks.records.map((task) => (
+      {shownTasks.map((task) => (
         <TaskRow
           key={task.id}
           task={task}
@@ -30,7 +40,9 @@ export function TicketTasks({ ticketId }: TicketTasksProps): ReactElement {
           assigneeName={getStaffName(task.assigneeId)}
         />
       ))}
-      {tasks.hasMore && <Button variant="plain" label="More tasks" onPress={tasks.loadMore} />}
+      {(tasks.hasMore || shownTasks.length < tasks.records.length) && (
+        <Button variant="plain" label="Show all tasks" onPress={showMoreTasks} />
+      )}
     </>
   )
 }

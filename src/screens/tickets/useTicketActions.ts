@@ -1,5 +1,5 @@
 import { createEdit } from '@domain/core/commands/expectations'
-import type { Ticket } from '@domain/tickets/records'
+import { isFinished, type Ticket } from '@domain/tickets/records'
 import { markTicketsSpam, updateTickets, type TicketFields } from '@domain/tickets/updateCommands'
 import type { RowAction } from '@/components/SwipeActions'
 import { useBulkCommand, type ThreadScreenOptions } from '@/screens/mail/useBulkCommand'
@@ -7,24 +7,24 @@ import { useBulkCommand, type ThreadScreenOptions } from '@/screens/mail/useBulk
 export type TicketChanges = Partial<Omit<TicketFields, 'subject'>>
 
 interface TicketActions {
-  /** Resolves with whether the change was queued. */
-  changeTickets: (changes: TicketChanges) => Promise<boolean>
   /** Resolves, or reopens if all are resolved or closed. */
   resolve: RowAction
   /** Marks as spam, or as not spam if all are spam. */
   spam: RowAction
 }
 
-/** What a swipe, a selection and the ticket screen can do with `tickets`. Each offers Undo. */
-export function useTicketActions(
+function describeTickets(tickets: Ticket[]): string {
+  return tickets.length === 1 ? 'Ticket' : `${tickets.length} tickets`
+}
+
+/** The result offers Undo, and resolves with whether the change was queued. */
+export function useChangeTickets(
   tickets: Ticket[],
   { seenCount, onUndone }: ThreadScreenOptions = {},
-): TicketActions {
+): (changes: TicketChanges) => Promise<boolean> {
   const queueBulkCommand = useBulkCommand(tickets, seenCount)
-  const subject = tickets.length === 1 ? 'Ticket' : `${tickets.length} tickets`
-
-  function changeTickets(changes: TicketChanges): Promise<boolean> {
-    const message = `${subject} ${changes.status ? `marked as ${changes.status}` : 'updated'}`
+  return (changes) => {
+    const result = changes.status ? `marked as ${changes.status}` : 'updated'
     return queueBulkCommand(
       updateTickets,
       ({ threads, ids, lastSeenMessageCounts }) => ({
@@ -35,15 +35,28 @@ export function useTicketActions(
         ),
         ...(canHideMessage(changes) && { lastSeenMessageCounts }),
       }),
-      { message, onUndone },
+      { message: `${describeTickets(tickets)} ${result}`, onUndone },
     )
   }
+}
+
+/** What a swipe, a selection and the ticket screen can do with `tickets`. Each offers Undo. */
+export function useTicketActions(
+  tickets: Ticket[],
+  options: ThreadScreenOptions = {},
+): TicketActions {
+  const queueBulkCommand = useBulkCommand(tickets, options.seenCount)
+  const changeTickets = useChangeTickets(tickets, options)
+  const changeUnfinishedTickets = useChangeTickets(
+    tickets.filter((ticket) => !isFinished(ticket)),
+    options,
+  )
 
   function markAsSpam(): Promise<boolean> {
     return queueBulkCommand(
       markTicketsSpam,
       ({ ids, lastSeenMessageCounts }) => ({ ticketIds: ids, lastSeenMessageCounts }),
-      { message: `${subject} marked as spam`, onUndone },
+      { message: `${describeTickets(tickets)} marked as spam`, onUndone: options.onUndone },
     )
   }
 
@@ -51,14 +64,13 @@ export function useTicketActions(
   const areAll = (matches: (ticket: Ticket) => boolean): boolean =>
     tickets.length > 0 && tickets.every(matches)
   return {
-    changeTickets,
-    resolve: areAll(({ status }) => status === 'resolved' || status === 'closed')
+    resolve: areAll(isFinished)
       ? { label: 'Reopen', icon: 'refresh', tone: 'blue', onPress: reopenTickets }
       : {
           label: 'Resolve',
           icon: 'checkmark-done',
           tone: 'green',
-          onPress: () => changeTickets({ status: 'resolved' }),
+          onPress: () => changeUnfinishedTickets({ status: 'resolved' }),
         },
     spam: areAll(({ isSpam }) => isSpam)
       ? {
