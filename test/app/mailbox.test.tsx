@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { decodeHTML } from 'entities'
 import { openAuthSessionAsync } from 'expo-web-browser'
 import { getEmulatedFunctionsOrigin } from '@dev/addresses'
 import { fetchLocal } from '@dev/client/fetchLocal'
@@ -22,7 +21,7 @@ let mailbox
 async function runBrowserSignIn(authorizationUrl) {
   const page = await fetchLocal((await approveSignIn(authorizationUrl)).href)
   const [, href] = /<a href="([^"]+)"/.exec(await page.text())
-  return { type: 'success', url: decodeHTML(href) }
+  return { type: 'success', url: href.replaceAll('&amp;', '&') }
 }
 
 beforeEach(async () => {
