@@ -5,6 +5,8 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
  * as one of `country` (ISO 3166-1 alpha-2).
  */
 export function parsePhone(text: string, country: string | null): string | null {
+  // The parser throws and catches an error for empty text, which is slow.
+  if (text === '') return null
   const defaultCountry = country !== null && isSupportedCountry(country) ? country : undefined
   const phoneNumber = parsePhoneNumberFromString(text, defaultCountry)
   return phoneNumber?.isPossible() ? phoneNumber.number : null

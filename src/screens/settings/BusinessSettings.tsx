@@ -38,6 +38,7 @@ const MANAGEMENT_LINKS: SettingsLink[] = [
   ['Connections', 'link-outline', 'Connections', 'manageConnections'],
   ['Website chat', 'chatbubbles-outline', 'WebsiteChat', 'manageConnections'],
   ['Import members', 'cloud-upload-outline', 'MemberImport', 'transferData'],
+  ['Import Shopify orders', 'bag-handle-outline', 'OrderImport', 'transferData'],
   ['Export data', 'download-outline', 'DataExport', 'transferData'],
   ['Month-end export', 'calendar-number-outline', 'MonthEnd', 'transferData'],
 ]
