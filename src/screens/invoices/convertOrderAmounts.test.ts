@@ -30,6 +30,13 @@ it('derives one rate if the order states only its whole tax', () => {
   })
 })
 
+it('leaves shipping untaxed if that gives the items a rounder rate', () => {
+  expect(convertOrder({ shipping: 695, tax: 160 })).toEqual({
+    taxPercent: 8,
+    lines: [MUGS, { name: 'Shipping', qty: 1, unitPrice: 695, taxPercent: 0 }],
+  })
+})
+
 it('takes included tax out of the prices', () => {
   const lines = [{ name: 'Mug', qty: 1, unitPrice: 999, tax: 160 }]
 

@@ -12,6 +12,9 @@ interface Charge {
   tax: number
 }
 
+/** A charge as the order states it, where `amount` can include `tax`. */
+type OrderPart = Omit<Charge, 'subtotal'> & { amount: number }
+
 /**
  * The lines and the rate of an invoice for `order`. An order states tax as amounts and an invoice as
  * rates on unit prices, so their totals can differ.
@@ -52,16 +55,40 @@ function listCharges(order: Order): Charge[] {
       { name: 'Fees', qty: 1, amount: order.fees, tax: feesTax },
     ].filter(({ amount }) => amount > 0),
   ]
-  const hasLineTax = order.lines.some(({ tax }) => tax !== undefined)
-  const partsAmount = sumValues(parts.map(({ amount }) => amount))
-  return parts.map(({ amount, ...part }) => {
-    const tax = hasLineTax ? part.tax : (order.tax * amount) / (partsAmount || 1)
-    return { ...part, tax, subtotal: Math.max(0, order.isTaxIncluded ? amount - tax : amount) }
+  if (order.lines.some(({ tax }) => tax !== undefined)) {
+    return parts.map((part) => createCharge(part, order))
+  }
+  // The order does not say whether shipping and fees were taxed. The rounder rate is the likelier.
+  const allTaxed = distributeTax(parts, parts.length, order)
+  const itemsTaxed = distributeTax(parts, items.length, order)
+  return countRateDecimals(itemsTaxed) < countRateDecimals(allTaxed) ? itemsTaxed : allTaxed
+}
+
+function createCharge({ amount, ...part }: OrderPart, { isTaxIncluded }: Order): Charge {
+  return { ...part, subtotal: Math.max(0, isTaxIncluded ? amount - part.tax : amount) }
+}
+
+/** Divides the order's tax among the first `taxedCount` parts, in proportion to their amounts. */
+function distributeTax(parts: OrderPart[], taxedCount: number, order: Order): Charge[] {
+  const taxedAmount = sumValues(parts.slice(0, taxedCount).map(({ amount }) => amount))
+  return parts.map((part, index) => {
+    const tax = index < taxedCount && taxedAmount > 0 ? (order.tax * part.amount) / taxedAmount : 0
+    return createCharge({ ...part, tax }, order)
   })
 }
 
+function countRateDecimals(charges: Charge[]): number {
+  const taxedCharges = charges.filter(({ tax }) => tax > 0)
+  const subtotal = sumValues(taxedCharges.map((charge) => charge.subtotal))
+  const tax = sumValues(taxedCharges.map((charge) => charge.tax))
+  return String(inferTaxPercent({ subtotal, tax }, [])).split('.')[1]?.length ?? 0
+}
+
 /** One of `knownRates`, or else the rate with the fewest decimals, that rounds to the charge's tax. */
-function inferTaxPercent({ subtotal, tax }: Charge, knownRates: number[]): number {
+function inferTaxPercent(
+  { subtotal, tax }: Pick<Charge, 'subtotal' | 'tax'>,
+  knownRates: number[],
+): number {
   const exactRate = Math.min(100, Math.max(0, (100 * tax) / (subtotal || 1)))
   const roundedRates = Array.from({ length: TAX_PERCENT_DECIMALS + 1 }, (_, decimalCount) =>
     Number(exactRate.toFixed(decimalCount)),
