@@ -1,4 +1,4 @@
-import { openSection, pressControl, pressFirst, type Scene } from '../scene'
+import { openSection, pressControl, type Scene } from '../scene'
 
 export const scenes: Scene[] = [
   {
@@ -6,7 +6,7 @@ export const scenes: Scene[] = [
     needsRecords: true,
     async open(page) {
       await openSection(page, 'Support', 'Tickets')
-      await pressFirst(page, /Gift note missing/)
+      await pressControl(page, /Gift note missing/)
     },
   },
   {
@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
     needsRecords: true,
     async open(page) {
       await openSection(page, 'Support', 'Inbox')
-      await pressFirst(page, /Collection moved to Thursday/)
+      await pressControl(page, /Collection moved to Thursday/)
     },
   },
   {

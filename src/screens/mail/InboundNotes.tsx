@@ -19,7 +19,7 @@ export function InboundNotes({ message }: InboundNotesProps): ReactElement {
       {Boolean(forwarderComment) && (
         <Stack gap="xs" style={styles.comment}>
           <Text variant="caption" color="amber">
-            Comment · never shown to the customer
+            Comment · not quoted in replies
           </Text>
           <Text>{forwarderComment}</Text>
         </Stack>
