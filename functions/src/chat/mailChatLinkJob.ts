@@ -57,8 +57,9 @@ export const mailChatLinkJob = defineMailDelivery({
     const conversation = await transaction.load(conversationCollection, conversationId)
     // A later mail to another address holds the same replies.
     if (conversation?.linkRecipient !== to || status === 'delayed') return undefined
-    const { lastReplyAt, lastMailedReplyAt } = conversation
-    if (range?.until === lastReplyAt) {
+    const { isUnverified, lastReplyAt, lastMailedReplyAt } = conversation
+    // A later reply waits for its own mail, unless it is to a visitor.
+    if (range?.until === (isUnverified ? lastMailedReplyAt : lastReplyAt)) {
       transaction.update(conversationCollection, conversationId, { isMailPending: false })
     }
     // A bounce may have come first, so a success clears nothing.

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/IconTile'
 import { QUEUE_CARD_PADDING, QueueRowContent } from '@/components/QueueRowContent'
 import { Touchable } from '@/components/Touchable'
 import { RECORD_KINDS } from '@/navigation/links'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
 import { queueCommand } from '@/store/session/queueCommand'
@@ -46,7 +47,7 @@ export function NeedsMeRow({ item, hasBusinessName, onSnooze }: NeedsMeRowProps)
           .filter(Boolean)
           .join(', ')}
         onPress={() => openItem(item)}
-        style={[styles.link, reason !== 'unsentChange' && styles.besideAction]}
+        style={styles.link}
       >
         <QueueRowContent
           picture={<IconTile icon={icon} tone={tone} />}
@@ -63,8 +64,18 @@ export function NeedsMeRow({ item, hasBusinessName, onSnooze }: NeedsMeRowProps)
 
 function RowAction({ item, onSnooze }: RowActionProps): ReactElement | null {
   const session = useSession()
+  const navigation = useAppNavigation()
   const { id, reason, title, businessId, snoozedUntil } = item
-  if (reason === 'unsentChange') return null
+  if (reason === 'unsentChange') {
+    return (
+      <IconButton
+        label="Show unsent changes"
+        icon="cloud-upload-outline"
+        color="secondary"
+        onPress={() => navigation.navigate('UnsentChanges')}
+      />
+    )
+  }
   if (reason === 'failure') {
     const options = { undo: { message: 'Dismissed' } }
     return (
@@ -91,6 +102,5 @@ function RowAction({ item, onSnooze }: RowActionProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  link: { flex: 1, ...QUEUE_CARD_PADDING },
-  besideAction: { paddingRight: 0 },
+  link: { flex: 1, ...QUEUE_CARD_PADDING, paddingRight: 0 },
 })
