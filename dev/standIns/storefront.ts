@@ -37,6 +37,7 @@ function createOrderEvent(order: Order): object {
     id: order.sourceId,
     createdAt: new Date(order.placedAt),
     updatedAt: new Date(),
+    paidAt: order.paidAt && new Date(order.paidAt),
     customer: email && { email, name },
     fulfilment: order.storefrontFulfilment,
     refunds: order.refunds.map((refund) => ({ ...refund, createdAt: new Date(refund.refundedAt) })),

@@ -56,6 +56,7 @@ it('keeps a colleague’s tracking number when a form that was left open is save
 })
 
 it('says that a shop without an action URL does not learn of a change, and links to it', async () => {
+  Linking.openURL.mockResolvedValue(true)
   await placeShopOrder(shop, { adminUrl: 'https://shop.example/admin/1001' })
   await runShopCommand(shop, 'saveConnection', { kind: 'storefront', secret: 'another-secret' })
   await launchIntoOrder(shop.business.owner)
@@ -85,7 +86,7 @@ describe('an order whose customer has an unanswered message', () => {
 
   it('asks before it ships, offline too, and then shows as requested', async () => {
     const phone = await launchIntoOrder(shop.business.owner)
-    await screen.findByText('The customer is waiting for an answer: “Please cancel it.”')
+    await screen.findByRole('button', { name: 'Ticket: Please cancel it.' })
     await phone.goOffline()
 
     await pressControl('Ship order')

@@ -1,4 +1,6 @@
+import { STAND_IN_ORIGIN } from '@dev/addresses'
 import { deliverWebhook } from '@dev/client/webhooks'
+import { DEV_WEBHOOK_SECRET } from '@dev/defaultConnections'
 import { waitUntil } from '@dev/waitUntil'
 import { createTestAgent } from '../support/builders'
 import { waitForMail } from '../support/mailCatcher'
@@ -203,3 +205,25 @@ it('refuses an action once the action URL is removed', async () => {
 
   await expect(setFulfilment('shipped')).rejects.toMatchObject({ code: 'failed-precondition' })
 })
+
+it.each(['shipped', 'cancelled'])(
+  'has the sample storefront confirm an order as readdressed, refunded and %s',
+  async (fulfilment) => {
+    const actionUrl = `${STAND_IN_ORIGIN}/storefront/${shop.business.id}`
+    await runShopCommand(shop, 'saveConnection', {
+      kind: 'storefront',
+      secret: DEV_WEBHOOK_SECRET,
+      actionUrl,
+    })
+
+    await changeAddress()
+    await requestRefund(shop, orderId, { lines: [{ name: 'Stoneware mug', qty: 1 }] })
+    await setFulfilment(fulfilment)
+
+    expect(await waitForSettledOrder(orderId)).toMatchObject({
+      shippingAddress: NEW_ADDRESS,
+      refundedAmount: 1000,
+      storefrontFulfilment: fulfilment,
+    })
+  },
+)

@@ -99,4 +99,13 @@ export function defineRestrictedRecordTests() {
   ])('denies %s a role through %s', async (actor, path, data) => {
     expect(await isAllowed(getClient(actor).doc(path).set(data, { merge: true }))).toBe(false)
   })
+
+  it.each([
+    ['businesses/shop', { businessId: 'shop', agentRefundLimit: 100_000 }],
+    ['orders/first', { businessId: 'shop', actions: [] }],
+  ])('lets nobody widen what can be refunded through %s', async (path, data) => {
+    await storeDocuments({ [path]: { businessId: 'shop' } })
+
+    expect(await listAllowedActors((client) => client.doc(path).update(data))).toEqual([])
+  })
 }

@@ -14,6 +14,7 @@ import type { Task } from '@domain/tasks/records'
 import { formatTicketCustomer } from '@domain/tickets/labels'
 import { ticketCollection, type Ticket } from '@domain/tickets/records'
 import type { BadgeProps } from '@/components/Badge'
+import { findActionMark } from '@/screens/orderActions/actionStatus'
 import { getEntryBadge } from '@/screens/outbox/getEntryBadge'
 import { PRIORITY_BADGES } from '@/screens/tickets/ticketBadges'
 import type { OutboxEntry } from '@/store/outbox/outboxEntry'
@@ -126,6 +127,7 @@ export function describeTask({ id, title, dueDate, createdAt }: Task, today: str
 
 export function describeOrder(order: Order): QueueItem {
   const { id, memberId, placedAt } = order
+  const actionMark = findActionMark(order)
   const isCashDue = order.isCashOnDelivery && order.paymentStatus === 'unpaid'
   return {
     id,
@@ -134,7 +136,9 @@ export function describeOrder(order: Order): QueueItem {
     sortKey: placedAt,
     title: `Order ${order.reference}`,
     detail: joinDetails(formatMoney(order.total, order.currency), order.customerName),
-    mark: { label: isCashDue ? 'Cash on delivery' : 'To ship', tone: 'green' },
+    mark: actionMark
+      ? { label: actionMark.text, tone: actionMark.color }
+      : { label: isCashDue ? 'Cash on delivery' : 'To ship', tone: 'green' },
     since: placedAt,
     memberId,
   }

@@ -28,3 +28,9 @@ export function describeRefundPayment(
   const method = order.paymentMethod || 'the original payment method'
   return `${formattedAmount} is paid back to ${customer} through ${method}. This cannot be undone.`
 }
+
+/** Shopify's CSV does not name the shop, so its orders link to the admin without one. */
+export function getAdminUrl({ adminUrl, source, sourceId }: Order): string | null {
+  if (adminUrl || source !== 'shopify' || !sourceId) return adminUrl
+  return `https://admin.shopify.com/orders/${encodeURIComponent(sourceId)}`
+}

@@ -4,7 +4,7 @@ import type { SheetAction } from '@/components/ActionSheet'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { openLink } from '@/screens/mail/openLink'
 import { useBusiness } from '@/store/hooks/useBusiness'
-import { getShopName } from './storefronts'
+import { getAdminUrl, getShopName } from './storefronts'
 import { useCancelOrder } from './useCancelOrder'
 import { useRefundLimit } from './useRefundLimit'
 
@@ -17,7 +17,8 @@ export function useOrderActions(order: Order): Partial<Record<ActionName, SheetA
   const refundLimit = useRefundLimit(order)
   const isWritable = isOrderWritable(order, useBusiness())
   const isOpen = isAwaitingShipment(order)
-  const { id: orderId, adminUrl } = order
+  const orderId = order.id
+  const adminUrl = getAdminUrl(order)
   const actions: Partial<Record<ActionName, SheetAction>> = {}
   if (isOpen) {
     actions.ship = {

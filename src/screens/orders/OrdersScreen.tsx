@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react'
 import { isAwaitingShipment } from '@domain/orderActions/orderState'
-import { fulfilmentSchema, type Order } from '@domain/orders/records'
+import { fulfilmentSchema, UNFULFILLED_STATUSES, type Order } from '@domain/orders/records'
 import type { EmptyStateProps } from '@/components/EmptyState'
 import { FilterChips } from '@/components/FilterChips'
 import { IconButton } from '@/components/IconButton'
@@ -55,10 +55,11 @@ export function OrdersScreen({ initialFilter }: SectionProps): ReactElement {
   const connectAction = useConnectStorefrontAction()
   const [searchText, setSearchText] = useState('')
   const [filter, setFilter] = useState<OrderFilter>({ period: parsePeriod(initialFilter) })
-  const list = useSearchableList(createOrdersQuery(businessId, filter, today), searchText)
-  const listThreads = useUnansweredThreads(list.records)
   const selection = useSelection<Order>()
   const { selected, setSelected, toggleRecord } = selection
+  const query = createOrdersQuery(businessId, filter, today, selected && UNFULFILLED_STATUSES)
+  const list = useSearchableList(query, searchText)
+  const listThreads = useUnansweredThreads(list.records)
   const records = selected ? list.records.filter(isAwaitingShipment) : list.records
 
   const renderRow = useCallback(

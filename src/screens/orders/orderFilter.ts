@@ -64,8 +64,13 @@ export function createOrdersQuery(
   businessId: string,
   { period, paymentStatus, fulfilment }: OrderFilter,
   today: string,
+  defaultStatuses?: Fulfilment[],
 ): Query<Order> {
-  const conditions = { businessId, paymentStatus, fulfilment: fulfilment && [fulfilment] }
+  const conditions = {
+    businessId,
+    paymentStatus,
+    fulfilment: fulfilment ? [fulfilment] : defaultStatuses,
+  }
   if (!period) return ordersQuery(conditions)
   return periodOrdersQuery({ ...conditions, ...getPeriodConditions(period, today) })
 }

@@ -43,7 +43,7 @@ export function useReplyAction(
       findCustomerMismatch(order, pinned.correspondent, recipients),
       refund &&
         describeRefundPayment(order, formatMoney(refund.amount, order.currency), refund.isManual),
-      `Your reply is sent, and the ticket resolved, once ${getShopName(order)} confirms.`,
+      `Your reply is sent once ${getShopName(order)} confirms.`,
     ]
     return confirmAction({
       title: `${describeReplyAction(action, order)}?`,

@@ -54,7 +54,10 @@ export function TicketComposer({
     (text) => form.setValue('body', text),
   )
 
-  const orderParts = useReplyAction(pinned, orderAction.value, orderAction.onChange)
+  const orderParts = useReplyAction(pinned, orderAction.value, (action) => {
+    orderAction.onChange(action)
+    form.setValue('status', action ? 'resolved' : reply.draft.initialValues.status)
+  })
 
   const sendReply: SendMail = async (mail, submit) => {
     if (!(await orderParts.confirmReply(mail.body, [...mail.to, ...mail.cc, ...mail.bcc]))) return
@@ -62,7 +65,6 @@ export function TicketComposer({
       ...mail,
       ticketId,
       memberId: ticket.memberId,
-      status: mail.orderAction ? 'resolved' : mail.status,
       expectedStatus: ticket.status,
       expectedCustomerEmail: customerEmail ?? undefined,
     })
@@ -89,15 +91,13 @@ export function TicketComposer({
         </>
       }
       details={
-        !orderAction.value && (
-          <ChipsField
-            control={control}
-            name="status"
-            label="Status after sending"
-            hint={STATUS_DESCRIPTIONS[status]}
-            options={STATUS_OPTIONS}
-          />
-        )
+        <ChipsField
+          control={control}
+          name="status"
+          label="Status after sending"
+          hint={STATUS_DESCRIPTIONS[status]}
+          options={STATUS_OPTIONS}
+        />
       }
       tools={
         <>

@@ -82,10 +82,11 @@ async function readOutcome(response: Response, order: Order): Promise<ActionOutc
   const { status } = response
   const body: unknown = await response.json().catch(() => undefined)
   if (response.ok) {
-    const event = storefrontOrderSchema.safeParse(body).data
+    const { data: event, error } = storefrontOrderSchema.safeParse(body)
+    const field = error?.issues[0]?.path.join('.') || 'id'
     return event?.id === order.sourceId
       ? { status: 'confirmed', event: convertStorefrontOrder(event) }
-      : { status: 'unknown', reason: 'The shop answered, but not with this order.' }
+      : { status: 'unknown', reason: `The shop’s answer is not this order: check its “${field}”.` }
   }
   const reason = `The shop answered with error ${status}.`
   if (status >= 500 || RETRIED_CLIENT_STATUSES.includes(status))
