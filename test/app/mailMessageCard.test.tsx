@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { createTestBusiness } from '../support/builders'
-import { openSection, pressControl } from '../support/interactions'
+import { fillField, openSection, pressControl } from '../support/interactions'
 import { receiveMail, runOwnerCommand, sendTestMail } from '../support/mail'
 import { launchIntoBusiness } from '../support/TestPhone'
 import { TestSmtpServer } from '../support/TestSmtpServer'

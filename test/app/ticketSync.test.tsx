@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { collection, getDocs, query, where } from 'firebase/firestore/lite'
 import { runCommand } from '@dev/client/callables'
-import { listStoredRecords } from '@dev/client/database'
+import { adminFirestore } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
-import { receiptCollection } from '@functions/core/commands/receipts'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { launchIntoBusiness } from '../support/TestPhone'
 import { createTestTicket, readTicket } from '../support/tickets'
@@ -41,10 +41,14 @@ it('applies an offline change exactly once across two restarts', async () => {
   await waitFor(async () =>
     expect((await phone.storage.getAllKeys()).join()).not.toMatch('/outbox/'),
   )
-  const receipts = await listStoredRecords(receiptCollection, { businessId: business.id })
-  expect(receipts.filter(({ written }) => written.some(({ id }) => id === ticket.id))).toHaveLength(
-    1,
+  const isTicketWritten = where('written', 'array-contains', {
+    collection: 'tickets',
+    id: ticket.id,
+  })
+  const receipts = await getDocs(
+    query(collection(adminFirestore, 'commandReceipts'), isTicketWritten),
   )
+  expect(receipts.size).toBe(1)
 })
 
 it('shows the message of a refused change and restores the old value', async () => {

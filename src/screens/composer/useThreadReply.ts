@@ -23,6 +23,8 @@ interface ThreadReplyOptions {
 }
 
 export interface ThreadReply extends MailForm {
+  /** False until the form has its recipients from the messages. A draft would keep the wrong ones. */
+  isAddressed: boolean
   inputRef: RefObject<TextInput | null>
   unseenMessagesSheet: DuplicateReplyGuard['sheet']
   /** Turns the draft into a reply to the message `parentMessageId`, and keeps its text. */
@@ -75,5 +77,12 @@ export function useThreadReply(options: ThreadReplyOptions): ThreadReply {
     })
   }
 
-  return { ...mailForm, inputRef, unseenMessagesSheet: guard.sheet, addressReply, submitForm }
+  return {
+    ...mailForm,
+    isAddressed: hasDraft || (messages.status !== 'loading' && !isOutdated),
+    inputRef,
+    unseenMessagesSheet: guard.sheet,
+    addressReply,
+    submitForm,
+  }
 }

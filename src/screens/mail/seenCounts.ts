@@ -29,6 +29,11 @@ export function useSeenCount<T extends MailThread>(
   const { userId } = useSession()
   const { cached } = useCollectionView(thread.businessId, collection)
   const lastMessageId = new CollectionView<T>(cached).find(thread.id)?.lastMessageId
-  const isShown = !lastMessageId || messages.some(({ id }) => id === lastMessageId)
-  return Math.max(getShownCount(messages, userId), isShown ? getSeenCount(thread, userId) : 0)
+  const shownCount = getShownCount(messages, userId)
+  // Until a message has loaded, the user has seen what the thread's list row shows.
+  const isOutdated =
+    Boolean(lastMessageId) &&
+    messages.some(({ authorId }) => authorId !== userId) &&
+    messages.every(({ id }) => id !== lastMessageId)
+  return isOutdated ? shownCount : Math.max(shownCount, getSeenCount(thread, userId))
 }

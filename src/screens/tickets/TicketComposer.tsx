@@ -48,8 +48,9 @@ export function TicketComposer({
   const [recipient] = useTypedRecipients(control).to
   const status = useWatch({ control, name: 'status' }) ?? ticket.status
   const orderAction = useController({ control, name: 'orderAction' }).field
+  const suggestedText = reply.isAddressed ? suggestedBody : undefined
   useSuggestedText(
-    { text: suggestedBody, onHandled: () => navigation.setParams({ suggestedBody: undefined }) },
+    { text: suggestedText, onHandled: () => navigation.setParams({ suggestedBody: undefined }) },
     () => form.getValues('body'),
     (text) => form.setValue('body', text),
   )
