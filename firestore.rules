@@ -4,8 +4,14 @@ rules_version = '2';
 // markers and snoozes. A business owns everything else, and only the server writes for it.
 service cloud.firestore {
   match /databases/{database}/documents {
+    function isSessionRevoked() {
+      let path = /databases/$(database)/documents/sessionRevocations/$(request.auth.uid);
+      return exists(path)
+        && request.auth.token.auth_time * 1000 < get(path).data.sessionsValidAfter.toMillis();
+    }
+
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null && !isSessionRevoked();
     }
 
     function isUser(userId) {

@@ -5,6 +5,8 @@ import type { PushGateway } from '@/services/PushGateway'
 export class FakePushGateway implements PushGateway {
   readonly token: string
   isDenied = false
+  /** The notifications in the tray. */
+  deliveredPayloads: PushPayload[] = []
   private readonly receiveHandlers = new Set<(payload: PushPayload) => boolean>()
   private openHandler: ((payload: PushPayload) => void) | undefined
   private unhandledTap: PushPayload | undefined
@@ -19,6 +21,10 @@ export class FakePushGateway implements PushGateway {
 
   async isPermissionDenied(): Promise<boolean> {
     return this.isDenied
+  }
+
+  async dismissAll(): Promise<void> {
+    this.deliveredPayloads = []
   }
 
   onReceive(handler: (payload: PushPayload) => boolean): () => void {
@@ -36,7 +42,9 @@ export class FakePushGateway implements PushGateway {
 
   /** Delivers a push in the foreground, and returns whether its banner shows. */
   emitReceive(payload: PushPayload): boolean {
-    return [...this.receiveHandlers].every((handler) => handler(payload))
+    const isShown = [...this.receiveHandlers].every((handler) => handler(payload))
+    if (isShown) this.deliveredPayloads.push(payload)
+    return isShown
   }
 
   /** Taps a notification. */

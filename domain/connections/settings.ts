@@ -106,3 +106,6 @@ export type ConnectionSettings<Kind extends ConnectionKind = ConnectionKind> = E
   z.infer<typeof connectionSettingsSchema>,
   { kind: Kind }
 >
+
+/** The kinds of connection that always name an outside server. */
+export const SERVER_KINDS: ConnectionKind[] = ['imap', 'smtp', 'sms', 'ai']

@@ -53,10 +53,11 @@ export function createFunctions(server: ServerAdapters): Record<string, unknown>
     Object.entries(area.createFunctions?.(server) ?? {}),
   )
   return {
-    runCommand: createCallable({ memory: '512MiB' }, (caller, data) =>
+    runCommand: createCallable(server.firestore, { memory: '512MiB' }, (caller, data) =>
       runCommand(server, commandRegistry, caller, data),
     ),
     runAction: createCallable(
+      server.firestore,
       { memory: '512MiB', timeoutSeconds: ACTION_TIMEOUT_SECONDS },
       (caller, data) => runAction(server, actionHandlers, caller, data),
     ),

@@ -15,7 +15,10 @@ export function RootNavigator(): ReactElement | null {
   const [manager] = useState(() => new SessionManager(dependencies, showWarning))
   const state = useStore(manager.state)
   const user = useMemo(
-    () => (state.status === 'signedIn' ? { ...state, signOut: () => manager.signOut() } : null),
+    () =>
+      state.status === 'signedIn'
+        ? { ...state, signOut: () => manager.signOut(state.session) }
+        : null,
     [state, manager],
   )
 

@@ -1,7 +1,9 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
+import { userCollection } from '@domain/accounts/records'
 import { useDependencies } from '@/dependencies'
 import { syncDeviceToken } from '@/services/deviceRegistration'
+import { ACCOUNT_SCOPE, getCacheKey } from '@/store/records/cachedCollection'
 import type { AuthState } from '@/store/session/SessionManager'
 
 /**
@@ -29,7 +31,14 @@ export function useDeviceRegistration(state: AuthState): void {
     const stopWatchingSession = session?.state.subscribe((next, previous) =>
       queueSync(next.isOnline && (!previous.isOnline || previous.selectedBusinessId === null)),
     )
+    // A revocation deletes every token of the user, and changes the profile.
+    const profileKey = getCacheKey(ACCOUNT_SCOPE, userCollection)
+    const stopWatchingProfile = session?.records.state.subscribe(({ collections }, previous) => {
+      const previousProfiles = previous.collections.get(profileKey)
+      queueSync(previousProfiles !== undefined && collections.get(profileKey) !== previousProfiles)
+    })
     return () => {
+      stopWatchingProfile?.()
       isActive = false
       appState.remove()
       stopWatchingNetwork()

@@ -98,6 +98,8 @@ export async function changePassword(
 ): Promise<void> {
   await confirmPassword(client, currentPassword)
   await updatePassword(await getCurrentUser(client), newPassword).catch(throwAuthError)
+  // This session must be newer than any that began with the old password.
+  await confirmPassword(client, newPassword)
 }
 
 async function getCurrentUser({ auth }: FirebaseClient): Promise<User> {

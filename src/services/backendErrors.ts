@@ -7,6 +7,8 @@ const refusalDetailsSchema = z.object({
   details: refusalSchema,
 })
 
+const revocationSchema = z.object({ details: z.object({ isRevoked: z.literal(true) }) })
+
 /** These failures are transient, so the request is retried. */
 const UNREACHABLE_CODES = [
   'auth/network-request-failed',
@@ -33,4 +35,8 @@ export function translateBackendError(error: unknown): unknown {
   // A network failure and a server crash share a code. The message ends with the HTTP status.
   const isNetworkFailure = error.code === 'functions/internal' && !/\[5\d\d]$/.test(error.message)
   return isNetworkFailure || UNREACHABLE_CODES.includes(error.code) ? new UnreachableError() : error
+}
+
+export function isRevokedSessionError(error: unknown): boolean {
+  return revocationSchema.safeParse(error).success
 }

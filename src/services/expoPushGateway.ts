@@ -42,6 +42,7 @@ export function createExpoPushGateway(): PushGateway {
 
   return {
     isPermissionDenied,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
     async register() {
       // The prompt shows at most once for each start of the app.
       await (firstRequest ??= requestPermission())

@@ -11,8 +11,9 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore'
 import { httpsCallable } from 'firebase/functions'
+import { syncSessions } from '@domain/accounts/commands'
 import { userCollection } from '@domain/accounts/records'
-import { ACTION_TIMEOUT_SECONDS } from '@domain/core/commands/action'
+import { ACTION_TIMEOUT_SECONDS, type ActionRequest } from '@domain/core/commands/action'
 import { commandOutcomeSchema } from '@domain/core/commands/command'
 import { decodeCursor, decodeRecord } from '@domain/core/document'
 import type { Cursor, Query } from '@domain/core/query/query'
@@ -21,7 +22,7 @@ import { SECOND_MS } from '@domain/core/values/time'
 import { UnreachableError, type Backend, type Observer, type QueryResult } from '@/store/Backend'
 import { saveOwnDocument } from '@/store/outbox/saveOwnDocument'
 import { uploadFile } from './attachments/uploadFile'
-import { translateBackendError } from './backendErrors'
+import { isRevokedSessionError, translateBackendError } from './backendErrors'
 import type { FirebaseClient } from './firebaseClient'
 import { buildPageQuery, buildUnlimitedQuery } from './firestoreQuery'
 import { reportError } from './reportError'
@@ -39,13 +40,23 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
 
   /** Sends a request as `userId`, and never as a user who has signed in since. */
   async function sendRequest<Result>(send: (idToken: string) => Promise<Result>): Promise<Result> {
+    let idToken: string | undefined
     try {
       await auth.authStateReady()
       if (auth.currentUser?.uid !== userId) throw new UnreachableError()
-      return await send(await auth.currentUser.getIdToken())
+      idToken = await auth.currentUser.getIdToken()
+      return await send(idToken)
     } catch (error) {
+      // The phone that revoked the sessions has replaced its token since an earlier request left.
+      const isRevoked =
+        isRevokedSessionError(error) && idToken === (await auth.currentUser?.getIdToken())
+      if (isRevoked) await auth.signOut()
       throw translateBackendError(error)
     }
+  }
+
+  function runAction(request: ActionRequest): Promise<unknown> {
+    return sendRequest(async () => (await callRunAction(omitUndefined(request))).data)
   }
 
   return {
@@ -66,8 +77,14 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
     watchReachability: (listener) =>
       onSnapshot(doc(firestore, userCollection.name, userId), LISTEN_OPTIONS, {
         next: (snapshot) => listener(!snapshot.metadata.fromCache),
-        // A refusal is a response from the server too.
-        error: () => listener(true),
+        error() {
+          // A refusal is a response from the server too.
+          listener(true)
+          // Only a revoked session cannot read its profile. This request confirms it, and signs out.
+          runAction({ businessId: null, type: syncSessions.type, payload: {} }).catch(
+            () => undefined,
+          )
+        },
       }),
     fetchQuery: (query) =>
       sendRequest(async () =>
@@ -85,8 +102,7 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
           ? writeOwnDocument(firestore, request)
           : commandOutcomeSchema.parse((await callRunCommand(omitUndefined(request))).data),
       ),
-    runAction: (request) =>
-      sendRequest(async () => (await callRunAction(omitUndefined(request))).data),
+    runAction,
     uploadAttachment: (request) =>
       sendRequest((idToken) => uploadFile({ functionsOrigin, userId, idToken }, request)),
     getIdToken: () => sendRequest(async (idToken) => idToken),

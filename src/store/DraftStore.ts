@@ -60,6 +60,14 @@ export class DraftStore {
     await write
   }
 
+  /** Removes the drafts of every scope that is not in `scopes`. */
+  async retainScopes(scopes: string[]): Promise<void> {
+    for (const storageKey of this.state.getState().drafts.keys()) {
+      const [scope = '', ...keyParts] = storageKey.split('/')
+      if (!scopes.includes(scope)) await this.remove(scope, keyParts.join('/'))
+    }
+  }
+
   async remove(scope: string, key: string): Promise<void> {
     const drafts = new Map(this.state.getState().drafts)
     if (!drafts.delete(`${scope}/${key}`)) return

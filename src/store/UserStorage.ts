@@ -97,6 +97,12 @@ export class UserStorage {
   }
 }
 
+/** Removes the cached records of every user who has used this phone. */
+export async function eraseCaches(storage: KeyValueStorage): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter((key) => /^tilldesk\/[^/]+\/cache\//.test(key))
+  if (keys.length > 0) await storage.multiRemove(keys)
+}
+
 /** Returns undefined if `text` is absent, is not JSON or does not match `schema`. */
 export function parseStoredJson<Value>(
   schema: z.ZodType<Value>,

@@ -1,5 +1,5 @@
 import { runCommand } from '@dev/client/callables'
-import { listStoredRecords, readStoredRecord } from '@dev/client/database'
+import { listStoredRecords, readStoredRecord, updateStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
 import { failureCollection } from '@domain/failures/records'
 import { inviteCollection } from '@domain/staff/records'
@@ -65,4 +65,16 @@ it('lets nobody else dismiss a notice', async () => {
   const dismissal = runCommand(agent, business.id, 'dismissFailure', { failureId: failure.id })
 
   await expect(dismissal).rejects.toMatchObject({ code: 'permission-denied' })
+})
+
+it('gives the owner the notices of an agent who is removed', async () => {
+  const { id: userId } = await createTestAgent(business)
+  await updateStoredRecord(failureCollection, failure.id, { userId })
+
+  await runCommand(business.owner, business.id, 'removeStaff', { userId })
+
+  const transferred = await waitUntil(async () =>
+    (await listFailures()).find((notice) => notice.userId !== userId),
+  )
+  expect(transferred.userId).toBe(business.owner.id)
 })

@@ -1,6 +1,7 @@
 import { defineAccessMatrixTests } from './accessMatrix'
 import { defineOwnDocumentTests } from './ownDocuments'
 import { defineRestrictedRecordTests } from './restrictedRecords'
+import { defineRevokedSessionTests } from './revokedSessions'
 import { fetchRuleCoverage } from './ruleCoverage'
 import { startEnvironment, stopEnvironment } from './rulesEnvironment'
 
@@ -12,6 +13,7 @@ afterAll(stopEnvironment)
 describe('access matrix', defineAccessMatrixTests)
 describe('restricted records', defineRestrictedRecordTests)
 describe('own documents', defineOwnDocumentTests)
+describe('revoked sessions', defineRevokedSessionTests)
 
 describe('coverage', () => {
   it('has evaluated every expression of the rules', async () => {

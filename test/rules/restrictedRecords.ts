@@ -20,6 +20,7 @@ export function defineRestrictedRecordTests() {
       'messages/misfiled': { businessId: 'shop', conversationId: 'otherChat' },
       'messages/orphan': { businessId: 'shop', conversationId: 'deletedChat' },
       'aiRuns/ofRemoved': { businessId: 'shop', userId: 'removed' },
+      'failures/ofRemoved': { businessId: 'shop', userId: 'removed' },
       'invites/toOutsider': { businessId: 'shop', email: 'outsider@example.com' },
       'tickets/first': { businessId: 'shop' },
       'memberships/shop_x_mallory': { businessId: 'shop_x', userId: 'mallory', role: 'owner' },
@@ -33,6 +34,7 @@ export function defineRestrictedRecordTests() {
     ['messages/misfiled', []],
     ['messages/orphan', []],
     ['aiRuns/ofRemoved', []],
+    ['failures/ofRemoved', []],
     ['invites/toOutsider', ['owner', 'outsider']],
   ])('allows reading %s to %j', async (path, expectedActors) => {
     expect(await listAllowedActors((client) => client.doc(path).get())).toEqual(expectedActors)

@@ -73,9 +73,10 @@ it('receives a response to every queued command', () => {
 })
 
 it('responds to every repeat of an accepted command with the records of its first outcome', () => {
-  const outcomeLists = exchanges.map(listOutcomes)
+  // The agent is removed, after which a repeat returns no record.
+  const outcomeLists = [...simulation.clients[0].exchanges.values()].map(listOutcomes)
   const deletedIds = new Set(
-    outcomeLists.flat().flatMap(({ deleted }) => deleted.map(({ id }) => id)),
+    exchanges.flatMap(listOutcomes).flatMap(({ deleted }) => deleted.map(({ id }) => id)),
   )
   const getKeys = ({ records, deleted }) => ({
     remainingIds: records.map(({ record }) => record.id).filter((id) => !deletedIds.has(id)),

@@ -33,3 +33,9 @@ export function waitForAuthLink(email, requestType) {
       ?.oobLink
   })
 }
+
+/** Firebase Auth stores the time of a sign-in in whole seconds. */
+export function waitForNextSecond() {
+  const nextSecond = (Math.floor(Date.now() / 1000) + 1) * 1000
+  return waitUntil(() => Date.now() >= nextSecond)
+}

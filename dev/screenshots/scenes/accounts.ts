@@ -22,6 +22,7 @@ export const scenes: Scene[] = [
   { name: 'account-password-reset', login: 'none', open: pressInOrder('Forgot your password?') },
   { name: 'account-profile', open: pressInOrder('Settings', 'Edit profile') },
   { name: 'account-password-change', open: pressInOrder('Settings', 'Change password') },
+  { name: 'account-other-devices', open: pressInOrder('Settings', 'Sign out other devices') },
   { name: 'account-deletion-owner', open: pressInOrder('Settings', 'Delete account') },
   {
     name: 'account-deletion',

@@ -3,24 +3,19 @@ import { deleteAccount } from '@domain/accounts/commands'
 import { userCollection } from '@domain/accounts/records'
 import { Refusal } from '@domain/core/refusal'
 import { membershipCollection, type Membership } from '@domain/core/tenancy/membership'
-import { MINUTE_MS } from '@domain/core/values/time'
-import { deviceTokenCollection } from '@domain/push/records'
+import { DAY_MS } from '@domain/core/values/time'
 import { deleteAgentMembership } from '@domain/staff/commands'
 import { handleAction } from '@functions/core/commands/handlers'
-import { deleteDocuments } from '@functions/core/database/deleteDocuments'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { completeRemoval } from '@functions/staff/completeRemoval'
 import { readUserMemberships } from './readUserMemberships'
-
-const MAX_AUTHENTICATION_AGE_MS = 5 * MINUTE_MS
+import { requireRecentPassword, revokeSessions } from './revokeSessions'
 
 /** The Auth user is deleted last, so that the user can retry an interrupted deletion. */
 export const deleteAccountHandler = handleAction(deleteAccount, async (_, { caller, server }) => {
   const { firestore } = server
   const { userId } = caller
-  if (Date.now() - caller.authenticatedAt > MAX_AUTHENTICATION_AGE_MS) {
-    throw new Refusal('failed-precondition', 'Enter your password again to delete your account.')
-  }
+  requireRecentPassword(caller, 'delete your account')
   const memberships = await readUserMemberships(firestore, userId)
   if (memberships.some(({ role }) => role === 'owner')) {
     throw new Refusal(
@@ -29,12 +24,12 @@ export const deleteAccountHandler = handleAction(deleteAccount, async (_, { call
     )
   }
   for (const membership of memberships) await endMembership(firestore, membership)
-  await deleteDocuments(
-    firestore.collection(deviceTokenCollection.name).where('userId', '==', userId),
-  )
+  await revokeSessions(firestore, userId, caller.authenticatedAt + 1)
   await firestore.collection(userCollection.name).doc(userId).delete()
   const auth = await server.loadAuth()
   await auth.deleteUser(userId)
+  // Covers a sign-in since the first revocation, and clocks that disagree.
+  await revokeSessions(firestore, userId, Date.now() + DAY_MS)
   return {}
 })
 

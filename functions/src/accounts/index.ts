@@ -1,11 +1,15 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore'
 import { userCollection } from '@domain/accounts/records'
 import type { ServerArea } from '@functions/core/area'
+import { sessionRevocationCollection } from '@functions/core/security/revokedSessions'
 import { copyDisplayName } from './copyDisplayName'
 import { deleteAccountHandler } from './deleteAccount'
+import { sessionHandlers, sessionSyncSchedule } from './sessionHandlers'
 
 export const accountsArea: ServerArea = {
-  actionHandlers: [deleteAccountHandler],
+  collections: [sessionRevocationCollection],
+  actionHandlers: [deleteAccountHandler, ...sessionHandlers],
+  schedules: [sessionSyncSchedule],
   createFunctions: ({ firestore }) => ({
     // A profile exists before its first membership, so its creation needs no trigger.
     copyDisplayName: onDocumentUpdated(

@@ -8,6 +8,7 @@ import {
 } from '@domain/attachments/records'
 import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
+import { SECOND_MS } from '@domain/core/values/time'
 import { readMembership, requirePermission } from '@functions/core/commands/requirePermission'
 import { readRecord } from '@functions/core/database/readRecords'
 import {
@@ -18,6 +19,8 @@ import {
   type HttpHandler,
 } from '@functions/core/http/httpHandler'
 import { createRateLimiter } from '@functions/core/limits/rateLimiter'
+import { consumeTransferQuota } from '@functions/core/limits/transferQuota'
+import { isSessionRevoked } from '@functions/core/security/revokedSessions'
 import type { ServerAdapters } from '@functions/core/server'
 import { sendAttachment } from './sendAttachment'
 import { storeUpload } from './storeAttachment'
@@ -53,11 +56,13 @@ export function createAttachmentHandler(server: ServerAdapters): HttpHandler {
     requirePermission(await readMembership(server.firestore, businessId, userId), 'editRecords')
 
     if (request.method === 'GET') {
-      await sendAttachment(server, response, await readAttachment(server, businessId, id, userId))
+      const attachment = await readAttachment(server, businessId, id, userId)
+      await sendAttachment(server, response, attachment, 'staffDownload')
       return
     }
     const metadata = parseOrRefuse(uploadSchema, { ...request.query, id })
     const content = getRequestBody(request, MAX_ATTACHMENT_BYTES)
+    await consumeTransferQuota(server.firestore, businessId, 'staffUpload', content.length)
     await storeUpload(server, businessId, userId, { ...metadata, content })
     response.json({ id })
   })
@@ -71,11 +76,14 @@ function parsePath(path: string): z.infer<typeof pathSchema> {
 async function authenticateUser(server: ServerAdapters, request: Request): Promise<string> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /i, '') ?? ''
   const auth = await server.loadAuth()
-  try {
-    return (await auth.verifyIdToken(idToken)).uid
-  } catch {
+  const token = await auth.verifyIdToken(idToken).catch(() => undefined)
+  if (
+    !token ||
+    (await isSessionRevoked(server.firestore, token.uid, token.auth_time * SECOND_MS))
+  ) {
     throw new HttpError(401, 'The Authorization header must hold a valid ID token')
   }
+  return token.uid
 }
 
 async function readAttachment(

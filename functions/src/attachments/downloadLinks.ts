@@ -53,7 +53,7 @@ export function createDownloadLinkHandler(server: ServerAdapters): HttpHandler {
     }
     await limiter.consume(getClientAddress(request))
     const attachment = await findLinkedAttachment(request.path.split('/').at(-2) ?? '')
-    if (attachment) await sendAttachment(server, response, attachment)
+    if (attachment) await sendAttachment(server, response, attachment, 'customerDownload')
     else response.status(410).type('text').send(UNAVAILABLE_TEXT)
   })
 }

@@ -58,5 +58,5 @@ export async function downloadFile(chatRequest: ChatRequest): Promise<void> {
   if (!attachment || !isInConversation) {
     throw new Refusal('not-found', 'This file is no longer available.')
   }
-  await sendAttachment(server, response, attachment)
+  await sendAttachment(server, response, attachment, 'customerDownload')
 }

@@ -18,6 +18,7 @@ import { deriveId } from '@functions/core/database/deriveId'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { getClientAddress, getRequestBody } from '@functions/core/http/httpHandler'
 import { consumeQuota } from '@functions/core/limits/quota'
+import { consumeTransferQuota } from '@functions/core/limits/transferQuota'
 import { receiveCustomerMessage } from './receiveCustomerMessage'
 import { readVisitorMessage } from './visitorMessage'
 import { FILE_QUOTA, MESSAGE_QUOTA, VISITOR_QUOTA } from './visitorQuotas'
@@ -67,6 +68,7 @@ export async function postFile(chatRequest: ChatRequest): Promise<void> {
   await runTransaction(server.firestore, businessId, (transaction) =>
     consumeQuota(transaction, FILE_QUOTA, getClientAddress(request)),
   )
+  await consumeTransferQuota(server.firestore, businessId, 'customerUpload', content.length)
   const id = deriveId(businessId, 'visitorFile', visitor.conversationId, clientId)
   await storeUpload(server, businessId, visitor.conversationId, { id, ...metadata, content })
   await storeMessage(chatRequest, visitor, { id, text: '', attachmentIds: [id] })

@@ -13,6 +13,7 @@ import { Transaction } from '@functions/core/database/Transaction'
 import { decryptJson, encryptJson } from '@functions/core/security/encryption'
 import type { ServerAdapters } from '@functions/core/server'
 import { clearFailure } from '@functions/failures/failures'
+import { requirePollingCapacity } from './connectionLimits'
 import { connectionScheduleCollection, connectionSecretCollection } from './records'
 
 /** Identifies one save of a connection's settings. */
@@ -80,6 +81,7 @@ export async function storeConnection(
 ): Promise<void> {
   const { kind, ...values } = settings
   const id = await loadConnection(transaction, kind)
+  await requirePollingCapacity(transaction, settings)
   await clearConnectionFailure(transaction, transaction.find(connectionCollection, id))
   const publicEntries = Object.entries(values).filter(([name]) => !SECRET_SETTINGS.includes(name))
   transaction.upsert(connectionCollection, id, {

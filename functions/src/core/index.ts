@@ -4,10 +4,12 @@ import { counterCollection } from './database/allocateNumber'
 import { backfillProgressCollection } from './jobs/backfill'
 import { jobCollection } from './jobs/job'
 import { quotaCollection } from './limits/quota'
+import { transferUsageCollection } from './limits/transferQuota'
 
 export const coreArea: ServerArea = {
   backfills: [receiptBackfill],
   collections: [
+    transferUsageCollection,
     backfillProgressCollection,
     counterCollection,
     jobCollection,

@@ -1,6 +1,7 @@
 import { removeConnection, saveConnection } from '@domain/connections/commands'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { connectMailbox, suggestMailServers } from '@domain/mailbox/commands'
+import { requireVerifiedEmail } from '@functions/connections/connectionLimits'
 import { consumeTestQuota } from '@functions/connections/connectionTest'
 import type { ServerArea } from '@functions/core/area'
 import {
@@ -33,6 +34,7 @@ export const mailboxArea: ServerArea = {
       return findMailServers(server, address)
     }),
     handleAction(connectMailbox, async ({ password, ...mailbox }, context) => {
+      requireVerifiedEmail(context.caller)
       await consumeTestQuota(context.server, context.businessId)
       await saveMailbox(context, mailbox, { password })
       return {}

@@ -4,6 +4,7 @@ import { STORED_SECRET } from '@domain/connections/storedSecrets'
 import { Refusal } from '@domain/core/refusal'
 import { completeMailboxSignIn, startMailboxSignIn } from '@domain/mailbox/commands'
 import { mailboxSchema, oauthClientSchema, type OAuthClient } from '@domain/mailbox/settings'
+import { requireVerifiedEmail } from '@functions/connections/connectionLimits'
 import { readConnectionSettings } from '@functions/connections/connectionSettings'
 import { consumeTestQuota } from '@functions/connections/connectionTest'
 import {
@@ -32,6 +33,7 @@ const pendingSignInSchema = z.object({
 export const startSignInHandler = handleAction(
   startMailboxSignIn,
   async ({ client: typedClient, appUrl, ...mailbox }, { server, businessId, caller }) => {
+    requireVerifiedEmail(caller)
     await consumeTestQuota(server, businessId)
     const [grant, smtp] = await Promise.all([
       readRecord(server.firestore, businessId, mailboxGrantCollection, businessId),

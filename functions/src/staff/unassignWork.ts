@@ -4,11 +4,14 @@ import { conversationsQuery } from '@domain/chat/queries'
 import { readMarkerCollection } from '@domain/chat/records'
 import type { Query } from '@domain/core/query/query'
 import type { RecordFields, StoredRecord } from '@domain/core/records/collection'
+import { businessCollection } from '@domain/core/tenancy/business'
+import { userFailuresQuery } from '@domain/failures/queries'
 import { snoozeCollection } from '@domain/needsMe/records'
 import { notificationPrefCollection } from '@domain/push/records'
 import { ticketsQuery } from '@domain/tickets/queries'
 import { readMembership } from '@functions/core/commands/requirePermission'
 import { deleteDocuments } from '@functions/core/database/deleteDocuments'
+import { readRecord } from '@functions/core/database/readRecords'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { defineJob, type JobContext } from '@functions/core/jobs/job'
 import { assignedTasksQuery, attendedEventsQuery, restrictedAttachmentsQuery } from './queries'
@@ -30,6 +33,7 @@ export const unassignWorkJob = defineJob({
     const hasRejoined = await readMembership(context.server.firestore, context.businessId, userId)
     if (hasRejoined) return
     await removeReferences(context, userId)
+    await transferFailures(context, userId)
     await deletePersonalRecords(context, userId)
   },
 })
@@ -58,6 +62,16 @@ async function removeReferences(context: JobContext, userId: string): Promise<vo
     restrictedAttachmentsQuery({ businessId, readerIds: userId }),
     (attachment) => ({ readerIds: omitUser(attachment.readerIds ?? []) }),
   )
+}
+
+/** A failure must still reach a person, so the owner takes over the notices. */
+async function transferFailures(context: JobContext, userId: string): Promise<void> {
+  const { server, businessId } = context
+  const business = await readRecord(server.firestore, businessId, businessCollection, businessId)
+  if (!business || business.ownerId === userId) return
+  await updateMatches(context, userFailuresQuery({ businessId, userId }), () => ({
+    userId: business.ownerId,
+  }))
 }
 
 /** Updates the first page of `query` until it is empty, so `getChanges` must end the match. */

@@ -3,6 +3,7 @@ import { parseOrRefuse } from '@domain/core/refusal'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 import { HOUR_MS } from '@domain/core/values/time'
 import { authorizeWooCommerce } from '@domain/wooCommerce/actions'
+import { requireVerifiedEmail } from '@functions/connections/connectionLimits'
 import {
   consumeSignInState,
   createSignInState,
@@ -44,7 +45,9 @@ const keysSchema = z.object({
 
 export const authorizeHandler = handleAction(
   authorizeWooCommerce,
-  async ({ baseUrl: typedUrl, appUrl }, { server, businessId, caller: { userId } }) => {
+  async ({ baseUrl: typedUrl, appUrl }, { server, businessId, caller }) => {
+    const { userId } = caller
+    requireVerifiedEmail(caller)
     await runTransaction(server.firestore, businessId, (transaction) =>
       consumeQuota(transaction, AUTHORIZATION_QUOTA, businessId),
     )

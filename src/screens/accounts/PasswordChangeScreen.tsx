@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
+import { signOutOtherDevices } from '@domain/accounts/commands'
 import { PasswordField } from '@/components/form/PasswordField'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { useAwaitedSubmit } from '@/components/form/useAwaitedSubmit'
@@ -11,6 +12,7 @@ import { useDependencies } from '@/dependencies'
 import type { ScreenProps } from '@/navigation/routes'
 import { changePassword } from '@/services/accounts'
 import { showSuccess } from '@/services/notices'
+import { useSession } from '@/store/hooks/useSession'
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps'
 import { currentPasswordSchema, newPasswordSchema } from './fields'
 
@@ -21,9 +23,12 @@ const passwordChangeSchema = z.object({
 
 export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange'>): ReactElement {
   const { firebase } = useDependencies()
+  const session = useSession()
   const form = useValidatedForm(passwordChangeSchema, { currentPassword: '', newPassword: '' })
   const submission = useAwaitedSubmit(form, async ({ currentPassword, newPassword }) => {
     await changePassword(firebase, currentPassword, newPassword)
+    // If this request fails, the server's schedule ends the other sessions within minutes.
+    await session.runAction(null, signOutOtherDevices, {}).catch(() => undefined)
     showSuccess('Password changed')
     if (navigation.isFocused()) navigation.goBack()
   })
@@ -50,7 +55,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
         />
         <SubmitButton label="Save new password" submission={submission} />
         <Text variant="caption" color="secondary" isCentered>
-          Your other devices will ask you to sign in again.
+          This signs out your other devices.
         </Text>
       </ScrollContent>
     </Screen>

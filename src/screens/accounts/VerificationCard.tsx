@@ -31,7 +31,8 @@ export function VerificationCard({ checkVerification }: VerificationCardProps): 
         Verify your email
       </Text>
       <Text color="secondary">
-        Open the link we sent to {email}. Invites to join a team show here once you have.
+        Open the link we sent to {email}. Then you can join a team, and connect your mailbox and
+        your shop.
       </Text>
       <Row isWrapping>
         <Button variant="secondary" label="Check again" isFlexible onPress={reportVerification} />

@@ -1,5 +1,6 @@
 import type { AppArea, ScreenMap } from '@/navigation/area'
 import { AccountDeletionScreen } from './AccountDeletionScreen'
+import { OtherDevicesScreen } from './OtherDevicesScreen'
 import { PasswordChangeScreen } from './PasswordChangeScreen'
 import { PasswordResetScreen } from './PasswordResetScreen'
 import { ProfileEditorScreen } from './ProfileEditorScreen'
@@ -12,6 +13,7 @@ export type AccountsRoutes = {
   PasswordReset: { email: string }
   ProfileEditor: undefined
   PasswordChange: undefined
+  OtherDevices: undefined
   AccountDeletion: undefined
 }
 
@@ -22,6 +24,10 @@ export const SIGNED_OUT_SCREENS: ScreenMap = {
 }
 
 export const accountsArea: AppArea = {
-  accountScreens: { PasswordChange: PasswordChangeScreen, AccountDeletion: AccountDeletionScreen },
+  accountScreens: {
+    PasswordChange: PasswordChangeScreen,
+    OtherDevices: OtherDevicesScreen,
+    AccountDeletion: AccountDeletionScreen,
+  },
   accountModals: { ProfileEditor: ProfileEditorScreen },
 }

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react'
 import type { Connection } from '@domain/connections/records'
+import { SERVER_KINDS } from '@domain/connections/settings'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
 import type { Routes, ScreenProps } from '@/navigation/routes'
+import { useEmailVerification } from '@/screens/accounts/useEmailVerification'
+import { VerificationCard } from '@/screens/accounts/VerificationCard'
+import { useSignedInUser } from '@/store/hooks/useSession'
 import { CONNECTION_KINDS } from './connectionKinds'
 import { ConnectionsLoader } from './ConnectionsLoader'
 import { MailboxEditor } from './mailbox/MailboxEditor'
@@ -9,8 +15,21 @@ import { SettingsEditor } from './SettingsEditor'
 import { WooCommerceEditor } from './wooCommerce/WooCommerceEditor'
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactElement {
+  const { kind } = route.params
+  const title = CONNECTION_KINDS[kind].label
+  const { isEmailVerified } = useSignedInUser().account
+  const { checkVerification } = useEmailVerification()
+  if (!isEmailVerified && SERVER_KINDS.includes(kind)) {
+    return (
+      <Screen title={title}>
+        <ScrollContent>
+          <VerificationCard checkVerification={checkVerification} />
+        </ScrollContent>
+      </Screen>
+    )
+  }
   return (
-    <ConnectionsLoader title={CONNECTION_KINDS[route.params.kind].label}>
+    <ConnectionsLoader title={title}>
       {(connections) => <ConnectionEditor {...route.params} connections={connections} />}
     </ConnectionsLoader>
   )

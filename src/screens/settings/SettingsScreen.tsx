@@ -35,6 +35,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               icon="sync-outline"
               onPress={() => navigation.navigate('UnsentChanges')}
             />
+            <SettingsItem
+              title="Sign out other devices"
+              icon="phone-portrait-outline"
+              onPress={() => navigation.navigate('OtherDevices')}
+            />
             <SettingsItem title="Sign out" icon="log-out-outline" onPress={signOut} />
           </ListGroup>
         </Section>

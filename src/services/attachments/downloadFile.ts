@@ -18,9 +18,16 @@ export async function downloadFile(
     return await File.downloadFileAsync(url, file, { headers, idempotent: true })
   } catch (error) {
     // The library reports an HTTP status only in the error's message.
-    const isRefused = /status:? 40[34]\b/.test(String(error))
-    throw isRefused
-      ? new Refusal('not-found', 'This attachment is no longer available.')
-      : new UnreachableError()
+    const status = /status:? (4\d\d)\b/.exec(String(error))?.[1]
+    if (status === '403' || status === '404') {
+      throw new Refusal('not-found', 'This attachment is no longer available.')
+    }
+    if (status === '429') {
+      throw new Refusal(
+        'resource-exhausted',
+        'The download limit has been reached. Try again later.',
+      )
+    }
+    throw new UnreachableError()
   }
 }

@@ -22,25 +22,18 @@ export function startFileCleanup(session: Session): Unsubscribe {
   })
 }
 
-const DOWNLOAD_DELETIONS: (() => unknown)[] = [
-  () => deleteDirectory(getSharedFilesDirectory()),
-  () => Image.clearDiskCache(),
-  () => Image.clearMemoryCache(),
-]
-
-/** Deletes downloads and cached images whenever a lost business's collections leave the store. */
-export function startDownloadCleanup(session: Session): Unsubscribe {
-  return session.records.state.subscribe((next, previous) => {
-    if (next.collections.size < previous.collections.size) void runDeletions(DOWNLOAD_DELETIONS)
-  })
+/** Deletes downloads and cached images. It never rejects. */
+export function eraseDownloads(): Promise<void> {
+  return runDeletions([
+    () => deleteDirectory(getSharedFilesDirectory()),
+    () => Image.clearDiskCache(),
+    () => Image.clearMemoryCache(),
+  ])
 }
 
-/** Deletes the user's local files, downloads and cached images. It never rejects. */
-export function eraseFiles(userId: string): Promise<void> {
-  return runDeletions([
-    () => deleteDirectory(getLocalAttachmentsDirectory(userId)),
-    ...DOWNLOAD_DELETIONS,
-  ])
+/** Deletes the files of the user's drafts and unsent changes. It never rejects. */
+export function eraseLocalFiles(userId: string): Promise<void> {
+  return runDeletions([() => deleteDirectory(getLocalAttachmentsDirectory(userId))])
 }
 
 async function runDeletions(deletions: (() => unknown)[]): Promise<void> {

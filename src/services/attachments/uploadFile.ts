@@ -10,7 +10,12 @@ import { getUploadUrl } from './urls'
 /** These failures are transient, so the upload is retried. */
 const UNREACHABLE_STATUSES = [401, 408, 429, 502, 503, 504]
 
-const refusalSchema = z.object({ code: refusalCodeSchema, error: z.string() })
+const refusalSchema = z.object({
+  code: refusalCodeSchema,
+  error: z.string(),
+  /** Set for a daily limit. */
+  retryAfterSeconds: z.number().optional(),
+})
 
 interface UploadCredentials {
   functionsOrigin: string
@@ -41,8 +46,9 @@ export async function uploadFile(
 }
 
 function createUploadError({ status, body }: UploadResult): Error {
-  if (UNREACHABLE_STATUSES.includes(status)) return new UnreachableError()
   const refusal = parseStoredJson(refusalSchema, body)
+  const isTransient = UNREACHABLE_STATUSES.includes(status) && !refusal?.retryAfterSeconds
+  if (isTransient) return new UnreachableError()
   if (refusal) return new Refusal(refusal.code, refusal.error)
   return new Error(`The upload failed with HTTP status ${status}`)
 }

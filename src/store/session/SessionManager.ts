@@ -1,15 +1,16 @@
 import { createStore } from 'zustand/vanilla'
+import { syncSessions } from '@domain/accounts/commands'
 import type { AppDependencies } from '@/dependencies'
 import { accountSchema, signOut, watchAccount, type Account } from '@/services/accounts'
 import {
-  eraseFiles,
-  startDownloadCleanup,
+  eraseDownloads,
+  eraseLocalFiles,
   startFileCleanup,
 } from '@/services/attachments/fileCleanup'
 import { createId } from '@/services/createId'
 import { createFirebaseBackend } from '@/services/firebaseBackend'
 import type { Unsubscribe } from '../Backend'
-import { parseStoredJson } from '../UserStorage'
+import { eraseCaches, parseStoredJson } from '../UserStorage'
 import { Session } from './Session'
 import { startSync } from './startSync'
 
@@ -53,12 +54,15 @@ export class SessionManager {
   }
 
   /** Removes the user's cache, drafts and outbox from this phone. It never waits for the network. */
-  signOut(): Promise<void> {
+  signOut(session: Session): Promise<void> {
     return this.runTransition(async () => {
-      const session = this.getSession()
       await this.closeSession('signedOut')
       await this.dependencies.storage.removeItem(ACCOUNT_KEY)
-      if (session) await Promise.all([session.storage.erase(), eraseFiles(session.userId)])
+      await Promise.all([
+        session.storage.erase(),
+        eraseLocalFiles(session.userId),
+        this.eraseReceivedData(),
+      ])
       await signOut(this.dependencies.firebase)
     })
   }
@@ -70,6 +74,7 @@ export class SessionManager {
       // The outbox and drafts stay in storage until the same user signs in again.
       if (session) this.showNotice('Your session has expired. Sign in again to continue.')
       await this.closeSession('signedOut')
+      await this.eraseReceivedData()
       await storage.removeItem(ACCOUNT_KEY)
       return
     }
@@ -79,19 +84,35 @@ export class SessionManager {
       this.state.setState({ status: 'signedIn', account, session }, true)
       return
     }
-    if (session) await this.closeSession('starting')
+    if (session) {
+      await this.closeSession('starting')
+      await this.eraseReceivedData()
+    }
     await this.openSession(account)
+    // A sign-in may follow a password reset. If this request fails, a schedule does the same.
+    this.getSession()
+      ?.runAction(null, syncSessions, {})
+      .catch(() => undefined)
+  }
+
+  /** Erases all that came from the server: cached records, downloads and notifications. */
+  private async eraseReceivedData(): Promise<void> {
+    const { storage, pushGateway } = this.dependencies
+    await Promise.allSettled([eraseCaches(storage), eraseDownloads(), pushGateway.dismissAll()])
   }
 
   private async openSession(account: Account): Promise<void> {
-    const { firebase, storage, network } = this.dependencies
+    const { firebase, storage, network, pushGateway } = this.dependencies
     const backend = createFirebaseBackend(firebase, account.id)
     const session = new Session({ userId: account.id, backend, storage, createId })
     await session.restore()
     this.sessionSubscriptions = [
       startSync(session, { network, showNotice: this.showNotice }),
       startFileCleanup(session),
-      startDownloadCleanup(session),
+      session.records.state.subscribe((next, previous) => {
+        const isBusinessLost = next.collections.size < previous.collections.size
+        if (isBusinessLost) void Promise.allSettled([eraseDownloads(), pushGateway.dismissAll()])
+      }),
     ]
     this.state.setState({ status: 'signedIn', account, session }, true)
   }

@@ -61,8 +61,9 @@ function createTransport(session: Session, { showNotice }: SyncOptions): OutboxT
       const records = refusal.repair.records ?? []
       session.records.storeOutcome(entry.businessId, { records, deleted: [] })
       const hasNewerDraft = entry.draft && session.drafts.find(entry.businessId, entry.draft.key)
-      // After a conflict, the author first sees what changed.
-      if (!hasNewerDraft && !refusal.repair.conflict) returnDraft(session, entry)
+      // After a conflict, the author first sees what changed. Without access, there is no form.
+      const canReopen = !refusal.repair.conflict && refusal.code !== 'permission-denied'
+      if (canReopen && !hasNewerDraft) returnDraft(session, entry)
       showNotice(refusal.message)
     },
   }

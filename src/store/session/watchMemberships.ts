@@ -3,6 +3,7 @@ import { businessCollection } from '@domain/core/tenancy/business'
 import type { Membership } from '@domain/core/tenancy/membership'
 import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '@domain/staff/queries'
 import type { QueryResult, Unsubscribe } from '../Backend'
+import { ACCOUNT_SCOPE } from '../records/cachedCollection'
 import type { Session } from './Session'
 
 export function createMembershipsQuery(userId: string): Query<Membership> {
@@ -10,7 +11,7 @@ export function createMembershipsQuery(userId: string): Query<Membership> {
 }
 
 /**
- * Keeps the user's memberships and their businesses current, and removes the cache of a business
+ * Keeps the user's memberships and their businesses current, and removes the cache and drafts of one
  * that the user has lost. `cacheRestored` resolves when no more of the cache will be loaded.
  */
 export function watchMemberships(
@@ -32,7 +33,10 @@ export function watchMemberships(
     }
   }
 
-  function handleMemberships({ records: memberships }: QueryResult<Membership>): void {
+  function handleMemberships({
+    records: memberships,
+    skippedCursors,
+  }: QueryResult<Membership>): void {
     const businessIds = memberships.map((membership) => membership.businessId)
     const { selectedBusinessId: selectedId } = session.state.getState()
     const [firstId] = businessIds
@@ -44,6 +48,9 @@ export function watchMemberships(
     }
     updateBusinessListeners(businessIds)
     void cacheRestored.then(() => session.records.retainBusinesses(businessIds))
+    // A membership that this release cannot read is not lost, and its drafts cannot be reloaded.
+    if (skippedCursors?.length) return
+    session.drafts.retainScopes([ACCOUNT_SCOPE, ...businessIds]).catch(() => undefined)
   }
 
   const unsubscribe = session.watchList(createMembershipsQuery(session.userId), {

@@ -1,3 +1,4 @@
+import type { Firestore } from 'firebase-admin/firestore'
 import {
   HttpsError,
   onCall,
@@ -9,6 +10,7 @@ import { normalizeEmail } from '@domain/core/values/email'
 import { SECOND_MS } from '@domain/core/values/time'
 import { createRateLimiter } from '../limits/rateLimiter'
 import { logError } from '../logError'
+import { isSessionRevoked } from '../security/revokedSessions'
 import type { Caller } from './handlers'
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024
@@ -16,6 +18,7 @@ const MAX_CALLS_PER_MINUTE = 6000
 
 /** A callable for signed-in users, which reports a `Refusal` as an `HttpsError`. */
 export function createCallable<Result>(
+  firestore: Firestore,
   options: CallableOptions,
   handle: (caller: Caller, data: unknown) => Promise<Result>,
 ): CallableFunction<unknown, Promise<Result>> {
@@ -32,6 +35,9 @@ export function createCallable<Result>(
       email: normalizeEmail(auth.token.email ?? ''),
       isEmailVerified: auth.token.email_verified === true,
       authenticatedAt: auth.token.auth_time * SECOND_MS,
+    }
+    if (await isSessionRevoked(firestore, caller.userId, caller.authenticatedAt)) {
+      throw new HttpsError('unauthenticated', 'Sign in again to continue.', { isRevoked: true })
     }
     try {
       if (rawRequest.rawBody.length > MAX_REQUEST_BYTES) {

@@ -31,7 +31,7 @@ interface LoadedDocument {
 export class Transaction extends ChangeSet {
   readonly firestore: Firestore
   private readonly documentsByPath: Map<string, LoadedDocument>
-  private readonly directWrites: DocumentWrite[] = []
+  private readonly directWrites = new Map<unknown, DocumentWrite>()
 
   constructor(firestore: Firestore, businessId: string) {
     const documentsByPath = new Map<string, LoadedDocument>()
@@ -57,9 +57,9 @@ export class Transaction extends ChangeSet {
     return super.create(collection, id, fields)
   }
 
-  /** Adds a write that needs no read, such as an increment. It commits with the changed records. */
-  addWrite(write: DocumentWrite): void {
-    this.directWrites.push(write)
+  /** Adds a write that needs no read, such as an increment. Of writes with one `key`, the last counts. */
+  addWrite(write: DocumentWrite, key: unknown = write): void {
+    this.directWrites.set(key, write)
   }
 
   /** Loads the records in one round trip. Refuses if one of them belongs to another business. */
@@ -108,7 +108,7 @@ export class Transaction extends ChangeSet {
         return [(writer) => writer.update(document, data, { lastUpdateTime })]
       },
     )
-    return [...this.directWrites, ...recordWrites]
+    return [...this.directWrites.values(), ...recordWrites]
   }
 
   /** The versions of the documents that were read and have no write to check them. */

@@ -16,6 +16,16 @@ export class HttpError extends Error {
   }
 }
 
+/** Unlike a rate limit, it lasts too long for a client to wait without telling its user. */
+export class DailyLimitRefusal extends Refusal {
+  readonly retryAfterSeconds: number
+
+  constructor(message: string, retryAfterSeconds: number) {
+    super('resource-exhausted', message)
+    this.retryAfterSeconds = retryAfterSeconds
+  }
+}
+
 const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, number> = {
   'invalid-argument': 400,
   'permission-denied': 403,
@@ -33,8 +43,10 @@ export function withErrorResponses(handle: HttpHandler): HttpHandler {
     } catch (error) {
       if (error instanceof Refusal) {
         const status = STATUS_BY_REFUSAL_CODE[error.code]
-        if (status === 429) response.set('Retry-After', '60')
-        response.status(status).json({ error: error.message, code: error.code })
+        const retryAfterSeconds =
+          error instanceof DailyLimitRefusal ? error.retryAfterSeconds : undefined
+        if (status === 429) response.set('Retry-After', String(retryAfterSeconds ?? 60))
+        response.status(status).json({ error: error.message, code: error.code, retryAfterSeconds })
       } else if (error instanceof HttpError) {
         response.status(error.status).json({ error: error.message })
       } else {

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import { signOutOtherDevices } from '@domain/accounts/commands'
+import { Screen } from '@/components/Screen'
+import { ScrollContent } from '@/components/ScrollContent'
+import { Text } from '@/components/Text'
+import type { ScreenProps } from '@/navigation/routes'
+import { showSuccess } from '@/services/notices'
+import { useSession } from '@/store/hooks/useSession'
+import { PasswordConfirmation } from './PasswordConfirmation'
+
+export function OtherDevicesScreen({ navigation }: ScreenProps<'OtherDevices'>): ReactElement {
+  const session = useSession()
+
+  async function revokeOtherSessions(): Promise<void> {
+    await session.runAction(null, signOutOtherDevices, {})
+    showSuccess('Your other devices are signed out')
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  return (
+    <Screen title="Sign out other devices">
+      <ScrollContent>
+        <Text color="secondary">
+          Every other phone loses access and stops getting notifications at once. It erases your
+          customers’ data the next time the app is online. If someone may know your password, change
+          it instead.
+        </Text>
+        <PasswordConfirmation label="Sign them out" onConfirmed={revokeOtherSessions} />
+      </ScrollContent>
+    </Screen>
+  )
+}
