@@ -21,7 +21,7 @@ export function listConnectionWarnings(connection: Connection, now: number): Con
   const warnings: ConnectionWarning[] = []
   if (hasWrongSignatures(connection, now)) warnings.push('wrongSignature')
   else if (isSilent(connection, now)) warnings.push('silence')
-  if (connection.sync?.webhookError) warnings.push('missingWebhooks')
+  if (connection.sync?.webhookError && !connection.sync.hasFailed) warnings.push('missingWebhooks')
   if (connection.sync?.unreadableOrderIds.length) warnings.push('unreadableOrders')
   return warnings
 }

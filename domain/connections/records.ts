@@ -9,6 +9,8 @@ import { DAY_MS, timestampSchema } from '@domain/core/values/time'
 
 const syncProgressSchema = z.object({
   activity: z.enum(['importingOrders', 'importingCustomers', 'reconciling', 'idle']),
+  /** Whether `activity` is interrupted by the connection's last error. */
+  hasFailed: z.boolean().default(false),
   completedCount: z.int().default(0),
   totalCount: z.int().default(0),
   /** When the last reconciliation ended, and how many orders it added, changed or deleted. */

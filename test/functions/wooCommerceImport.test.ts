@@ -1,6 +1,12 @@
 import { READ_ONLY_SHOP_KEYS } from '@dev/client/wooCommerce'
+import { formatOrder } from '@dev/standIns/wooCommerce/orders'
 import { createRefund } from '@dev/standIns/wooCommerce/refunds'
 import { MINUTE_MS } from '@domain/core/values/time'
+import { readConnectionSettings } from '@functions/connections/connectionSettings'
+import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
+import { runTransaction } from '@functions/core/database/runTransaction'
+import { deleteOrder } from '@functions/orders/deleteOrder'
+import { getOrderId } from '@functions/orders/orderEvent'
 import { syncSchedule } from '@functions/wooCommerce/sync/syncSchedule'
 import { createIsolatedShop, setUpLoopbackServer } from '../support/isolatedShop'
 import { startLocalShop } from '../support/wooCommerce'
@@ -82,6 +88,24 @@ it('skips no order when an imported one is deleted between two pages', async () 
   )
 })
 
+it('does not bring back an order whose deletion overtakes its page', async () => {
+  const order = shop.addOrder()
+  const orderId = getOrderId(business.id, 'woocommerce', String(order.id))
+  shop.intercept = async (request, response, next) => {
+    // The sync ends after the history, so no reconciliation can hide the result.
+    if (request.query.modified_after) return response.sendStatus(403)
+    if (!isHistoryRequest(request)) return next()
+    await runTransaction(server.firestore, business.id, (transaction) =>
+      deleteOrder(transaction, orderId),
+    )
+    response.json([formatOrder(order)])
+  }
+
+  await connectShop()
+
+  expect(await listOrders()).toEqual([])
+})
+
 it('asks for smaller pages from a host that fails on large ones', async () => {
   shop.addHistory(30)
   shop.intercept = (request, response, next) =>
@@ -115,6 +139,15 @@ it('stops storing orders once the connection is removed', async () => {
   expect(shop.state.webhooks).toEqual([])
 })
 
+it('removes its webhooks when the business is deleted', async () => {
+  await connectShop()
+
+  await business.runCommand('deleteBusiness', { name: 'Test Shop' })
+  await business.runJobs('removeShopWebhooks')
+
+  expect(shop.state.webhooks).toEqual([])
+})
+
 it('keeps no copy of the keys after a disconnection', async () => {
   await connectShop()
 
@@ -133,6 +166,16 @@ it('pushes an order that a reconciliation finds, and none of the history', async
   await runScheduledSync()
 
   expect(await countPushes()).toBe(1)
+})
+
+it('pushes no old order that is added to the shop later', async () => {
+  await connectShop()
+  shop.addOrder({ date_created_gmt: '2024-05-01T10:00:00' })
+
+  await runScheduledSync()
+
+  expect(await listOrders()).toHaveLength(1)
+  expect(await countPushes()).toBe(0)
 })
 
 it('schedules the next reconciliation within 15 minutes', async () => {
@@ -210,6 +253,20 @@ it('tells the owner when the shop turns down the keys', async () => {
   expect(await business.listRecords('failures')).toMatchObject([
     { reason: expect.stringContaining('WooCommerce turned down the API keys.') },
   ])
+})
+
+it('stays broken while only the webhooks work, and recovers with the sync', async () => {
+  const passThrough = shop.intercept
+  shop.intercept = (_, response) => response.sendStatus(403)
+  await connectShop()
+  const settings = await readConnectionSettings(server, business.id, 'woocommerce')
+  await recordConnectionStatus(server, settings, null)
+  expect(await readConnection()).toMatchObject({ isBroken: true, sync: { hasFailed: true } })
+
+  shop.intercept = passThrough
+  await runScheduledSync()
+
+  expect(await readConnection()).toMatchObject({ isBroken: false, sync: { hasFailed: false } })
 })
 
 it('sends no request to an address that the host policy has come to forbid', async () => {

@@ -46,6 +46,8 @@ export async function recordConnectionStatus(
   await runTransaction(server.firestore, businessId, async (transaction) => {
     const connection = await transaction.load(connectionCollection, id)
     if (!connection || (!error && hasRecentSuccess(connection, transaction.now))) return
+    // A webhook that still arrives does not repair a failed sync.
+    if (!error && connection.sync?.hasFailed) return
     // A later save also writes the connection, and so makes this commit conflict.
     if ((await transaction.load(connectionSecretCollection, id))?.updatedAt !== version) return
     await (error ? saveError(transaction, connection, error) : saveSuccess(transaction, connection))

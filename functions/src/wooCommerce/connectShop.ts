@@ -1,11 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { deleteBusiness } from '@domain/businesses/commands'
 import { removeConnection, saveConnection } from '@domain/connections/commands'
-import {
-  connectionCollection,
-  getConnectionId,
-  INITIAL_SYNC_PROGRESS,
-} from '@domain/connections/records'
+import { connectionCollection, getConnectionId } from '@domain/connections/records'
 import type { ConnectionSettings } from '@domain/connections/settings'
 import { resolveStoredSecrets } from '@domain/connections/storedSecrets'
 import { readConnectionSettings, storeConnection } from '@functions/connections/connectionSettings'
@@ -39,7 +35,6 @@ export async function connectShop(
 
   if (!(await transaction.load(shopSyncCollection, id))) {
     transaction.create(shopSyncCollection, id, {})
-    transaction.update(connectionCollection, id, { sync: INITIAL_SYNC_PROGRESS })
   }
   await queueSync(transaction, settings.baseUrl)
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { resourceSchema, type ShopClient } from './ShopClient'
 
-export const WEBHOOK_TOPICS = [
+const WEBHOOK_TOPICS = [
   'order.created',
   'order.updated',
   'order.deleted',

@@ -3,6 +3,7 @@ import {
   INITIAL_SYNC_PROGRESS,
   type SyncProgress,
 } from '@domain/connections/records'
+import { DAY_MS } from '@domain/core/values/time'
 import { orderCollection } from '@domain/orders/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { deleteOrder } from '@functions/orders/deleteOrder'
@@ -10,8 +11,10 @@ import { ingestOrders } from '@functions/orders/ingestOrder'
 import { ingestMembers } from '@functions/storefronts/ingestMember'
 import { shopSyncCollection, syncPhaseSchema, type ShopSync, type ShopSyncFields } from './records'
 import { updateProgress } from './syncProgress'
-import type { StepResult } from './syncStep'
+import type { OrderSnapshots, StepResult } from './syncStep'
 
+/** An older order is history, such as one that the owner has migrated from another platform. */
+const MAX_NEW_ORDER_AGE_MS = 7 * DAY_MS
 /** They are sent in a URL. */
 const MAX_UNREADABLE_ORDER_COUNT = 100
 
@@ -22,8 +25,8 @@ export async function saveStep(
   result: StepResult,
 ): Promise<void> {
   const { orders, deletedOrderIds = [], customers = [] } = result
-  const mode = sync.phase === 'history' ? 'history' : 'reconciliation'
-  if (orders) await ingestOrders(transaction, orders.events, { mode, readAt: orders.readAt })
+  const isImport = sync.phase === 'history'
+  if (orders) await saveOrders(transaction, orders, isImport)
   for (const id of deletedOrderIds) await deleteOrder(transaction, id)
   await ingestMembers(transaction, customers)
 
@@ -33,11 +36,23 @@ export async function saveStep(
   })
   const progress = transaction.get(connectionCollection, sync.id).sync ?? INITIAL_SYNC_PROGRESS
   updateProgress(transaction, {
+    hasFailed: false,
     ...describeActivity(nextSync, progress, transaction.now),
-    correctedCount:
-      mode === 'history' ? 0 : progress.correctedCount + countCorrections(transaction),
+    correctedCount: isImport ? 0 : progress.correctedCount + countCorrections(transaction),
     unreadableOrderIds: mergeUnreadableIds(progress.unreadableOrderIds, result),
   })
+}
+
+async function saveOrders(
+  transaction: Transaction,
+  { events, readAt }: OrderSnapshots,
+  isImport: boolean,
+): Promise<void> {
+  const historyEnd = isImport ? Infinity : transaction.now - MAX_NEW_ORDER_AGE_MS
+  const oldEvents = events.filter(({ details }) => details.placedAt < historyEnd)
+  const newEvents = events.filter(({ details }) => details.placedAt >= historyEnd)
+  await ingestOrders(transaction, oldEvents, { mode: 'history', readAt })
+  await ingestOrders(transaction, newEvents, { mode: 'reconciliation', readAt })
 }
 
 function getNextPhase({ phase, isRepeatRequested }: ShopSync): ShopSyncFields {

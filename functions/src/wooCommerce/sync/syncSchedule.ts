@@ -18,6 +18,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 import { defineJob, queueJob, type JobContext } from '@functions/core/jobs/job'
 import { consumeQuota, type Quota } from '@functions/core/limits/quota'
 import { shopSyncCollection } from './records'
+import { updateProgress } from './syncProgress'
 import { startReconciliation, syncShop } from './syncShop'
 
 const MAX_CLAIM_CHECK_COUNT = 10
@@ -64,8 +65,10 @@ async function waitForEndingRun({ server, businessId }: JobContext): Promise<voi
   }
 }
 
+/** The transaction must have loaded the connection. */
 export async function queueSync(transaction: Transaction, baseUrl: string): Promise<void> {
   await scheduleConnection(transaction, 'woocommerce', new URL(baseUrl).host)
+  updateProgress(transaction, { hasFailed: false })
   queueJob(transaction, syncJob, {})
 }
 

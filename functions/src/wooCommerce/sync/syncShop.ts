@@ -1,15 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { connectionCollection, getConnectionId, type Connection } from '@domain/connections/records'
-import { getWebhookAddress } from '@domain/connections/webhookAddress'
 import { MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
 import type { StoredSettings } from '@functions/connections/connectionSettings'
-import { connectionSecretCollection } from '@functions/connections/records'
-import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
 import type { ServerAdapters } from '@functions/core/server'
 import { MAX_PAGE_SIZE, ShopClient } from '../api/ShopClient'
 import { ShopFailure } from '../api/ShopFailure'
-import { registerWebhooks } from '../api/shopWebhooks'
+import { checkWebhooks } from './checkWebhooks'
 import { compareOrderCounts } from './compareOrderCounts'
 import { compareRefundCounts } from './compareRefundCounts'
 import { readChanges, readCustomers, readHistory, rereadUnreadableOrders } from './listSteps'
@@ -17,6 +13,7 @@ import { shopSyncCollection, type ShopSync, type SyncPhase } from './records'
 import { removeUnusedWebhooks } from './removeWebhooksJob'
 import { saveStep } from './saveStep'
 import { updateProgress } from './syncProgress'
+import { updateSync, type SyncRecords, type SyncRun } from './syncRun'
 import type { SyncStep } from './syncStep'
 
 /** No step starts after the first duration, and no request outlasts the second. */
@@ -36,25 +33,26 @@ const STEPS: Record<SyncPhase, SyncStep> = {
   refundCount: compareRefundCounts,
 }
 
-interface SyncRun {
-  server: ServerAdapters
-  settings: StoredSettings<'woocommerce'>
-  client: ShopClient
-}
-
-interface SyncRecords {
-  sync: ShopSync
-  connection: Connection
-}
-
 /** Continues the shop's sync, or starts a reconciliation. It sends one request at a time. */
 export async function syncShop(
   settings: StoredSettings<'woocommerce'>,
   server: ServerAdapters,
 ): Promise<{ hasMore: boolean }> {
-  const deadline = Date.now() + RUN_DURATION_MS
   const options = { isPaced: true, signal: AbortSignal.timeout(RUN_TIMEOUT_MS) }
   const run = { server, settings, client: new ShopClient(server.hostPolicy, settings, options) }
+  const records = await runSteps(run).catch(async (error: unknown) => {
+    await updateSync(run, (transaction, { phase }) => {
+      if (phase) updateProgress(transaction, { hasFailed: true })
+    })
+    throw error
+  })
+  // A disconnection during the run can have overtaken the registration of a webhook.
+  if (!records) await removeUnusedWebhooks(server, settings.businessId, settings)
+  return { hasMore: Boolean(records?.sync.phase) }
+}
+
+async function runSteps(run: SyncRun): Promise<SyncRecords | undefined> {
+  const deadline = Date.now() + RUN_DURATION_MS
   let records = await updateSync(run, startReconciliation)
   records &&= await checkWebhooks(run, records)
 
@@ -70,9 +68,7 @@ export async function syncShop(
       records = await prepareRetry(run, error, ++failureCount)
     }
   }
-  // A disconnection during the run can have overtaken the registration of a webhook.
-  if (!records) await removeUnusedWebhooks(server, settings.businessId, settings)
-  return { hasMore: Boolean(records?.sync.phase) }
+  return records
 }
 
 /** Does nothing while a sync is under way. The transaction must have loaded the connection. */
@@ -80,55 +76,6 @@ export function startReconciliation(transaction: Transaction, sync: ShopSync): v
   if (sync.phase) return
   transaction.update(shopSyncCollection, sync.id, { phase: 'changes' })
   updateProgress(transaction, { activity: 'reconciling', correctedCount: 0 })
-}
-
-/** Resolves with undefined, and writes nothing, once the run's settings have been replaced. */
-function updateSync(
-  { server, settings }: SyncRun,
-  update: (transaction: Transaction, sync: ShopSync) => Promise<void> | void,
-): Promise<SyncRecords | undefined> {
-  const id = getConnectionId(settings.businessId, 'woocommerce')
-  return runTransaction(server.firestore, settings.businessId, async (transaction) => {
-    await transaction.loadAll([
-      [shopSyncCollection, id],
-      [connectionCollection, id],
-      [connectionSecretCollection, id],
-    ])
-    const sync = transaction.find(shopSyncCollection, id)
-    const version = transaction.find(connectionSecretCollection, id)?.updatedAt
-    if (!sync || version !== settings.version) return undefined
-    await update(transaction, sync)
-    return {
-      sync: transaction.get(shopSyncCollection, id),
-      connection: transaction.get(connectionCollection, id),
-    }
-  })
-}
-
-/** A failure does not stop the sync, so read-only keys still bring every order. */
-async function checkWebhooks(
-  run: SyncRun,
-  { sync, connection }: SyncRecords,
-): Promise<SyncRecords | undefined> {
-  const { businessId, secret, version } = run.settings
-  const hasNewRejection = (connection.lastRejectedAt ?? 0) > (connection.sync?.finishedAt ?? 0)
-  const webhookError = await registerWebhooks(run.client, {
-    deliveryUrl: getWebhookAddress(run.server.getFunctionsOrigin(), businessId, 'woocommerce'),
-    secret,
-    shouldResetSecret: sync.webhookVersion !== version || hasNewRejection,
-  }).then(
-    () => null,
-    (error: unknown) => {
-      if (error instanceof ShopFailure) return error.message
-      throw error
-    },
-  )
-  return updateSync(run, (transaction) => {
-    transaction.update(shopSyncCollection, sync.id, {
-      webhookVersion: webhookError ? null : version,
-    })
-    updateProgress(transaction, { webhookError })
-  })
 }
 
 async function runStep(

@@ -49,7 +49,7 @@ export async function refundOrder(
   })
 }
 
-export function listRefundItems(
+function listRefundItems(
   body: ShopResource,
   currency: string,
   { lines, shippingAmount }: Pick<RefundRequest, 'lines' | 'shippingAmount'>,

@@ -20,7 +20,7 @@ interface ShopSyncSectionProps {
 export function ShopSyncSection({ connection, sync }: ShopSyncSectionProps): ReactElement {
   const session = useSession()
   const now = useNow()
-  const isRunning = sync.activity !== 'idle' && connection.firstErrorAt === null
+  const isRunning = sync.activity !== 'idle' && !sync.hasFailed
   const isImporting = sync.finishedAt === null
   return (
     <Section title="Sync">
