@@ -59,6 +59,8 @@ export const cartCollection = defineCollection({
     /** When the order was placed, or when staff marked the cart. Null unless it is recovered. */
     recoveredAt: timestampSchema.nullable().default(null),
     isMarkedRecovered: z.boolean().default(false),
+    /** When the storefront's deletion of the cart was received. */
+    deletedAt: timestampSchema.nullable().default(null),
     /** Further ids by which the storefront can name the cart when it deletes it. */
     sourceAliases: z.array(z.string()).default([]),
     /** The order that recovered or closed the cart. */

@@ -25,7 +25,7 @@ export function getCartStatus(
 
 /** The status to store for a cart that is neither recovered nor checked out. */
 export function getOpenStatus(cart: Cart, now: number): CartStatus {
-  if (cart.lines.length === 0) return 'closed'
+  if (cart.lines.length === 0 || cart.deletedAt !== null) return 'closed'
   if (now >= cart.abandonedAt + CART_LIFETIME_MS) return 'expired'
   const isContacted = cart.contactedAt !== null || cart.recoveryMail?.deliveryStatus === 'sending'
   return isContacted ? 'contacted' : 'active'

@@ -96,6 +96,16 @@ it.each([{ token: 'c0ffee' }, { id: 31 }, { cart_token: 'beef' }])(
   },
 )
 
+it('recovers a cart whose deletion is received before its order', async () => {
+  const order = buildOrderEvent()
+  await shop.sendEvent(buildCartEvent({ id: 'c1' }))
+  await shop.sendEvent({ type: 'cartDeleted', id: 'c1' })
+
+  await shop.sendEvent(order)
+
+  expect(await listCartValues()).toEqual(['recovered 2500'])
+})
+
 it('stores no cart that is received after its deletion', async () => {
   await shop.sendEvent({ type: 'cartDeleted', id: 'c1' })
 

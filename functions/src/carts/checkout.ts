@@ -36,10 +36,12 @@ export function checkOutCart(
 ): void {
   const wasAbandoned = cart.status === 'recovered' || placedAt >= cart.abandonedAt
   const abandonedAt = wasAbandoned ? cart.abandonedAt : cart.previouslyAbandonedAt
+  // A storefront can delete a cart because it became this order.
+  const wasDiscarded = cart.lines.length === 0 || (cart.deletedAt ?? Infinity) < placedAt
   transaction.update(
     cartCollection,
     cart.id,
-    abandonedAt === null || cart.status === 'closed'
+    abandonedAt === null || wasDiscarded
       ? { status: 'closed', orderId }
       : { status: 'recovered', orderId, abandonedAt, recoveredAt: placedAt },
   )

@@ -43,7 +43,7 @@ export function isDeletedSince(transaction: Transaction, version: CartVersion): 
   })
 }
 
-/** Empties and closes the cart whose own id or alias is `key`. A recovered cart is final. */
+/** Closes the cart whose own id or alias is `key`. A recovered cart is final. */
 export async function deleteCart(
   transaction: Transaction,
   source: StorefrontKind,
@@ -59,13 +59,7 @@ export async function deleteCart(
   const aliasQuery = cartsByAliasQuery({ businessId, sourceAliases: key, limit: 1 })
   const cart = transaction.find(cartCollection, id) ?? (await transaction.loadQuery(aliasQuery))[0]
   if (!cart) return { collection: cartDeletionCollection.name, id }
-  if (cart.status !== 'recovered') {
-    transaction.update(cartCollection, cart.id, {
-      status: 'closed',
-      lines: [],
-      value: 0,
-      recoveryUrl: null,
-    })
-  }
+  const status = cart.status === 'recovered' ? cart.status : 'closed'
+  transaction.update(cartCollection, cart.id, { status, deletedAt: transaction.now })
   return { collection: cartCollection.name, id: cart.id }
 }

@@ -85,6 +85,7 @@ async function saveCart(
     abandonedAt: updatedAt + CART_INACTIVITY_MS,
     previouslyAbandonedAt: previous ? findAbandonmentBefore(previous, updatedAt) : null,
     status: 'active',
+    deletedAt: null,
     orderId: null,
   })
   transaction.update(cartCollection, id, { status: getOpenStatus(cart, transaction.now) })
