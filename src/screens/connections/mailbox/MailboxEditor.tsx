@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 import { normalizeEmail } from '@domain/core/values/email'
 import { suggestMailServers } from '@domain/mailbox/commands'
 import { Banner } from '@/components/Banner'
@@ -17,6 +18,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { showSuccess } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
+import { sizes } from '@/theme'
 import { useUnsavedSettings } from '../useUnsavedSettings'
 import {
   createMailboxFormSchema,
@@ -75,6 +77,7 @@ export function MailboxEditor(stored: StoredMailSettings): ReactElement {
     <Screen
       title="Connect mailbox"
       leading={<Button variant="plain" label="Cancel" onPress={() => navigation.goBack()} />}
+      actions={<View style={styles.headerSpacer} />}
     >
       <ScrollContent>
         {isFirstStep && (
@@ -134,3 +137,7 @@ export function MailboxEditor(stored: StoredMailSettings): ReactElement {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  headerSpacer: { width: sizes.largeTile },
+})
