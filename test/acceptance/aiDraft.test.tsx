@@ -27,7 +27,7 @@ it('puts an editable draft into the composer, and sends nothing before Send', as
   await pressControl('Draft with AI')
   await pressControl('Use in reply')
 
-  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Sorry about the mug.')
+  expect(await screen.findByDisplayValue('Sorry about the mug.')).toHaveAccessibleName('Message')
   expect(
     await listStoredRecords(ticketMessageCollection, { businessId: business.id, direction: 'out' }),
   ).toEqual([])
