@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger'
+import './mockLogger'
 import { setUpLoopbackServer } from '../../support/isolatedShop'
 import { AGENT_LIMIT, runRefundSimulation } from './runRefundSimulation'
 import { ORDER_TOTAL } from './startFaultyShops'
@@ -7,9 +7,6 @@ const seed = Number(process.env.SIMULATION_SEED ?? 1)
 const refundCount = Number(process.env.SIMULATION_REFUNDS ?? 100)
 
 const server = setUpLoopbackServer()
-
-// The server logs each simulated crash.
-jest.spyOn(logger, 'error').mockImplementation()
 
 function sumAmounts(entries) {
   return entries.reduce((sum, { amount }) => sum + amount, 0)
