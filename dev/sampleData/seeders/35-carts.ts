@@ -5,7 +5,7 @@ import { SAMPLE_CUSTOMERS, type SampleCustomer } from '../sampleBusinesses'
 import { buildSampleCart } from '../sampleEvents'
 import type { Seeder } from '../seeder'
 
-const { amara, chloe, hotel, marcus, yuki } = SAMPLE_CUSTOMERS
+const { amara, chloe, hotel, marcus } = SAMPLE_CUSTOMERS
 
 export const seed: Seeder = async (business) => {
   function deliverCart(
@@ -25,9 +25,9 @@ export const seed: Seeder = async (business) => {
   await deliverCart(amara, 1052, 20)
   await deliverCart({ name: 'Ingrid Solberg', email: 'ingrid.solberg@example.org' }, 304, 33 * 24)
   await runCommand(business.agent, business.id, 'sendCartRecovery', {
-    cartId: await deliverCart(yuki, 305, 27),
+    cartId: await deliverCart({ name: 'Noor Haddad', email: 'noor.haddad@example.org' }, 305, 27),
     from: business.inboxAddress,
     subject: `Your cart at ${business.details.name}`,
-    body: 'Hi Yuki,\n\nWe saved your cart, and shipping is on us if you order this week.',
+    body: 'Hi Noor,\n\nWe saved your cart, and shipping is on us if you order this week.',
   })
 }

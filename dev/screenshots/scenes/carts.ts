@@ -10,7 +10,7 @@ async function openCart(page: Page, customerName: string): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'carts', open: (page) => openSection(page, 'Sales', 'Carts') },
   { name: 'cart-detail', needsRecords: true, open: (page) => openCart(page, 'Marcus Bell') },
-  { name: 'cart-contacted', needsRecords: true, open: (page) => openCart(page, 'Yuki Tanaka') },
+  { name: 'cart-contacted', needsRecords: true, open: (page) => openCart(page, 'Noor Haddad') },
   {
     name: 'cart-without-consent',
     needsRecords: true,
