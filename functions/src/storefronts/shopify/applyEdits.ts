@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@domain/core/values/time'
 import type { Order } from '@domain/orders/records'
-import { convertToMinorUnits } from '../platformFields'
+import { convertToMinorUnits, sumDecimals } from '../platformFields'
 import { convertLineItem } from './lineItems'
 import type { ShopifyOrder } from './orderBody'
 import type { ShopifyRefund } from './refund'
@@ -43,6 +43,15 @@ export function applyEdits(
     discount -= price - subtotal
     tax -= removedTax
     total -= subtotal + (order.taxes_included ? 0 : removedTax)
+  }
+  for (const { price, tax_lines } of order.shipping_lines.filter((line) => line.is_removed)) {
+    const removedTax = sumDecimals(tax_lines, order.currency)
+    const removedAmount = convertAmount(price) + (order.taxes_included ? 0 : removedTax)
+    // A discount may have covered the line, and no edit leaves less than the current total.
+    const remainingTotal = Math.max(total - removedAmount, convertAmount(order.current_total_price))
+    if (remainingTotal >= total) continue
+    tax -= removedTax
+    total = remainingTotal
   }
 
   return {

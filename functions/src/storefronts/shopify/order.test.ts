@@ -105,3 +105,14 @@ describe('a refund without a payment', () => {
     expect(details).toMatchObject({ lines: [{ qty: 2 }], total: 6143 })
   })
 })
+
+it.each([
+  ['charged', '45.00'],
+  ['free', '40.00'],
+])('leaves a removed shipping line that was %s out of the total', (_, total_price) => {
+  const shipping_lines = [{ title: 'Post', price: '5.00', tax_lines: [], is_removed: true }]
+
+  const { details } = parseOrder({ total_price, current_total_price: '40.00', shipping_lines })
+
+  expect(details).toMatchObject({ total: 4000, shipping: 0 })
+})

@@ -51,6 +51,7 @@ export const orderBodySchema = buyerSchema.extend({
       is_removed: z.boolean().nullish(),
     }),
   ),
+  current_total_price: decimalSchema.nullish(),
   total_discounts: decimalSchema.nullish(),
   total_tax: decimalSchema.nullish(),
   total_tip_received: decimalSchema.nullish(),
