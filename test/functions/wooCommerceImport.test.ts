@@ -178,6 +178,22 @@ it('pushes no old order that is added to the shop later', async () => {
   expect(await countPushes()).toBe(0)
 })
 
+it('finishes a "Sync now" during a sync only after it has checked the webhooks again', async () => {
+  shop.addHistory(101)
+  interceptSecondPage(async (_, next) => {
+    shop.state.webhooks[0].status = 'disabled'
+    await business.runAction('syncWooCommerce', {})
+    next()
+  })
+  await connectShop()
+  expect((await readConnection()).sync.activity).toBe('reconciling')
+
+  await business.runJobs('syncShop')
+
+  expect((await readConnection()).sync.activity).toBe('idle')
+  expect(shop.state.webhooks[0].status).toBe('active')
+})
+
 it('schedules the next reconciliation within 15 minutes', async () => {
   await connectShop()
 

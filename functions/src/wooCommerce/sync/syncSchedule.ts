@@ -79,7 +79,8 @@ export const syncNowHandler = handleAction(syncWooCommerce, (_, { server, busine
     const sync = await transaction.load(shopSyncCollection, id)
     if (!connection || !sync) throw new Refusal('failed-precondition', 'Connect your shop first.')
     await consumeQuota(transaction, SYNC_QUOTA, businessId)
-    transaction.update(shopSyncCollection, id, { isRepeatRequested: sync.phase !== null })
+    const isRunning = sync.phase !== null && !connection.sync?.hasFailed
+    transaction.update(shopSyncCollection, id, { isRepeatRequested: isRunning })
     startReconciliation(transaction, sync)
     await queueSync(transaction, String(connection.publicSettings.baseUrl))
     return {}

@@ -61,8 +61,11 @@ async function runSteps(run: SyncRun): Promise<SyncRecords | undefined> {
   while (records?.sync.phase && Date.now() < deadline) {
     try {
       const shouldGrowPage = ++successCount % RECOVERY_STEP_COUNT === 0
-      records = await runStep(run, STEPS[records.sync.phase], records, shouldGrowPage)
+      const phase: SyncPhase = records.sync.phase
+      records = await runStep(run, STEPS[phase], records, shouldGrowPage)
       failureCount = 0
+      // A requested repeat has made the task due again, and is left to that run.
+      if (phase === 'refundCount' && records?.sync.phase === 'changes') break
     } catch (error) {
       successCount = 0
       records = await prepareRetry(run, error, ++failureCount)
