@@ -13,6 +13,7 @@ import { createComposerValues, type ComposerDefaults } from './composerForm'
 import { useDuplicateReplyGuard, type DuplicateReplyGuard } from './useDuplicateReplyGuard'
 import { useGuardedMessages } from './useGuardedMessages'
 import { useMailForm, type MailForm, type SendMail } from './useMailForm'
+import { useSuggestedText, type Suggestion } from './useSuggestedText'
 
 interface ThreadReplyOptions {
   link: ThreadLink
@@ -20,11 +21,10 @@ interface ThreadReplyOptions {
   messages: ListState<MailMessage>
   /** The empty composer follows them. A draft keeps those with which it began. */
   defaults: ComposerDefaults
+  suggestion?: Suggestion
 }
 
 export interface ThreadReply extends MailForm {
-  /** False until the form has its recipients from the messages. A draft would keep the wrong ones. */
-  isAddressed: boolean
   inputRef: RefObject<TextInput | null>
   unseenMessagesSheet: DuplicateReplyGuard['sheet']
   /** Turns the draft into a reply to the message `parentMessageId`, and keeps its text. */
@@ -53,6 +53,14 @@ export function useThreadReply(options: ThreadReplyOptions): ThreadReply {
   })
   useEffect(() => showDefaults(), [hasDraft, isOutdated])
 
+  // The text begins a draft, so it waits until the form has its recipients from the messages.
+  const isAddressed = hasDraft || (messages.status !== 'loading' && !isOutdated)
+  useSuggestedText(
+    isAddressed ? options.suggestion : undefined,
+    () => form.getValues('body'),
+    (text) => form.setValue('body', text),
+  )
+
   const addressReply = useCallback<ThreadReply['addressReply']>(
     ({ from, to, cc }, parentMessageId) => {
       form.setValue('from', from)
@@ -79,7 +87,6 @@ export function useThreadReply(options: ThreadReplyOptions): ThreadReply {
 
   return {
     ...mailForm,
-    isAddressed: hasDraft || (messages.status !== 'loading' && !isOutdated),
     inputRef,
     unseenMessagesSheet: guard.sheet,
     addressReply,

@@ -1,4 +1,3 @@
-import { useNavigation, useRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { isAnswerable } from '@domain/mail/records'
@@ -7,10 +6,9 @@ import { replyToTicket } from '@domain/tickets/messageCommands'
 import type { Ticket, TicketMessage } from '@domain/tickets/records'
 import { ChipsField } from '@/components/form/ChipsField'
 import { IconButton } from '@/components/IconButton'
-import type { ScreenProps } from '@/navigation/routes'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { ThreadComposer } from '@/screens/composer/ThreadComposer'
 import type { SendMail } from '@/screens/composer/useMailForm'
-import { useSuggestedText } from '@/screens/composer/useSuggestedText'
 import type { ThreadReply } from '@/screens/composer/useThreadReply'
 import { useTypedRecipients } from '@/screens/composer/useTypedRecipients'
 import { useCustomerEmail } from '@/screens/mail/useCurrentRecipients'
@@ -21,8 +19,6 @@ import { getTicketDraftKey } from './draftKeys'
 import { RecipientNotice } from './RecipientNotice'
 import { STATUS_DESCRIPTIONS, STATUS_OPTIONS } from './ticketBadges'
 import { useReplyAddresses } from './useReplyAddresses'
-
-type TicketScreenProps = ScreenProps<'TicketDetail'>
 
 interface TicketComposerProps {
   ticket: Ticket
@@ -37,8 +33,7 @@ export function TicketComposer({
   reply,
   pinned,
 }: TicketComposerProps): ReactElement {
-  const navigation = useNavigation<TicketScreenProps['navigation']>()
-  const { suggestedBody } = useRoute<TicketScreenProps['route']>().params
+  const navigation = useAppNavigation()
   const { form } = reply.draft
   const { control } = form
   const ticketId = ticket.id
@@ -48,13 +43,6 @@ export function TicketComposer({
   const [recipient] = useTypedRecipients(control).to
   const status = useWatch({ control, name: 'status' }) ?? ticket.status
   const orderAction = useController({ control, name: 'orderAction' }).field
-  const suggestedText = reply.isAddressed ? suggestedBody : undefined
-  useSuggestedText(
-    { text: suggestedText, onHandled: () => navigation.setParams({ suggestedBody: undefined }) },
-    () => form.getValues('body'),
-    (text) => form.setValue('body', text),
-  )
-
   const orderParts = useReplyAction(pinned, orderAction.value, (action) => {
     orderAction.onChange(action)
     form.setValue('status', action ? 'resolved' : reply.draft.initialValues.status)

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { AiToolsButton } from '@/screens/ai/AiToolsButton'
 import { MissingThreadScreen } from '@/screens/composer/MissingThreadScreen'
 import { useAnsweredMessage, useIsDraftWaiting } from '@/screens/composer/useAnsweredMessage'
+import type { Suggestion } from '@/screens/composer/useSuggestedText'
 import { useThreadReply } from '@/screens/composer/useThreadReply'
 import { MailMessageCard } from '@/screens/mail/MailMessageCard'
 import { useSeenCount } from '@/screens/mail/seenCounts'
@@ -41,7 +42,10 @@ const MOVED_MESSAGES: EmptyStateProps = {
   explanation: 'Your reply goes to that ticket.',
 }
 
-export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): ReactElement {
+export function TicketDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'TicketDetail'>): ReactElement {
   const ticketId = route.params.id
   const businessId = useBusiness().id
   const { record: ticket, status } = useRecord(ticketCollection, ticketId)
@@ -58,15 +62,20 @@ export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): Reac
   if (ticket.mergedInto && !hasDraft) {
     return <MergedTicketScreen ticket={ticket} targetTicketId={ticket.mergedInto.ticketId} />
   }
-  return <TicketView key={ticketId} ticket={ticket} messages={messages} />
+  const suggestion = {
+    text: route.params.suggestedBody,
+    onHandled: () => navigation.setParams({ suggestedBody: undefined }),
+  }
+  return <TicketView key={ticketId} ticket={ticket} messages={messages} suggestion={suggestion} />
 }
 
 interface TicketViewProps {
   ticket: Ticket
   messages: ListState<TicketMessage>
+  suggestion: Suggestion
 }
 
-function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
+function TicketView({ ticket, messages, suggestion }: TicketViewProps): ReactElement {
   const link = { kind: 'ticket', id: ticket.id } as const
   const draftKey = getTicketDraftKey(ticket.id, 'reply')
   const getAddresses = useReplyAddresses(ticket)
@@ -76,6 +85,7 @@ function TicketView({ ticket, messages }: TicketViewProps): ReactElement {
     link,
     draftKey,
     messages,
+    suggestion,
     defaults: {
       ...getAddresses(answeredMessage),
       subject: createReplySubject(ticket.subject),
