@@ -12,6 +12,8 @@ export const importMembers = defineAction({
     rows: z.array(importRowSchema).max(MAX_BATCH_ROW_COUNT),
     /** Computes the results without writing anything. */
     isPreview: z.boolean(),
+    /** Also changes fields that are not empty. */
+    shouldOverwrite: z.boolean().default(false),
   }),
   resultSchema: z.array(rowResultSchema),
 })

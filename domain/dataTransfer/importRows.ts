@@ -17,9 +17,13 @@ export const importRowSchema = z.object({
   email: emailSchema,
   name: cellSchema,
   phone: cellSchema,
+  /** ISO 3166-1 alpha-2. */
   country: cellSchema,
   tags: cellSchema,
   notes: cellSchema,
+  company: cellSchema,
+  billingAddress: cellSchema,
+  taxId: cellSchema,
   /** Whether the row has another number of cells than the header. */
   isRagged: z.boolean().default(false),
 })
@@ -45,9 +49,11 @@ export function createSkippedResult(
   return { lineNumber, name, email, outcome: 'skipped', reason, warnings: [] }
 }
 
+export function joinRowText({ lineNumber: _, isRagged: __, ...cells }: ImportRow): string {
+  return Object.values(cells).join('')
+}
+
 export function splitMemberRows(rows: ImportRow[]): ImportRow[][] {
-  const getRowLength = ({ email, name, phone, country, tags, notes }: ImportRow): number =>
-    (email + name + phone + country + tags + notes).length
   const limits = { maxRowCount: MAX_BATCH_ROW_COUNT, maxLength: MAX_BATCH_TEXT_LENGTH }
-  return splitIntoBatches(rows, getRowLength, limits)
+  return splitIntoBatches(rows, (row) => joinRowText(row).length, limits)
 }

@@ -9,9 +9,9 @@ const MEMBER = {
   notes: 'Pays late',
 }
 
-function planRow(cells, member = MEMBER, country = 'US') {
+function planRow(cells, member = MEMBER, country = 'US', shouldOverwrite = true) {
   const row = importRowSchema.parse({ lineNumber: 2, email: MEMBER.email, ...cells })
-  return planRowImport(row, member, country)
+  return planRowImport(row, member, country, { shouldOverwrite })
 }
 
 it.each([
@@ -21,6 +21,31 @@ it.each([
   ['a tag in other letter case', { tags: 'vip' }],
 ])('leaves a member unchanged by %s', (_, cells) => {
   expect(planRow(cells)).toEqual({ result: expect.objectContaining({ outcome: 'unchanged' }) })
+})
+
+it('keeps every filled field unless asked to overwrite', () => {
+  const cells = { name: 'Anne', phone: '415 555 0178', tags: 'Old', notes: 'Old', company: 'Old' }
+
+  expect(planRow(cells, { ...MEMBER, company: 'Lee Ltd' }, 'US', false).result.outcome).toBe(
+    'unchanged',
+  )
+})
+
+it('fills empty fields without being asked to overwrite', () => {
+  const member = { ...MEMBER, name: MEMBER.email, phone: null, tags: [], notes: '', taxId: '' }
+  const cells = {
+    name: 'Ann Lee',
+    phone: '202 555 0143',
+    tags: 'VIP',
+    notes: 'Pays late',
+    taxId: 'X1',
+  }
+
+  expect(planRow(cells, member, 'US', false).profile).toEqual({ ...MEMBER, taxId: 'X1' })
+})
+
+it('keeps the main address of a member whom the row names by another one', () => {
+  expect(planRow({ email: 'lee@example.com', tags: 'Press' }).profile.email).toBe('ann@example.com')
 })
 
 it('adds to the tags and notes', () => {
@@ -44,7 +69,7 @@ it.each([
   ['4.91511E+12', ''],
   ['15123456789.0', ''],
   ['ask Bob', ''],
-  ['020 7946 0958', 'England'],
+  ['020 7946 0958', 'Atlantis'],
 ])('warns of the phone number %s instead of guessing', (phone, country) => {
   expect(planRow({ phone, country }, MEMBER, 'DE').result).toMatchObject({
     outcome: 'unchanged',

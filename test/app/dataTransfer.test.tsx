@@ -24,7 +24,7 @@ let phone
 
 beforeEach(async () => {
   business = await createTestBusiness()
-  await createTestMember(business, { name: 'Ann Lee', email: 'ann@example.com' })
+  await createTestMember(business, { name: 'ann@example.com', email: 'ann@example.com' })
   phone = await launchIntoBusiness(business.owner)
   await openSection('Members')
   await pressControl('Import or export')
@@ -47,13 +47,13 @@ describe('import', () => {
 
     await pressControl('1 to skip', 'radio')
 
-    expect(screen.getByLabelText('Name: First Name, Last Name')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Last name: Last Name')).toBeOnTheScreen()
     expect(screen.getByText('Not imported: City')).toBeOnTheScreen()
     expect(screen.getByRole('radio', { name: '1 to add' })).toBeOnTheScreen()
     expect(screen.getByRole('radio', { name: '1 to update' })).toBeOnTheScreen()
     expect(screen.getByText('Line 4')).toBeOnTheScreen()
     expect(screen.getByText('Not a valid email address')).toBeOnTheScreen()
-    expect(await listMemberNames()).toEqual(['Ann Lee'])
+    expect(await listMemberNames()).toEqual(['ann@example.com'])
   })
 
   it('completes an import that a lost connection interrupted', async () => {
@@ -69,6 +69,31 @@ describe('import', () => {
 
     expect(await screen.findByRole('button', { name: 'Zoë Hart' })).toBeOnTheScreen()
     expect(await listMemberNames()).toEqual(['Ann Park', 'Zoë Hart'])
+  })
+
+  it('imports a column under the meaning that the owner gives it', async () => {
+    await chooseFile('Kunde,Login\nZoë Hart,zoe@example.com')
+
+    await pressControl('Change columns')
+    await pressControl(/^Kunde/)
+    await pressControl('Name', 'radio')
+    await screen.findByText('Zoë Hart')
+    await pressControl('Import 1 member')
+    await screen.findByText('The import is complete.')
+
+    expect(await listMemberNames()).toEqual(['Zoë Hart', 'ann@example.com'])
+  })
+
+  it('replaces a name only once the owner asks for it', async () => {
+    await createTestMember(business, { name: 'Zoe Heart', email: 'zoe@example.com' })
+    await chooseFile('Name,Email\nZoë Hart,zoe@example.com')
+    await screen.findByText('This file changes nothing.')
+
+    await pressControl('Replace existing details', 'switch')
+    await pressControl('Import 1 member')
+    await screen.findByText('The import is complete.')
+
+    expect(await listMemberNames()).toEqual(['Zoë Hart', 'ann@example.com'])
   })
 
   it('says how to save a file that is not UTF-8', async () => {

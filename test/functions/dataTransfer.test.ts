@@ -17,6 +17,9 @@ const SPECIAL_CHARACTER_PROFILE = {
   phone: '+4915123456789',
   tags: ['-10 %', 'a;b'],
   notes: "'=1+2\nSecond line",
+  company: 'Hart & Co',
+  billingAddress: '4 Elm St\nBoston',
+  taxId: '0123456',
 }
 
 let business

@@ -8,8 +8,16 @@ export function parsePhone(text: string, country: string | null): string | null 
   // The parser throws and catches an error for empty text, which is slow.
   if (text === '') return null
   const defaultCountry = country !== null && isSupportedCountry(country) ? country : undefined
-  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry)
+  const phoneNumber = parsePhoneNumberFromString(normalizePhoneText(text), defaultCountry)
   return phoneNumber?.isPossible() ? phoneNumber.number : null
+}
+
+/** A number that is copied from a contact or a web page has direction marks and typographic spaces. */
+function normalizePhoneText(text: string): string {
+  return text
+    .replace(/[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .replace('\uff0b', '+')
 }
 
 export function formatPhone(phone: string): string {

@@ -6,7 +6,7 @@ import type { Cell } from '@domain/dataTransfer/formatCsv'
 import type { Invoice } from '@domain/invoices/records'
 import { getInvoiceStatus } from '@domain/invoices/status'
 import { calculateTaxGroups } from '@domain/invoices/totals'
-import { isMemberHidden } from '@domain/members/hiddenMembers'
+import { hasBeenActive } from '@domain/members/hiddenMembers'
 import type { Member } from '@domain/members/records'
 import { formatTags } from '@domain/members/tags'
 import type { Order } from '@domain/orders/records'
@@ -30,7 +30,10 @@ export const MEMBER_COLUMNS: ExportColumns<Member> = {
   Notes: (member) => member.notes,
   Added: (member, business) => formatTimestamp(member.createdAt, business),
   'Last active': (member, business) =>
-    isMemberHidden(member) ? null : formatTimestamp(member.lastActiveAt, business),
+    hasBeenActive(member) ? formatTimestamp(member.lastActiveAt, business) : null,
+  Company: (member) => member.company,
+  'Billing address': (member) => member.billingAddress,
+  'Tax ID': (member) => member.taxId,
 }
 
 export const ORDER_COLUMNS: ExportColumns<Order> = {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { ImportRow, RowResult } from '@domain/dataTransfer/importRows'
 import { planRowImport } from '@domain/dataTransfer/planRowImport'
+import { NEVER_ACTIVE_AT } from '@domain/members/hiddenMembers'
 import { memberCollection } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import {
@@ -12,7 +13,7 @@ import {
 export async function importMemberRows(
   transaction: Transaction,
   rows: ImportRow[],
-  isPreview: boolean,
+  { isPreview, shouldOverwrite }: { isPreview: boolean; shouldOverwrite: boolean },
 ): Promise<RowResult[]> {
   const emails = rows.map((row) => row.email)
   const [business] = await Promise.all([
@@ -22,13 +23,13 @@ export async function importMemberRows(
   const results: RowResult[] = []
   for (const row of rows) {
     const member = await findMemberByEmail(transaction, row.email)
-    const { result, profile } = planRowImport(row, member, business.country)
+    const { result, profile } = planRowImport(row, member, business.country, { shouldOverwrite })
     results.push(result)
     if (isPreview || !profile) continue
     if (member) {
       transaction.update(memberCollection, member.id, profile)
     } else {
-      const fields = { ...profile, lastActiveAt: transaction.now }
+      const fields = { ...profile, lastActiveAt: NEVER_ACTIVE_AT }
       await claimMemberEmail(
         transaction,
         transaction.create(memberCollection, randomUUID(), fields),

@@ -8,9 +8,9 @@ import { readExportPage } from './readExportPage'
 
 export const dataTransferArea: ServerArea = {
   actionHandlers: [
-    handleAction(importMembers, ({ rows, isPreview }, { server, businessId }) =>
+    handleAction(importMembers, ({ rows, ...options }, { server, businessId }) =>
       runTransaction(server.firestore, businessId, (transaction) =>
-        importMemberRows(transaction, rows, isPreview),
+        importMemberRows(transaction, rows, options),
       ),
     ),
     handleAction(exportRecords, async (request, { server: { firestore }, businessId }) => {

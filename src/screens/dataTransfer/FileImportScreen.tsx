@@ -15,7 +15,7 @@ import { ImportFileCard } from './ImportFileCard'
 import type { ImportFile, ImportFormat } from './importPlan'
 import { ImportResults } from './ImportResults'
 import { TransferProgressCard } from './TransferProgressCard'
-import { useFileImport } from './useFileImport'
+import { useFileImport, type FileReviser } from './useFileImport'
 
 interface FileImportScreenProps<File extends ImportFile> {
   title: string
@@ -27,7 +27,8 @@ interface FileImportScreenProps<File extends ImportFile> {
   /** Shown until a file has been checked. */
   instructions: ReactElement
   summarizeFile: (file: File) => string
-  renderFileDetails: (file: File) => ReactElement
+  /** `reviseFile` is undefined during a transfer, and once the import has started. */
+  renderFileDetails: (file: File, reviseFile: FileReviser<File> | undefined) => ReactElement
 }
 
 /** Picks a CSV file, previews what importing it does, and imports it. */
@@ -41,7 +42,7 @@ export function FileImportScreen<File extends ImportFile>({
   renderFileDetails,
 }: FileImportScreenProps<File>): ReactElement {
   const navigation = useAppNavigation()
-  const { plan, progress, errorMessage, chooseFile, startImport, stopTransfer } =
+  const { plan, progress, errorMessage, chooseFile, reviseFile, startImport, stopTransfer } =
     useFileImport(format)
   const isImporting = plan !== undefined && progress !== undefined
 
@@ -75,7 +76,10 @@ export function FileImportScreen<File extends ImportFile>({
               summary={summarizeFile(plan.file)}
               onChangeFile={isImporting ? undefined : chooseFile}
             >
-              {renderFileDetails(plan.file)}
+              {renderFileDetails(
+                plan.file,
+                plan.stage === 'preview' && !progress ? reviseFile : undefined,
+              )}
             </ImportFileCard>
           }
         />

@@ -16,7 +16,7 @@ export function ImportInstructions(): ReactElement {
         <Text variant="subheading">Bring in your customer list</Text>
         <Text color="secondary">
           You see a preview before anything is saved. Members are matched by email address, so
-          nobody is added twice, and their tags and notes are kept.
+          nobody is added twice, and what your team entered is kept.
         </Text>
       </Card>
       <Section title="Files that work">
@@ -32,8 +32,8 @@ export function ImportInstructions(): ReactElement {
             leading={<IconTile icon="cart" tone="purple" />}
           />
           <ListItem
-            title="Your own spreadsheet"
-            subtitle="An Email column, and any of Name, Phone, Tags and Notes"
+            title="Any other list"
+            subtitle="Google Contacts, Mailchimp, or a spreadsheet with email addresses"
             leading={<IconTile icon="grid" tone="blue" />}
           />
         </ListGroup>

@@ -6,6 +6,8 @@ export interface ImportFile<Row extends { lineNumber: number } = { lineNumber: n
   rows: Row[]
   /** The rows that are not sent to the server. */
   skippedResults: RowResult[]
+  /** Whether the rows also change fields that are not empty. */
+  shouldOverwrite?: boolean
 }
 
 /** One kind of CSV file that can be imported. */

@@ -1,6 +1,10 @@
 import { splitSearchWords } from '@domain/core/search/searchText'
 import { unescapeCell } from '@domain/dataTransfer/formatCsv'
 import type { ImportRow } from '@domain/dataTransfer/importRows'
+import { findCountryCode } from './countryNames'
+
+/** Google Contacts puts it between several values in one cell. */
+const ENTRY_SEPARATOR = ' ::: '
 
 /** The headings of each field, most preferred first. Case, accents and punctuation do not matter. */
 const HEADINGS_BY_FIELD = {
@@ -14,8 +18,20 @@ const HEADINGS_BY_FIELD = {
     'correo electrónico',
   ],
   name: ['name', 'full name', 'customer name', 'nom', 'nombre', 'nome', 'naam'],
-  firstName: ['first name', 'given name', 'billing first name', 'vorname', 'prénom'],
-  lastName: ['last name', 'family name', 'surname', 'billing last name', 'nachname'],
+  firstName: ['first name', 'given name', 'billing first name', 'vorname', 'prénom', 'voornaam'],
+  lastName: [
+    'last name',
+    'family name',
+    'surname',
+    'billing last name',
+    'nachname',
+    'nom de famille',
+    'achternaam',
+    'apellidos',
+    'apellido',
+    'cognome',
+    'sobrenome',
+  ],
   phone: [
     'phone',
     'phone number',
@@ -24,6 +40,9 @@ const HEADINGS_BY_FIELD = {
     'telephone',
     'telefon',
     'teléfono',
+    'telefoon',
+    'telefoonnummer',
+    'phone 1 - value',
     'default address phone',
     'billing phone',
   ],
@@ -33,18 +52,34 @@ const HEADINGS_BY_FIELD = {
     'country / region',
     'billing country',
     'country',
+    'address 1 - country',
+    'land',
+    'pays',
+    'país',
   ],
   tags: ['tags', 'tag'],
   notes: ['notes', 'note'],
+  company: [
+    'company',
+    'company name',
+    'billing company',
+    'default address company',
+    'organization name',
+  ],
+  billingAddress: ['billing address'],
+  taxId: ['tax id', 'vat id', 'vat number'],
 }
 export type ImportField = keyof typeof HEADINGS_BY_FIELD
+
+/** The fields that combine all of their columns. */
+const JOINED_FIELDS: ImportField[] = ['tags', 'notes', 'billingAddress']
 
 export interface MemberColumn {
   field: ImportField
   index: number
 }
 
-function getHeadingKey(heading: string): string {
+export function getHeadingKey(heading: string): string {
   return splitSearchWords(heading).join('')
 }
 
@@ -61,6 +96,20 @@ export function recognizeColumns(headings: string[]): MemberColumn[] {
   )
 }
 
+/** Gives the column at `index` the meaning `field`, or none. Only a joined field keeps its others. */
+export function assignColumn(
+  columns: MemberColumn[],
+  index: number,
+  field: ImportField | null,
+): MemberColumn[] {
+  const others = columns.filter((column) => column.index !== index)
+  if (field === null) return others
+  const kept = JOINED_FIELDS.includes(field)
+    ? others
+    : others.filter((other) => other.field !== field)
+  return [...kept, { field, index }]
+}
+
 /** Reads a row. Of several columns for a field, the most preferred one that is filled in is used. */
 export function readMemberCells(
   columns: MemberColumn[],
@@ -73,13 +122,26 @@ export function readMemberCells(
   }
   const getValue = (field: ImportField): string => values[field]?.[0] ?? ''
   return {
-    email: getValue('email'),
+    email: getFirstEntry(getValue('email')),
     name: joinName(getValue('firstName'), getValue('name'), getValue('lastName')),
-    phone: getValue('phone'),
-    country: getValue('country'),
-    tags: values.tags?.join(',') ?? '',
+    phone: getFirstEntry(getValue('phone')),
+    country: findCountryCode(getValue('country')) ?? getValue('country'),
+    tags: values.tags?.map(normalizeTagList).join(',') ?? '',
     notes: values.notes?.join('\n') ?? '',
+    company: getValue('company'),
+    billingAddress: values.billingAddress?.join('\n') ?? '',
+    taxId: getValue('taxId'),
   }
+}
+
+function getFirstEntry(cell: string): string {
+  return cell.split(ENTRY_SEPARATOR)[0] ?? ''
+}
+
+/** Mailchimp quotes each tag within the cell. */
+function normalizeTagList(cell: string): string {
+  const isQuoted = /^"[^"]*"(?:, ?"[^"]*")*$/.test(cell)
+  return isQuoted ? cell.replaceAll('"', '') : cell.replaceAll(ENTRY_SEPARATOR, ',')
 }
 
 function cleanCell(cell: string): string {

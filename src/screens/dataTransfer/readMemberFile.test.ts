@@ -1,5 +1,6 @@
 import { formatCsvRows } from '@domain/dataTransfer/formatCsv'
 import { planRowImport } from '@domain/dataTransfer/planRowImport'
+import { assignColumn } from './memberColumns'
 import { readMemberFile } from './readMemberFile'
 
 const HEADER = 'Name,Email,Phone,Tags'
@@ -87,6 +88,56 @@ it.each([
   expect(rows[0].name).toBe('Una Lind')
 })
 
+it.each([
+  ['an unknown heading', 'Voornaam;Achternaam;Contactadres\nUna;Lind;una@example.com'],
+  [
+    'a label column beside it',
+    'Name,E-mail 1 - Label,E-mail 1 - Value\nUna Lind,Work,una@example.com',
+  ],
+  ['a misleading Email column', 'Name,Email,Login\nUna Lind,yes,una@example.com'],
+  ['a first row without an address', 'Name,Login\nIvo Berg,\nUna Lind,una@example.com'],
+  ['an address in the title', 'me@example.com\n\nName,Login\nUna Lind,una@example.com'],
+  ['a repeated header', 'Name,Login\nName,Login\nUna Lind,una@example.com'],
+])('finds the email column by its content despite %s', async (_, text) => {
+  expect(await readProfiles(text)).toMatchObject([{ name: 'Una Lind', email: 'una@example.com' }])
+})
+
+it('reads every row of a file without a header, with the chosen columns', async () => {
+  const bytes = Buffer.from('ivo@example.com,\nuna@example.com,Una Lind')
+  const { header } = await readMemberFile(bytes)
+
+  const { rows } = await readMemberFile(bytes, assignColumn(header.columns, 1, 'name'))
+
+  expect(rows).toMatchObject([
+    { email: 'ivo@example.com', name: '' },
+    { email: 'una@example.com', name: 'Una Lind' },
+  ])
+})
+
+it('refuses columns without an email column', async () => {
+  await expect(readMemberFile(Buffer.from(CLEAN_FILE), [])).rejects.toThrow('Choose Email')
+})
+
+it.each(['United Kingdom', 'UK', 'GBR', 'England', 'Royaume-Uni', 'United Kingdom (UK)'])(
+  'reads a national phone number in the country %s',
+  async (country) => {
+    const [profile] = await readProfiles(
+      `Email,Phone,Country\nuna@example.com,020 7946 0958,${country}`,
+    )
+
+    expect(profile.phone).toBe('+442079460958')
+  },
+)
+
+it.each(['"""Press"",""Fair 2026"""', 'Press ::: Fair 2026'])(
+  'splits the tags %s',
+  async (cell) => {
+    const [profile] = await readProfiles(`Email,Tags\nuna@example.com,${cell}`)
+
+    expect(profile.tags).toEqual(['Press', 'Fair 2026'])
+  },
+)
+
 it('gives each skipped row its line number and a reason', async () => {
   const { skippedResults } = await readText(
     [
@@ -115,7 +166,7 @@ it.each([
   ['in Windows-1252', Buffer.from(CLEAN_FILE, 'latin1'), 'save it as “CSV UTF-8”'],
   ['in UTF-16', Buffer.from(`\ufeff${CLEAN_FILE}`, 'utf16le'), 'save it as “CSV UTF-8”'],
   ['without content', '', 'No Email column was found'],
-  ['without a header', FIRST_ROW, 'No Email column was found'],
+  ['without addresses', 'Name,Phone\nUna Lind,555', 'No Email column was found'],
   ['without rows', HEADER, 'no rows below its column names'],
   [
     'with an unclosed cell',

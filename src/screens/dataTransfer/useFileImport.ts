@@ -11,10 +11,14 @@ import {
 } from './importPlan'
 import { useTransfer, type TransferState } from './useTransfer'
 
+/** Previews the chosen file again, as `readFile` reads it. */
+export type FileReviser<File> = (readFile: () => File | Promise<File>) => Promise<void>
+
 interface FileImport<File extends ImportFile> extends TransferState {
   /** Undefined until a file has been checked. */
   plan: ImportPlan<File> | undefined
   chooseFile: () => Promise<void>
+  reviseFile: FileReviser<File>
   /** Also continues after an interruption. */
   startImport: () => Promise<void>
 }
@@ -25,22 +29,27 @@ export function useFileImport<File extends ImportFile>(
   const { startTransfer, ...transferState } = useTransfer()
   const [plan, setPlan] = useState<ImportPlan<File>>()
 
-  async function previewFile(transfer: Transfer): Promise<void> {
+  async function pickFile(transfer: Transfer): Promise<void> {
     setPlan(undefined)
     const pickedFile = await pickCsvFile(format.maxMegabytes)
     if (!pickedFile) return setPlan(plan)
-    const file = await format.readFile(pickedFile.bytes)
+    await previewFile(transfer, pickedFile.name, await format.readFile(pickedFile.bytes))
+  }
+
+  async function previewFile(transfer: Transfer, fileName: string, file: File): Promise<void> {
     const { results, error } = await sendImportRows(transfer, format, file.rows, {
       isPreview: true,
+      shouldOverwrite: file.shouldOverwrite,
     })
     if (error) throw error
-    if (!transfer.signal.aborted) setPlan(createImportPlan(pickedFile.name, file, results))
+    if (!transfer.signal.aborted) setPlan(createImportPlan(fileName, file, results))
   }
 
   async function importPendingRows(transfer: Transfer): Promise<void> {
     if (!plan) return
     const { results, error } = await sendImportRows(transfer, format, plan.pendingRows, {
       isPreview: false,
+      shouldOverwrite: plan.file.shouldOverwrite,
     })
     setPlan(applyImportResults(plan, results))
     if (error) throw error
@@ -49,7 +58,11 @@ export function useFileImport<File extends ImportFile>(
   return {
     ...transferState,
     plan,
-    chooseFile: () => startTransfer(previewFile),
+    chooseFile: () => startTransfer(pickFile),
+    reviseFile: (readFile) =>
+      startTransfer(
+        async (transfer) => plan && previewFile(transfer, plan.fileName, await readFile()),
+      ),
     startImport: () => startTransfer(importPendingRows),
   }
 }

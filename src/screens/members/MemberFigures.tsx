@@ -3,7 +3,7 @@ import { formatMoney } from '@domain/core/values/money'
 import { formatAge, formatDate } from '@domain/core/values/timeFormat'
 import { memberInvoicesQuery } from '@domain/invoices/queries'
 import { ISSUED_STATUSES } from '@domain/invoices/status'
-import { isMemberHidden } from '@domain/members/hiddenMembers'
+import { hasBeenActive, isMemberHidden } from '@domain/members/hiddenMembers'
 import type { Member } from '@domain/members/records'
 import { memberOrdersQuery } from '@domain/orders/queries'
 import { Card } from '@/components/Card'
@@ -26,6 +26,7 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
   const { aggregate: invoicePayments } = useAggregate(
     memberInvoicesQuery({ businessId, memberId, status: ISSUED_STATUSES }),
   )
+  const inactivityText = isMemberHidden(member) ? 'Has only sent spam' : 'Not yet'
   const placeholderText = isOnline && !hasError ? 'Loading…' : 'Not available'
   return (
     <Card>
@@ -40,7 +41,7 @@ export function MemberFigures({ member }: MemberFiguresProps): ReactElement {
       )}
       <DetailRow
         label="Last active"
-        value={isMemberHidden(member) ? 'Has only sent spam' : formatAge(member.lastActiveAt, now)}
+        value={hasBeenActive(member) ? formatAge(member.lastActiveAt, now) : inactivityText}
       />
       <DetailRow label="Added" value={formatDate(member.createdAt, timeZone)} />
     </Card>

@@ -21,7 +21,7 @@ export async function sendImportRows<Row>(
   { session, businessId, signal, onProgress }: Transfer,
   { action, splitRows }: RowSender<Row>,
   rows: Row[],
-  { isPreview }: { isPreview: boolean },
+  options: { isPreview: boolean; shouldOverwrite?: boolean },
 ): Promise<SendOutcome> {
   const batches = splitRows(rows)
   const outcome: SendOutcome = { results: [] }
@@ -35,7 +35,7 @@ export async function sendImportRows<Row>(
       const batch = batches.shift()
       if (!batch) return
       try {
-        const payload = { rows: batch, isPreview }
+        const payload = { ...options, rows: batch }
         outcome.results.push(...(await session.runAction(businessId, action, payload)))
         reportProgress()
       } catch (error) {
