@@ -67,12 +67,14 @@ async function startClients(server, shop, faults) {
   return clients
 }
 
-/** After a crash, a client may have no cache yet. */
-function waitForRecords(client) {
+/** After a crash, a client may have no cache yet, and then needs its network. */
+async function waitForRecords(client) {
   const [ticketsQuery, , membersQuery] = client.queries
-  return waitUntil(() =>
-    [ticketsQuery, membersQuery].every((query) => client.listRecords(query).length > 0),
-  )
+  const hasRecords = () =>
+    [ticketsQuery, membersQuery].every((query) => client.listRecords(query).length > 0)
+  if (hasRecords()) return
+  client.network.setConnected(true)
+  await waitUntil(hasRecords)
 }
 
 /** Runs two staff and a customer in a new business, and returns what they did and what was mailed. */
