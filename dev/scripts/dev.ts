@@ -19,7 +19,7 @@ function findLanHost(): string {
 
 function printInstructions(lanHost: string | undefined): void {
   const phoneHint = lanHost
-    ? `open exp://${lanHost}:${METRO_PORT} in Expo Go`
+    ? `open exp://${lanHost}:${METRO_PORT} in Expo Go (for an iPhone, run "npx expo login" first)`
     : 'run "npm run dev -- --lan" and scan the QR code with Expo Go'
   console.log(`
 Tilldesk is ready. Ctrl-C stops it and keeps its data.
@@ -55,6 +55,8 @@ runScript(async () => {
     ['start', 'dev', '--port', String(METRO_PORT), lanHost ? '--lan' : '--localhost'],
     {
       ...EXPO_ENVIRONMENT,
+      // Offline, the Expo CLI omits the signed-in user, whom Expo Go on an iPhone requires.
+      ...(lanHost && { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' }),
       ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
       EXPO_PUBLIC_DEV_HOST: lanHost ?? LOOPBACK_HOST,
     },

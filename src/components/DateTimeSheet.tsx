@@ -1,6 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
-import { useState, type ReactElement } from 'react'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
+import { resolveTimeZone } from '@domain/core/values/timeZone'
 import { spacing, tones } from '@/theme'
 import { Button } from './Button'
 import { Sheet, type SheetProps } from './Sheet'
@@ -24,19 +25,29 @@ export function DateTimeSheet(props: DateTimeSheetProps): ReactElement | null {
       </Sheet>
     )
   }
-  if (!props.isOpen) return null
-  return (
-    <DateTimePicker
-      mode={props.mode}
-      value={new Date(props.value)}
-      timeZoneName={props.timeZone}
-      onDismiss={props.onClose}
-      onValueChange={(_, date) => {
-        props.onClose()
-        props.onSelect(date.getTime())
-      }}
-    />
-  )
+  return props.isOpen ? <PickerDialog {...props} /> : null
+}
+
+/** Opens the dialog once. The library's component resets it to `value` when a callback changes. */
+function PickerDialog({ mode, value, timeZone, onSelect, onClose }: DateTimeSheetProps): null {
+  const [initialDate] = useState(() => new Date(value))
+  const closeDialog = useEffectEvent((selectedDate?: Date) => {
+    onClose()
+    if (selectedDate) onSelect(selectedDate.getTime())
+  })
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      timeZoneName: timeZone && resolveTimeZone(timeZone),
+      onValueChange: (_, selectedDate) => closeDialog(selectedDate),
+      onDismiss: () => closeDialog(),
+    })
+    return () => void DateTimePickerAndroid.dismiss(mode)
+  }, [mode, initialDate, timeZone])
+
+  return null
 }
 
 function InlinePicker({
@@ -61,7 +72,7 @@ function InlinePicker({
         themeVariant="dark"
         accentColor={tones.blue.accent}
         value={date}
-        timeZoneName={timeZone}
+        timeZoneName={timeZone && resolveTimeZone(timeZone)}
         onValueChange={(_, selectedDate) => setDate(selectedDate)}
         style={styles.picker}
       />

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Modal, Pressable, StyleSheet, View } from 'react-native'
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, spacing } from '@/theme'
 import { IconButton } from './IconButton'
 import { Row } from './Stack'
 import { Text } from './Text'
+import { SheetToastHost } from './ToastHost'
 
 export interface SheetProps {
   title: string
@@ -56,6 +57,7 @@ export function Sheet({
           {children}
         </View>
       </KeyboardAvoidingView>
+      {Platform.OS !== 'ios' && <SheetToastHost />}
     </Modal>
   )
 }

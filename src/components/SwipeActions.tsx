@@ -1,6 +1,9 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { radii, sizes, spacing, tones, type Tone } from '@/theme'
 import type { SheetAction } from './ActionSheet'
 import { Icon } from './Icon'
@@ -32,6 +35,7 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null)
+  const [isLeftOpen, setIsLeftOpen] = useState(false)
 
   useEffect(() => {
     if (!isEnabled) swipeable.current?.close()
@@ -57,25 +61,40 @@ export function SwipeActions({
   }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={isEnabled}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={() =>
-        isEnabled && <Row style={styles.leftActions}>{leftActions.map(renderAction)}</Row>
-      }
-      renderRightActions={() =>
-        isEnabled && <Row style={styles.rightActions}>{rightActions.map(renderAction)}</Row>
-      }
-    >
-      {children}
-    </Swipeable>
+    <View>
+      <Swipeable
+        ref={swipeable}
+        enabled={isEnabled}
+        overshootLeft={false}
+        overshootRight={false}
+        onSwipeableWillOpen={(direction) => setIsLeftOpen(direction === SwipeDirection.RIGHT)}
+        onSwipeableCloseStartDrag={() => setIsLeftOpen(false)}
+        onSwipeableWillClose={() => setIsLeftOpen(false)}
+        renderLeftActions={() =>
+          isEnabled && (
+            <Row aria-hidden={isLeftOpen} style={[styles.leftActions, isLeftOpen && styles.hidden]}>
+              {leftActions.map(renderAction)}
+            </Row>
+          )
+        }
+        renderRightActions={() =>
+          isEnabled && <Row style={styles.rightActions}>{rightActions.map(renderAction)}</Row>
+        }
+      >
+        {children}
+      </Swipeable>
+      {/* Swipeable covers its left side with its transparent right one, which gets Android's taps. */}
+      {isLeftOpen && (
+        <Row style={[styles.leftActions, styles.overlay]}>{leftActions.map(renderAction)}</Row>
+      )}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   leftActions: { alignItems: 'stretch', paddingRight: spacing.sm },
+  overlay: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  hidden: { opacity: 0 },
   rightActions: { alignItems: 'stretch', paddingLeft: spacing.sm },
   action: {
     minWidth: sizes.logo,

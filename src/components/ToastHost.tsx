@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FullWindowOverlay } from 'react-native-screens'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
-import type { NoticeAction } from '@/services/notices'
+import { presentCurrentToast, type NoticeAction } from '@/services/notices'
 import { colors, radii, sizes, spacing } from '@/theme'
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -42,7 +43,18 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast }
 
 export function ToastHost(): ReactElement {
   const bottomOffset = useSafeAreaInsets().bottom + sizes.logo
-  const toast = <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  // The library's own `avoidKeyboard` works only on iOS.
+  const toast = (
+    <View style={[styles.area, { bottom: keyboardHeight }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </View>
+  )
   if (Platform.OS !== 'ios') return toast
   // iOS presents modals above the root view, where they would hide the toast.
   return (
@@ -52,7 +64,14 @@ export function ToastHost(): ReactElement {
   )
 }
 
+/** On Android a sheet is a window above the app's own host, which takes over when it closes. */
+export function SheetToastHost(): ReactElement {
+  useEffect(() => presentCurrentToast, [])
+  return <ToastHost />
+}
+
 const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,

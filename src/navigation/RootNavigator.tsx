@@ -9,6 +9,7 @@ import { SessionManager } from '@/store/session/SessionManager'
 import { AppStack } from './AppStack'
 import { SignedInNavigator } from './SignedInNavigator'
 import { useDeviceRegistration } from './useDeviceRegistration'
+import { useRecordUrls } from './useRecordUrls'
 
 export function RootNavigator(): ReactElement | null {
   const dependencies = useDependencies()
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement | null {
 
   useEffect(() => manager.start(), [manager])
   useDeviceRegistration(state)
+  useRecordUrls(user?.session)
 
   useEffect(() => {
     if (state.status !== 'starting') SplashScreen.hide()

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Alert } from 'react-native'
-import Toast from 'react-native-toast-message'
+import Toast, { type ToastShowParams } from 'react-native-toast-message'
 import { Refusal } from '@domain/core/refusal'
 import { UnreachableError } from '@/store/Backend'
 import { StorageFullError } from '@/store/UserStorage'
@@ -23,10 +23,22 @@ export function getErrorMessage(error: unknown): string {
   return 'Something went wrong. Please try again.'
 }
 
+let currentToast: { params: ToastShowParams; hidesAt: number } | undefined
+
+/** Shows the current toast, for the rest of its time, in the `ToastHost` that was mounted last. */
+export function presentCurrentToast(): void {
+  const toast = currentToast
+  const visibilityTime = (toast?.hidesAt ?? 0) - Date.now()
+  if (!toast || visibilityTime <= 0) return
+  Toast.show({ ...toast.params, visibilityTime, onHide: () => (toast.hidesAt = 0) })
+}
+
 function showToast(type: 'success' | 'error', message: string, action?: NoticeAction): void {
   const visibilityTime =
     type === 'error' ? ERROR_NOTICE_MS : action ? ACTION_NOTICE_MS : SHORT_NOTICE_MS
-  Toast.show({ type, text1: message, visibilityTime, props: { action } })
+  const params = { type, text1: message, props: { action } }
+  currentToast = { params, hidesAt: Date.now() + visibilityTime }
+  presentCurrentToast()
   AccessibilityInfo.announceForAccessibility(message)
 }
 

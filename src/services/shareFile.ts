@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system'
+import type { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { sanitizeFileName } from '@domain/attachments/fileMetadata'
-import { createSubdirectory, getSharedFilesDirectory } from './attachments/directories'
+import { createSubdirectory, getFile, getSharedFilesDirectory } from './attachments/directories'
 import { createId } from './createId'
 
 interface GeneratedFile {
@@ -27,7 +27,7 @@ export async function shareFile({
 /** Creates an empty file in the cache directory. */
 export function createSharedFile(fileName: string): File {
   const directory = createSubdirectory(getSharedFilesDirectory(), createId())
-  const file = new File(directory, sanitizeFileName(fileName))
+  const file = getFile(directory, sanitizeFileName(fileName))
   file.create()
   return file
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { memoize } from './memoize'
+import { resolveTimeZone } from './timeZone'
 
 export const SECOND_MS = 1000
 export const MINUTE_MS = 60 * SECOND_MS
@@ -15,7 +16,7 @@ export const daySchema = z.iso.date('Choose a date')
 const getPartsFormat = memoize(
   (timeZone: string): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -25,16 +26,11 @@ const getPartsFormat = memoize(
     }),
 )
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone }).format(0)
-    return true
-  } catch {
-    return false
-  }
-}
-
-export const timeZoneSchema = z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone')
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .max(64)
+  .refine(resolveTimeZone, 'Choose a time zone')
 
 function getDateParts(timestamp: number, timeZone: string): Record<string, string> {
   // eslint-disable-next-line no-restricted-properties -- This one is DateTimeFormat's.

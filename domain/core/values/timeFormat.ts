@@ -1,5 +1,6 @@
 import { memoize } from './memoize'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time'
+import { resolveTimeZone } from './timeZone'
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const
@@ -9,7 +10,11 @@ type TimestampFormatter = (timestamp: number, timeZone?: string) => string
 
 function createFormatter(options: Intl.DateTimeFormatOptions): TimestampFormatter {
   const getFormat = memoize(
-    (timeZone: string | undefined) => new Intl.DateTimeFormat(undefined, { ...options, timeZone }),
+    (timeZone: string | undefined) =>
+      new Intl.DateTimeFormat(undefined, {
+        ...options,
+        timeZone: timeZone && resolveTimeZone(timeZone),
+      }),
   )
   return (timestamp, timeZone) => getFormat(timeZone).format(timestamp)
 }

@@ -2,19 +2,21 @@ import type { Messaging } from 'firebase-admin/messaging'
 import { ANDROID_CHANNEL_ID } from '@domain/push/payload'
 import type { PushSender } from './PushSender'
 
-/** Sends the data message from which expo-notifications builds a notification on Android. */
+/**
+ * Sends a notification whose `data.body` expo-notifications exposes as the notification's data.
+ * That library shows no data-only message while the app is open.
+ */
 export function createFcmSender(loadClient: () => Promise<Pick<Messaging, 'send'>>): PushSender {
   return {
     async send(token, { title, body, payload }) {
       const client = await loadClient()
-      const data = {
-        title,
-        message: body,
-        channelId: ANDROID_CHANNEL_ID,
-        body: JSON.stringify(payload),
-      }
       try {
-        await client.send({ token, data, android: { priority: 'high' } })
+        await client.send({
+          token,
+          notification: { title, body },
+          data: { body: JSON.stringify(payload) },
+          android: { priority: 'high', notification: { channelId: ANDROID_CHANNEL_ID } },
+        })
         return 'sent'
       } catch (error) {
         const { code }: { code?: unknown } = Object(error)

@@ -13,20 +13,16 @@ function sendTestPush(createSender, send) {
   return createSender(async () => ({ send })).send('token-1', MESSAGE)
 }
 
-it('sends FCM the data message that expo-notifications reads', async () => {
+it('sends FCM a notification with the payload under body', async () => {
   const send = jest.fn()
 
   await sendTestPush(createFcmSender, send)
 
   expect(send).toHaveBeenCalledWith({
     token: 'token-1',
-    android: { priority: 'high' },
-    data: {
-      title: 'Ana',
-      message: 'Hello',
-      channelId: 'activity',
-      body: '{"type":"chat","businessId":"b1","refId":"c1"}',
-    },
+    notification: { title: 'Ana', body: 'Hello' },
+    data: { body: '{"type":"chat","businessId":"b1","refId":"c1"}' },
+    android: { priority: 'high', notification: { channelId: 'activity' } },
   })
 })
 

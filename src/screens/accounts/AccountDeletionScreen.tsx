@@ -3,6 +3,7 @@ import { deleteAccount } from '@domain/accounts/commands'
 import type { Business } from '@domain/core/tenancy/business'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
 import { ListGroup } from '@/components/ListGroup'
 import { ListItem } from '@/components/ListItem'
 import { Screen } from '@/components/Screen'
@@ -10,12 +11,15 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import { useOpenBusiness } from '@/screens/businesses/useOpenBusiness'
+import { openLink } from '@/screens/mail/openLink'
+import { readLegalUrls } from '@/services/legalUrls'
 import { showSuccess } from '@/services/notices'
 import { useBusinesses } from '@/store/hooks/useBusinesses'
 import { useSignedInUser } from '@/store/hooks/useSession'
 import { PasswordConfirmation } from './PasswordConfirmation'
 
 export function AccountDeletionScreen(): ReactElement {
+  const { accountDeletionUrl } = readLegalUrls()
   const ownedBusinesses = useBusinesses().businesses.flatMap(({ business, membership }) =>
     membership.role === 'owner' ? [business] : [],
   )
@@ -26,6 +30,13 @@ export function AccountDeletionScreen(): ReactElement {
           <OwnedBusinesses businesses={ownedBusinesses} />
         ) : (
           <ConfirmationForm />
+        )}
+        {accountDeletionUrl && (
+          <Button
+            variant="plain"
+            label="What happens to my data?"
+            onPress={() => openLink(accountDeletionUrl)}
+          />
         )}
       </ScrollContent>
     </Screen>

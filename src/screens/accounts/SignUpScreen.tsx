@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { emailSchema } from '@domain/core/values/email'
+import { Button } from '@/components/Button'
 import { PasswordField } from '@/components/form/PasswordField'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { TextField } from '@/components/form/TextField'
@@ -10,7 +11,9 @@ import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { useDependencies } from '@/dependencies'
 import type { ScreenProps } from '@/navigation/routes'
+import { openLink } from '@/screens/mail/openLink'
 import { sendVerificationLink, signUp } from '@/services/accounts'
+import { readLegalUrls } from '@/services/legalUrls'
 import { showWarning } from '@/services/notices'
 import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps'
 import { displayNameSchema, newPasswordSchema } from './fields'
@@ -24,6 +27,7 @@ const signUpSchema = z.object({
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const { firebase, storage } = useDependencies()
+  const { privacyPolicyUrl } = readLegalUrls()
   const form = useValidatedForm(signUpSchema, { ...route.params, displayName: '', password: '' })
   const submission = useAwaitedSubmit(form, async ({ displayName, email, password }) => {
     await storePendingProfile(storage, { email, displayName })
@@ -64,6 +68,13 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
           onSubmitEditing={submission.submit}
         />
         <SubmitButton label="Create account" submission={submission} />
+        {privacyPolicyUrl && (
+          <Button
+            variant="plain"
+            label="Privacy policy"
+            onPress={() => openLink(privacyPolicyUrl)}
+          />
+        )}
       </ScrollContent>
     </Screen>
   )

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { getSendRestriction, isGroupChat } from '@domain/chat/access'
 import { getConversationTitle } from '@domain/chat/conversationTitle'
 import { conversationCollection, type Conversation } from '@domain/chat/records'
 import { formatPhone } from '@domain/core/values/phone'
 import { formatCount } from '@domain/core/values/text'
+import { KeyboardAvoidingBody } from '@/components/KeyboardAvoidingBody'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/routes'
@@ -48,7 +48,7 @@ function ConversationView({ conversation }: { conversation: Conversation }): Rea
         </>
       }
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <KeyboardAvoidingBody>
         <ConversationNotice state={state} />
         {conversation.kind !== 'team' && (
           <PinnedOrderCard pinned={state.pinned} style={styles.order} />
@@ -59,7 +59,7 @@ function ConversationView({ conversation }: { conversation: Conversation }): Rea
         ) : (
           <SmsRestrictionNotice restriction={restriction} />
         )}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingBody>
     </Screen>
   )
 }
@@ -80,6 +80,5 @@ function getSubtitle({ conversation, recipient }: ConversationState): string {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   order: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 })

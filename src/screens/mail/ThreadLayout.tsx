@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import type { ThreadMessage } from '@domain/mailThreads/threadMessage'
 import type { EmptyStateProps } from '@/components/EmptyState'
+import { KeyboardAvoidingBody } from '@/components/KeyboardAvoidingBody'
 import { RecordList } from '@/components/RecordList'
 import { Stack } from '@/components/Stack'
 import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
@@ -29,7 +30,7 @@ export function ThreadLayout<M extends ThreadMessage>(props: ThreadLayoutProps<M
   const { records } = props.messages
   const [latestMessage] = records
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.body}>
+    <KeyboardAvoidingBody>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
@@ -55,12 +56,11 @@ export function ThreadLayout<M extends ThreadMessage>(props: ThreadLayoutProps<M
         />
       </Stack>
       {props.composer}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBody>
   )
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   // With large text or a long subject, the summary scrolls and the thread stays in view.
   summary: {
     flexGrow: 0,

@@ -6,6 +6,8 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import type { ScreenProps } from '@/navigation/routes'
 import { useConfirmedSignOut } from '@/screens/accounts/useConfirmedSignOut'
+import { openLink } from '@/screens/mail/openLink'
+import { readLegalUrls } from '@/services/legalUrls'
 import { BusinessContext } from '@/store/hooks/useBusiness'
 import { useOutboxEntries } from '@/store/hooks/useSession'
 import { BusinessExitItem } from './BusinessExitItem'
@@ -17,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const hasOpenBusiness = useContext(BusinessContext) !== null
   const unsentCount = useOutboxEntries().length
   const signOut = useConfirmedSignOut()
+  const { privacyPolicyUrl } = readLegalUrls()
   return (
     <Screen title="Settings">
       <ScrollContent>
@@ -40,6 +43,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               icon="phone-portrait-outline"
               onPress={() => navigation.navigate('OtherDevices')}
             />
+            {privacyPolicyUrl && (
+              <SettingsItem
+                title="Privacy policy"
+                icon="shield-checkmark-outline"
+                onPress={() => openLink(privacyPolicyUrl)}
+              />
+            )}
             <SettingsItem title="Sign out" icon="log-out-outline" onPress={signOut} />
           </ListGroup>
         </Section>

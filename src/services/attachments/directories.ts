@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 
 /** The absolute path changes when iOS updates the app, so it is never stored. */
 export function getLocalAttachmentsDirectory(userId: string): Directory {
@@ -15,6 +15,11 @@ export function createSubdirectory(parent: Directory, name: string): Directory {
   const directory = new Directory(parent, name)
   directory.create({ intermediates: true, idempotent: true })
   return directory
+}
+
+/** Encodes the characters that `Paths.join` leaves and Android's `java.net.URI` rejects. */
+export function getFile(directory: Directory, ...pathSegments: string[]): File {
+  return new File(Paths.join(directory, ...pathSegments).replace(/[[\]^|]/g, encodeURIComponent))
 }
 
 export function deleteDirectory(directory: Directory): void {

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system'
 import type { AttachmentMetadata } from '@domain/attachments/records'
 import { Refusal } from '@domain/core/refusal'
 import { UnreachableError, type Backend } from '@/store/Backend'
-import { createSubdirectory, getSharedFilesDirectory } from './directories'
+import { createSubdirectory, getFile, getSharedFilesDirectory } from './directories'
 
 /** Returns the attachment's file from the cache directory, and downloads it first if necessary. */
 export async function downloadFile(
@@ -10,7 +10,7 @@ export async function downloadFile(
   url: string,
   { id, fileName, sizeBytes }: AttachmentMetadata,
 ): Promise<File> {
-  const file = new File(createSubdirectory(getSharedFilesDirectory(), id), fileName)
+  const file = getFile(createSubdirectory(getSharedFilesDirectory(), id), fileName)
   // On Android, an interrupted download leaves a partial file.
   if (file.exists && file.size === sizeBytes) return file
   const headers = { Authorization: `Bearer ${await backend.getIdToken()}` }

@@ -3,7 +3,7 @@ import { normalizeMime, sanitizeFileName } from '@domain/attachments/fileMetadat
 import { requireAttachmentSize } from '@domain/attachments/limits'
 import type { LocalAttachment } from '@domain/attachments/records'
 import { createId } from '../createId'
-import { createSubdirectory, getLocalAttachmentsDirectory } from './directories'
+import { createSubdirectory, getFile, getLocalAttachmentsDirectory } from './directories'
 
 /** A file as a picker returns it, in a cache directory that the system may clear. */
 export interface PickedFile {
@@ -13,7 +13,7 @@ export interface PickedFile {
 }
 
 export function getLocalFile(userId: string, { id, fileName }: LocalAttachment): File {
-  return new File(getLocalAttachmentsDirectory(userId), id, fileName)
+  return getFile(getLocalAttachmentsDirectory(userId), id, fileName)
 }
 
 /** Copies the file to the document directory, or refuses if it is too large. */
