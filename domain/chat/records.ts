@@ -67,6 +67,16 @@ export const conversationCollection = defineCollection({
   }),
   isReadableBy: ({ kind, participantIds }, { userId }) =>
     kind !== 'team' || participantIds.includes(userId),
+  getSearchFields: (conversation) => [
+    conversation.title,
+    conversation.customerName,
+    conversation.customerEmail,
+    conversation.phone,
+    ...conversation.participantIds.map((id) => conversation.participantNames[id] ?? null),
+  ],
+  searchScope: { kind: ['member', 'sms'] },
+  getPreview: (conversation) => conversation.preview,
+  holdsMessages: () => true,
 })
 export type Conversation = RecordOf<typeof conversationCollection>
 
@@ -94,6 +104,11 @@ export const chatMessageCollection = defineCollection({
     gatewayMessageId: z.string().nullable().default(null),
     /** When the SMS gateway reported that the message reached the customer's phone. */
     deliveredAt: timestampSchema.nullable().default(null),
+  }),
+  getIndexedMessage: ({ conversationId, isAutomatic, text }) => ({
+    threadCollection: conversationCollection,
+    threadId: conversationId,
+    text: isAutomatic ? '' : text,
   }),
 })
 export type ChatMessage = RecordOf<typeof chatMessageCollection>

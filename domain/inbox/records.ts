@@ -5,7 +5,7 @@ import {
   type RecordOf,
 } from '@domain/core/records/collection'
 import { timestampSchema } from '@domain/core/values/time'
-import { mailMessageSchema } from '@domain/mail/records'
+import { getSearchableText, mailMessageSchema } from '@domain/mail/records'
 import { threadProgressSchema } from '@domain/mail/threadProgress'
 
 export const mailFolderSchema = z.enum(['inbox', 'sent', 'archive', 'trash'])
@@ -33,6 +33,8 @@ export const emailThreadCollection = defineCollection({
     lastReceivedAt: timestampSchema.nullable().default(null),
   }),
   getSearchFields: (thread) => [thread.contactName, thread.subject, ...thread.participants],
+  getPreview: (thread) => thread.preview,
+  holdsMessages: () => true,
 })
 export type EmailThread = RecordOf<typeof emailThreadCollection>
 
@@ -40,5 +42,10 @@ export const emailMessageCollection = defineCollection({
   name: 'emailMessages',
   noun: 'message',
   schema: mailMessageSchema.extend({ threadId: z.string() }),
+  getIndexedMessage: (message) => ({
+    threadCollection: emailThreadCollection,
+    threadId: message.threadId,
+    text: getSearchableText(message),
+  }),
 })
 export type EmailMessage = RecordOf<typeof emailMessageCollection>

@@ -61,6 +61,12 @@ export function isAnswerable({ direction, kind, deliveryStatus, isHeld }: MailMe
   return direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld
 }
 
+/** What a search finds in the message. The business's own automatic replies are all alike. */
+export function getSearchableText(message: MailMessage): string {
+  const { direction, kind, forwarderComment, body } = message
+  return direction === 'out' && kind !== 'normal' ? '' : `${forwarderComment ?? ''} ${body}`
+}
+
 /** The addresses to which the next attempt to deliver the message goes. */
 export function listPendingRecipients(message: MailMessage): string[] {
   const { to, cc, bcc, undeliveredRecipients } = message

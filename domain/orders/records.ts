@@ -140,7 +140,15 @@ export const orderCollection = defineCollection({
     /** What staff did to the order, oldest first. */
     actions: z.array(orderActionSchema).default([]),
   }),
-  getSearchFields: (order) => [order.reference, order.customerName, order.customerEmail],
+  getSearchFields: (order) => [
+    order.reference,
+    order.customerName,
+    order.customerEmail,
+    ...[order, ...order.shipments].map(
+      ({ trackingNumber }) => trackingNumber && trackingNumber.replace(/\s/g, ''),
+    ),
+    order.trackingNumber,
+  ],
 })
 export type Order = RecordOf<typeof orderCollection>
 

@@ -5,7 +5,7 @@ import {
   type RecordOf,
 } from '@domain/core/records/collection'
 import { timestampSchema } from '@domain/core/values/time'
-import { mailMessageSchema } from '@domain/mail/records'
+import { getSearchableText, mailMessageSchema } from '@domain/mail/records'
 import { threadProgressSchema } from '@domain/mail/threadProgress'
 import { customerFields } from '@domain/members/records'
 
@@ -54,6 +54,8 @@ export const ticketCollection = defineCollection({
     ticket.customerEmail,
     ticket.subject,
   ],
+  getPreview: (ticket) => ticket.preview,
+  holdsMessages: (ticket) => ticket.mergedInto === null,
 })
 export type Ticket = RecordOf<typeof ticketCollection>
 
@@ -67,6 +69,11 @@ export const ticketMessageCollection = defineCollection({
   schema: mailMessageSchema.extend({
     ticketId: z.string(),
     statusAfterSending: ticketStatusSchema.nullable().default(null),
+  }),
+  getIndexedMessage: (message) => ({
+    threadCollection: ticketCollection,
+    threadId: message.ticketId,
+    text: getSearchableText(message),
   }),
 })
 export type TicketMessage = RecordOf<typeof ticketMessageCollection>

@@ -21,6 +21,7 @@ import { monthEndArea } from './monthEnd'
 import { createOrderActionsArea } from './orderActions'
 import { ordersArea } from './orders'
 import { pushArea } from './push'
+import { searchArea } from './search'
 import { smsArea } from './sms'
 import { staffArea } from './staff'
 import { storefrontsArea } from './storefronts'
@@ -51,6 +52,7 @@ const STATIC_AREAS: ServerArea[] = [
   monthEndArea,
   ordersArea,
   pushArea,
+  searchArea,
   smsArea,
   staffArea,
   storefrontsArea,

@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable'
 interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string
   subtitle?: string
+  /** Quoted below the subtitle. */
+  excerpt?: string
   titleColor?: TextColor
   leading?: ReactNode
   /** Defaults to a chevron if the item has `onPress`. */
@@ -21,6 +23,7 @@ interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
 export function ListItem({
   title,
   subtitle,
+  excerpt,
   titleColor,
   leading,
   onPress,
@@ -40,6 +43,11 @@ export function ListItem({
             {subtitle}
           </Text>
         )}
+        {excerpt !== undefined && (
+          <Text variant="caption" numberOfLines={2}>
+            “{excerpt}”
+          </Text>
+        )}
       </Stack>
       {trailing}
     </Row>
@@ -48,7 +56,7 @@ export function ListItem({
   return (
     <Touchable
       label={label}
-      aria-valuetext={subtitle}
+      aria-valuetext={excerpt === undefined ? subtitle : [subtitle, excerpt].join(', ')}
       onPress={() => onPress()}
       {...touchableProps}
     >

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { screen } from '@testing-library/react-native'
+import { runCommand } from '@dev/client/callables'
 import { insertStoredRecords } from '@dev/client/database'
 import { dealCollection } from '@domain/deals/records'
 import { emailThreadCollection } from '@domain/inbox/records'
@@ -13,6 +14,7 @@ import { buildMembers } from '../support/memberRecords'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
+import { createTestTicket } from '../support/tickets'
 
 let business
 
@@ -131,4 +133,50 @@ it('lists all matches of one kind', async () => {
   await pressControl('Show all members')
 
   expect(screen.getAllByText(/^customer-\d@example.com/)).toHaveLength(5)
+})
+
+it('finds an order by its title', async () => {
+  await createTestOrder(business, { number: 1042 })
+
+  await searchEverything('Order #1042')
+
+  expect(await screen.findByRole('button', { name: 'Order #1042' })).toBeOnTheScreen()
+})
+
+it('finds an old member by a misspelt name', async () => {
+  const [oldMember, ...newerMembers] = buildMembers(business, 40)
+  await insertStoredRecords(memberCollection, [
+    { ...oldMember, name: 'Hugo Novak' },
+    ...newerMembers,
+  ])
+
+  await searchEverything('Hugo Novack')
+
+  expect(await screen.findByRole('button', { name: 'Hugo Novak' })).toBeOnTheScreen()
+  expect(screen.getByRole('heading', { name: 'Similar members' })).toBeOnTheScreen()
+})
+
+it('finds a member and their ticket by the member’s new name', async () => {
+  const { memberId } = await createTestTicket(business)
+  const changes = { name: 'Casey Whitaker' }
+  await runCommand(business.owner, business.id, 'updateMember', { memberId, changes })
+
+  await searchEverything('Whitaker')
+
+  expect(await screen.findByRole('button', { name: 'Casey Whitaker' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Broken mug' })).toBeOnTheScreen()
+})
+
+it('drops a cached member that was deleted before the search', async () => {
+  const [member] = buildMembers(business, 1)
+  await insertStoredRecords(memberCollection, [member])
+  await searchEverything('John')
+  await screen.findByRole('button', { name: 'John Smith' })
+  await fillField('Search everything', 'nobody')
+  await screen.findByText('No matches')
+  await runCommand(business.owner, business.id, 'deleteMember', { memberId: member.id })
+
+  await fillField('Search everything', 'Smith')
+
+  expect(await screen.findByText('No matches')).toBeOnTheScreen()
 })

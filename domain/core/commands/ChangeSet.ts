@@ -55,16 +55,18 @@ export class ChangeSet {
     return this.get(businessCollection, this.businessId)
   }
 
+  /** A record that moves here from another collection passes its original `createdAt`. */
   create<R extends StoredRecord, Input>(
     collection: Collection<R, Input>,
     id: string,
     fields: NoInfer<RecordFields<Input>>,
+    createdAt = this.now,
   ): R {
     if (this.find(collection, id)) {
       throw new Refusal('already-exists', `This ${collection.noun} already exists.`)
     }
     const { businessId, now } = this
-    return this.put(collection, { ...fields, id, businessId, createdAt: now, updatedAt: now })
+    return this.put(collection, { ...fields, id, businessId, createdAt, updatedAt: now })
   }
 
   /** Sets the given fields. An undefined value leaves its field unchanged. */

@@ -17,11 +17,14 @@ export function defineSearchQuery<R extends StoredRecord>(
     throw new Error(`Collection ${collection.name} has no getSearchFields`)
   }
   const createListQuery = defineQuery<StoredRecord>(collection, { orderBy: ['createdAt', 'desc'] })
+  const scopeFilters = Object.entries(collection.searchScope ?? {}).map(
+    ([field, value]): Filter => ({ field, operator: 'in', value }),
+  )
 
   function createQuery({ term, ...parameters }: SearchParameters): Query<R> {
     const query = createListQuery(parameters)
     const termFilter: Filter = { field: SEARCH_TERMS_FIELD, operator: 'search', value: term }
-    return { ...query, collection, filters: [...query.filters, termFilter] }
+    return { ...query, collection, filters: [...query.filters, ...scopeFilters, termFilter] }
   }
 
   return Object.assign(createQuery, {

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import type { StoredRecord } from '../records/collection'
-import { getSearchText } from '../search/searchText'
+import { hasSearchTerm } from '../search/searchText'
 import { getCursor, type Cursor, type Filter, type Query } from './query'
 
 /** The records that match `query`, in Firestore's order. `query.limit` is not applied. */
@@ -24,9 +24,8 @@ export function matchesFilters(
   record: StoredRecord,
 ): boolean {
   return filters.every((filter) =>
-    // The indexed terms are the prefixes of the words of the search text.
     filter.operator === 'search'
-      ? filter.value !== '' && ` ${getSearchText(collection, record)}`.includes(` ${filter.value}`)
+      ? hasSearchTerm(collection, record, String(filter.value))
       : matchesFilter(filter, Reflect.get(record, filter.field)),
   )
 }

@@ -27,6 +27,14 @@ interface CollectionDefinition<R extends StoredRecord, Input> {
   hasInheritedAccess?: boolean
   /** Makes the collection searchable by these values. */
   getSearchFields?(record: R): (string | null)[]
+  /** The values to which a search query must limit a field for `firestore.rules` to allow it. */
+  searchScope?: Record<string, string[]>
+  /** Text that a search matches in cached records, but that is not stored in `searchTerms`. */
+  getPreview?(record: R): string
+  /** Makes it a collection of threads. A thread has a message index while this returns true. */
+  holdsMessages?(record: R): boolean
+  /** Makes it a collection of messages, whose `text` enters the message index of their thread. */
+  getIndexedMessage?(record: R): { threadCollection: Collection; threadId: string; text: string }
 }
 
 export interface Collection<

@@ -1,5 +1,6 @@
 import type { Collection, StoredRecord } from '../records/collection'
-import { listFieldTerms, listPhoneTerms, truncateTerm } from './indexTerms'
+import { getWordTerm, listFieldTerms, listPhoneTerms } from './indexTerms'
+import { separateUnspacedRuns } from './unspacedText'
 
 const MAX_INDEXED_WORD_COUNT = 60
 const E164_PATTERN = /^\+\d{5,17}$/
@@ -7,7 +8,7 @@ const E164_PATTERN = /^\+\d{5,17}$/
 const IGNORED_CHARACTERS = /[\u0300-\u036f'\u2019\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
 /** Bounded, because normalisation sorts a run of combining marks in quadratic time. */
 const NORMALIZED_RUNS = /[^ -~]{1,128}/gu
-const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027\u3001\u3002]+/
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027\u3001-\u3003\u3008-\u301f\u30fb]+/
 
 /** Lower-case letters that NFKD does not decompose. */
 const LETTER_FOLDINGS: Record<string, string> = {
@@ -33,8 +34,7 @@ export function decomposeText(text: string): string {
 
 /** Splits `text` into words in lower case, without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {
-  return decomposeText(text)
-    .replace(IGNORED_CHARACTERS, '')
+  return separateUnspacedRuns(decomposeText(text).replace(IGNORED_CHARACTERS, ''))
     .toLowerCase()
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDINGS[letter] ?? letter)
     .split(WORD_SEPARATORS)
@@ -43,14 +43,16 @@ export function splitSearchWords(text: string): string[] {
 
 const searchTextByRecord = new WeakMap<StoredRecord, string>()
 
-/** The words of the record's search fields, joined by spaces. */
+/** The words of the record's search fields and preview, joined by spaces. */
 export function getSearchText<R extends StoredRecord>(
   collection: Collection<R>,
   record: R,
 ): string {
   let searchText = searchTextByRecord.get(record)
   if (searchText === undefined) {
-    searchText = splitSearchWords(collection.getSearchFields?.(record).join(' ') ?? '').join(' ')
+    const fields = collection.getSearchFields?.(record) ?? []
+    const preview = collection.getPreview?.(record)
+    searchText = splitSearchWords([...fields, preview].join(' ')).join(' ')
     searchTextByRecord.set(record, searchText)
   }
   return searchText
@@ -72,10 +74,23 @@ export function createSearchTerms<R extends StoredRecord>(
   return [...new Set(terms)]
 }
 
+const searchTermsByRecord = new WeakMap<StoredRecord, Set<string>>()
+
+/** Whether the indexed query for `term` returns `record`. */
+export function hasSearchTerm(collection: Collection, record: StoredRecord, term: string): boolean {
+  if (term === '') return false
+  const searchText = getSearchText(collection, record)
+  // This excludes most records without creating their terms.
+  if (!term.split(' ').every((word) => searchText.includes(word))) return false
+  const terms = searchTermsByRecord.get(record) ?? new Set(createSearchTerms(collection, record))
+  searchTermsByRecord.set(record, terms)
+  return terms.has(term)
+}
+
 /** The term of the most selective of `words`: one that holds a number, or else the longest. */
 export function selectSearchTerm(words: string[]): string | undefined {
   const numberedWords = words.filter((word) => /\d{3}/.test(word))
   const candidates = numberedWords.length > 0 ? numberedWords : [...words]
   const [longestWord] = candidates.sort((first, second) => second.length - first.length)
-  return longestWord && truncateTerm(longestWord)
+  return longestWord && getWordTerm(longestWord)
 }

@@ -28,7 +28,7 @@ export const deleteChatMessagesJob = defineMessageDeletionJob(
     chatMessagesQuery({ businessId, conversationId, sentAt: lastMessageAt }),
 )
 
-/** A text in an ongoing conversation needs no read beyond the command's own. */
+/** For a text in an ongoing conversation, this handler reads nothing. */
 const sendHandler = handleCommand(
   sendChatMessage,
   async (payload, { transaction, previous, caller: { userId } }) => {

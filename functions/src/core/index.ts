@@ -1,6 +1,7 @@
 import type { ServerArea } from './area'
 import { receiptBackfill, receiptCollection } from './commands/receipts'
 import { counterCollection } from './database/allocateNumber'
+import { messageIndexCollection } from './database/messageIndex'
 import { backfillProgressCollection } from './jobs/backfill'
 import { jobCollection } from './jobs/job'
 import { quotaCollection } from './limits/quota'
@@ -13,6 +14,7 @@ export const coreArea: ServerArea = {
     backfillProgressCollection,
     counterCollection,
     jobCollection,
+    messageIndexCollection,
     quotaCollection,
     receiptCollection,
   ],

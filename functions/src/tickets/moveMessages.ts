@@ -1,5 +1,4 @@
 import { z } from 'zod'
-import { encodeRecord } from '@domain/core/document'
 import { createMessagesQuery } from '@domain/mailThreads/messageQueries'
 import { threadLinkSchema, type ThreadLink } from '@domain/mailThreads/threadMessage'
 import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
@@ -23,8 +22,7 @@ async function moveMessagePage(transaction: Transaction, source: ThreadLink): Pr
   // The write conflicts with a concurrent deletion, which would leave these messages orphaned.
   transaction.update(ticketCollection, ticketId, {})
 
-  const { businessId, firestore } = transaction
-  const query = createMessagesQuery(businessId, source, { limit: MOVE_PAGE_SIZE })
+  const query = createMessagesQuery(transaction.businessId, source, { limit: MOVE_PAGE_SIZE })
   const messages = await transaction.loadQuery(query)
   for (const message of messages) {
     const fields = { ticketId, number: message.number && message.number + target.messageOffset }
@@ -33,12 +31,8 @@ async function moveMessagePage(transaction: Transaction, source: ThreadLink): Pr
       continue
     }
     transaction.delete(query.collection, message.id)
-    // Bypasses `transaction.create`, which would replace `createdAt`, the order of a thread.
-    const moved = ticketMessageCollection.schema.parse({ ...message, ...fields })
-    const document = firestore.collection(ticketMessageCollection.name).doc(message.id)
-    transaction.addWrite((writer) =>
-      writer.create(document, encodeRecord(ticketMessageCollection, moved)),
-    )
+    const moved = { ...message, ...fields }
+    transaction.create(ticketMessageCollection, message.id, moved, message.createdAt)
   }
   return messages.length === MOVE_PAGE_SIZE
 }

@@ -13,10 +13,9 @@ import { SearchBar } from '@/components/SearchBar'
 import type { SectionProps } from '@/navigation/area'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useMembership, usePermission } from '@/store/hooks/useBusiness'
-import { useRecordList } from '@/store/hooks/useRecordList'
+import { useSearchableList } from '@/store/hooks/useRecordSearch'
 import { CONVERSATION_KINDS } from './conversationKinds'
 import { ConversationRow } from './ConversationRow'
-import { filterConversations } from './filterConversations'
 import { createConversationsQuery } from './unread'
 import { useUnreadCountsByKind } from './useUnreadCounts'
 
@@ -31,7 +30,7 @@ export function ChatScreen({ initialFilter }: SectionProps): ReactElement {
   const [kind, setKind] = useState(conversationKindSchema.catch('member').parse(initialFilter))
   const [searchText, setSearchText] = useState('')
   const kindOptions = useKindOptions()
-  const list = useRecordList(createConversationsQuery(businessId, kind, userId))
+  const list = useSearchableList(createConversationsQuery(businessId, kind, userId), searchText)
 
   const { startLabel, empty, emptyActionLabel } = CONVERSATION_KINDS[kind]
   const openChooser = (): void => navigation.navigate('NewConversation', { kind })
@@ -51,7 +50,7 @@ export function ChatScreen({ initialFilter }: SectionProps): ReactElement {
       <FilterChips options={kindOptions} value={kind} onChange={setKind} />
       <RecordList
         key={kind}
-        list={{ ...list, records: filterConversations(list.records, searchText, userId) }}
+        list={list}
         renderRow={renderRow}
         empty={searchText === '' ? { ...empty, action } : NO_MATCHES}
       />

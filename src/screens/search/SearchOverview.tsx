@@ -8,11 +8,9 @@ import { ListGroup } from '@/components/ListGroup'
 import { NO_MATCHES } from '@/components/ListPlaceholder'
 import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
-import { combineStatuses } from '@/store/hooks/useRecordSearch'
+import { combineRequests } from '@/store/hooks/useRequest'
 import { spacing } from '@/theme'
 import type { SearchGroup } from './useSearchGroups'
-
-const GROUP_ROW_COUNT = 3
 
 interface SearchOverviewProps {
   groups: SearchGroup[]
@@ -21,13 +19,10 @@ interface SearchOverviewProps {
 
 /** The best matches of each kind that has any, and the state of the search for older ones. */
 export function SearchOverview({ groups, onSelectKind }: SearchOverviewProps): ReactElement {
-  const status = combineStatuses(groups.map(({ list }) => list))
+  const { status, refresh } = combineRequests(groups.map(({ list }) => list))
   const matchingGroups = groups.filter(({ list }) => list.records.length > 0)
   const isEmpty = matchingGroups.length === 0
-  const retry = {
-    label: 'Try again',
-    onPress: () => Promise.all(groups.map(({ list }) => list.refresh())),
-  }
+  const retry = { label: 'Try again', onPress: refresh }
 
   return (
     <ScrollView
@@ -41,8 +36,8 @@ export function SearchOverview({ groups, onSelectKind }: SearchOverviewProps): R
       {matchingGroups.map(({ kind, title, list, renderRow }) => (
         <Section key={kind} title={title}>
           <ListGroup>
-            {list.records.slice(0, GROUP_ROW_COUNT).map(renderRow)}
-            {(list.records.length > GROUP_ROW_COUNT || list.hasMore) && (
+            {list.records.map(renderRow)}
+            {list.hasMore && (
               <Button
                 variant="plain"
                 label={`Show all ${title.toLowerCase()}`}

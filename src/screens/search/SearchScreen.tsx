@@ -16,7 +16,7 @@ export function SearchScreen(): ReactElement {
   const businessName = useBusiness().name
   const [searchText, setSearchText] = useState('')
   const [selectedKind, setSelectedKind] = useState<RecordKind>()
-  const groups = useSearchGroups(searchText)
+  const groups = useSearchGroups(searchText, selectedKind)
   const selectedGroup = groups.find(({ kind }) => kind === selectedKind)
   const kindOptions = groups
     .filter((group) => group.list.records.length > 0 || group === selectedGroup)
@@ -51,7 +51,7 @@ function SearchHint(): ReactElement {
       <EmptyState
         icon="search-outline"
         title="What are you looking for?"
-        explanation="Find members, tickets, emails, orders, invoices, tasks and deals. Try a name, an email address, a phone number or #1042."
+        explanation="Find members, tickets, emails, chats, orders, invoices, tasks and deals. Try a name, an email address, a phone or tracking number, #1042 or words from a message."
       />
     </View>
   )

@@ -1,3 +1,5 @@
+import { getConversationTitle } from '@domain/chat/conversationTitle'
+import type { Conversation, ConversationKind } from '@domain/chat/records'
 import { formatMoney } from '@domain/core/values/money'
 import { formatDate, formatDay } from '@domain/core/values/timeFormat'
 import type { Deal } from '@domain/deals/records'
@@ -18,6 +20,7 @@ import { STATUS_BADGES } from '@/screens/tickets/ticketBadges'
 export interface ResultContext {
   currency: string
   today: string
+  userId: string
 }
 
 export interface ResultDescription {
@@ -46,6 +49,20 @@ export const describeTicket: ResultDescriber<Ticket> = (ticket) => ({
 export const describeEmailThread: ResultDescriber<EmailThread> = (thread) => ({
   title: formatThreadSubject(thread),
   subtitle: joinParts(formatDate(thread.lastMessageAt), thread.participants.join(', ')),
+})
+
+const CONVERSATION_LABELS: Record<ConversationKind, string> = {
+  member: 'Member chat',
+  team: 'Team chat',
+  sms: 'SMS',
+}
+
+export const describeConversation: ResultDescriber<Conversation> = (conversation, { userId }) => ({
+  title: getConversationTitle(conversation, userId),
+  subtitle: joinParts(
+    formatDate(conversation.lastMessageAt),
+    CONVERSATION_LABELS[conversation.kind],
+  ),
 })
 
 export const describeOrder: ResultDescriber<Order> = (order) => ({

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react'
-import type { StoredRecord } from '@domain/core/records/collection'
+import { useCallback, type ReactElement } from 'react'
+import { conversationCollection } from '@domain/chat/records'
+import { PAGE_SIZE } from '@domain/core/query/query'
+import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import type { RecordKind } from '@domain/core/records/recordLink'
 import { dealCollection } from '@domain/deals/records'
 import { emailThreadCollection } from '@domain/inbox/records'
 import { invoiceCollection } from '@domain/invoices/records'
+import { isMemberHidden } from '@domain/members/hiddenMembers'
 import { memberCollection } from '@domain/members/records'
 import { orderCollection } from '@domain/orders/records'
 import { taskCollection } from '@domain/tasks/records'
@@ -13,6 +16,7 @@ import { useFuzzyFallback } from '@/screens/members/useMemberList'
 import type { ListState } from '@/store/hooks/useRecordList'
 import { useRecordSearch } from '@/store/hooks/useRecordSearch'
 import {
+  describeConversation,
   describeDeal,
   describeEmailThread,
   describeInvoice,
@@ -24,6 +28,8 @@ import {
 } from './describeResults'
 import { SearchResultItem } from './SearchResultItem'
 
+const OVERVIEW_ROW_COUNT = 3
+
 /** The matches of one kind of record. */
 export interface SearchGroup<R = StoredRecord> {
   kind: RecordKind
@@ -32,35 +38,58 @@ export interface SearchGroup<R = StoredRecord> {
   renderRow(record: R): ReactElement
 }
 
-/** Called at module level, which keeps each group's `renderRow` stable. */
-function defineGroup<R extends StoredRecord>(
-  kind: RecordKind,
-  describe: ResultDescriber<R>,
-): (list: ListState<R>, title?: string) => SearchGroup<R> {
-  function renderRow(record: R): ReactElement {
-    return <SearchResultItem key={record.id} kind={kind} record={record} describe={describe} />
-  }
-  return (list, title = `${RECORD_KINDS[kind].label}s`) => ({ kind, title, list, renderRow })
+interface GroupRequest<R> {
+  searchText: string
+  selectedKind?: RecordKind
+  isIncluded?: (record: R) => boolean
 }
 
-const groupMembers = defineGroup('member', describeMember)
-const groupTickets = defineGroup('ticket', describeTicket)
-const groupEmailThreads = defineGroup('email', describeEmailThread)
-const groupOrders = defineGroup('order', describeOrder)
-const groupInvoices = defineGroup('invoice', describeInvoice)
-const groupTasks = defineGroup('task', describeTask)
-const groupDeals = defineGroup('deal', describeDeal)
-
-/** One group for each searchable kind, with or without matches. */
-export function useSearchGroups(searchText: string): SearchGroup[] {
-  const members = useFuzzyFallback(useRecordSearch(memberCollection, searchText), searchText)
+/** One group for each searchable kind, with or without matches. `selectedKind` has whole pages. */
+export function useSearchGroups(searchText: string, selectedKind?: RecordKind): SearchGroup[] {
+  const request = { searchText, selectedKind }
+  const members = useSearchGroup('member', memberCollection, describeMember, {
+    ...request,
+    isIncluded: (member) => !isMemberHidden(member),
+  })
+  const memberList = useFuzzyFallback(members.list, searchText)
   return [
-    groupMembers(members, members.isApproximate ? 'Similar members' : undefined),
-    groupTickets(useRecordSearch(ticketCollection, searchText)),
-    groupEmailThreads(useRecordSearch(emailThreadCollection, searchText)),
-    groupOrders(useRecordSearch(orderCollection, searchText)),
-    groupInvoices(useRecordSearch(invoiceCollection, searchText)),
-    groupTasks(useRecordSearch(taskCollection, searchText)),
-    groupDeals(useRecordSearch(dealCollection, searchText)),
+    {
+      ...members,
+      list: memberList,
+      title: memberList.isApproximate ? 'Similar members' : members.title,
+    },
+    useSearchGroup('ticket', ticketCollection, describeTicket, request),
+    useSearchGroup('email', emailThreadCollection, describeEmailThread, request),
+    useSearchGroup('chat', conversationCollection, describeConversation, request),
+    useSearchGroup('order', orderCollection, describeOrder, request),
+    useSearchGroup('invoice', invoiceCollection, describeInvoice, request),
+    useSearchGroup('task', taskCollection, describeTask, request),
+    useSearchGroup('deal', dealCollection, describeDeal, request),
   ]
+}
+
+function useSearchGroup<R extends StoredRecord>(
+  kind: RecordKind,
+  collection: Collection<R>,
+  describe: ResultDescriber<R>,
+  { searchText, selectedKind, isIncluded }: GroupRequest<R>,
+): SearchGroup<R> {
+  const pageSize = kind === selectedKind ? PAGE_SIZE : OVERVIEW_ROW_COUNT
+  const { excerptsById, ...list } = useRecordSearch(collection, searchText, {
+    pageSize,
+    isIncluded,
+  })
+  const renderRow = useCallback(
+    (record: R) => (
+      <SearchResultItem
+        key={record.id}
+        kind={kind}
+        record={record}
+        excerpt={excerptsById.get(record.id) ?? undefined}
+        describe={describe}
+      />
+    ),
+    [kind, describe, excerptsById],
+  )
+  return { kind, title: `${RECORD_KINDS[kind].label}s`, list, renderRow }
 }

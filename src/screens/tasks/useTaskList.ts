@@ -1,4 +1,4 @@
-import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { evaluateQuery, matchesFilters } from '@domain/core/query/evaluateQuery'
 import { taskCollection, type Task } from '@domain/tasks/records'
 import { useMembership } from '@/store/hooks/useBusiness'
 import { useRecordList, type ListState } from '@/store/hooks/useRecordList'
@@ -17,7 +17,9 @@ export function useTaskList(
   const [firstQuery, secondQuery] = queries
   const firstList = useRecordList(firstQuery)
   const secondList = useRecordList(secondQuery ?? firstQuery, { isEnabled: Boolean(secondQuery) })
-  const search = useRecordSearch(taskCollection, searchText)
+  const search = useRecordSearch(taskCollection, searchText, {
+    isIncluded: (task) => queries.some((query) => matchesFilters(query, task)),
+  })
 
   if (searchText.trim() !== '') {
     return { ...search, records: queries.flatMap((query) => evaluateQuery(query, search.records)) }

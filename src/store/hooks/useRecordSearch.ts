@@ -1,45 +1,92 @@
-import { useMemo } from 'react'
-import { defineSearchQuery } from '@domain/core/query/defineSearchQuery'
+import { useMemo, useState } from 'react'
 import { matchesFilters } from '@domain/core/query/evaluateQuery'
-import type { Query } from '@domain/core/query/query'
+import { PAGE_SIZE, type Query } from '@domain/core/query/query'
 import type { Collection, StoredRecord } from '@domain/core/records/collection'
 import { filterBySearch } from '@domain/core/search/filterBySearch'
-import { parseSearchInput, type SearchInput } from '@domain/core/search/searchInput'
+import { parseSearchInput, removeRecordLabel } from '@domain/core/search/searchInput'
 import { splitSearchWords } from '@domain/core/search/searchText'
-import { useBusiness } from './useBusiness'
+import { useBusiness, useMembership } from './useBusiness'
 import { useCollectionView } from './useCollectionView'
 import { useDebouncedValue } from './useDebouncedValue'
-import { useRecordList, type ListState, type ListStatus } from './useRecordList'
+import { useIndexedSearch } from './useIndexedSearch'
+import { useMessageSearch, type ExcerptsById } from './useMessageSearch'
+import { useRecordList, type ListState } from './useRecordList'
+import { combineRequests } from './useRequest'
 import { useIsOnline } from './useSession'
+import { useWatchedRecords } from './useWatchedRecords'
 
 export const SEARCH_DEBOUNCE_MS = 250
 
-const STATUSES_BY_PRECEDENCE: ListStatus[] = ['error', 'loading', 'offline']
-
-/** The status of a result that is made of `lists`: ready only when each of them is. */
-export function combineStatuses(lists: { status: ListStatus }[]): ListStatus {
-  const statuses = lists.map((list) => list.status)
-  return STATUSES_BY_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'ready'
+interface SearchOptions<R> {
+  /** How many matches show at first, and how many each `loadMore` adds. */
+  pageSize?: number
+  isIncluded?: (record: R) => boolean
 }
 
-/** Cached matches on each keystroke, followed by older ones from the indexed query. */
+interface SearchState<R> extends ListState<R> {
+  excerptsById: ExcerptsById
+}
+
+/** Cached matches on each keystroke, then older ones, then the threads whose messages match. */
 export function useRecordSearch<R extends StoredRecord>(
   collection: Collection<R>,
   searchText: string,
-): ListState<R> {
+  { pageSize = PAGE_SIZE, isIncluded = () => true }: SearchOptions<R> = {},
+): SearchState<R> {
   const { id: businessId, country } = useBusiness()
+  const membership = useMembership()
   const view = useCollectionView(businessId, collection)
-  const typedInput = useMemo(() => parseSearchInput(searchText, country), [searchText, country])
+  const typedInput = useMemo(() => {
+    const input = parseSearchInput(removeRecordLabel(searchText, collection.noun), country)
+    return { ...input, messageText: input.words.length > 0 ? searchText.trim() : '' }
+  }, [searchText, collection, country])
   const queriedInput = useDebouncedValue(typedInput, SEARCH_DEBOUNCE_MS)
+  const isTyping = typedInput.messageText !== queriedInput.messageText
   const indexedSearch = useIndexedSearch(collection, queriedInput)
-  const debounceStatus = useIsOnline() ? 'loading' : 'offline'
+  const messageSearch = useMessageSearch(collection, isTyping ? '' : queriedInput.messageText)
+  const { excerptsById } = messageSearch
+
   const cachedRecords = useMemo(() => view.list(), [view])
-  const records = useMemo(
+  const fieldMatches = useMemo(
     () => filterBySearch(collection, cachedRecords, typedInput.words, typedInput.phoneDigits),
     [collection, cachedRecords, typedInput],
   )
-  const status = typedInput === queriedInput ? indexedSearch.status : debounceStatus
-  return { ...indexedSearch, records, status }
+  const messageMatches = [...excerptsById.keys()].flatMap((id) => view.find(id) ?? [])
+  const matches = [...new Set([...fieldMatches, ...messageMatches])].filter(
+    (record) => isIncluded(record) && collection.isReadableBy?.(record, membership) !== false,
+  )
+  const [paging, setPaging] = useState({ typedInput, pageSize, pageCount: 1 })
+  const pageCount =
+    paging.typedInput === typedInput && paging.pageSize === pageSize ? paging.pageCount : 1
+  const records = matches.slice(0, pageCount * pageSize)
+
+  // A match that no indexed query returns may be a copy of a record that has changed or is gone.
+  const liveRecords = new Set(indexedSearch.records)
+  const isSettled = !isTyping && indexedSearch.status === 'ready'
+  useWatchedRecords(
+    collection,
+    isSettled ? records.filter((record) => !liveRecords.has(record)) : [],
+  )
+
+  const hasMore = matches.length > records.length || indexedSearch.hasMore || messageSearch.hasMore
+
+  function loadMore(): void {
+    if (!hasMore) return
+    setPaging({ typedInput, pageSize, pageCount: pageCount + 1 })
+    indexedSearch.loadMore()
+    messageSearch.loadMore()
+  }
+
+  const { status, refresh } = combineRequests([indexedSearch, messageSearch])
+  const typingStatus = useIsOnline() ? 'loading' : 'offline'
+  return {
+    records,
+    excerptsById,
+    status: isTyping ? typingStatus : status,
+    hasMore,
+    loadMore,
+    refresh,
+  }
 }
 
 /** The list of `query`, narrowed to the matches of `searchText` once the user has typed a word. */
@@ -48,31 +95,8 @@ export function useSearchableList<R extends StoredRecord>(
   searchText: string,
 ): ListState<R> {
   const list = useRecordList(query)
-  const search = useRecordSearch(query.collection, searchText)
-  if (splitSearchWords(searchText).length === 0) return list
-  return { ...search, records: search.records.filter((record) => matchesFilters(query, record)) }
-}
-
-/** Loads the server's candidates for `input` into the cache, from which all results are selected. */
-function useIndexedSearch(
-  collection: Collection,
-  input: SearchInput,
-): Omit<ListState<unknown>, 'records'> {
-  const phraseList = useTermList(collection, input.phraseTerm)
-  const wordList = useTermList(collection, input.wordTerm)
-  // Further pages of one word hold few matches of a phrase of several.
-  const isPhraseFound = phraseList.hasMore || phraseList.records.length > 0
-  const { hasMore, loadMore } = input.words.length > 1 && isPhraseFound ? phraseList : wordList
-
-  async function refresh(): Promise<void> {
-    await Promise.all([phraseList.refresh(), wordList.refresh()])
-  }
-
-  return { status: combineStatuses([phraseList, wordList]), hasMore, loadMore, refresh }
-}
-
-function useTermList(collection: Collection, term: string | undefined): ListState<StoredRecord> {
-  const businessId = useBusiness().id
-  const query = defineSearchQuery(collection)({ businessId, term: term ?? '' })
-  return useRecordList(query, { isEnabled: term !== undefined })
+  const search = useRecordSearch(query.collection, searchText, {
+    isIncluded: (record) => matchesFilters(query, record),
+  })
+  return splitSearchWords(searchText).length === 0 ? list : search
 }

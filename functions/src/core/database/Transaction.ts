@@ -51,10 +51,16 @@ export class Transaction extends ChangeSet {
     collection: Collection<R, Input>,
     id: string,
     fields: NoInfer<RecordFields<Input>>,
+    createdAt?: number,
   ): R {
+    this.assumeMissing(collection, id)
+    return super.create(collection, id, fields, createdAt)
+  }
+
+  /** Saves the read of a record that is about to be created. The commit fails if it exists. */
+  assumeMissing(collection: Collection, id: string): void {
     const path = getRecordPath(collection, id)
     if (!this.documentsByPath.has(path)) this.documentsByPath.set(path, { isRead: false })
-    return super.create(collection, id, fields)
   }
 
   /** Adds a write that needs no read, such as an increment. Of writes with one `key`, the last counts. */

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import type { Firestore } from 'firebase-admin/firestore'
 import { calculateBackoff } from '@domain/core/values/backoff'
 import { commitWrites, isCommitConflict } from './commitWrites'
+import { expireMessageIndexes, indexNewMessages } from './messageIndex'
 import { Transaction } from './Transaction'
 
 const MAX_ATTEMPT_COUNT = 40
@@ -15,8 +16,8 @@ interface TransactionOptions {
 }
 
 /**
- * Runs `update` and commits its changes. It runs again after a conflict, so it must have no side
- * effect outside the transaction.
+ * Runs `update` and commits its changes, with those of the message index. It runs again after a
+ * conflict, so it must have no side effect outside the transaction.
  */
 export async function runTransaction<Result>(
   firestore: Firestore,
@@ -27,9 +28,12 @@ export async function runTransaction<Result>(
   for (let attemptCount = 1; ; attemptCount++) {
     const transaction = new Transaction(firestore, businessId)
     const result = await update(transaction)
+    await indexNewMessages(transaction)
+    const expiredIndexes = expireMessageIndexes(transaction)
     const readVersions = shouldCheckReads ? transaction.getReadVersions() : new Map()
     try {
       await commitWrites(firestore, transaction.listWrites(), readVersions)
+      await Promise.allSettled(expiredIndexes.map((document) => document.delete()))
       return result
     } catch (error) {
       if (!isCommitConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error

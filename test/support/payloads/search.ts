@@ -1,0 +1,1 @@
+export const FIELDS_BY_TYPE = { searchMessages: { collectionName: 'tickets' } }
