@@ -24,6 +24,7 @@ const nodeProject = {
   ...common,
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
+  setupFiles: ['<rootDir>/test/support/disableKeepAlive.js'],
   transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuildTransformer.js' },
 }
 
