@@ -11,7 +11,7 @@ import { runAction } from './core/commands/runAction'
 import { runCommand } from './core/commands/runCommand'
 import { createBackfillSchedule } from './core/jobs/backfill'
 import { JOB_TIMEOUT_SECONDS, jobCollection } from './core/jobs/job'
-import { processJob } from './core/jobs/processJob'
+import { processJobSnapshot } from './core/jobs/processJob'
 import { createRetrySchedule } from './core/jobs/retrySchedule'
 import { createScheduleJob, startSchedule, type Schedule } from './core/jobs/schedule'
 import type { ServerAdapters } from './core/server'
@@ -68,7 +68,7 @@ export function createFunctions(server: ServerAdapters): Record<string, unknown>
     ),
     processJob: onDocumentCreated(
       { ...backgroundOptions, concurrency: 8, document: `${jobCollection.name}/{jobId}` },
-      (event) => processJob(server, jobs, event.data?.get('businessId'), event.params.jobId),
+      (event) => processJobSnapshot(server, jobs, event.data),
     ),
     ...Object.fromEntries([...scheduledFunctions, ...areaFunctions]),
   }

@@ -1,12 +1,13 @@
 import { z } from 'zod'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { jobCollection, JobFailure } from '@functions/core/jobs/job'
-import { processJob } from '@functions/core/jobs/processJob'
+import { processJobSnapshot } from '@functions/core/jobs/processJob'
 import { createRetrySchedule } from '@functions/core/jobs/retrySchedule'
 import { setUpIsolatedServer } from '../support/isolatedServer'
 
 const server = setUpIsolatedServer()
 let job
+let triggerSnapshot
 
 beforeEach(() => {
   job = {
@@ -18,7 +19,11 @@ beforeEach(() => {
   }
 })
 
-function storeJob(overrides = {}) {
+function getJobDocument() {
+  return server.firestore.doc('jobs/job')
+}
+
+async function storeJob(overrides = {}) {
   const fields = {
     kind: 'test',
     payload: null,
@@ -27,13 +32,14 @@ function storeJob(overrides = {}) {
     dueAt: 0,
     expiresAt: 0,
   }
-  return runTransaction(server.firestore, 'shop', (transaction) =>
+  await runTransaction(server.firestore, 'shop', (transaction) =>
     transaction.create(jobCollection, 'job', { ...fields, ...overrides }),
   )
+  triggerSnapshot = await getJobDocument().get()
 }
 
 function deliverTrigger() {
-  return processJob(server, [job], 'shop', 'job')
+  return processJobSnapshot(server, [job], triggerSnapshot)
 }
 
 function listFailureReasons() {
@@ -48,6 +54,52 @@ it('runs a job once when its trigger is delivered several times', async () => {
 
   expect(job.run).toHaveBeenCalledTimes(1)
   expect(listFailureReasons()).toEqual([null])
+})
+
+it('claims and ends a job without `recordOutcome` without reading it', async () => {
+  delete job.recordOutcome
+  await storeJob()
+  const getAll = jest.spyOn(server.firestore, 'getAll')
+
+  await deliverTrigger()
+
+  expect(getAll).not.toHaveBeenCalled()
+  expect((await getJobDocument().get()).data()).toMatchObject({
+    status: 'done',
+    attemptCount: 1,
+    dueAt: null,
+  })
+})
+
+it('runs the stored payload if it changed after the trigger’s snapshot', async () => {
+  job.payloadSchema = z.string()
+  await storeJob({ payload: 'original' })
+  await getJobDocument().update({ payload: 'changed' })
+
+  await deliverTrigger()
+
+  expect(job.run.mock.calls.map(([payload]) => payload)).toEqual(['changed'])
+})
+
+it('does not run a job that was deleted after the trigger’s snapshot', async () => {
+  await storeJob()
+  await getJobDocument().delete()
+
+  await deliverTrigger()
+
+  expect(job.run).not.toHaveBeenCalled()
+})
+
+it('does not end a job that another run has claimed', async () => {
+  delete job.recordOutcome
+  job.run.mockImplementation(() =>
+    getJobDocument().update({ attemptCount: 2, updatedAt: new Date('2099-01-01') }),
+  )
+  await storeJob()
+
+  await deliverTrigger()
+
+  expect((await getJobDocument().get()).get('status')).toBe('running')
 })
 
 it('fails a delivery without sending after a crash between claiming and sending', async () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { RecordReference } from '@domain/core/records/collection'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { pushPayloadSchema, type PushMessage } from '@domain/push/payload'
 import { getNotificationPrefId, isPushAllowed } from '@domain/push/preferences'
@@ -9,7 +10,8 @@ import {
   type DeviceToken,
 } from '@domain/push/records'
 import { MAX_MEMBERSHIP_COUNT, staffQuery } from '@domain/staff/queries'
-import { readPage, readRecord } from '@functions/core/database/readRecords'
+import { readPage } from '@functions/core/database/readRecords'
+import { Transaction } from '@functions/core/database/Transaction'
 import { defineJob, JobFailure } from '@functions/core/jobs/job'
 import { logError } from '@functions/core/logError'
 import type { ServerAdapters } from '@functions/core/server'
@@ -33,10 +35,23 @@ export const pushJob = defineJob({
   payloadSchema: pushEventSchema,
   isIdempotent: false,
   async run(event, { server, businessId }) {
-    const devices = await listRecipientDevices(server, businessId, event)
-    if (devices.length === 0) return
-    const business = await readRecord(server.firestore, businessId, businessCollection, businessId)
-    if (!business) return
+    const recipientDevices = await listRecipientDevices(server, businessId, event)
+    if (recipientDevices.length === 0) return
+    const getPrefId = ({ userId }: DeviceToken): string => getNotificationPrefId(businessId, userId)
+    const records = new Transaction(server.firestore, businessId)
+    await records.loadAll([
+      [businessCollection, businessId],
+      ...recipientDevices.map((device): RecordReference => [
+        notificationPrefCollection,
+        getPrefId(device),
+      ]),
+    ])
+    const business = records.find(businessCollection, businessId)
+    const devices = recipientDevices.filter((device) => {
+      const pref = records.find(notificationPrefCollection, getPrefId(device))
+      return isPushAllowed(pref, event.type, records.now)
+    })
+    if (!business || devices.length === 0) return
     const message = {
       title: `${event.title} · ${business.name}`,
       body: event.body,
@@ -53,17 +68,12 @@ export const pushJob = defineJob({
 async function listRecipientDevices(
   { firestore }: ServerAdapters,
   businessId: string,
-  { type, recipientIds, actorId }: PushEvent,
+  { recipientIds, actorId }: PushEvent,
 ): Promise<DeviceToken[]> {
   const staff = await readPage(firestore, staffQuery({ businessId, limit: MAX_MEMBERSHIP_COUNT }))
   const deviceLists = staff
     .filter(({ userId }) => userId !== actorId && (recipientIds?.includes(userId) ?? true))
-    .map(async ({ userId }) => {
-      const prefId = getNotificationPrefId(businessId, userId)
-      const pref = await readRecord(firestore, businessId, notificationPrefCollection, prefId)
-      if (!isPushAllowed(pref, type, Date.now())) return []
-      return readPage(firestore, userDeviceTokensQuery({ userId }))
-    })
+    .map(({ userId }) => readPage(firestore, userDeviceTokensQuery({ userId })))
   return (await Promise.all(deviceLists)).flat()
 }
 
