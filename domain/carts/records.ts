@@ -30,6 +30,8 @@ export const cartCollection = defineCollection({
   schema: businessRecordSchema.extend({
     memberId: z.string().nullable().default(null),
     customerName: z.string().default(''),
+    /** Whether `customerName` has followed a rename of the member, which no event then reverts. */
+    isNameFromMember: z.boolean().default(false),
     /** Null if the customer left before entering an address. */
     email: z.string().nullable(),
     /** The address in the storefront's cart, if `email` has since followed the member's. */

@@ -5,6 +5,7 @@ import { Refusal } from '@domain/core/refusal'
 const CHUNK_BYTES = 64 * 1024
 const DELIMITERS = [',', ';', '\t', '|']
 const MAX_SEARCHED_LINE_COUNT = 50
+const MAX_SAMPLE_ROW_COUNT = 200
 const MAX_SEARCHED_LENGTH = 20_000
 
 export interface CsvRow {
@@ -72,6 +73,12 @@ export function* listHeaderCandidates(text: string): Generator<HeaderCandidate> 
     }
     offset += line.length + 1
   }
+}
+
+/** The first rows of the table, from the first chunk of its file. */
+export function parseSampleRows(text: string, { delimiter, offset }: CsvLayout): string[][] {
+  const options = { delimiter, newline: '\n', preview: MAX_SAMPLE_ROW_COUNT } as const
+  return Papa.parse<string[]>(text.slice(offset), options).data
 }
 
 /**

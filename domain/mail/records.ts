@@ -51,14 +51,24 @@ export const mailMessageSchema = businessRecordSchema.extend({
   deliveryError: z.string().nullable().default(null),
   /** Set while a reply waits for an order action, and after that action has failed. */
   isHeld: z.boolean().default(false),
+  /** Whether its sender's personal data was erased, and its content with it. */
+  isErased: z.boolean().default(false),
   /** After a partial failure, the only recipients to whom a retry is sent. */
   undeliveredRecipients: z.array(z.string()).default([]),
 })
 export type MailMessage = z.infer<typeof mailMessageSchema>
 
 /** Whether it is a mail that a person wrote, and that has reached or will reach its recipients. */
-export function isAnswerable({ direction, kind, deliveryStatus, isHeld }: MailMessage): boolean {
-  return direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld
+export function isAnswerable({
+  direction,
+  kind,
+  deliveryStatus,
+  isHeld,
+  isErased,
+}: MailMessage): boolean {
+  return (
+    direction !== 'note' && kind === 'normal' && deliveryStatus !== 'failed' && !isHeld && !isErased
+  )
 }
 
 /** What a search finds in the message. The business's own automatic replies are all alike. */

@@ -4,9 +4,11 @@ import { defineCommand, type Command } from '@domain/core/commands/command'
 import { previousValuesSchema, requireUnchangedFields } from '@domain/core/commands/expectations'
 import { parseOrRefuse } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
+import { emailSchema } from '@domain/core/values/email'
 import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { formatPhone } from '@domain/core/values/phone'
 import { createPhoneSchema, memberBillingSchema, memberFieldsSchema } from './memberFields'
+import { mergeMembers } from './mergeCommand'
 import { memberCollection } from './records'
 import { formatTags } from './tags'
 
@@ -67,7 +69,25 @@ export const updateMember = defineCommand({
       taxId: { label: 'Tax ID', text: member.taxId },
     }))
     const phone = normalizePhone(changes.phone, records)
-    records.update(memberCollection, memberId, { ...changes, phone })
+    // One of the other addresses swaps with the main one.
+    const otherEmails = member.otherEmails.map((email) =>
+      email === changes.email ? member.email : email,
+    )
+    records.update(memberCollection, memberId, { ...changes, phone, otherEmails })
+  },
+})
+
+export const removeMemberEmail = defineCommand({
+  type: 'removeMemberEmail',
+  permission: 'editRecords',
+  payloadSchema: z.object({ memberId: idSchema, email: emailSchema }),
+  describe: ({ email }) => ({ title: 'Remove a member’s other address', text: email }),
+  listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId, email }, { records }) {
+    const { otherEmails } = records.get(memberCollection, memberId)
+    records.update(memberCollection, memberId, {
+      otherEmails: otherEmails.filter((other) => other !== email),
+    })
   },
 })
 
@@ -82,4 +102,24 @@ export const deleteMember = defineCommand({
   },
 })
 
-export const memberCommands: Command[] = [createMember, updateMember, deleteMember]
+/** Deletes the member. The server then erases the person from every other record. */
+export const eraseMember = defineCommand({
+  type: 'eraseMember',
+  permission: 'deleteMembers',
+  payloadSchema: z.object({ memberId: idSchema }),
+  describe: () => ({ title: 'Erase personal data' }),
+  listTargets: ({ memberId }) => [[memberCollection, memberId]],
+  apply({ memberId }, { records }) {
+    // A member who is already deleted is refused, because their records would stay.
+    records.delete(memberCollection, records.get(memberCollection, memberId).id)
+  },
+})
+
+export const memberCommands: Command[] = [
+  createMember,
+  updateMember,
+  removeMemberEmail,
+  mergeMembers,
+  deleteMember,
+  eraseMember,
+]

@@ -12,6 +12,10 @@ export const memberCollection = defineCollection({
   schema: businessRecordSchema.extend({
     name: z.string(),
     email: z.string(),
+    /** Further addresses whose mail and orders reach this member. */
+    otherEmails: z.array(z.string()).default([]),
+    /** The members that were last merged into this one. A job moves their records. */
+    mergedIds: z.array(z.string()).default([]),
     phone: z.string().nullable().default(null),
     tags: z.array(z.string()).default([]),
     notes: z.string().default(''),
@@ -23,12 +27,17 @@ export const memberCollection = defineCollection({
   getSearchFields: (member) => [
     member.name,
     member.email,
+    ...member.otherEmails,
     member.phone,
     member.company || null,
     ...member.tags,
   ],
 })
 export type Member = RecordOf<typeof memberCollection>
+export function listMemberEmails({ email, otherEmails }: Member): string[] {
+  return [email, ...otherEmails]
+}
+
 /** What an invoice prints below the member's name. */
 export type MemberBilling = Pick<Member, 'company' | 'billingAddress' | 'taxId'>
 /** The other fields that staff edit, and that an import sets. */

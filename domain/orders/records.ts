@@ -84,6 +84,8 @@ export const orderCollection = defineCollection({
     reference: z.string(),
     isTest: z.boolean().default(false),
     ...customerFields,
+    /** Whether `customerName` has followed a rename of the member, which no event then reverts. */
+    isNameFromMember: z.boolean().default(false),
     /** Once true, no event stores personal data on the order or links it to a member. */
     isAnonymous: z.boolean().default(false),
     customerNote: z.string().default(''),

@@ -16,10 +16,12 @@ import { inboxArea } from './inbox'
 import { invoicesArea } from './invoices'
 import { mailArea } from './mail'
 import { mailboxArea } from './mailbox'
+import { memberMergeArea } from './memberMerge'
 import { membersArea } from './members'
 import { monthEndArea } from './monthEnd'
 import { createOrderActionsArea } from './orderActions'
 import { ordersArea } from './orders'
+import { personalDataArea } from './personalData'
 import { pushArea } from './push'
 import { searchArea } from './search'
 import { smsArea } from './sms'
@@ -48,9 +50,11 @@ const STATIC_AREAS: ServerArea[] = [
   invoicesArea,
   mailArea,
   mailboxArea,
+  memberMergeArea,
   membersArea,
   monthEndArea,
   ordersArea,
+  personalDataArea,
   pushArea,
   searchArea,
   smsArea,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { runAction } from '@dev/client/callables'
 import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
 import { invoiceCollection } from '@domain/invoices/records'
+import { hasBeenActive } from '@domain/members/hiddenMembers'
 import { memberCollection } from '@domain/members/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { exportCsv, importCsv } from '../support/dataTransfer'
@@ -49,6 +50,12 @@ describe('import', () => {
 
     expect(await importCsv(business, CSV, { isPreview: true })).toEqual(['updated', 'added'])
     expect(await listMembers()).toEqual([member])
+  })
+
+  it('does not count imported members as active', async () => {
+    await importCsv(business, CSV)
+
+    expect((await listMembers()).map(hasBeenActive)).toEqual([false, false])
   })
 
   it('changes nothing the second time', async () => {

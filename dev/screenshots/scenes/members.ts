@@ -31,8 +31,14 @@ export const scenes: Scene[] = [
     async open(page) {
       await openFromMembers(page, amara.name)
       await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' })
-      await page.getByLabel('Delete member').scrollIntoViewIfNeeded()
+      await page.getByLabel('Erase personal data').scrollIntoViewIfNeeded()
     },
+  },
+  {
+    name: 'member-merge',
+    needsRecords: true,
+    open: (page) =>
+      openFromMembers(page, amara.name, 'Merge with another member', 'Other member', hotel.name),
   },
   {
     name: 'member-editor',

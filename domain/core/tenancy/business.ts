@@ -61,6 +61,8 @@ export const businessCollection = defineCollection({
     writableKinds: z.array(connectionKindSchema).default([]),
     /** How much of each order all agents together can refund. */
     agentRefundLimit: z.int().default(0),
+    /** Increases when an erasure has ended, upon which each phone purges its cache. */
+    erasureCount: z.int().default(0),
     seller: sellerDetailsSchema.prefault({}),
     invoicing: invoicingSchema.prefault({}),
   }),

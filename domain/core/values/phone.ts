@@ -23,3 +23,12 @@ function normalizePhoneText(text: string): string {
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone
 }
+
+/** The source of a regular expression for the E.164 number `phone`, however it is written. */
+export function createPhonePattern(phone: string): string {
+  const { countryCallingCode = '', nationalNumber = phone.slice(1) } =
+    parsePhoneNumberFromString(phone) ?? {}
+  const separator = String.raw`[\s()./-]{0,3}`
+  const prefix = String.raw`(?:(?:\+|00)?${countryCallingCode}${separator})?\(?(?:0${separator})?`
+  return String.raw`(?<!\d)${prefix}${[...nationalNumber].join(separator)}(?!\d)`
+}

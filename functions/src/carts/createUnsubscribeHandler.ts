@@ -1,4 +1,3 @@
-import { cartCollection } from '@domain/carts/records'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { readRecord } from '@functions/core/database/readRecords'
 import { runTransaction } from '@functions/core/database/runTransaction'
@@ -11,19 +10,15 @@ import {
 import { sendNoticePage } from '@functions/core/http/noticePage'
 import { createRateLimiter } from '@functions/core/limits/rateLimiter'
 import type { ServerAdapters } from '@functions/core/server'
-import { getShopperId, loadShopperCarts, shopperCollection } from './shoppers'
+import { getShopperId, unsubscribeShopper } from './shoppers'
 import { readUnsubscribeToken, type Subscriber } from './unsubscribeLinks'
 
 const MAX_REQUESTS_PER_MINUTE = 120
 
 function storeOptOut(server: ServerAdapters, { businessId, email }: Subscriber): Promise<void> {
-  return runTransaction(server.firestore, businessId, async (transaction) => {
-    const shopperId = getShopperId(businessId, email)
-    for (const cart of await loadShopperCarts(transaction, shopperId)) {
-      transaction.update(cartCollection, cart.id, { isUnsubscribed: true })
-    }
-    transaction.upsert(shopperCollection, shopperId, { isUnsubscribed: true })
-  })
+  return runTransaction(server.firestore, businessId, (transaction) =>
+    unsubscribeShopper(transaction, getShopperId(businessId, email)),
+  )
 }
 
 /** Serves `/unsubscribe/<token>`. Link scanners issue GET, so only POST unsubscribes (RFC 8058). */

@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { cartsByAliasQuery } from '@domain/carts/queries'
 import { cartCollection, type Cart } from '@domain/carts/records'
 import {
@@ -15,7 +16,10 @@ export const cartDeletionCollection = defineCollection({
   name: 'cartDeletions',
   noun: 'cart',
   isPrivate: true,
-  schema: businessRecordSchema,
+  schema: businessRecordSchema.extend({
+    /** Whether its customer was erased, after which no event reopens it. */
+    isErased: z.boolean().default(false),
+  }),
 })
 
 interface CartVersion {
@@ -37,9 +41,9 @@ export function listDeletionReferences(
 
 /** Whether the cart was deleted after `version`. Later activity under the same id reopens it. */
 export function isDeletedSince(transaction: Transaction, version: CartVersion): boolean {
-  return listDeletionReferences(transaction.businessId, version).some(([collection, id]) => {
-    const deletion = transaction.find(collection, id)
-    return deletion !== undefined && deletion.updatedAt >= version.updatedAt
+  return listDeletionReferences(transaction.businessId, version).some(([, id]) => {
+    const deletion = transaction.find(cartDeletionCollection, id)
+    return deletion !== undefined && (deletion.isErased || deletion.updatedAt >= version.updatedAt)
   })
 }
 

@@ -5,7 +5,11 @@ import { businessCollection } from '@domain/core/tenancy/business'
 import type { Customer } from '@domain/members/customer'
 import type { StorefrontKind } from '@domain/orders/records'
 import type { Transaction } from '@functions/core/database/Transaction'
-import { getMemberEmailId, memberEmailCollection } from '@functions/members/memberEmails'
+import {
+  getMemberEmailId,
+  isErasedSince,
+  memberEmailCollection,
+} from '@functions/members/memberEmails'
 import { resolveMember } from '@functions/members/resolveMember'
 import { getCustomerName } from '@functions/webhooks/eventFields'
 import { createEventVersion } from '@functions/webhooks/eventVersion'
@@ -54,6 +58,7 @@ export async function ingestCart(
     return result
   }
 
+  if (await isErasedSince(transaction, customer?.email, event.updatedAt)) return result
   await saveCart(transaction, event, { id, eventVersion })
   await matchCart(transaction, id)
   const cart = transaction.get(cartCollection, id)
@@ -73,14 +78,14 @@ async function saveCart(
   event: CartEvent,
   { id, eventVersion }: Pick<Cart, 'id' | 'eventVersion'>,
 ): Promise<void> {
-  const { updatedAt, customer, details } = event
+  const { updatedAt, details } = event
   const previous = transaction.find(cartCollection, id)
   lockCurrency(transaction)
   const cart = transaction.upsert(cartCollection, id, {
     ...details,
     eventVersion,
     ...(await resolveCustomer(transaction, event, previous)),
-    customerName: getCustomerName(customer),
+
     countedValue: getCountedValue(transaction, details.value, details.currency),
     abandonedAt: updatedAt + CART_INACTIVITY_MS,
     previouslyAbandonedAt: previous ? findAbandonmentBefore(previous, updatedAt) : null,
@@ -96,13 +101,23 @@ async function resolveCustomer(
   transaction: Transaction,
   { customer, updatedAt }: CartEvent,
   previous: Cart | undefined,
-): Promise<Pick<Cart, 'memberId' | 'email' | 'enteredEmail'>> {
+): Promise<
+  Pick<Cart, 'memberId' | 'email' | 'enteredEmail' | 'customerName' | 'isNameFromMember'>
+> {
+  const enteredName = getCustomerName(customer)
   if (previous && (previous.enteredEmail ?? previous.email) === customer?.email) {
-    const { memberId, email, enteredEmail } = previous
-    return { memberId, email, enteredEmail }
+    const { memberId, email, enteredEmail, isNameFromMember } = previous
+    const customerName = isNameFromMember ? previous.customerName : enteredName
+    return { memberId, email, enteredEmail, customerName, isNameFromMember }
   }
   const member = customer && (await resolveMember(transaction, customer, updatedAt))
-  return { memberId: member?.id ?? null, email: customer?.email ?? null, enteredEmail: null }
+  return {
+    memberId: member?.id ?? null,
+    email: customer?.email ?? null,
+    enteredEmail: null,
+    customerName: enteredName,
+    isNameFromMember: false,
+  }
 }
 
 function findAbandonmentBefore(cart: Cart, time: number): number | null {

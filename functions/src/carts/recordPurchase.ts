@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 import { orderCartsQuery } from '@domain/carts/queries'
 import { cartCollection } from '@domain/carts/records'
+import { listMemberEmails, memberCollection } from '@domain/members/records'
 import type { Order } from '@domain/orders/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { assignRecoveredValue, checkOutCart, isPurchaseOfCart, undoCheckout } from './checkout'
@@ -42,23 +43,34 @@ export async function recordPurchase(
   const isSkipped = previous ? isEqual(listCartInputs(previous), listCartInputs(order)) : isImported
   if (isSkipped) return
   const purchase = createPurchase(order, cartId)
-  await applyPurchase(transaction, purchase, order.customerEmail, previous !== undefined)
+  const emails = await loadBuyerEmails(transaction, order)
+  await applyPurchase(transaction, purchase, emails, previous !== undefined)
+}
+
+/** An order from one of a merged member's addresses also recovers the carts of the others. */
+async function loadBuyerEmails(
+  transaction: Transaction,
+  { memberId, customerEmail }: Order,
+): Promise<(string | null)[]> {
+  const member = memberId && (await transaction.load(memberCollection, memberId))
+  const memberEmails = member && member.otherEmails.length > 0 ? listMemberEmails(member) : []
+  return [...new Set([customerEmail, ...memberEmails])]
 }
 
 /** Reopens the carts that a deleted order had checked out. */
-export function withdrawPurchase(transaction: Transaction, order: Order): Promise<void> {
+export async function withdrawPurchase(transaction: Transaction, order: Order): Promise<void> {
   const purchase = { ...createPurchase(order), isVoid: true }
-  return applyPurchase(transaction, purchase, order.customerEmail, true)
+  await applyPurchase(transaction, purchase, await loadBuyerEmails(transaction, order), true)
 }
 
 export async function applyPurchase(
   transaction: Transaction,
   purchase: Purchase,
-  email: string | null,
+  emails: (string | null)[],
   wasApplied: boolean,
 ): Promise<void> {
   const cartIds = wasApplied ? await loadOrderCartIds(transaction, purchase) : []
-  for (const shopperId of listShopperIds(transaction.businessId, [email, purchase.cartId])) {
+  for (const shopperId of listShopperIds(transaction.businessId, [...emails, purchase.cartId])) {
     cartIds.push(...(await checkOutShopperCarts(transaction, shopperId, purchase)))
   }
   if (!purchase.isVoid) return assignRecoveredValue(transaction, cartIds, purchase)

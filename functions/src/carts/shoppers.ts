@@ -74,3 +74,13 @@ export async function loadShopperCarts(
     .flatMap((id) => transaction.find(cartCollection, id) ?? [])
     .filter((cart) => getShopperId(cart.businessId, cart.email ?? cart.id) === shopperId)
 }
+
+export async function unsubscribeShopper(
+  transaction: Transaction,
+  shopperId: string,
+): Promise<void> {
+  for (const cart of await loadShopperCarts(transaction, shopperId)) {
+    transaction.update(cartCollection, cart.id, { isUnsubscribed: true })
+  }
+  transaction.upsert(shopperCollection, shopperId, { isUnsubscribed: true })
+}

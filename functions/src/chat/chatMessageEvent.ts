@@ -8,6 +8,7 @@ import { deriveId } from '@functions/core/database/deriveId'
 import { resolveMember } from '@functions/members/resolveMember'
 import { sourceIdSchema } from '@functions/webhooks/eventFields'
 import { defineStorefrontEventHandler } from '@functions/webhooks/storefrontSource'
+import { isMessageErased } from './erasedMessages'
 import { receiveCustomerMessage } from './receiveCustomerMessage'
 
 export const chatMessageEventHandler = defineStorefrontEventHandler({
@@ -20,7 +21,11 @@ export const chatMessageEventHandler = defineStorefrontEventHandler({
   async ingest({ id: eventId, customer, text }, transaction) {
     const id = deriveId(transaction.businessId, 'chatMessage', eventId)
     const result = { collection: chatMessageCollection.name, id }
-    if (await transaction.load(chatMessageCollection, id)) return result
+    const [storedMessage, isErased] = await Promise.all([
+      transaction.load(chatMessageCollection, id),
+      isMessageErased(transaction, id),
+    ])
+    if (storedMessage || isErased) return result
 
     const member = await resolveMember(transaction, customer, transaction.now)
     const conversationId = getMemberChatId(member.id)

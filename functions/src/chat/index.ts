@@ -4,10 +4,12 @@ import { chatMessageEventHandler } from './chatMessageEvent'
 import { chatCommandHandlers, deleteChatMessagesJob } from './commandHandlers'
 import { conversationBackfill } from './conversationBackfill'
 import { createChatHandler } from './createChatHandler'
+import { erasedMessageCollection } from './erasedMessages'
 import { mailChatLinkJob } from './mailChatLinkJob'
 import { batchChatMailJob } from './queueReplyMail'
 
 export const chatArea: ServerArea = {
+  collections: [erasedMessageCollection],
   commandHandlers: chatCommandHandlers,
   jobs: [mailChatLinkJob, batchChatMailJob, deleteChatMessagesJob],
   backfills: [conversationBackfill],

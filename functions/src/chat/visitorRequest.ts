@@ -3,6 +3,7 @@ import type { Request } from 'firebase-functions/https'
 import type { z } from 'zod'
 import { conversationCollection, type Conversation } from '@domain/chat/records'
 import { parseOrRefuse } from '@domain/core/refusal'
+import { listMemberEmails } from '@domain/members/records'
 import { readRecord } from '@functions/core/database/readRecords'
 import { getRequestBody, HttpError } from '@functions/core/http/httpHandler'
 import { parseJsonBody } from '@functions/core/http/parseJsonBody'
@@ -53,5 +54,7 @@ async function readAccess(
   if (visitor.kind === 'guest') return { visitor, conversation }
   // A mailed link works only while the conversation exists and its member has that address.
   const member = conversation && (await readConversationMember(server, conversation))
-  return member?.email === visitor.email ? { visitor, conversation } : undefined
+  return member && listMemberEmails(member).includes(visitor.email)
+    ? { visitor, conversation }
+    : undefined
 }

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto'
-import type { ImportRow, RowResult } from '@domain/dataTransfer/importRows'
+import {
+  createSkippedResult,
+  type ImportRow,
+  type RowResult,
+} from '@domain/dataTransfer/importRows'
 import { planRowImport } from '@domain/dataTransfer/planRowImport'
 import { NEVER_ACTIVE_AT } from '@domain/members/hiddenMembers'
 import { memberCollection } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { completeMemberChange } from '@functions/members/completeMemberChange'
 import {
   claimMemberEmail,
   findMemberByEmail,
+  isStillErased,
   preloadMembersByEmail,
 } from '@functions/members/memberEmails'
 
@@ -22,12 +28,17 @@ export async function importMemberRows(
   ])
   const results: RowResult[] = []
   for (const row of rows) {
+    if (await isStillErased(transaction, row.email)) {
+      results.push(createSkippedResult(row, 'This person’s data was erased'))
+      continue
+    }
     const member = await findMemberByEmail(transaction, row.email)
     const { result, profile } = planRowImport(row, member, business.country, { shouldOverwrite })
     results.push(result)
     if (isPreview || !profile) continue
     if (member) {
       transaction.update(memberCollection, member.id, profile)
+      await completeMemberChange(transaction, member)
     } else {
       const fields = { ...profile, lastActiveAt: NEVER_ACTIVE_AT }
       await claimMemberEmail(

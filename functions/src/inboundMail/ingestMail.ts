@@ -14,6 +14,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 import type { ServerAdapters } from '@functions/core/server'
 import { loadMessage } from '@functions/mail/loadMessage'
 import { getOriginMarker } from '@functions/mail/ownHeaders'
+import { isErasedSince } from '@functions/members/memberEmails'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { identifySender, type ReceivedMail } from './identifySender'
 import type { MailOrigin } from './mailOrigin'
@@ -81,7 +82,7 @@ async function screenMail(
   transaction: Transaction,
   id: string,
   parsedMail: InboundMail,
-  { folder, isOld }: MailOrigin,
+  { folder, isOld, receivedAt }: MailOrigin,
 ): Promise<ReceivedMail | WebhookResult> {
   const [duplicate, staffAddresses] = await Promise.all([
     findDuplicate(transaction, id),
@@ -90,6 +91,9 @@ async function screenMail(
   if (duplicate) return duplicate
   const { senderAddresses } = transaction.getBusiness()
   const mail = await identifySender(parsedMail, { senderAddresses, staffAddresses })
+  if (receivedAt && (await isErasedSince(transaction, mail.customer?.email, receivedAt))) {
+    return { ignored: true }
+  }
   if (folder !== 'sent') return mail
   // A mail to the business itself is read from the copy that it received.
   const isToOthers = mail.to.some((address) => !senderAddresses.includes(address))

@@ -1,5 +1,6 @@
 import { appendMessage } from '@domain/inbox/appendMessage'
 import { emailThreadCollection, type EmailThread } from '@domain/inbox/records'
+import { listMemberEmails } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { createInboxThread } from '@functions/mail/addMessageToFolder'
 import { resolveMember } from '@functions/members/resolveMember'
@@ -21,7 +22,7 @@ export async function addInboxMessage(
   if (fields.kind === 'normal') {
     transaction.update(emailThreadCollection, threadId, { lastReceivedAt: transaction.now })
     const member = await linkThreadMember(transaction, threadId)
-    if (customer && customer.email === member?.email) {
+    if (customer && member && listMemberEmails(member).includes(customer.email)) {
       await resolveMember(transaction, customer, transaction.now)
     }
   }

@@ -1,10 +1,19 @@
-import { createMember, deleteMember, updateMember } from '@domain/members/commands'
-import { memberCollection } from '@domain/members/records'
+import type { Command } from '@domain/core/commands/command'
+import {
+  createMember,
+  deleteMember,
+  removeMemberEmail,
+  updateMember,
+} from '@domain/members/commands'
+import { listMemberEmails, memberCollection } from '@domain/members/records'
 import type { ServerArea } from '@functions/core/area'
 import { handleCommand } from '@functions/core/commands/handlers'
 import { queueJob } from '@functions/core/jobs/job'
+import { completeMemberChange, copyMemberDetailsJob } from './completeMemberChange'
 import { deleteTimelineJob } from './deleteTimelineJob'
 import { claimMemberEmail, releaseMemberEmail, memberEmailCollection } from './memberEmails'
+
+const EDIT_COMMANDS: Command<{ memberId: string }>[] = [updateMember, removeMemberEmail]
 
 export const membersArea: ServerArea = {
   collections: [memberEmailCollection],
@@ -12,19 +21,19 @@ export const membersArea: ServerArea = {
     handleCommand(createMember, ({ memberId }, { transaction }) =>
       claimMemberEmail(transaction, transaction.get(memberCollection, memberId), { isNew: true }),
     ),
-    handleCommand(updateMember, async ({ memberId }, { transaction, previous }) => {
-      const previousMember = previous.get(memberCollection, memberId)
-      const member = transaction.get(memberCollection, memberId)
-      if (member.email === previousMember.email) return
-      await claimMemberEmail(transaction, member)
-      await releaseMemberEmail(transaction, previousMember)
-    }),
+    ...EDIT_COMMANDS.map((command) =>
+      handleCommand(command, async ({ memberId }, { transaction, previous }) => {
+        await completeMemberChange(transaction, previous.get(memberCollection, memberId))
+      }),
+    ),
     handleCommand(deleteMember, async ({ memberId }, { transaction, previous }) => {
       const member = previous.find(memberCollection, memberId)
       if (!member) return
-      await releaseMemberEmail(transaction, member)
+      for (const email of listMemberEmails(member)) {
+        await releaseMemberEmail(transaction, { id: memberId, email })
+      }
       queueJob(transaction, deleteTimelineJob, { memberId })
     }),
   ],
-  jobs: [deleteTimelineJob],
+  jobs: [copyMemberDetailsJob, deleteTimelineJob],
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { businessRecordSchema, defineCollection } from '@domain/core/records/collection'
 import { Refusal } from '@domain/core/refusal'
+import { timestampSchema } from '@domain/core/values/time'
 import { memberCollection, type Member } from '@domain/members/records'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
@@ -10,8 +11,14 @@ export const memberEmailCollection = defineCollection({
   name: 'memberEmails',
   noun: 'member',
   isPrivate: true,
-  schema: businessRecordSchema.extend({ memberId: z.string() }),
+  schema: businessRecordSchema.extend({
+    memberId: z.string().nullable(),
+    /** When the person with this address was erased. The entry, whose id is a hash, then stays. */
+    erasedAt: timestampSchema.nullable().default(null),
+  }),
 })
+
+type MemberAddress = Pick<Member, 'id' | 'email'>
 
 export function getMemberEmailId(businessId: string, email: string): string {
   return deriveId(businessId, 'memberEmail', email)
@@ -23,7 +30,7 @@ export async function findMemberByEmail(
 ): Promise<Member | undefined> {
   const entryId = getMemberEmailId(transaction.businessId, email)
   const entry = await transaction.load(memberEmailCollection, entryId)
-  return entry && transaction.load(memberCollection, entry.memberId)
+  return entry?.memberId ? transaction.load(memberCollection, entry.memberId) : undefined
 }
 
 /** Loads in two round trips everything that `findMemberByEmail` reads for each of `emails`. */
@@ -44,7 +51,7 @@ export async function preloadMembersByEmail(
  */
 export async function claimMemberEmail(
   transaction: Transaction,
-  member: Member,
+  member: MemberAddress,
   { isNew = false } = {},
 ): Promise<void> {
   const memberWithEmail = await findMemberByEmail(transaction, member.email)
@@ -59,8 +66,42 @@ export async function claimMemberEmail(
   transaction.upsert(memberEmailCollection, entryId, { memberId: member.id })
 }
 
-export async function releaseMemberEmail(transaction: Transaction, member: Member): Promise<void> {
+export async function releaseMemberEmail(
+  transaction: Transaction,
+  member: MemberAddress,
+): Promise<void> {
   const entryId = getMemberEmailId(transaction.businessId, member.email)
   const entry = await transaction.load(memberEmailCollection, entryId)
-  if (entry?.memberId === member.id) transaction.delete(memberEmailCollection, entryId)
+  if (entry?.memberId !== member.id) return
+  if (entry.erasedAt === null) transaction.delete(memberEmailCollection, entryId)
+  else transaction.update(memberEmailCollection, entryId, { memberId: null })
+}
+
+export async function markEmailErased(
+  transaction: Transaction,
+  email: string,
+  erasedAt: number,
+): Promise<void> {
+  const entryId = getMemberEmailId(transaction.businessId, email)
+  const member = await findMemberByEmail(transaction, email)
+  transaction.upsert(memberEmailCollection, entryId, { memberId: member?.id ?? null, erasedAt })
+}
+
+/** Whether the person with `email` was erased at or after `time`. */
+export async function isErasedSince(
+  transaction: Transaction,
+  email: string | undefined,
+  time: number,
+): Promise<boolean> {
+  if (email === undefined) return false
+  const entryId = getMemberEmailId(transaction.businessId, email)
+  const entry = await transaction.load(memberEmailCollection, entryId)
+  return (entry?.erasedAt ?? -Infinity) >= time
+}
+
+/** Whether the person with `email` was erased, and has not become a member again. */
+export async function isStillErased(transaction: Transaction, email: string): Promise<boolean> {
+  return (
+    (await isErasedSince(transaction, email, 0)) && !(await findMemberByEmail(transaction, email))
+  )
 }

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@domain/core/values/time'
 import type { Customer } from '@domain/members/customer'
 import { memberCollection, type Member } from '@domain/members/records'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { completeMemberChange } from './completeMemberChange'
 import { findMemberByEmail, getMemberEmailId, memberEmailCollection } from './memberEmails'
 
 /** `lastActiveAt` advances in steps of this size, so a burst of events writes the member once. */
@@ -35,10 +36,11 @@ export async function resolveMember(
   }
 
   const changes = {
-    ...(member.name === email && name !== email && { name }),
+    ...(member.name === member.email && name !== email && { name }),
     ...(member.phone === null && phone !== null && { phone }),
     ...(lastActiveAt >= member.lastActiveAt + ACTIVITY_RESOLUTION_MS && { lastActiveAt }),
   }
   if (Object.keys(changes).length === 0) return member
-  return transaction.update(memberCollection, member.id, changes)
+  transaction.update(memberCollection, member.id, changes)
+  return completeMemberChange(transaction, member)
 }

@@ -32,7 +32,7 @@ export const cartBackfill = defineBackfill({
     }
     await loadOrders(transaction, [orderId])
     const order = transaction.find(orderCollection, orderId)
-    if (order) await applyPurchase(transaction, createPurchase(order), order.customerEmail, true)
+    if (order) await applyPurchase(transaction, createPurchase(order), [order.customerEmail], true)
     return undefined
   },
 })

@@ -7,6 +7,7 @@ import { activityCollection, memberCollection } from '@domain/members/records'
 import { orderCollection, type Order, type Shipment } from '@domain/orders/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { getActivityId } from '@functions/members/activities'
+import { isErasedSince } from '@functions/members/memberEmails'
 import { resolveMember } from '@functions/members/resolveMember'
 import { getCustomerName } from '@functions/webhooks/eventFields'
 import type { OrderEvent } from './orderEvent'
@@ -27,7 +28,9 @@ export async function saveOrder(
 ): Promise<Order> {
   const { source, sourceId, customer, guestName = '', details } = event
   const previous = transaction.find(orderCollection, id)
-  const isAnonymous = Boolean(known?.isAnonymous || event.isAnonymous)
+  const isAnonymous =
+    Boolean(known?.isAnonymous || event.isAnonymous) ||
+    (!known?.memberId && (await isErasedSince(transaction, customer?.email, details.placedAt)))
   const hasMember = !isAnonymous && !(details.isTest ?? known?.isTest)
   const fields = {
     ...known,
@@ -37,7 +40,8 @@ export async function saveOrder(
     sourceId,
     isAnonymous,
     memberId: hasMember ? (known?.memberId ?? (await resolveMemberId(transaction, event))) : null,
-    customerName: getCustomerName(customer) || guestName,
+    customerName:
+      (known?.isNameFromMember && known.customerName) || getCustomerName(customer) || guestName,
     customerEmail: customer?.email ?? null,
     countedDay: getCountedDay(transaction, event, known),
     // What staff set stays until the storefront changes its own status.
@@ -106,8 +110,10 @@ async function saveOrderActivity(
   } else if (activity) {
     const changes = pickChanges(activity, fields)
     if (Object.keys(changes).length > 0) transaction.update(activityCollection, id, changes)
-  } else if (!order.memberId || (await transaction.load(memberCollection, order.memberId))) {
-    // A deleted member's timeline stays deleted.
+  } else if (
+    order.memberId ? await transaction.load(memberCollection, order.memberId) : !order.isAnonymous
+  ) {
+    // The timeline of a deleted or erased member stays deleted.
     transaction.create(activityCollection, id, { ...key, ...fields, isImported })
   }
 }

@@ -3,9 +3,10 @@ import { MAX_CHAT_TEXT_LENGTH } from '@domain/chat/appendMessage'
 import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { formatCount, truncateText } from '@domain/core/values/text'
 import { createAttachment, writeAttachmentFile } from '@functions/attachments/storeAttachment'
+import { isMessageErased } from '@functions/chat/erasedMessages'
 import { deriveId } from '@functions/core/database/deriveId'
 import { runTransaction } from '@functions/core/database/runTransaction'
-import type { Transaction } from '@functions/core/database/Transaction'
+import { Transaction } from '@functions/core/database/Transaction'
 import type { ServerAdapters } from '@functions/core/server'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { ingestSms } from './ingestSms'
@@ -19,7 +20,10 @@ export async function ingestMmsHeader(
   event: MmsEvent,
 ): Promise<WebhookResult> {
   const { headerId: id, contentId } = getMessageIds(transaction.businessId, event)
-  if (await transaction.load(chatMessageCollection, contentId)) {
+  if (
+    (await transaction.load(chatMessageCollection, contentId)) ||
+    (await isMessageErased(transaction, contentId))
+  ) {
     return { collection: chatMessageCollection.name, id: contentId }
   }
   const content = { id, text: getText(event), attachmentIds: [], notice: NO_CONTENT_NOTICE }
@@ -33,6 +37,9 @@ export async function ingestMmsContent(
   event: MmsEvent,
 ): Promise<WebhookResult> {
   const { headerId, contentId: id } = getMessageIds(businessId, event)
+  if (await isMessageErased(new Transaction(server.firestore, businessId), id)) {
+    return { collection: chatMessageCollection.name, id }
+  }
   const parts = event.payload.attachments ?? []
   const files = await Promise.all(
     parts.slice(0, MAX_ATTACHMENT_COUNT).flatMap(({ contentType: mime, name, data }, index) => {

@@ -8,6 +8,7 @@ import {
 import { parsePhone } from '@domain/core/values/phone'
 import { getCustomerFields } from '@domain/members/customer'
 import { getOptOutState, type OptOutState } from '@domain/sms/optOut'
+import { isMessageErased } from '@functions/chat/erasedMessages'
 import { receiveCustomerMessage } from '@functions/chat/receiveCustomerMessage'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
@@ -31,11 +32,12 @@ export async function ingestSms(
   const conversationId =
     phone === null ? deriveId(businessId, 'smsSender', sender) : getSmsThreadId(businessId, phone)
   const result = { collection: chatMessageCollection.name, id: content.id }
-  const [storedMessage, thread] = await Promise.all([
+  const [storedMessage, thread, isErased] = await Promise.all([
     transaction.load(chatMessageCollection, content.id),
     transaction.load(conversationCollection, conversationId),
+    isMessageErased(transaction, content.id),
   ])
-  if (storedMessage) return result
+  if (storedMessage || isErased) return result
 
   const member =
     phone === null || thread?.isSecondNumber

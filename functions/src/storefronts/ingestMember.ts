@@ -9,11 +9,11 @@ import type { StorefrontKind } from '@domain/orders/records'
 import { readdressMemberCarts } from '@functions/carts/readdressCart'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { completeMemberChange } from '@functions/members/completeMemberChange'
 import {
-  claimMemberEmail,
+  isStillErased,
   findMemberByEmail,
   preloadMembersByEmail,
-  releaseMemberEmail,
 } from '@functions/members/memberEmails'
 import { resolveMember } from '@functions/members/resolveMember'
 import { normalizeLabel } from '@functions/webhooks/eventFields'
@@ -82,14 +82,17 @@ export async function ingestMember(
   }
   const { email, name, phone } = account ? pickChanges(account.profile, profile) : profile
   let member = account && (await transaction.load(memberCollection, account.memberId))
-  if (member && email) member = await changeEmail(transaction, member, email)
-  if (account && !member && !(await findMemberByEmail(transaction, customer.email))) {
-    // Staff deleted the member. Only a new order or message brings the customer back.
+  if (member && email)
+    member = await changeEmail(transaction, member, account?.profile.email, email)
+  const isDeleted = account && !member && !(await findMemberByEmail(transaction, customer.email))
+  // Only a new order or message brings a deleted or erased customer back.
+  if (isDeleted || (!member && (await isStillErased(transaction, customer.email)))) {
     return { ignored: true }
   }
   member ??= await resolveMember(transaction, customer, event.updatedAt)
   if (name) transaction.update(memberCollection, member.id, { name })
   if (phone) transaction.update(memberCollection, member.id, { phone })
+  await completeMemberChange(transaction, member)
 
   transaction.upsert(customerAccountCollection, accountId, {
     memberId: member.id,
@@ -103,13 +106,18 @@ export async function ingestMember(
 async function changeEmail(
   transaction: Transaction,
   member: Member,
+  previousEmail: string | undefined,
   email: string,
 ): Promise<Member> {
   const memberWithEmail = await findMemberByEmail(transaction, email)
   if (memberWithEmail) return memberWithEmail
-  const changedMember = transaction.update(memberCollection, member.id, { email })
-  await claimMemberEmail(transaction, changedMember)
-  await releaseMemberEmail(transaction, member)
+  const otherEmails = member.otherEmails.map((other) => (other === previousEmail ? email : other))
+  transaction.update(
+    memberCollection,
+    member.id,
+    otherEmails.includes(email) ? { otherEmails } : { email },
+  )
+  const changedMember = await completeMemberChange(transaction, member)
   await readdressMemberCarts(transaction, changedMember, member.email)
   return changedMember
 }

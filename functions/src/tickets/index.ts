@@ -1,7 +1,7 @@
 import type { ServerArea } from '@functions/core/area'
 import { ticketCommandHandlers } from './commandHandlers'
 import { contactFormHandler, contactFormReceiptCollection } from './contactFormHandler'
-import { copyMemberDetailsJob, updateMemberHandler } from './copyMemberDetails'
+import { updateMemberHandler } from './copyMemberDetails'
 import { deleteTicketHandler } from './deleteTicketHandler'
 import { mergeTicketsHandler } from './mergeTicketsHandler'
 import { moveMessagesJob } from './moveMessages'
@@ -17,7 +17,7 @@ export const ticketsArea: ServerArea = {
     mergeTicketsHandler,
     updateMemberHandler,
   ],
-  jobs: [copyMemberDetailsJob, moveMessagesJob],
+  jobs: [moveMessagesJob],
   backfills: [ticketBackfill],
   storefrontEventHandlers: [contactFormHandler],
 }

@@ -27,7 +27,7 @@ export async function openTicket(
   createTicketRecord(transaction, ticketId, {
     memberId: member?.id,
     customerName: member?.name ?? (fields.fromName || fields.from),
-    customerEmail: member?.email,
+    customerEmail: customer?.email,
     subject: fields.subject ?? '',
     ...overrides,
   })

@@ -81,5 +81,6 @@ async function findCorrectedEmail(
     return undefined
   }
   const member = await transaction.load(memberCollection, memberId)
-  return member && !recipients.includes(member.email) ? member.email : undefined
+  if (!member || member.otherEmails.includes(expectedCustomerEmail)) return undefined
+  return recipients.includes(member.email) ? undefined : member.email
 }

@@ -2,7 +2,7 @@ import { memberCollection } from '@domain/members/records'
 import { isFinished, ticketCollection } from '@domain/tickets/records'
 import { defineBackfill } from '@functions/core/jobs/backfill'
 import { readThreadHistory } from '@functions/mail/readThreadHistory'
-import { getMemberDetails } from './copyMemberDetails'
+import { getMemberDetails } from '@functions/members/memberLinks'
 
 export const ticketBackfill = defineBackfill({
   name: 'ticketProgress',

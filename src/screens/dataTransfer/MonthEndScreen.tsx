@@ -7,13 +7,10 @@ import { ListItem } from '@/components/ListItem'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
+import { shareArchive } from '@/services/dataTransfer/shareArchive'
 import type { Transfer } from '@/services/dataTransfer/transfer'
-import {
-  writeMonthEndArchive,
-  type ArchiveOutcome,
-} from '@/services/dataTransfer/writeMonthEndArchive'
+import { writeMonthEndArchive } from '@/services/dataTransfer/writeMonthEndArchive'
 import { showWarning } from '@/services/notices'
-import { createSharedFile, openShareSheet } from '@/services/shareFile'
 import type { Tone } from '@/theme'
 import { ExportControls } from './ExportControls'
 import type { ExportPeriod } from './exportPeriods'
@@ -43,17 +40,10 @@ async function shareExport(
   fileStem: string,
 ): Promise<void> {
   if (!range) throw new Error('A month-end export needs a range')
-  const file = createSharedFile(`${fileStem}.zip`)
-  let outcome: ArchiveOutcome | undefined
-  try {
-    outcome = await writeMonthEndArchive(transfer, range, (bytes) =>
-      file.write(bytes, { append: true }),
-    )
-  } finally {
-    if (outcome !== 'complete') file.delete()
-  }
+  const outcome = await shareArchive(fileStem, (appendBytes) =>
+    writeMonthEndArchive(transfer, range, appendBytes),
+  )
   if (outcome === 'empty') showWarning('There is nothing to export in this period.')
-  if (outcome === 'complete') await openShareSheet(file, 'application/zip')
 }
 
 export function MonthEndScreen(): ReactElement {

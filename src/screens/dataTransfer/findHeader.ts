@@ -1,7 +1,11 @@
 import { Refusal } from '@domain/core/refusal'
 import { emailSchema } from '@domain/core/values/email'
 import { unescapeCell } from '@domain/dataTransfer/formatCsv'
-import { listHeaderCandidates, type HeaderCandidate } from '@domain/dataTransfer/parseCsv'
+import {
+  listHeaderCandidates,
+  parseSampleRows,
+  type HeaderCandidate,
+} from '@domain/dataTransfer/parseCsv'
 import { assignColumn, recognizeColumns, type MemberColumn } from './memberColumns'
 
 export interface Header extends HeaderCandidate {
@@ -27,10 +31,7 @@ export function findHeader(text: string): Header {
     )
   }
   const hasHeadings = !start.headings.some(isEmailAddress)
-  const rows = lines
-    .filter(({ delimiter, offset }) => delimiter === start.delimiter && offset >= start.offset)
-    .slice(hasHeadings ? 1 : 0)
-    .map((line) => line.headings)
+  const rows = parseSampleRows(text, start).slice(hasHeadings ? 1 : 0)
   const cellsByColumn = start.headings.map((_, index) =>
     rows.map((cells) => unescapeCell(cells[index]?.trim() ?? '')).filter(Boolean),
   )

@@ -16,6 +16,7 @@ const HEADINGS_BY_FIELD = {
     'e-mail-adresse',
     'adresse e-mail',
     'correo electrónico',
+    'e-mail 1 - value',
   ],
   name: ['name', 'full name', 'customer name', 'nom', 'nombre', 'nome', 'naam'],
   firstName: ['first name', 'given name', 'billing first name', 'vorname', 'prénom', 'voornaam'],

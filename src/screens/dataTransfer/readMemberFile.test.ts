@@ -92,8 +92,9 @@ it.each([
   ['an unknown heading', 'Voornaam;Achternaam;Contactadres\nUna;Lind;una@example.com'],
   [
     'a label column beside it',
-    'Name,E-mail 1 - Label,E-mail 1 - Value\nUna Lind,Work,una@example.com',
+    'Name,E-mail 2 - Label,E-mail 2 - Value\nUna Lind,Work,una@example.com',
   ],
+  ['a line break before it', 'Name,Street,Login\nUna Lind,"4 Elm St\nOslo",una@example.com'],
   ['a misleading Email column', 'Name,Email,Login\nUna Lind,yes,una@example.com'],
   ['a first row without an address', 'Name,Login\nIvo Berg,\nUna Lind,una@example.com'],
   ['an address in the title', 'me@example.com\n\nName,Login\nUna Lind,una@example.com'],

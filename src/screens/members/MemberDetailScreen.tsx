@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react'
 import { formatBillingDetails } from '@domain/invoices/parties'
-import { deleteMember } from '@domain/members/commands'
 import { memberCollection } from '@domain/members/records'
-import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
@@ -12,11 +10,10 @@ import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { UnsentChangeNotices } from '@/screens/outbox/UnsentChangeNotices'
-import { confirmAction } from '@/services/notices'
 import { usePermission } from '@/store/hooks/useBusiness'
-import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { useRecord } from '@/store/hooks/useRecord'
 import { MemberFigures } from './MemberFigures'
+import { MemberOwnerActions } from './MemberOwnerActions'
 import { MemberProfileCard } from './MemberProfileCard'
 import { MemberShortcuts } from './MemberShortcuts'
 import { MemberTimeline } from './MemberTimeline'
@@ -26,7 +23,6 @@ export function MemberDetailScreen({
   navigation,
 }: ScreenProps<'MemberDetail'>): ReactElement {
   const { id } = route.params
-  const queueCommand = useQueueCommand()
   const canDelete = usePermission('deleteMembers')
   const { record: member, status } = useRecord(memberCollection, id)
   if (!member) return <RecordUnavailableScreen title="Member" status={status} />
@@ -36,16 +32,6 @@ export function MemberDetailScreen({
     { title: 'Billing', text: formatBillingDetails(member) },
   ].filter(({ text }) => text !== '')
   const openEditor = (): void => navigation.navigate('MemberEditor', { id })
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this member?',
-      message:
-        'Their profile, notes and activity are removed for good. Their orders, invoices and conversations stay.',
-      confirmLabel: 'Delete',
-    })
-    if (isConfirmed && (await queueCommand(deleteMember, { memberId: id }))) navigation.goBack()
-  }
 
   return (
     <Screen
@@ -67,9 +53,7 @@ export function MemberDetailScreen({
         <Section title="Activity">
           <MemberTimeline member={member} />
         </Section>
-        {canDelete && (
-          <Button variant="destructive" label="Delete member" onPress={confirmDelete} />
-        )}
+        {canDelete && <MemberOwnerActions member={member} />}
       </ScrollContent>
     </Screen>
   )

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Linking } from 'react-native'
 import { formatPhone } from '@domain/core/values/phone'
+import { removeMemberEmail } from '@domain/members/commands'
 import type { Member } from '@domain/members/records'
 import { Avatar } from '@/components/Avatar'
 import { Card } from '@/components/Card'
@@ -9,7 +10,8 @@ import { IconButton } from '@/components/IconButton'
 import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { copyText } from '@/services/clipboard'
-import { showWarning } from '@/services/notices'
+import { confirmAction, showWarning } from '@/services/notices'
+import { useQueueCommand } from '@/store/hooks/useQueueCommand'
 import { TagBadges } from './TagBadges'
 
 interface MemberProfileCardProps {
@@ -21,7 +23,18 @@ function startCall(phone: string): void {
 }
 
 export function MemberProfileCard({ member }: MemberProfileCardProps): ReactElement {
-  const { name, email, phone, tags } = member
+  const { id: memberId, name, email, otherEmails, phone, tags } = member
+  const queueCommand = useQueueCommand()
+
+  async function confirmRemoval(otherEmail: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Remove this address?',
+      message: `New orders and emails from ${otherEmail} will no longer belong to this member.`,
+      confirmLabel: 'Remove',
+    })
+    if (isConfirmed) await queueCommand(removeMemberEmail, { memberId, email: otherEmail })
+  }
+
   return (
     <Card>
       <Stack>
@@ -44,6 +57,16 @@ export function MemberProfileCard({ member }: MemberProfileCardProps): ReactElem
           onPress={() => copyText(email)}
         />
       </ContactRow>
+      {otherEmails.map((otherEmail) => (
+        <ContactRow key={otherEmail} label="Other email" value={otherEmail}>
+          <IconButton
+            label={`Remove ${otherEmail}`}
+            icon="close"
+            color="secondary"
+            onPress={() => confirmRemoval(otherEmail)}
+          />
+        </ContactRow>
+      ))}
       {phone !== null && (
         <ContactRow label="Phone" value={formatPhone(phone)}>
           <IconButton

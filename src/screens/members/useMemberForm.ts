@@ -10,6 +10,7 @@ import {
   memberFieldsSchema,
 } from '@domain/members/memberFields'
 import {
+  listMemberEmails,
   memberCollection,
   type Member,
   type MemberBilling,
@@ -49,7 +50,9 @@ export function useMemberForm(
   function findDuplicate(email: string): Member | undefined {
     if (email === member?.email) return undefined
     const cachedMembers = session.getView(businessId, memberCollection).list()
-    return cachedMembers.find((other) => other.email === email && other.id !== memberId)
+    return cachedMembers.find(
+      (other) => listMemberEmails(other).includes(email) && other.id !== memberId,
+    )
   }
 
   const schema = memberFieldsSchema.extend({

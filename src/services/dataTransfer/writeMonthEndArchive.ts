@@ -1,9 +1,8 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate'
+import { strToU8 } from 'fflate'
 import type { ExportRange } from '@domain/dataTransfer/actions'
 import { exportMonthEnd, type MonthEndPage } from '@domain/monthEnd/actions'
 import type { Transfer } from './transfer'
-
-export type ArchiveOutcome = 'complete' | 'empty' | 'aborted'
+import { ZipWriter, type ArchiveOutcome } from './ZipWriter'
 
 /** Requests each page in turn and passes it on as bytes of a ZIP file, so only one is in memory. */
 export async function writeMonthEndArchive(
@@ -11,12 +10,7 @@ export async function writeMonthEndArchive(
   range: ExportRange,
   appendBytes: (bytes: Uint8Array) => void,
 ): Promise<ArchiveOutcome> {
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error
-    appendBytes(bytes)
-  })
-  let openFile: ZipDeflate | undefined
-  const closeFile = (): void => openFile?.push(new Uint8Array(), true)
+  const zip = new ZipWriter(appendBytes)
   let cursor: MonthEndPage['cursor'] = null
   let completedCount = 0
   let totalCount = 0
@@ -28,15 +22,7 @@ export async function writeMonthEndArchive(
     })
     if (signal.aborted) return 'aborted'
     if (page.totalCount === 0) return 'empty'
-    for (const { path, base64 } of page.chunks) {
-      if (openFile?.filename !== path) {
-        closeFile()
-        // PDFs are compressed already. Some unzip tools accept a streamed file only as DEFLATE.
-        openFile = new ZipDeflate(path, { level: 0 })
-        zip.add(openFile)
-      }
-      openFile.push(strToU8(atob(base64), true))
-    }
+    for (const { path, base64 } of page.chunks) zip.write(path, strToU8(atob(base64), true))
     completedCount += page.readCount
     // Records can be added while the export runs.
     totalCount = Math.max(page.totalCount ?? totalCount, completedCount)
@@ -44,7 +30,6 @@ export async function writeMonthEndArchive(
     cursor = page.cursor
   } while (cursor)
 
-  closeFile()
   zip.end()
   return 'complete'
 }

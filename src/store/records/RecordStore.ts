@@ -122,6 +122,17 @@ export class RecordStore {
     if (retained.length < collections.size) this.state.setState({ collections: new Map(retained) })
   }
 
+  /** Removes each list that is not in use, and each record outside the other lists and `usedIds`. */
+  removeUnused(scope: string, collection: Collection, usedIds: string[]): void {
+    this.update(scope, collection, (cached) => {
+      if (cached === EMPTY_COLLECTION) return cached
+      const lists = new Map([...cached.lists].filter(([key]) => this.listUseCounts.has(key)))
+      const ids = new Set([...usedIds, ...[...lists.values()].flatMap((list) => [...list.ids])])
+      const records = new Map([...cached.records].filter(([id]) => ids.has(id)))
+      return { ...cached, lists, records, revision: cached.revision + 1 }
+    })
+  }
+
   /** Adds what was read from storage. Whatever arrived from the server meanwhile takes precedence. */
   restore(scope: string, collection: Collection, stored: CachedCollection): void {
     this.update(scope, collection, (cached) => ({

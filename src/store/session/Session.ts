@@ -30,6 +30,8 @@ export interface SessionState {
   /** The stack of screens to show as soon as the selected business's navigator is ready. */
   requestedRoutes: ScreenRoute[] | null
   isOnline: boolean
+  /** Increases each time that a business's cache is purged after an erasure. */
+  purgeCount: number
 }
 
 /** Everything that the app holds for one signed-in user. `startSync` connects it to the server. */
@@ -38,9 +40,13 @@ export class Session {
     selectedBusinessId: null,
     requestedRoutes: null,
     isOnline: true,
+    purgeCount: 0,
   }))
   readonly pending: PendingStore
   readonly records = new RecordStore()
+  /** What has a listener at this moment. */
+  readonly watchedLists = new Set<{ query: Query; listKey: string }>()
+  readonly watchedRecords = new Set<{ id: string }>()
   readonly userId: string
   readonly backend: Backend
   readonly storage: UserStorage
@@ -94,7 +100,9 @@ export class Session {
     id: string,
     observer?: Observer<R | undefined>,
   ): Unsubscribe {
-    return this.backend.watchRecord(collection, id, {
+    const watchedRecord = { id }
+    this.watchedRecords.add(watchedRecord)
+    const unsubscribe = this.backend.watchRecord(collection, id, {
       next: (received) => {
         // A user of two businesses may read both, but a record shows only in its own.
         const record = received && belongsToScope(received, scope) ? received : undefined
@@ -104,6 +112,10 @@ export class Session {
       },
       error: (error) => observer?.error(error),
     })
+    return () => {
+      unsubscribe()
+      this.watchedRecords.delete(watchedRecord)
+    }
   }
 
   /** Keeps one list of the store current. */
@@ -113,6 +125,8 @@ export class Session {
     listKey = getQueryKey(query),
   ): Unsubscribe {
     const releaseList = this.records.retainList(listKey)
+    const watchedList = { query, listKey }
+    this.watchedLists.add(watchedList)
     const unsubscribe = this.backend.watchQuery(query, {
       next: (result) => {
         this.records.storeList(query, result, listKey)
@@ -123,6 +137,7 @@ export class Session {
     return () => {
       unsubscribe()
       releaseList()
+      this.watchedLists.delete(watchedList)
     }
   }
 

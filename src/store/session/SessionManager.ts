@@ -106,12 +106,17 @@ export class SessionManager {
     const backend = createFirebaseBackend(firebase, account.id)
     const session = new Session({ userId: account.id, backend, storage, createId })
     await session.restore()
+    const eraseCopies = (): void =>
+      void Promise.allSettled([eraseDownloads(), pushGateway.dismissAll()])
     this.sessionSubscriptions = [
       startSync(session, { network, showNotice: this.showNotice }),
       startFileCleanup(session),
       session.records.state.subscribe((next, previous) => {
         const isBusinessLost = next.collections.size < previous.collections.size
-        if (isBusinessLost) void Promise.allSettled([eraseDownloads(), pushGateway.dismissAll()])
+        if (isBusinessLost) eraseCopies()
+      }),
+      session.state.subscribe((next, previous) => {
+        if (next.purgeCount > previous.purgeCount) eraseCopies()
       }),
     ]
     this.state.setState({ status: 'signedIn', account, session }, true)

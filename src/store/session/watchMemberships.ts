@@ -5,6 +5,7 @@ import { MAX_MEMBERSHIP_COUNT, userMembershipsQuery } from '@domain/staff/querie
 import type { QueryResult, Unsubscribe } from '../Backend'
 import { ACCOUNT_SCOPE } from '../records/cachedCollection'
 import type { Session } from './Session'
+import { watchBusiness } from './watchBusiness'
 
 export function createMembershipsQuery(userId: string): Query<Membership> {
   return userMembershipsQuery({ userId, limit: MAX_MEMBERSHIP_COUNT })
@@ -29,7 +30,7 @@ export function watchMemberships(
     }
     for (const id of businessIds) {
       if (businessListeners.has(id)) continue
-      businessListeners.set(id, session.watchRecord(id, businessCollection, id))
+      businessListeners.set(id, watchBusiness(session, id, cacheRestored))
     }
   }
 

@@ -1,4 +1,4 @@
-import './mockLogger'
+import '@test/support/mockLogger'
 import { setUpLoopbackServer } from '../../support/isolatedShop'
 import { AGENT_LIMIT, runRefundSimulation } from './runRefundSimulation'
 import { ORDER_TOTAL } from './startFaultyShops'

@@ -9,7 +9,7 @@ import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { getMembershipId, membershipCollection } from '@domain/core/tenancy/membership'
 import { runTransaction } from '../database/runTransaction'
-import type { Transaction } from '../database/Transaction'
+import { Transaction } from '../database/Transaction'
 import type { ServerAdapters } from '../server'
 import type { Caller, CommandHandler } from './handlers'
 import {
@@ -20,6 +20,7 @@ import {
   saveOutcome,
   saveRefusal,
 } from './receipts'
+import { redirectPayload } from './redirects'
 import { requirePermission } from './requirePermission'
 
 export interface CommandRegistry {
@@ -103,6 +104,13 @@ export async function runCommand(
   } catch (error) {
     // A caller without access causes no write, not even a receipt.
     if (!(error instanceof Refusal) || error.code === 'permission-denied') throw error
+    if (error.code === 'not-found') {
+      // The command may have been queued for a record that has since been merged into another.
+      const reader = new Transaction(server.firestore, businessId)
+      const redirected = await redirectPayload(reader, rawPayload, [...targets, ...reads])
+      const request = { id, businessId, type, payload: redirected }
+      if (redirected) return runCommand(server, registry, caller, request)
+    }
     const result = await runTransaction(server.firestore, businessId, (transaction) =>
       refuseOnce(transaction, error),
     )
