@@ -1,3 +1,5 @@
+import { NEVER_ACTIVE_AT } from '@domain/members/hiddenMembers'
+
 const FIRST_NAMES = ['John', 'Maria', 'Chloé', 'Jonas', 'Priya', 'Søren', 'Yuki', 'Amara', 'Daniel']
 const LAST_NAMES = ['Smith', 'García', 'Lefèvre', 'Müller', 'Raman', 'Holm', 'Tanaka', 'Okafor']
 const TAG_LISTS = [[], ['Newsletter'], ['VIP', 'Newsletter'], [], ['Wholesale']]
@@ -12,7 +14,7 @@ export function buildMembers(business, memberCount) {
     phone: `+1202${5_000_000 + index}`,
     tags: TAG_LISTS[index % TAG_LISTS.length],
     createdAt: index,
-    lastActiveAt: index,
+    lastActiveAt: NEVER_ACTIVE_AT + index,
   }))
 }
 

@@ -10,6 +10,7 @@ async function searchEverything(page: Page, text: string): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'search', open: (page) => pressControl(page, 'Search') },
   { name: 'search-results', open: (page) => searchEverything(page, 'grand') },
+  { name: 'search-messages', needsRecords: true, open: (page) => searchEverything(page, 'Friday') },
   {
     name: 'search-one-kind',
     needsRecords: true,

@@ -2,7 +2,7 @@ import { listMessageTerms } from '@domain/core/search/messageTerms'
 import { createPreview } from '@domain/core/values/text'
 
 const SENTENCE_BOUNDARIES = /\n|(?<=[.!?]) |(?<=[。！？])/
-const LEADING_WORD_COUNT = 3
+const LEADING_WORD_COUNT = 4
 
 /** The sentence of `text` that holds the most of `terms`, from shortly before the first one. */
 export function createExcerpt(text: string, terms: string[]): string | null {
