@@ -11,6 +11,12 @@ import { createWebhookHandler } from '@functions/webhooks/createWebhookHandler'
 jest.useFakeTimers()
 
 const SERVER = {
+  // An empty database, in which no session is revoked.
+  firestore: {
+    collection: () => ({
+      doc: () => ({ get: async () => ({ exists: false, get: () => undefined }) }),
+    }),
+  },
   getMasterKey: () => 'test-key',
   getFunctionsOrigin: () => 'https://functions.example',
   loadAuth: async () => ({ verifyIdToken: async (idToken) => ({ uid: JSON.parse(idToken) }) }),
@@ -88,7 +94,7 @@ it('serves another client while one is past its limit', async () => {
 })
 
 it('limits a callable to 6,000 calls a minute for each user', async () => {
-  const callable = createCallable({}, async () => null)
+  const callable = createCallable(SERVER.firestore, {}, async () => null)
   const request = { auth: { uid: 'user', token: {} }, rawRequest: { rawBody: Buffer.alloc(0) } }
   for (let index = 0; index < 6000; index++) await callable.run(request)
 

@@ -106,3 +106,23 @@ it.each(['find', 'delete'])('throws from %s for a record that was not loaded', a
 
   await expect(result).rejects.toThrow('The transaction has not loaded businesses/shop')
 })
+
+it('responds with the new record to a duplicate that read it before the first copy committed', async () => {
+  await sendAsOwner('createTask', { taskId: 'task', title: 'Old', status: 'todo' })
+  const payload = { taskId: 'task', changes: { title: 'New' } }
+  const request = { id: randomUUID(), businessId: 'shop', type: 'updateTask', payload }
+  const registry = { commands: COMMANDS, collections: [taskCollection], handlers: HANDLERS }
+  const sendCopy = () => runCommand(server, registry, { userId: 'owner' }, request)
+  const getAll = server.firestore.getAll.bind(server.firestore)
+  let targetsLoaded
+  jest
+    .spyOn(server.firestore, 'getAll')
+    .mockImplementationOnce((...targets) => (targetsLoaded = getAll(...targets)))
+    .mockImplementationOnce((...receiptAndAccess) =>
+      targetsLoaded.then(sendCopy).then(() => getAll(...receiptAndAccess)),
+    )
+
+  const { records } = await sendCopy()
+
+  expect(records).toMatchObject([{ record: { title: 'New' } }])
+})

@@ -61,7 +61,9 @@ export async function runCommand(
     const receipt = transaction.find(receiptCollection, receiptId)
     const membership = transaction.find(membershipCollection, membershipId)
     if (receipt && !receipt.refusal) {
-      return loadOutcome(transaction, receipt, registry.collections, membership)
+      // `recordsLoaded` may be from before the commit of a concurrent duplicate.
+      const reader = new Transaction(server.firestore, businessId)
+      return loadOutcome(reader, receipt, registry.collections, membership)
     }
     if (permission !== null) requirePermission(membership, permission)
     await recordsLoaded
