@@ -70,6 +70,7 @@ export const cartCollection = defineCollection({
     /** The sort key of the latest storefront event. */
     eventVersion: z.string().default(''),
   }),
+  getSummaryInput: (cart) => ({ times: [cart.recoveredAt], values: [cart.countedValue] }),
   getSearchFields: (cart) => [cart.customerName, cart.email],
 })
 export type Cart = RecordOf<typeof cartCollection>

@@ -7,6 +7,7 @@ import { invoicesByDueDateQuery } from '@domain/invoices/queries'
 import { UNPAID_STATUSES } from '@domain/invoices/status'
 import { orderTotalsQuery } from '@domain/orders/queries'
 import { ORDER_TOTALS_SHARD_COUNT, type OrderTotals } from '@domain/orders/records'
+import { addMonths } from '@domain/reports/periods'
 import { tasksDueBeforeQuery } from '@domain/tasks/queries'
 import { OPEN_TASK_STATUSES } from '@domain/tasks/records'
 import { ticketsQuery } from '@domain/tickets/queries'
@@ -29,10 +30,12 @@ export function createDashboardQueries(
   now: number,
 ): DashboardQueries {
   const today = getDay(now, timeZone)
+  const firstChartMonth = getMonth(getFirstChartDay(today))
+  const lastMonth = getMonth(addMonths(today, -1))
   return {
     orderTotals: orderTotalsQuery({
       businessId,
-      month: [getMonth(getFirstChartDay(today)), getMonth(today)],
+      month: [firstChartMonth < lastMonth ? firstChartMonth : lastMonth, getMonth(today)],
       limit: MAX_CHART_MONTH_COUNT * ORDER_TOTALS_SHARD_COUNT,
     }),
     unpaidInvoices: invoicesByDueDateQuery({ businessId, status: UNPAID_STATUSES }),

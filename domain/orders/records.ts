@@ -124,6 +124,9 @@ export const orderCollection = defineCollection({
     lastRefundedAt: timestampSchema.nullable().default(null),
     /** What the order adds to the business's revenue. See `calculateRevenue`. */
     revenue: z.int().default(0),
+    /** Like `refundedProductKeys`, lets a report list the orders of a product. */
+    soldProductKeys: z.array(z.string()).default([]),
+    refundedProductKeys: z.array(z.string()).default([]),
     fulfilment: fulfilmentSchema,
     /** What the storefront last stated. `fulfilment` differs from it after a change by staff. */
     storefrontFulfilment: fulfilmentSchema.nullable().default(null),
@@ -167,6 +170,8 @@ export const orderTotalsCollection = defineCollection({
   schema: businessRecordSchema.extend({
     month: z.string(),
     days: z.record(z.string(), salesSchema),
+    /** Whether the month's orders have changed since reports last summarised them. */
+    isSummaryStale: z.boolean().default(false),
   }),
 })
 export type OrderTotals = RecordOf<typeof orderTotalsCollection>

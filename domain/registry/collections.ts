@@ -21,6 +21,7 @@ import { activityCollection, memberCollection } from '@domain/members/records'
 import { snoozeCollection } from '@domain/needsMe/records'
 import { orderCollection, orderTotalsCollection } from '@domain/orders/records'
 import { deviceTokenCollection, notificationPrefCollection } from '@domain/push/records'
+import { cachedReportCollection } from '@domain/reports/records'
 import { savedReplyCollection } from '@domain/savedReplies/records'
 import { inviteCollection } from '@domain/staff/records'
 import { taskCollection } from '@domain/tasks/records'
@@ -60,8 +61,10 @@ export const CLIENT_COLLECTIONS: Collection[] = [
   userCollection,
 ]
 
+const CACHED_COLLECTIONS: Collection[] = [...CLIENT_COLLECTIONS, cachedReportCollection]
+
 export function findCollection(name: string): Collection | undefined {
-  return CLIENT_COLLECTIONS.find((collection) => collection.name === name)
+  return CACHED_COLLECTIONS.find((collection) => collection.name === name)
 }
 
 export function getCollection(name: string): Collection {

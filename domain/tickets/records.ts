@@ -48,6 +48,10 @@ export const ticketCollection = defineCollection({
     /** The ticket that has taken this one's messages, and what it added to their numbers. */
     mergedInto: z.object({ ticketId: z.string(), messageOffset: z.int() }).nullable().default(null),
   }),
+  getSummaryInput: (ticket) => ({
+    times: [ticket.createdAt, ticket.firstReplyAt, ticket.resolvedAt],
+    values: [ticket.assigneeId, ticket.firstReplyAuthorId, ticket.isSpam, ticket.mergedInto],
+  }),
   getSearchFields: (ticket) => [
     String(ticket.number ?? ''),
     ticket.customerName,

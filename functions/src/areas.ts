@@ -23,6 +23,7 @@ import { createOrderActionsArea } from './orderActions'
 import { ordersArea } from './orders'
 import { personalDataArea } from './personalData'
 import { pushArea } from './push'
+import { reportsArea } from './reports'
 import { searchArea } from './search'
 import { smsArea } from './sms'
 import { staffArea } from './staff'
@@ -56,6 +57,7 @@ const STATIC_AREAS: ServerArea[] = [
   ordersArea,
   personalDataArea,
   pushArea,
+  reportsArea,
   searchArea,
   smsArea,
   staffArea,

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { sizes, spacing, type TextVariant, type Tone } from '@/theme'
 import { TouchableCard } from './Card'
+import { ChangeCaption } from './ChangeCaption'
 import { Icon, type IconName } from './Icon'
+import { describeFigure, type FigureChange } from './metricFigures'
 import { Row } from './Stack'
 import { Text } from './Text'
 
@@ -12,6 +14,7 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.3
 export interface Figure {
   value: string
   caption: string
+  change?: FigureChange
 }
 
 interface MetricCardProps {
@@ -21,7 +24,7 @@ interface MetricCardProps {
   /** Undefined until the figure is known, which must not look like zero. */
   figure: Figure | undefined
   /** Says why there is no figure. */
-  placeholder: string
+  placeholder?: string
   onPress: () => void
 }
 
@@ -35,7 +38,7 @@ export function MetricCard({
   icon,
   tone,
   figure,
-  placeholder,
+  placeholder = '',
   onPress,
 }: MetricCardProps): ReactElement {
   const isFullWidth = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE
@@ -44,7 +47,7 @@ export function MetricCard({
     <TouchableCard
       edge={tone}
       label={label}
-      aria-valuetext={figure ? `${value}, ${caption}` : caption}
+      aria-valuetext={figure ? describeFigure(figure) : caption}
       onPress={() => onPress()}
       style={[styles.card, isFullWidth && styles.fullWidth]}
     >
@@ -60,6 +63,7 @@ export function MetricCard({
       <Text variant="caption" color="secondary" numberOfLines={1}>
         {caption}
       </Text>
+      {figure?.change && <ChangeCaption change={figure.change} />}
     </TouchableCard>
   )
 }
@@ -77,7 +81,7 @@ const styles = StyleSheet.create({
   card: {
     flexBasis: '40%',
     flexGrow: 1,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-start',
     gap: 0,
     padding: spacing.md,
   },

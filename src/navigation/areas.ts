@@ -17,6 +17,7 @@ import { needsMeArea } from '@/screens/needsMe'
 import { ordersArea } from '@/screens/orders'
 import { outboxArea } from '@/screens/outbox'
 import { pushArea } from '@/screens/push'
+import { reportsArea } from '@/screens/reports'
 import { savedRepliesArea } from '@/screens/savedReplies'
 import { searchArea } from '@/screens/search'
 import { settingsArea } from '@/screens/settings'
@@ -45,6 +46,7 @@ export const AREAS: AppArea[] = [
   ordersArea,
   outboxArea,
   pushArea,
+  reportsArea,
   savedRepliesArea,
   searchArea,
   settingsArea,

@@ -17,6 +17,7 @@ import type { MembersRoutes } from '@/screens/members'
 import type { OrdersRoutes } from '@/screens/orders'
 import type { OutboxRoutes } from '@/screens/outbox'
 import type { PushRoutes } from '@/screens/push'
+import type { ReportsRoutes } from '@/screens/reports'
 import type { SavedRepliesRoutes } from '@/screens/savedReplies'
 import type { SearchRoutes } from '@/screens/search'
 import type { SettingsRoutes } from '@/screens/settings'
@@ -51,6 +52,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Ac
   OrdersRoutes &
   OutboxRoutes &
   PushRoutes &
+  ReportsRoutes &
   SavedRepliesRoutes &
   SearchRoutes &
   SettingsRoutes &

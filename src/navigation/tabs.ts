@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon'
 
 export const TABS = [
-  { name: 'Home', icon: 'home', sectionIds: ['dashboard', 'needsMe'] },
+  { name: 'Home', icon: 'home', sectionIds: ['dashboard', 'needsMe', 'reports'] },
   { name: 'Support', icon: 'chatbubbles', sectionIds: ['tickets', 'inbox', 'chat'] },
   { name: 'Sales', icon: 'cart', sectionIds: ['orders', 'carts', 'invoices', 'pipeline'] },
   { name: 'Members', icon: 'people', sectionIds: ['members'] },

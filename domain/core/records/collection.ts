@@ -25,6 +25,8 @@ interface CollectionDefinition<R extends StoredRecord, Input> {
   isReadableBy?(record: R, reader: { userId: string; role: string }): boolean
   /** Its readers are those of a conversation, so only a command that writes a record returns it. */
   hasInheritedAccess?: boolean
+  /** What reports use of a record. A change of it marks the months of `times` as stale. */
+  getSummaryInput?(record: R): { times: (number | null)[]; values: unknown[] }
   /** Makes the collection searchable by these values. */
   getSearchFields?(record: R): (string | null)[]
   /** The values to which a search query must limit a field for `firestore.rules` to allow it. */

@@ -1,6 +1,7 @@
 import { pickChanges } from '@domain/core/records/pickChanges'
 import { calculateRevenue } from '@domain/orders/amounts'
 import { getAnonymousFields } from '@domain/orders/anonymousFields'
+import { listProductKeys, listRefundedProducts, listSoldProducts } from '@domain/orders/products'
 import { orderCollection, type Order } from '@domain/orders/records'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { listOrderRefunds } from './listOrderRefunds'
@@ -54,6 +55,8 @@ function deriveOrder(stored: Order, state: OrderSyncState, businessCurrency: str
         ? null
         : (state.paidAt ?? order.placedAt),
     revenue: calculateRevenue(order, businessCurrency),
+    soldProductKeys: listProductKeys(listSoldProducts(order)),
+    refundedProductKeys: listProductKeys(listRefundedProducts(order)),
   }
 }
 

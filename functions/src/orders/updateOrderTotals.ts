@@ -15,13 +15,15 @@ type SalesByDay = Map<string, Sales>
 /** A transaction that stores many orders increments one shard for each month. */
 const incrementsByTransaction = new WeakMap<Transaction, SalesByDay>()
 
-/** Replaces the contribution of `previous` to the totals with that of `order`, in the same commit. */
+/**
+ * Replaces the contribution of `previous` to the totals with that of `order`, in the same commit,
+ * and marks the summaries of their months as stale.
+ */
 export function updateOrderTotals(
   transaction: Transaction,
   previous: Order | undefined,
   order: Order | undefined,
 ): void {
-  if (previous?.countedDay === order?.countedDay && previous?.revenue === order?.revenue) return
   const increments = getIncrements(transaction)
   addContribution(increments, previous, -1)
   addContribution(increments, order, 1)
@@ -64,6 +66,7 @@ function createTotalsWrite(
         businessId,
         month,
         days: Object.fromEntries(dayEntries),
+        isSummaryStale: true,
         // Constant, because concurrent commits could move a real time backwards, and the phone
         // ignores a record whose `updatedAt` is older than that of its cached copy.
         createdAt: new Date(month),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { MetricCard, MetricGrid, type Figure } from '@/components/MetricCard'
 import {
+  createChange,
   createCountFigure,
   createMoneyFigure,
   getFigurePlaceholder,
@@ -12,6 +13,7 @@ import { useBusiness } from '@/store/hooks/useBusiness'
 import { useIsOnline } from '@/store/hooks/useSession'
 import type { Dashboard } from './useDashboard'
 
+const CHANGE_SUFFIXES = { today: 'vs yesterday', month: 'vs last month' }
 const TICKET_CAPTIONS = { zero: 'Nobody is waiting', other: 'Awaiting a reply' }
 const TASK_CAPTIONS = { zero: 'Nothing is late', other: 'Across the team' }
 
@@ -27,7 +29,10 @@ export function DashboardMetrics({ dashboard }: DashboardMetricsProps): ReactEle
   function createSalesFigure(period: OrderPeriod): Figure | undefined {
     const sales = dashboard.sales?.[period]
     const aggregate = sales && { count: sales.orderCount, sum: sales.revenue }
-    return createMoneyFigure(aggregate, currency, 'order')
+    const figure = createMoneyFigure(aggregate, currency, 'order')
+    const previousRevenue = dashboard.previousRevenue[period]
+    const change = createChange(sales?.revenue, previousRevenue, 'up', CHANGE_SUFFIXES[period])
+    return figure && { ...figure, change }
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { ChoiceChips } from '@/components/ChoiceChips'
-import { DayPicker } from '@/components/form/DayPicker'
+import { DayRangePicker } from '@/components/form/DayRangePicker'
 import { listOptions, type Option } from '@/components/options'
 import { Stack } from '@/components/Stack'
 import { useToday } from '@/store/hooks/useBusiness'
@@ -38,18 +38,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
         onChange={(value) => onChange(value === 'range' ? [firstDay, lastDay] : value)}
       />
       {choice === 'range' && (
-        <>
-          <DayPicker
-            label="First day"
-            day={firstDay}
-            onChange={(day) => onChange([day, day > lastDay ? day : lastDay])}
-          />
-          <DayPicker
-            label="Last day"
-            day={lastDay}
-            onChange={(day) => onChange([day < firstDay ? day : firstDay, day])}
-          />
-        </>
+        <DayRangePicker firstDay={firstDay} lastDay={lastDay} onChange={onChange} />
       )}
     </Stack>
   )

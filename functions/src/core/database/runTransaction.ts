@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore'
 import { calculateBackoff } from '@domain/core/values/backoff'
 import { commitWrites, isCommitConflict } from './commitWrites'
 import { expireMessageIndexes, indexNewMessages } from './messageIndex'
+import { markStaleMonths } from './monthSummaries'
 import { Transaction } from './Transaction'
 
 const MAX_ATTEMPT_COUNT = 40
@@ -30,6 +31,7 @@ export async function runTransaction<Result>(
     const result = await update(transaction)
     await indexNewMessages(transaction)
     const expiredIndexes = expireMessageIndexes(transaction)
+    markStaleMonths(transaction)
     const readVersions = shouldCheckReads ? transaction.getReadVersions() : new Map()
     try {
       await commitWrites(firestore, transaction.listWrites(), readVersions)

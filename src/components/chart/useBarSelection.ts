@@ -3,7 +3,7 @@ import type { GestureResponderEvent, ViewProps } from 'react-native'
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
-interface BarSelection {
+export interface BarSelection {
   selectedIndex: number | undefined
   /** Spread them into the view that holds the bars. */
   plotProps: ViewProps
