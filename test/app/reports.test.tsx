@@ -60,7 +60,7 @@ it('opens the tickets that an agent resolved', async () => {
   await launchIntoReports()
 
   await pressControl('Support', 'radio')
-  await expectAccessibilityValue('New tickets', '2, Was 0')
+  await expectAccessibilityValue('Unassigned: New tickets', '1, Was 0')
   await pressControl('Olive Owner: Resolved tickets')
 
   await screen.findByRole('button', { name: 'Question answered' })
