@@ -10,6 +10,7 @@ import { FatalErrorScreen } from '@/components/FatalErrorScreen'
 import { ToastHost } from '@/components/ToastHost'
 import { DependenciesContext, type AppDependencies } from '@/dependencies'
 import { RootNavigator } from '@/navigation/RootNavigator'
+import { sendErrorReport } from '@/services/reportError'
 import { colors } from '@/theme'
 
 interface AppProps {
@@ -20,7 +21,7 @@ export function App({ dependencies }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <DependenciesContext value={dependencies}>
@@ -32,6 +33,11 @@ export function App({ dependencies }: AppProps): ReactElement {
       </ErrorBoundary>
     </GestureHandlerRootView>
   )
+}
+
+function handleCrash(error: unknown): void {
+  SplashScreen.hide()
+  void sendErrorReport('A screen crashed', error)
 }
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {

@@ -11,6 +11,7 @@ import { createExpoPushGateway } from '@/services/expoPushGateway'
 import { createFirebaseClient } from '@/services/firebaseClient'
 import { readFirebaseSettings } from '@/services/firebaseSettings'
 import { deviceNetworkMonitor } from '@/services/networkMonitor'
+import { startErrorReporting } from '@/services/startErrorReporting'
 import { App } from './App'
 
 function createRootElement(): ReactElement {
@@ -22,10 +23,12 @@ function createRootElement(): ReactElement {
     })
   }
   void SplashScreen.preventAutoHideAsync()
+  const functionsOrigin = getFunctionsOrigin(options.projectId)
+  startErrorReporting(functionsOrigin)
   const firebase = createFirebaseClient(
     initializeApp(options),
     getReactNativePersistence(AsyncStorage),
-    getFunctionsOrigin(options.projectId),
+    functionsOrigin,
   )
   return createElement(App, {
     dependencies: {

@@ -25,6 +25,7 @@ const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
   setupFiles: ['<rootDir>/test/support/disableKeepAlive.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpNodeTests.js'],
   transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuildTransformer.js' },
 }
 

@@ -31,3 +31,17 @@ it('contains no module from dev/', () => {
 it('loads, and exports the command callable', () => {
   expect(runNode('--print', 'typeof require("./lib/index.js").runCommand')).toBe('function')
 })
+
+it('asks for no more instances than the quota of a new project', () => {
+  const script =
+    'Math.max(...Object.values(require("./lib/index.js")).map((f) => f.__endpoint.maxInstances))'
+
+  expect(runNode('--print', `String(${script})`)).toBe('10')
+})
+
+it('exports only functions that the deployment guide names', () => {
+  const guide = readFileSync(`${__dirname}/../docs/deployment.md`, 'utf8')
+  const names = runNode('--print', 'Object.keys(require("./lib/index.js")).join()').split(',')
+
+  expect(names.filter((name) => !guide.includes(`\`${name}\``))).toEqual([])
+})

@@ -17,7 +17,8 @@ initializeApp()
 setGlobalOptions({
   region: FUNCTIONS_REGION,
   secrets: [masterKey, apnsCredentials],
-  maxInstances: 20,
+  // A higher value than the Cloud Run quota of a new project fails the deploy.
+  maxInstances: 10,
 })
 
 export = createFunctions({

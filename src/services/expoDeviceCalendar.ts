@@ -8,6 +8,7 @@ import {
   type ExpoCalendar,
 } from 'expo-calendar'
 import { Platform } from 'react-native'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { DAY_MS } from '@domain/core/values/time'
 import type { DeviceCalendar, EntryReference } from './DeviceCalendar'
 
@@ -21,7 +22,8 @@ async function getWritableCalendar(): Promise<ExpoCalendar> {
     ({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false,
   )
   const calendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0]
-  if (!calendar) throw new Error('The device has no visible calendar that allows modifications')
+  if (!calendar)
+    throw new InternalError('The device has no visible calendar that allows modifications')
   return calendar
 }
 

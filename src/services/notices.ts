@@ -3,6 +3,7 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message'
 import { Refusal } from '@domain/core/refusal'
 import { UnreachableError } from '@/store/Backend'
 import { StorageFullError } from '@/store/UserStorage'
+import { sendErrorReport } from './reportError'
 
 const SHORT_NOTICE_MS = 3000
 const ERROR_NOTICE_MS = 6000
@@ -13,13 +14,14 @@ export interface NoticeAction {
   onPress: () => void
 }
 
-/** What to tell the user about `error`. It never holds an error code. */
-export function getErrorMessage(error: unknown): string {
+/** Returns what to tell the user about `error`, without a code, and reports an unexpected one. */
+export function explainError(error: unknown): string {
   if (error instanceof Refusal) return error.message
   if (error instanceof UnreachableError) return 'No connection. Check your network and try again.'
   if (error instanceof StorageFullError) {
     return 'This phone is out of storage, so nothing was saved. Free some space and try again.'
   }
+  void sendErrorReport('An action failed', error)
   return 'Something went wrong. Please try again.'
 }
 
@@ -52,7 +54,7 @@ export function showWarning(message: string): void {
 }
 
 export function showError(error: unknown): void {
-  showWarning(getErrorMessage(error))
+  showWarning(explainError(error))
 }
 
 export interface Confirmation {

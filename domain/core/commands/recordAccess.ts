@@ -1,3 +1,5 @@
+import { InternalError } from '../errors/InternalError'
+
 /** The paths of the records that one command may use. */
 export interface RecordAccess {
   commandType: string
@@ -6,7 +8,7 @@ export interface RecordAccess {
 }
 
 /** A programming error: the outbox orders commands by their declarations alone. */
-export class UndeclaredAccessError extends Error {
+export class UndeclaredAccessError extends InternalError {
   constructor(message: string) {
     super(message)
     this.name = 'UndeclaredAccessError'

@@ -1,3 +1,4 @@
+import { InternalError } from '../errors/InternalError'
 import type { Collection, StoredRecord } from '../records/collection'
 import { SEARCH_TERMS_FIELD } from '../search/searchIndex'
 import { defineQuery, type QueryDefinition } from './defineQuery'
@@ -14,7 +15,7 @@ export function defineSearchQuery<R extends StoredRecord>(
   collection: Collection<R>,
 ): QueryDefinition<R, SearchParameters> {
   if (!collection.getSearchFields) {
-    throw new Error(`Collection ${collection.name} has no getSearchFields`)
+    throw new InternalError(`Collection ${collection.name} has no getSearchFields`)
   }
   const createListQuery = defineQuery<StoredRecord>(collection, { orderBy: ['createdAt', 'desc'] })
   const scopeFilters = Object.entries(collection.searchScope ?? {}).map(

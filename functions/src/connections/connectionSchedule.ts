@@ -9,7 +9,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 import { CLAIM_DURATION_MS, JobFailure } from '@functions/core/jobs/job'
 import { runFairly, SLOW_RUN_MS } from '@functions/core/jobs/runFairly'
 import type { Schedule } from '@functions/core/jobs/schedule'
-import { logError } from '@functions/core/logError'
+import { logError, logWarning } from '@functions/core/logError'
 import type { ServerAdapters } from '@functions/core/server'
 import { readConnectionSettings, type StoredSettings } from './connectionSettings'
 import { dueSchedulesQuery } from './queries'
@@ -128,8 +128,12 @@ async function runTask<Kind extends ConnectionKind>(
   const outcome = await task.run(settings, server).then<TaskOutcome, TaskOutcome>(
     (result) => result ?? {},
     (error: unknown) => {
-      if (error instanceof JobFailure || error instanceof Refusal) return { error }
-      logError(`${task.name} failed for business ${businessId}`, error)
+      const description = `${task.name} failed for business ${businessId}`
+      if (error instanceof JobFailure || error instanceof Refusal) {
+        logWarning(description, error)
+        return { error }
+      }
+      logError(description, error)
       return { error: { message: 'Syncing was interrupted. It is tried again.' } }
     },
   )

@@ -1,6 +1,7 @@
 import { testConnection } from '@domain/connections/commands'
 import { getConnectionId } from '@domain/connections/records'
 import type { ConnectionSettings } from '@domain/connections/settings'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { Refusal } from '@domain/core/refusal'
 import type { ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { HOUR_MS } from '@domain/core/values/time'
@@ -50,7 +51,7 @@ export function defineConnectionTest<Kind extends ConnectionKind>(
 export function createTestConnectionHandler(tests: ConnectionTest[]): ActionHandler {
   return handleAction(testConnection, async ({ kind }, { server, businessId, caller }) => {
     const test = tests.find((candidate) => candidate.kind === kind)
-    if (!test) throw new Error(`No connection test is registered for kind: ${kind}`)
+    if (!test) throw new InternalError(`No connection test is registered for kind: ${kind}`)
     const settings = await readConnectionSettings(server, businessId, kind)
     if (!settings) throw new Refusal('failed-precondition', 'Save this connection first.')
     await consumeTestQuota(server, businessId)

@@ -1,3 +1,5 @@
+import { onRequest } from 'firebase-functions/https'
+import { createAppErrorHandler } from './appErrors/createAppErrorHandler'
 import type { ServerArea } from './area'
 import { receiptBackfill, receiptCollection } from './commands/receipts'
 import { counterCollection } from './database/allocateNumber'
@@ -18,4 +20,8 @@ export const coreArea: ServerArea = {
     quotaCollection,
     receiptCollection,
   ],
+  createFunctions: () => ({
+    // With one instance, its rate limits hold for the whole deployment.
+    reportAppError: onRequest({ maxInstances: 1 }, createAppErrorHandler()),
+  }),
 }

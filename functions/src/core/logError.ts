@@ -1,15 +1,12 @@
 import * as logger from 'firebase-functions/logger'
+import { describeError } from '@domain/core/errors/describeError'
 
-/**
- * The type, code and stack frames of `error`. Its message is left out, because errors from parsers
- * and remote servers quote message bodies and credentials.
- */
-export function describeError(error: unknown): Record<string, unknown> {
-  const { name, code, stack }: { name?: string; code?: unknown; stack?: string } = Object(error)
-  const frames = stack?.split('\n').filter((line) => /^ {4}at .*:\d+\)?$/.test(line))
-  return { errorName: name, errorCode: code, frames }
+/** Logs a fault of Tilldesk or of its deployment. `description` holds no secret or user's text. */
+export function logError(description: string, error: unknown): void {
+  logger.error(description, { causes: describeError(error) })
 }
 
-export function logError(description: string, error: unknown): void {
-  logger.error(description, describeError(error))
+/** Logs a failure that the business sees too, such as a refusal by its own mail server. */
+export function logWarning(description: string, error: unknown): void {
+  logger.warn(description, { causes: describeError(error) })
 }

@@ -1,4 +1,5 @@
 import type { FetchMessageObject, FetchQueryObject, ImapFlow, SearchObject } from 'imapflow'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { DAY_MS } from '@domain/core/values/time'
 import { ORIGIN_HEADER } from '@functions/mail/ownHeaders'
 import type { FolderRole, MailFolder } from './mailFolders'
@@ -88,7 +89,7 @@ export class FolderReader {
     const { mailbox, usable } = this.client
     const { path } = this.cursor
     // On a closed connection a fetch returns nothing, as it does for a deleted message.
-    if (!usable) throw new Error('The IMAP connection has closed')
+    if (!usable) throw new InternalError('The IMAP connection has closed')
     if (!mailbox || mailbox.path !== path) await this.client.mailboxOpen(path, { readOnly: true })
   }
 }

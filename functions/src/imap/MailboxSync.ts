@@ -1,4 +1,5 @@
 import type { FetchMessageObject, ImapFlow } from 'imapflow'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { MINUTE_MS, SECOND_MS } from '@domain/core/values/time'
 import type { StoredSettings } from '@functions/connections/connectionSettings'
 import { runTransaction } from '@functions/core/database/runTransaction'
@@ -128,11 +129,12 @@ export class MailboxSync {
     )
     if (!isImported) {
       const retries = [...reader.cursor.retries, { uid, attemptCount }]
-      if (retries.length > MAX_RETRY_COUNT) throw new Error('Too many messages await a retry')
+      if (retries.length > MAX_RETRY_COUNT)
+        throw new InternalError('Too many messages await a retry')
       reader.cursor.retries = retries
     }
     await this.saveCursor()
-    if (!this.client.usable) throw new Error(`The connection closed at message ${uid}`)
+    if (!this.client.usable) throw new InternalError(`The connection closed at message ${uid}`)
   }
 
   private async saveCursor(): Promise<void> {

@@ -1,5 +1,6 @@
 import { lockCurrency } from '@domain/businesses/lockCurrency'
 import type { Command } from '@domain/core/commands/command'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { formatMoney } from '@domain/core/values/money'
 import { updateSellerDetails } from '@domain/invoices/commands'
 import { createCreditNote } from '@domain/invoices/createCreditNote'
@@ -108,7 +109,8 @@ async function queueDelivery(transaction: Transaction, payload: MailPayload): Pr
   const member = await loadMember(transaction, invoiceId)
   const invoice = transaction.get(invoiceCollection, invoiceId)
   const { delivery, customerEmail } = invoice
-  if (!delivery) throw new Error(`Invoice ${invoiceId} has no delivery after a mail command`)
+  if (!delivery)
+    throw new InternalError(`Invoice ${invoiceId} has no delivery after a mail command`)
   const recipient = member?.email ?? customerEmail ?? ''
   requireExpectedInvoice(payload, invoice, transaction.getBusiness().currency, recipient)
   transaction.update(invoiceCollection, invoiceId, { delivery: { ...delivery, recipient } })

@@ -36,7 +36,7 @@ export async function runImapSession<Result>(
   const timer = setTimeout(() => client.close(), SESSION_TIMEOUT_MS)
   try {
     await client.connect().catch((error: unknown) => {
-      throw createConnectFailure(Object(error), login)
+      throw createConnectFailure(Object(error), login).setCause(error)
     })
     const result = await task(client)
     await client.logout()
@@ -45,7 +45,7 @@ export async function runImapSession<Result>(
     const { responseStatus, responseText }: ImapFlowError = Object(error)
     if (responseStatus === undefined) throw error
     const reason = `The mail server ${login.host} refused a request.${quoteServerText(responseText)}`
-    throw new JobFailure(reason, { isTemporary: true })
+    throw new JobFailure(reason, { isTemporary: true }).setCause(error)
   } finally {
     clearTimeout(timer)
     client.close()

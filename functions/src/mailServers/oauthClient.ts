@@ -110,7 +110,7 @@ async function callIssuer<Result>(
     })
     return await request(openid, configuration)
   } catch (error) {
-    throw createOAuthFailure(Object(error), issuerUrl.host)
+    throw createOAuthFailure(Object(error), issuerUrl.host).setCause(error)
   }
 }
 

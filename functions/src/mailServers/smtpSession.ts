@@ -34,7 +34,7 @@ export async function submitMail(
   return runSmtpSession(policy, login, getAsciiDomain(envelope.from), (connection) =>
     promisify(connection.send).call(connection, envelope, stream),
   ).catch((error: unknown) => {
-    throw createSmtpFailure(error, login, { isTransmitted: stream.readableEnded })
+    throw createSmtpFailure(error, login, { isTransmitted: stream.readableEnded }).setCause(error)
   })
 }
 

@@ -1,3 +1,4 @@
+import { InternalError } from '@domain/core/errors/InternalError'
 import { isPaidOnCompletion } from '@domain/orderActions/orderState'
 import type { OrderAction } from '@domain/orders/orderAction'
 import type { Order } from '@domain/orders/records'
@@ -23,6 +24,6 @@ export function sendAction(
     case 'updateAddress':
       return writer.updateOrderAddress(order, action)
     case 'localChange':
-      throw new Error(`Action ${action.id} of type localChange cannot be sent`)
+      throw new InternalError(`Action ${action.id} of type localChange cannot be sent`)
   }
 }

@@ -74,7 +74,9 @@ export class SmsGateway {
       return { status: response.status, body: await response.json().catch(() => undefined) }
     } catch (error) {
       if (error instanceof Refusal) throw new JobFailure(error.message, { isTemporary: false })
-      throw new JobFailure('The SMS gateway could not be reached.', { isTemporary: true })
+      throw new JobFailure('The SMS gateway could not be reached.', { isTemporary: true }).setCause(
+        error,
+      )
     }
   }
 }

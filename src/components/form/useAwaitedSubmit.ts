@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
-import { getErrorMessage } from '@/services/notices'
+import { explainError } from '@/services/notices'
 
 export interface AwaitedSubmit {
   /** Does nothing while an earlier call is pending, so a button and the return key can share it. */
@@ -24,7 +24,7 @@ export function useAwaitedSubmit<Values extends FieldValues, Output>(
     setErrorMessage(undefined)
     await form
       .handleSubmit(sendRequest)()
-      .catch((error: unknown) => setErrorMessage(getErrorMessage(error)))
+      .catch((error: unknown) => setErrorMessage(explainError(error)))
     isPending.current = false
   }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { runAiTool } from '@domain/ai/commands'
 import type { AiRun } from '@domain/ai/records'
 import type { AiRequest } from '@domain/ai/tools'
-import { getErrorMessage } from '@/services/notices'
+import { explainError } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
 
@@ -29,7 +29,7 @@ export function useAiTool({ tool, link }: AiRequest, initialRun?: AiRun): AiTool
     session.runAction(businessId, runAiTool, request).then(
       (run) => setState({ run, isRunning: false }),
       (error: unknown) =>
-        setState(({ run }) => ({ run, isRunning: false, errorMessage: getErrorMessage(error) })),
+        setState(({ run }) => ({ run, isRunning: false, errorMessage: explainError(error) })),
     )
   }, [session, businessId, request, state.isRunning])
 

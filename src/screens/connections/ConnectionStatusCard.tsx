@@ -13,7 +13,7 @@ import { Divider } from '@/components/Divider'
 import { IconTile } from '@/components/IconTile'
 import { Row, Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
-import { getErrorMessage } from '@/services/notices'
+import { explainError } from '@/services/notices'
 import { useNow } from '@/store/hooks/useNow'
 import { useSession } from '@/store/hooks/useSession'
 import { CONNECTION_KINDS } from './connectionKinds'
@@ -40,7 +40,7 @@ export function ConnectionStatusCard({ connection }: ConnectionStatusCardProps):
       const { message } = await session.runAction(businessId, testConnection, { kind })
       setTestResult({ isSuccess: true, message })
     } catch (error) {
-      setTestResult({ isSuccess: false, message: getErrorMessage(error) })
+      setTestResult({ isSuccess: false, message: explainError(error) })
     }
   }
 

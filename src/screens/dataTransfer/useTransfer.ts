@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import type { Transfer, TransferProgress } from '@/services/dataTransfer/transfer'
-import { getErrorMessage } from '@/services/notices'
+import { explainError } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
 
@@ -34,7 +34,7 @@ export function useTransfer(): TransferControls {
     try {
       await run({ session, businessId, signal: controller.current.signal, onProgress: setProgress })
     } catch (error) {
-      setErrorMessage(getErrorMessage(error))
+      setErrorMessage(explainError(error))
     }
     setProgress(undefined)
   }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react'
 import { readMailBody, type MailBodyRequest } from '@domain/mailThreads/commands'
-import { getErrorMessage } from '@/services/notices'
+import { explainError } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
 
@@ -17,7 +17,7 @@ export function useMailBody(
     () =>
       session.runAction(businessId, readMailBody, request).then(
         ({ body }) => setState({ status: 'ready', body }),
-        (error: unknown) => setState({ status: 'error', message: getErrorMessage(error) }),
+        (error: unknown) => setState({ status: 'error', message: explainError(error) }),
       ),
     [session, businessId, request],
   )

@@ -1,6 +1,7 @@
 import type { UploadResult } from 'expo-file-system'
 import { z } from 'zod'
 import { BINARY_MIME } from '@domain/attachments/fileMetadata'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { Refusal, refusalCodeSchema } from '@domain/core/refusal'
 import { UnreachableError, type UploadRequest } from '@/store/Backend'
 import { parseStoredJson } from '@/store/UserStorage'
@@ -50,5 +51,5 @@ function createUploadError({ status, body }: UploadResult): Error {
   const isTransient = UNREACHABLE_STATUSES.includes(status) && !refusal?.retryAfterSeconds
   if (isTransient) return new UnreachableError()
   if (refusal) return new Refusal(refusal.code, refusal.error)
-  return new Error(`The upload failed with HTTP status ${status}`)
+  return new InternalError(`The upload failed with HTTP status ${status}`)
 }

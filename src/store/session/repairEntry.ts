@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal'
+import { InternalError } from '@domain/core/errors/InternalError'
 import { pickChanges } from '@domain/core/records/pickChanges'
 import type { Conflict } from '@domain/core/refusal'
 import type { Draft } from '../DraftStore'
@@ -51,7 +52,7 @@ export function undoEntry(stores: Stores, entryId: string): boolean {
 export async function resendEntry(stores: Stores, entry: OutboxEntry): Promise<void> {
   const { id, businessId, draft, uploads, conflict } = entry
   const command = resolveCommand(entry)?.command
-  if (!command) throw new Error(`Unknown command type: ${entry.type}`)
+  if (!command) throw new InternalError(`Unknown command type: ${entry.type}`)
   const payload = Object.assign({}, entry.payload, conflict?.override)
   await stores.outbox.enqueue(businessId, command, payload, { draft, uploads, replacedId: id })
   removeReturnedDraft(stores, entry)

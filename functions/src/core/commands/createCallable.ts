@@ -5,8 +5,10 @@ import {
   type CallableFunction,
   type CallableOptions,
 } from 'firebase-functions/https'
+import { z } from 'zod'
 import { Refusal } from '@domain/core/refusal'
 import { normalizeEmail } from '@domain/core/values/email'
+import { idSchema } from '@domain/core/values/ids'
 import { SECOND_MS } from '@domain/core/values/time'
 import { createRateLimiter } from '../limits/rateLimiter'
 import { logError } from '../logError'
@@ -15,6 +17,8 @@ import type { Caller } from './handlers'
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024
 const MAX_CALLS_PER_MINUTE = 6000
+
+const requestLabelSchema = z.object({ type: idSchema, businessId: idSchema.nullish() })
 
 /** A callable for signed-in users, which reports a `Refusal` as an `HttpsError`. */
 export function createCallable<Result>(
@@ -46,7 +50,8 @@ export function createCallable<Result>(
       return await handle(caller, data)
     } catch (error) {
       if (!(error instanceof Refusal)) {
-        logError('A callable request failed', error)
+        const { type, businessId } = requestLabelSchema.safeParse(data).data ?? {}
+        logError(`Request ${type} failed for business ${businessId}`, error)
         throw new HttpsError('internal', 'Internal server error')
       }
       // The details tell a refusal from the same status sent by a proxy or by the platform.

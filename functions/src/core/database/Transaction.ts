@@ -1,6 +1,7 @@
 import type { DocumentSnapshot, Firestore, Timestamp } from 'firebase-admin/firestore'
 import { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { decodeRecord, encodeRecord } from '@domain/core/document'
+import { InternalError } from '@domain/core/errors/InternalError'
 import type { Query } from '@domain/core/query/query'
 import {
   getRecordPath,
@@ -38,7 +39,7 @@ export class Transaction extends ChangeSet {
     super(businessId, Date.now(), (collection, id) => {
       const path = getRecordPath(collection, id)
       const document = documentsByPath.get(path)
-      if (!document) throw new Error(`The transaction has not loaded ${path}`)
+      if (!document) throw new InternalError(`The transaction has not loaded ${path}`)
       document.isRead = true
       return document.record
     })

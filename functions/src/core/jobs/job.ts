@@ -69,6 +69,12 @@ export class JobFailure extends Error {
     this.name = 'JobFailure'
     this.isTemporary = isTemporary
   }
+
+  /** Keeps the error behind this failure, for the log. */
+  setCause(cause: unknown): this {
+    if (cause !== this) this.cause = cause
+    return this
+  }
 }
 
 /**

@@ -3,7 +3,7 @@ import { decodeRecord } from '@domain/core/document'
 import { calculateBackoff } from '@domain/core/values/backoff'
 import { HOUR_MS, MINUTE_MS } from '@domain/core/values/time'
 import { runTransaction } from '../database/runTransaction'
-import { logError } from '../logError'
+import { logError, logWarning } from '../logError'
 import type { ServerAdapters } from '../server'
 import {
   CLAIM_DURATION_MS,
@@ -84,8 +84,12 @@ async function runJob(job: Job, record: JobRecord, context: JobContext): Promise
   try {
     return { result: await job.run(job.payloadSchema.parse(record.payload), context) }
   } catch (error) {
-    if (error instanceof JobFailure) return { failure: error }
-    logError(`Job ${record.id} of kind ${job.kind} failed`, error)
+    const description = `Job ${record.id} of kind ${job.kind} failed for business ${record.businessId}`
+    if (error instanceof JobFailure) {
+      logWarning(description, error)
+      return { failure: error }
+    }
+    logError(description, error)
     return { failure: new JobFailure('Something went wrong on the server.', { isTemporary: true }) }
   }
 }
