@@ -9,5 +9,12 @@ interface ChangeCaptionProps {
 }
 
 export function ChangeCaption({ change }: ChangeCaptionProps): ReactElement {
-  return <IconCaption icon={ICONS[change.direction]} text={change.text} color={change.color} />
+  return (
+    <IconCaption
+      icon={ICONS[change.direction]}
+      text={change.text}
+      color={change.color}
+      maxLineCount={2}
+    />
+  )
 }

@@ -9,14 +9,20 @@ interface IconCaptionProps {
   icon: IconName
   text: string
   color?: TextColor
+  maxLineCount?: number
 }
 
-/** One detail of a card, such as a date or a person, on a single line. */
-export function IconCaption({ icon, text, color = 'secondary' }: IconCaptionProps): ReactElement {
+/** One detail of a card, such as a date or a person. */
+export function IconCaption({
+  icon,
+  text,
+  color = 'secondary',
+  maxLineCount = 1,
+}: IconCaptionProps): ReactElement {
   return (
     <Row gap="xs" style={styles.row}>
       <Icon name={icon} size={sizes.smallIcon} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1}>
+      <Text variant="caption" color={color} numberOfLines={maxLineCount}>
         {text}
       </Text>
     </Row>

@@ -6,10 +6,13 @@ import type { SampleBusiness, Seeder } from '../seeder'
 
 const CONCURRENCY = 4
 const LATEST_ORDER_NUMBER = 1052
+const MIN_HISTORY_AGE_MS = 30 * DAY_MS
 const ORDER_INTERVAL_MS = 47 * MINUTE_MS
 
 /** One digit a day, from today backwards. */
-const DAILY_ORDER_COUNTS = [...'322131221112011211101211011101'].map(Number)
+const DAILY_ORDER_COUNTS = [...'322131221112011211101211011101102101110210110120101102011011'].map(
+  Number,
+)
 
 const { hotel, ...regularCustomers } = SAMPLE_CUSTOMERS
 
@@ -53,6 +56,7 @@ export const seed: Seeder = async (business) => {
     const customer = selectCyclically(Object.values(regularCustomers), index)
     return {
       ...buildSampleOrder(business, customer, number, placedAt),
+      isHistory: latestTime - placedAt >= MIN_HISTORY_AGE_MS,
       fulfilment: 'shipped',
       shippingMethod: 'Standard parcel',
       shipments: [{ carrier: 'UPS', trackingNumber: `1Z84F2W903${number * 7919}` }],

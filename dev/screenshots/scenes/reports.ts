@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
     name: 'reports-products',
     async open(page) {
       await openReports(page)
-      await page.getByText('Revenue by day').evaluate((element) => element.scrollIntoView())
+      await page.getByText(/^Revenue is the money/).scrollIntoViewIfNeeded()
     },
   },
   { name: 'reports-support', open: (page) => openReports(page, 'Support') },
