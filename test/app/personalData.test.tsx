@@ -58,11 +58,17 @@ it('erases a member after saying that issued invoices stay', async () => {
 })
 
 it('removes the copies on a colleague’s phone that was offline', async () => {
-  const phone = await launchIntoBusiness(await createTestAgent(business))
+  const agent = await createTestAgent(business)
+  const phone = await launchIntoBusiness(agent)
   await openSection('Support', 'Tickets')
   await pressControl(/Broken mug/)
   await waitFor(() => expect(listKeysWithCustomer(phone).join()).toContain('ticketMessages'))
   await phone.goOffline()
+  const draft = JSON.stringify({ formatVersion: 2, values: CUSTOMER })
+  await phone.storage.setItem(
+    `tilldesk/${agent.id}/drafts/${business.id}/member/${member.id}`,
+    draft,
+  )
   await phone.restart()
   await runOwnerCommand(business, 'eraseMember', { memberId: member.id })
   await waitUntil(

@@ -30,7 +30,7 @@ export async function saveOrder(
   const previous = transaction.find(orderCollection, id)
   const isAnonymous =
     Boolean(known?.isAnonymous || event.isAnonymous) ||
-    (!known?.memberId && (await isErasedSince(transaction, customer?.email, details.placedAt)))
+    (!previous?.memberId && (await isErasedSince(transaction, customer?.email, details.placedAt)))
   const hasMember = !isAnonymous && !(details.isTest ?? known?.isTest)
   const fields = {
     ...known,

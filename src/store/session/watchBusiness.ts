@@ -4,6 +4,7 @@ import { membershipCollection } from '@domain/core/tenancy/membership'
 import { CLIENT_COLLECTIONS } from '@domain/registry/collections'
 import { savedReplyCollection } from '@domain/savedReplies/records'
 import type { Unsubscribe } from '../Backend'
+import { removeOrphanedDrafts } from './removeOrphanedDrafts'
 import type { Session } from './Session'
 
 const KEPT_COLLECTIONS: Collection[] = [
@@ -37,6 +38,7 @@ export function watchBusiness(
     )?.erasureCount
     if (!erasureCount || erasureCount <= Number(await session.storage.read('settings', key))) return
     await purgeCache(session, businessId)
+    await removeOrphanedDrafts(session, businessId)
     await session.cache.waitForSave()
     await session.storage.write('settings', key, String(erasureCount))
   }
