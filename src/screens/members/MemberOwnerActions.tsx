@@ -67,7 +67,7 @@ export function MemberOwnerActions({ member }: MemberOwnerActionsProps): ReactEl
             subtitle="Their records and files, with your team’s notes"
             leading={<IconTile icon="share-outline" tone="blue" />}
             trailing={null}
-            onPress={startExport}
+            onPress={() => void startExport()}
           />
           <ListItem
             title="Delete member"
@@ -75,7 +75,7 @@ export function MemberOwnerActions({ member }: MemberOwnerActionsProps): ReactEl
             subtitle="Orders and conversations stay"
             leading={<IconTile icon="person-remove-outline" tone="red" />}
             trailing={null}
-            onPress={confirmDeletion}
+            onPress={() => void confirmDeletion()}
           />
           <ListItem
             title="Erase personal data"
@@ -83,7 +83,7 @@ export function MemberOwnerActions({ member }: MemberOwnerActionsProps): ReactEl
             subtitle="Only issued invoices keep their details"
             leading={<IconTile icon="trash-outline" tone="red" />}
             trailing={null}
-            onPress={confirmErasure}
+            onPress={() => void confirmErasure()}
           />
         </ListGroup>
       )}
