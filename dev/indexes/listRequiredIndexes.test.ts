@@ -1,6 +1,7 @@
 import { conversationsQuery } from '@domain/chat/queries'
 import { invoicesByDueDateQuery } from '@domain/invoices/queries'
-import { indexes } from '../../firestore.indexes.json'
+import { SERVER_COLLECTIONS } from '@test/support/collectionNames'
+import { fieldOverrides, indexes } from '../../firestore.indexes.json'
 import { listQueryIndexes, listRequiredIndexes } from './listRequiredIndexes'
 
 function describeIndexes(query) {
@@ -32,4 +33,15 @@ it('adds an index that covers the summed field', () => {
     'businessId ASCENDING, status ASCENDING, dueDate ASCENDING',
     'businessId ASCENDING, status ASCENDING, dueDate ASCENDING, total ASCENDING',
   ])
+})
+
+it('has a TTL policy for each server-only collection with an expiry', () => {
+  const ttlNames = fieldOverrides
+    .filter(({ ttl }) => ttl)
+    .map(({ collectionGroup }) => collectionGroup)
+  const expiringNames = SERVER_COLLECTIONS.filter(({ timestampFields }) =>
+    timestampFields.has('expiresAt'),
+  ).map(({ name }) => name)
+
+  expect(ttlNames).toEqual(expect.arrayContaining(expiringNames))
 })

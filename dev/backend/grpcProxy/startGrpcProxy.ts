@@ -9,6 +9,7 @@ import {
 import { BACKEND_PORTS, LOOPBACK_HOST } from '../../addresses'
 import { forwardListenStream } from './forwardListenStream'
 
+const GRPC_HEADERS = { 'content-type': 'application/grpc' }
 const UNAVAILABLE_TRAILERS = { 'grpc-status': '14' }
 
 /** Forwards gRPC, which the Firebase SDK uses under Node, to the Firestore emulator. */
@@ -20,8 +21,13 @@ export async function startGrpcProxy(): Promise<void> {
     session.on('stream', (client, headers) => {
       const upstream = emulator.request(headers)
       forwardStatus(upstream, client)
-      if (headers[':path']?.endsWith('/Listen')) forwardListenStream(client, upstream)
-      else forwardBytes(client, upstream)
+      if (!headers[':path']?.endsWith('/Listen')) return forwardBytes(client, upstream)
+      // The emulator sends no headers before a first target, and without them a stream cannot end.
+      client.on('end', () => {
+        if (client.writable && !client.headersSent)
+          client.respond(GRPC_HEADERS, { waitForTrailers: true })
+      })
+      forwardListenStream(client, upstream)
     })
   })
   await once(server.listen(BACKEND_PORTS.grpcProxy, LOOPBACK_HOST), 'listening')
