@@ -1,4 +1,5 @@
 import { idSchema } from '@domain/core/values/ids'
+import { parsePhone } from '@domain/core/values/phone'
 
 // These ids derive from the other party, so two phones that start the same conversation offline
 // create one record. The dot keeps them apart from every id that a client may choose.
@@ -19,6 +20,12 @@ export function parseMemberId(conversationId: string): string | undefined {
 /** `phone` is in E.164. */
 export function getSmsThreadId(businessId: string, phone: string): string {
   return `sms.${businessId}.${phone.slice(1)}`
+}
+
+/** The inverse of `getSmsThreadId`. Undefined for any other conversation. */
+export function parseSmsPhone(businessId: string, conversationId: string): string | undefined {
+  const phone = parsePhone(`+${conversationId.split('.').at(-1)}`, null)
+  return phone && getSmsThreadId(businessId, phone) === conversationId ? phone : undefined
 }
 
 export function getDirectChatId(businessId: string, userIds: readonly string[]): string {

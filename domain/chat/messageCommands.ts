@@ -15,6 +15,7 @@ import { getAccessibleConversation, requireSendable } from './access'
 import { appendMessage, MAX_CHAT_TEXT_LENGTH, type NewChatMessage } from './appendMessage'
 import { parseMemberId } from './conversationIds'
 import { chatMessageCollection, conversationCollection } from './records'
+import { restartConversation } from './startCommands'
 
 export const SEND_TIMEOUT_MS = 30 * SECOND_MS
 
@@ -80,6 +81,8 @@ export const sendChatMessage = defineCommand({
       shouldMail: z.boolean().default(false),
       /** Texts the thread's number even though its member now has another. */
       isOldNumberAllowed: z.boolean().default(false),
+      /** Starts a member chat or an SMS thread again if it was deleted. */
+      shouldRestart: z.boolean().default(false),
     })
     .refine(({ text, attachmentIds }) => text !== '' || attachmentIds.length > 0, {
       path: ['text'],
@@ -91,7 +94,8 @@ export const sendChatMessage = defineCommand({
     ...listMailReads(conversationId, businessId),
     ...listAttachmentReferences(attachmentIds),
   ],
-  apply({ messageId: id, conversationId, text, attachmentIds }, context) {
+  apply({ messageId: id, conversationId, text, attachmentIds, shouldRestart }, context) {
+    if (shouldRestart) restartConversation(context.records, conversationId)
     appendStaffMessage({ id, conversationId, text, attachmentIds }, context)
   },
   deadline: {

@@ -1,12 +1,12 @@
 import type { Business } from '@domain/core/tenancy/business'
-import { hasSmtpConnection } from '@domain/mail/outgoingMail'
+import { getDefaultSender, hasSmtpConnection } from '@domain/mail/outgoingMail'
 import type { Member } from '@domain/members/records'
 import type { Conversation } from './records'
 
 /** The address from which replies in member chats are mailed. Undefined if none can be. */
 export function getReplyMailSender(business: Business): string | undefined {
   if (!hasSmtpConnection(business)) return undefined
-  return business.ticketAddresses[0] ?? business.senderAddresses[0]
+  return getDefaultSender(business)
 }
 
 /** The address that a visitor typed, or else the current one of the conversation's `member`. */

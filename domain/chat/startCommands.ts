@@ -9,7 +9,13 @@ import { getCustomerFields } from '@domain/members/customer'
 import { memberCollection } from '@domain/members/records'
 import { listStaffReferences, requireStaff } from '@domain/staff/staffReferences'
 import { requireParticipant } from './access'
-import { getDirectChatId, getMemberChatId, getSmsThreadId } from './conversationIds'
+import {
+  getDirectChatId,
+  getMemberChatId,
+  getSmsThreadId,
+  parseMemberId,
+  parseSmsPhone,
+} from './conversationIds'
 import { conversationCollection, type Conversation } from './records'
 
 export const MAX_PARTICIPANT_COUNT = 50
@@ -43,6 +49,20 @@ export function saveConversation(
   return records.create(conversationCollection, id, { ...emptyFields, ...details })
 }
 
+function saveMemberChat(records: ChangeSet, memberId: string): void {
+  const details = getCustomerFields(records.get(memberCollection, memberId))
+  saveConversation(records, getMemberChatId(memberId), { kind: 'member', ...details })
+}
+
+/** Creates a deleted member chat or SMS thread again. Does nothing for any other conversation. */
+export function restartConversation(records: ChangeSet, conversationId: string): void {
+  if (records.find(conversationCollection, conversationId)) return
+  const memberId = parseMemberId(conversationId)
+  const phone = parseSmsPhone(records.businessId, conversationId)
+  if (memberId) saveMemberChat(records, memberId)
+  else if (phone) saveConversation(records, conversationId, { kind: 'sms', phone })
+}
+
 function getTeamDetails(
   participantIds: string[],
   { records, userId }: CommandContext,
@@ -64,8 +84,7 @@ export const startMemberChat = defineCommand({
   listTargets: ({ memberId }) => [[conversationCollection, getMemberChatId(memberId)]],
   listReads: ({ memberId }) => [[memberCollection, memberId]],
   apply({ memberId }, { records }) {
-    const details = getCustomerFields(records.get(memberCollection, memberId))
-    saveConversation(records, getMemberChatId(memberId), { kind: 'member', ...details })
+    saveMemberChat(records, memberId)
   },
 })
 

@@ -18,13 +18,11 @@ export function appendMessage(
   threadId: string,
   messageId: string,
   fields: MailMessageFields,
+  createdAt = records.now,
 ): EmailMessage {
   const thread = records.get(emailThreadCollection, threadId)
-  const message = records.create(emailMessageCollection, messageId, {
-    ...fields,
-    ...getNextMessageFields(thread),
-    threadId,
-  })
+  const messageFields = { ...fields, ...getNextMessageFields(thread), threadId }
+  const message = records.create(emailMessageCollection, messageId, messageFields, createdAt)
   const { senderAddresses } = records.getBusiness()
   const addresses = [message.replyTo ?? message.from, ...message.to, ...message.cc].filter(
     (address) => address !== '' && !senderAddresses.includes(address),
@@ -40,7 +38,7 @@ export function appendMessage(
   records.update(emailThreadCollection, threadId, {
     preview: createPreview(message.replyText || message.body),
     lastMessageKind: message.kind,
-    lastMessageAt: records.now,
+    lastMessageAt: createdAt,
   })
   return message
 }

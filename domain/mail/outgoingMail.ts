@@ -44,6 +44,14 @@ export function hasSmtpConnection(business: Business): boolean {
   return business.connectedKinds.includes('smtp')
 }
 
+/** The From of a mail for which nobody chooses one. */
+export function getDefaultSender({
+  ticketAddresses,
+  senderAddresses,
+}: Business): string | undefined {
+  return ticketAddresses[0] ?? senderAddresses[0]
+}
+
 /** Refuses unless `from` is a sender address and the business has an SMTP connection. */
 export function requireMailSender(business: Business, from: string): void {
   if (!business.senderAddresses.includes(from)) {

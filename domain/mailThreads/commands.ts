@@ -3,10 +3,11 @@ import { defineAction } from '@domain/core/commands/action'
 import { defineCommand, type Command } from '@domain/core/commands/command'
 import { Refusal } from '@domain/core/refusal'
 import { businessCollection } from '@domain/core/tenancy/business'
+import { idSchema } from '@domain/core/values/ids'
 import { updateSignature } from '@domain/mail/commands'
 import { outgoingMailSchema, requireMailSender } from '@domain/mail/outgoingMail'
 import { listPendingRecipients, type MailMessage } from '@domain/mail/records'
-import { MESSAGE_COLLECTIONS, messageLinkSchema } from './threadMessage'
+import { MESSAGE_COLLECTIONS, messageLinkSchema, THREAD_COLLECTIONS } from './threadMessage'
 
 const recipientsSchema = outgoingMailSchema.pick({ to: true, cc: true, bcc: true })
 export type Recipients = z.infer<typeof recipientsSchema>
@@ -14,9 +15,16 @@ export type Recipients = z.infer<typeof recipientsSchema>
 export const retryMailDelivery = defineCommand({
   type: 'retryMailDelivery',
   permission: 'editRecords',
-  payloadSchema: messageLinkSchema.extend({ recipients: recipientsSchema.optional() }),
+  payloadSchema: messageLinkSchema.extend({
+    recipients: recipientsSchema.optional(),
+    /** Keeps the retry in order with queued changes of its thread, such as a deletion. */
+    threadId: idSchema.optional(),
+  }),
   describe: ({ recipients }) => ({ title: 'Send email again', text: recipients?.to.join(', ') }),
-  listTargets: ({ threadKind, messageId }) => [[MESSAGE_COLLECTIONS[threadKind], messageId]],
+  listTargets: ({ threadKind, threadId, messageId }) => [
+    [THREAD_COLLECTIONS[threadKind], threadId],
+    [MESSAGE_COLLECTIONS[threadKind], messageId],
+  ],
   listReads: (_, businessId) => [[businessCollection, businessId]],
   apply({ threadKind, messageId, recipients }, { records }) {
     const collection = MESSAGE_COLLECTIONS[threadKind]

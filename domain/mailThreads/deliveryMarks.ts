@@ -29,6 +29,8 @@ export function markDeliveryFailed(
     failedMessageIds: failedMessageIds.slice(-MAX_FAILED_MESSAGE_COUNT),
     ...(isUnanswered && {
       firstUnansweredAt: getEarliestTime(thread.firstUnansweredAt, questionReceivedAt),
+      unansweredAddresses:
+        thread.firstUnansweredAt === null ? unreachedAddresses : thread.unansweredAddresses,
     }),
   })
   if ('isSpam' in thread && !thread.isSpam) updateTicketRecord(records, id, { status: 'open' })

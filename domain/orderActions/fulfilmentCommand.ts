@@ -29,6 +29,10 @@ const fulfilmentChangeSchema = z
     previous: previousValuesSchema,
     /** The customer's unanswered threads that the author saw. Another one is a conflict. */
     seenThreadIds: z.array(idSchema).max(MAX_SEEN_THREAD_COUNT).optional(),
+    /** When the customer last wrote in those threads. A later message is a conflict too. */
+    lastSeenMessageAt: z.number().min(0).optional(),
+    /** The threads whose queued replies the shipment must not overtake. */
+    awaitedPaths: z.array(z.string()).max(MAX_SEEN_THREAD_COUNT).default([]),
   })
   .refine(
     ({ refund, fulfilment, shouldUpdateStorefront }) =>
@@ -49,6 +53,7 @@ export const setOrderFulfilment = defineCommand({
   }),
   listTargets: ({ orderId }) => [[orderCollection, orderId]],
   listReads: (_, businessId) => [[businessCollection, businessId]],
+  listAwaitedPaths: ({ awaitedPaths }) => awaitedPaths,
   apply(change, context) {
     const { orderId, fulfilment, trackingNumber, carrier, shouldUpdateStorefront } = change
     const order = getIntendedOrder(context.records.get(orderCollection, orderId))

@@ -5,6 +5,7 @@ import { Refusal } from '@domain/core/refusal'
 import { idSchema } from '@domain/core/values/ids'
 import { orderCollection } from '@domain/orders/records'
 import { ticketCollection } from '@domain/tickets/records'
+import { requireUnmerged } from '@domain/tickets/updateCommands'
 
 export const pinOrder = defineCommand({
   type: 'pinOrder',
@@ -23,6 +24,7 @@ export const pinOrder = defineCommand({
   apply({ threadKind, threadId, orderId }, { records }) {
     const pinnedOrderId = orderId && records.get(orderCollection, orderId).id
     if (threadKind === 'ticket') {
+      requireUnmerged(records.get(ticketCollection, threadId))
       records.update(ticketCollection, threadId, { pinnedOrderId })
     } else if (records.get(conversationCollection, threadId).kind === 'team') {
       throw new Refusal('permission-denied', 'An order cannot be pinned to a team chat.')

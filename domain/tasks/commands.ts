@@ -53,7 +53,7 @@ export const updateTask = defineCommand({
   }),
   listTargets: ({ taskId }) => [[taskCollection, taskId]],
   listReads: ({ changes }, businessId) => listStaffReferences(businessId, [changes.assigneeId]),
-  apply({ taskId, changes, previous }, { records }) {
+  apply({ taskId, changes, previous }, { records, userId }) {
     const task = records.get(taskCollection, taskId)
     requireUnchangedFields(task, { changes, previous }, () => ({
       title: { label: 'Title', text: task.title },
@@ -62,7 +62,11 @@ export const updateTask = defineCommand({
       status: { label: 'Status', text: TASK_STATUS_LABELS[task.status] },
     }))
     requireStaff(records, [changes.assigneeId])
-    records.update(taskCollection, taskId, changes)
+    const isAssigned = ![null, task.assigneeId, userId].includes(changes.assigneeId ?? null)
+    records.update(taskCollection, taskId, {
+      ...changes,
+      ...(isAssigned && { assignedAt: records.now }),
+    })
   },
 })
 

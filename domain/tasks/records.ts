@@ -5,6 +5,7 @@ import {
   type RecordOf,
 } from '@domain/core/records/collection'
 import { recordLinkSchema } from '@domain/core/records/recordLink'
+import { timestampSchema } from '@domain/core/values/time'
 
 export const taskStatusSchema = z.enum(['todo', 'doing', 'done'])
 export type TaskStatus = z.infer<typeof taskStatusSchema>
@@ -23,6 +24,8 @@ export const taskCollection = defineCollection({
   schema: businessRecordSchema.extend({
     title: z.string(),
     assigneeId: z.string().nullable().default(null),
+    /** When someone last gave the existing task to another person. */
+    assignedAt: timestampSchema.nullable().default(null),
     dueDate: z.string().nullable().default(null),
     status: taskStatusSchema,
     /** The record from which the task was made. */

@@ -58,18 +58,20 @@ function getSummaryFields(ticket: Ticket, message: TicketMessage): Partial<Ticke
   }
 }
 
-/** Ends the customer's wait and applies the reply's status, unless someone has written since. */
+/** Ends the wait unless the customer has written since `reply`, and sets its status unless anyone has. */
 export function markTicketAnswered(records: ChangeSet, reply: TicketMessage): void {
   const ticket = records.get(ticketCollection, reply.ticketId)
   const answeredFields = getAnsweredFields(ticket, reply, ticket.customerEmail)
   const isFirstReply = ticket.firstReplyAt === null && answeredFields.firstUnansweredAt === null
-  const isLatest = !hasUnseenMessages(ticket, reply.number ?? 0, reply.authorId)
+  const isNew = reply.createdAt === records.now
+  const isAnswered = isNew || (ticket.lastCustomerReplyAt ?? 0) < reply.createdAt
+  const isLatest = isAnswered && !hasUnseenMessages(ticket, reply.number ?? 0, reply.authorId)
   updateTicketRecord(records, ticket.id, {
     ...(isFirstReply && { firstReplyAt: records.now, firstReplyAuthorId: reply.authorId }),
-    ...(isLatest && answeredFields),
+    ...(isAnswered && answeredFields),
   })
   // A reply that is released or retried later leaves a status that staff have set since.
-  const canSetStatus = reply.createdAt === records.now || ticket.status === 'open'
+  const canSetStatus = isNew || ticket.status === 'open'
   if (isLatest && canSetStatus && reply.statusAfterSending) {
     updateTicketRecord(records, ticket.id, { status: reply.statusAfterSending })
   }

@@ -18,6 +18,7 @@ import { applyReplyAction, replyActionSchema } from '@domain/orderActions/replyA
 import { orderCollection } from '@domain/orders/records'
 import { appendTicketMessage, markTicketAnswered } from './appendTicketMessage'
 import { ticketCollection, ticketMessageCollection, ticketStatusSchema } from './records'
+import { updateTicketRecord } from './updateTicketRecord'
 
 function listMessageTargets(ticketId: string, messageId: string): RecordReference[] {
   return [
@@ -47,22 +48,27 @@ const ticketReplySchema = replyMailSchema.extend({
 })
 export type TicketReply = z.infer<typeof ticketReplySchema>
 
-/** A held reply is not mailed, and changes no status, until `releaseHeldReply`. */
+/** A held reply is not mailed, and its status is not applied, until `releaseHeldReply`. */
 export function addTicketReply(reply: TicketReply, context: CommandContext): void {
   const { records, userId } = context
   const { ticketId, messageId, status, lastSeenMessageCount, seenCustomerReplyAt, orderAction } =
     reply
   const isHeld = orderAction !== undefined && applyReplyAction(orderAction, messageId, context)
   const ticket = records.get(ticketCollection, ticketId)
-  const message = appendTicketMessage(records, ticketId, messageId, {
-    ...createReplyFields(reply, ticket.subject, context),
-    statusAfterSending: status ?? (orderAction && 'resolved'),
-    isHeld,
-  })
   const isOutdated =
     hasUnseenMessages(ticket, lastSeenMessageCount, userId) ||
     (ticket.lastCustomerReplyAt ?? 0) > (seenCustomerReplyAt ?? Infinity)
-  if (!isHeld && !isOutdated) markTicketAnswered(records, message)
+  const message = appendTicketMessage(records, ticketId, messageId, {
+    ...createReplyFields(reply, ticket.subject, context),
+    statusAfterSending: isOutdated ? null : (status ?? (orderAction && 'resolved')),
+    isHeld,
+  })
+  if (isOutdated) return
+  if (!isHeld) return markTicketAnswered(records, message)
+  // The release changes only the status of an open ticket.
+  if (message.statusAfterSending !== ticket.status) {
+    updateTicketRecord(records, ticketId, { status: 'open' })
+  }
 }
 
 export const replyToTicket = defineCommand({

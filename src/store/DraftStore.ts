@@ -7,7 +7,6 @@ export const DRAFT_FORMAT_VERSION = 2
 
 /** A form's fields as typed. They need not be valid. */
 const draftValuesSchema = z.record(z.string(), z.unknown())
-export type DraftValues = z.infer<typeof draftValuesSchema>
 
 export const draftSchema = z.object({
   /** The whole form. Without `initialValues`, as in version 1, only the changed fields. */

@@ -1,3 +1,4 @@
+import { replyToEmail } from '@domain/inbox/commands'
 import { BUSINESS_ID, listVisibleReplies, openFakeSession } from '@test/support/fakeSession'
 import { MemoryStorage } from '@test/support/MemoryStorage'
 
@@ -6,6 +7,8 @@ jest.useFakeTimers()
 // These texts are what released versions have stored on users' phones. Add to them; never edit them.
 const OUTBOX_ENTRY_VERSION_1 =
   '{"formatVersion":1,"id":"c1","sequence":1,"businessId":"shop","type":"createSavedReply","payload":{"savedReplyId":"r1","title":"Hello","body":"Typed offline","channels":["chat"]},"description":{"title":"Add saved reply","text":"Typed offline"},"uploads":[],"draft":{"key":"savedReply/new","values":{"body":"Typed offline"}},"createdAt":1799000000000,"queuedAt":1799000000000,"status":"queued","failureCount":0,"errorMessage":null}'
+const INBOX_REPLY_ENTRY_VERSION_1 =
+  '{"formatVersion":1,"id":"c1","sequence":1,"businessId":"shop","type":"replyToEmail","payload":{"threadId":"t1","messageId":"m1","from":"hello@shop.example","to":["a@example.com"],"cc":[],"bcc":[],"body":"Hi","attachmentIds":[]},"description":{"title":"Reply to email","text":"Hi"},"uploads":[],"draft":{"key":"emailReply/t1/sender","values":{"body":"Hi"}},"createdAt":1799000000000,"queuedAt":1799000000000,"status":"queued","failureCount":0,"errorMessage":null}'
 const DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Half a sentence"}}'
 const REPLY_DRAFT_VERSION_1 = '{"formatVersion":1,"values":{"body":"Hi"},"seenAt":1799000000000}'
 const CONFLICT_ENTRY_VERSION_2 =
@@ -23,6 +26,15 @@ it('sends an outbox entry of format version 1', async () => {
   const { requests } = await openWithEntries({ 'user/outbox/c1': OUTBOX_ENTRY_VERSION_1 })
 
   expect(requests).toMatchObject([{ id: 'c1', payload: { body: 'Typed offline' } }])
+})
+
+it('sends an inbox reply of format version 1', async () => {
+  const { requests } = await openWithEntries({ 'user/outbox/c1': INBOX_REPLY_ENTRY_VERSION_1 })
+
+  expect(replyToEmail.payloadSchema.parse(requests[0].payload)).toMatchObject({
+    to: ['a@example.com'],
+    body: 'Hi',
+  })
 })
 
 it('opens a draft of format version 1', async () => {

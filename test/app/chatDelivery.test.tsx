@@ -118,3 +118,14 @@ it('shows new messages last when the phone’s clock is a day behind', async () 
   const newestFirst = screen.getAllByLabelText(/^(You|Maria Member): /)
   expect(newestFirst.map(({ props }) => props.children)).toEqual(['Second', 'First', 'Question'])
 })
+
+it('reopens a message whose conversation was deleted, and starts a new one with it', async () => {
+  await typeAndSend('Answer')
+  await runCommand(business.owner, business.id, 'deleteConversation', { conversationId })
+  await phone.goOnline()
+  await screen.findByText(/starts a new one with Maria Member/)
+
+  await pressControl('Send')
+
+  await waitFor(async () => expect(await listMessageTexts(conversationId)).toEqual(['Answer']))
+})

@@ -123,3 +123,24 @@ it('ends a mail with the signature that the owner has saved', async () => {
 
   expect((await waitForMail(address)).text).toContain('Olive Owner at Test Shop')
 })
+
+it('sends a version 1 reply to all to the people that its author saw', async () => {
+  const message = await receiveMail(business, { from: address, cc: 'bob@example.com' })
+  const { threadId, createdAt, internetMessageId } = message
+  await receiveMail(business, { from: 'eve@example.com', inReplyTo: internetMessageId })
+  const phone = await launchIntoBusiness(business.owner)
+  await phone.quit()
+  const key = `tilldesk/${business.owner.id}/drafts/${business.id}/emailReply/${threadId}/all`
+  const draft = { formatVersion: 1, values: { body: 'Sorry!' }, seenAt: createdAt }
+  await phone.storage.setItem(key, JSON.stringify(draft))
+  await phone.launch()
+  await openSection('Support', 'Inbox')
+  await pressControl('Broken mug')
+  await screen.findByDisplayValue('Sorry!')
+
+  await pressControl('Send')
+  await pressControl('Send anyway')
+
+  const { envelope } = await waitForMail(address)
+  expect(envelope.to.map((recipient) => recipient.address)).toEqual([address, 'bob@example.com'])
+})

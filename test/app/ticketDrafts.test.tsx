@@ -164,3 +164,34 @@ it('says that an unsent reply outlives its deleted ticket, and mails it', async 
   expect(message).toContain('A reply that has not left yet will still be sent.')
   expect((await waitForMail(ticket.customerEmail)).text).toContain('Sorry!')
 })
+
+it('adds the Cc of the customer’s message to a draft that began before it loaded', async () => {
+  const { customerEmail } = await createTestTicket(business, { cc: 'bob@example.com' })
+  await pressControl('Back')
+  await screen.findByRole('button', { name: /^Ticket #2:/ })
+  await phone.goOffline()
+  await pressControl(/^Ticket #2:/)
+  await fillField('Message', 'Sorry!')
+  await phone.goOnline()
+  await screen.findByRole('button', { name: 'Reply to this message' })
+
+  await pressControl('Send')
+
+  expect((await waitForMail(customerEmail)).envelope.to).toHaveLength(2)
+})
+
+it('shows the subject that was typed for a deleted ticket', async () => {
+  await phone.goOffline()
+  await pressControl('More actions')
+  await pressControl('Edit subject')
+  await fillField('Subject', 'Chipped mug')
+  await pressControl('Save')
+  await deleteTestTicket(business, ticket)
+  await phone.goOnline()
+  await screen.findByText('Not saved')
+
+  await pressControl('Edit')
+
+  await screen.findByText(/your change cannot be saved/)
+  expect(screen.getByText('Chipped mug')).toBeOnTheScreen()
+})

@@ -34,7 +34,10 @@ export function getRecordAccess(call: CommandCall): RecordAccess {
   return {
     commandType: call.command.type,
     targetPaths: getPaths(targets),
-    readPaths: getPaths(reads),
+    readPaths: new Set([
+      ...getPaths(reads),
+      ...(call.command.listAwaitedPaths?.(call.payload) ?? []),
+    ]),
   }
 }
 

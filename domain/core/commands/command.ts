@@ -28,6 +28,8 @@ export interface Command<Payload = unknown, Input = unknown> {
   listTargets(payload: Payload, businessId: string, userId: string): RecordReference[]
   /** The records that `apply` only reads. */
   listReads?(payload: Payload, businessId: string, userId: string): RecordReference[]
+  /** The paths of records that only the server's queries read. The outbox orders them as reads. */
+  listAwaitedPaths?(payload: Payload): string[]
   /**
    * Computes the change, or throws a `Refusal`. It must be deterministic: the phone runs it for the
    * optimistic view, possibly over records that already include it, and the server for the write.

@@ -1,6 +1,6 @@
 import { isAwayReplyDue } from '@domain/away/openingHours'
 import { MAX_SUBJECT_LENGTH, truncateText } from '@domain/core/values/text'
-import { hasSmtpConnection } from '@domain/mail/outgoingMail'
+import { getDefaultSender, hasSmtpConnection } from '@domain/mail/outgoingMail'
 import { ticketMessageCollection, type Ticket } from '@domain/tickets/records'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
@@ -22,7 +22,7 @@ export async function sendAwayMail(
   const business = transaction.getBusiness()
   if (!isAwayReplyDue(business, transaction.now) || !hasSmtpConnection(business)) return
   const { deliveredTo } = transaction.get(ticketMessageCollection, messageId)
-  const from = deliveredTo ?? business.ticketAddresses[0] ?? business.senderAddresses[0]
+  const from = deliveredTo ?? getDefaultSender(business)
   if (from === undefined || business.senderAddresses.includes(recipient)) return
 
   // A return path can differ for each mail of one customer.

@@ -33,8 +33,9 @@ const sendHandler = handleCommand(
   sendChatMessage,
   async (payload, { transaction, previous, caller: { userId } }) => {
     const { conversationId, messageId, attachmentIds, expectedRecipient } = payload
-    const earlierState = previous.get(conversationCollection, conversationId)
-    await requireSeenMessages(transaction, earlierState, userId, payload.lastSeenSentAt)
+    const earlierState = previous.find(conversationCollection, conversationId)
+    if (earlierState)
+      await requireSeenMessages(transaction, earlierState, userId, payload.lastSeenSentAt)
 
     const conversation = transaction.get(conversationCollection, conversationId)
     const message = transaction.get(chatMessageCollection, messageId)
@@ -46,7 +47,7 @@ const sendHandler = handleCommand(
     const mailRequest = { conversationId, authorId: userId, expectedRecipient }
     if (payload.shouldMail) await mailUnreadReplies(transaction, mailRequest)
     else if (kind === 'member' && !isUnverified) await scheduleReplyMail(transaction, mailRequest)
-    const isFirstMessage = earlierState.preview === ''
+    const isFirstMessage = !earlierState?.preview
     if (isFirstMessage) await saveChatActivity(transaction, conversation)
   },
 )

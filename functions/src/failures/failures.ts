@@ -71,6 +71,25 @@ export async function clearItemFailures(transaction: Transaction, refId: string)
   for (const { id } of await transaction.loadQuery(query)) transaction.delete(failureCollection, id)
 }
 
+/** Keeps the notices of a converted or merged item, which then open `target`. Nothing is pushed. */
+export async function moveFailures(
+  transaction: Transaction,
+  source: ItemLink,
+  target: ItemLink,
+  partIds: string[],
+): Promise<void> {
+  const { businessId } = transaction
+  for (const partId of partIds) {
+    const sourceId = getFailureId(businessId, { link: source, partId })
+    const failure = await transaction.load(failureCollection, sourceId)
+    if (!failure) continue
+    const targetId = getFailureId(businessId, { link: target, partId })
+    const fields = { ...failure, refKind: target.kind, refId: target.id }
+    transaction.create(failureCollection, targetId, fields, failure.createdAt)
+  }
+  await clearItemFailures(transaction, source.id)
+}
+
 function getFailureId(businessId: string, { link, partId = '' }: FailureKey): string {
   return deriveId(businessId, 'failure', link.kind, link.id, partId)
 }

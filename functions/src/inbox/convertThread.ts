@@ -1,7 +1,7 @@
 import { convertEmailThread } from '@domain/inbox/commands'
 import { ticketCollection } from '@domain/tickets/records'
 import { handleCommand } from '@functions/core/commands/handlers'
-import { clearItemFailures } from '@functions/failures/failures'
+import { moveFailures } from '@functions/failures/failures'
 import { saveConversion } from '@functions/mail/conversions'
 import { deleteActivity } from '@functions/members/activities'
 import { resolveMember } from '@functions/members/resolveMember'
@@ -24,7 +24,7 @@ export const convertThreadHandler = handleCommand(
     const link = { kind: 'email', id: threadId } as const
     await Promise.all([
       deleteActivity(transaction, { kind: 'email', refId: threadId }),
-      clearItemFailures(transaction, threadId),
+      moveFailures(transaction, link, { kind: 'ticket', id: ticketId }, ticket.failedMessageIds),
       moveMessages(transaction, link),
       moveTasks(transaction, link, ticketId),
     ])

@@ -19,10 +19,10 @@ export function addMessageToFolder(
   receivedAt = transaction.now,
 ): EmailThread {
   const { id } = createInboxThread(transaction, message)
-  appendMessage(transaction, id, message.id, message.fields)
+  // A mail server's clock can be ahead, which would sort the mail after its replies.
+  appendMessage(transaction, id, message.id, message.fields, Math.min(receivedAt, transaction.now))
   return transaction.update(emailThreadCollection, id, {
     folder,
-    lastMessageAt: receivedAt,
     unread: false,
     firstUnansweredAt: null,
   })

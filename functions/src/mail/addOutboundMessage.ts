@@ -1,5 +1,6 @@
 import { appendMessage } from '@domain/inbox/appendMessage'
 import type { MailMessageFields } from '@domain/mail/outgoingMail'
+import { getAnsweredFields } from '@domain/mail/threadProgress'
 import { markAnswered } from '@domain/mailThreads/deliveryMarks'
 import { createMessagesQuery } from '@domain/mailThreads/messageQueries'
 import type { ThreadLink, ThreadMessage } from '@domain/mailThreads/threadMessage'
@@ -16,8 +17,12 @@ function appendThreadMessage(
   fields: MailMessageFields,
 ): ThreadMessage {
   if (kind === 'email') return appendMessage(transaction, id, messageId, fields)
-  const isOpen = transaction.get(ticketCollection, id).status === 'open'
-  const statusAfterSending = isOpen && fields.kind !== 'autoReply' ? 'pending' : null
+  const ticket = transaction.get(ticketCollection, id)
+  // Nobody chose a status, so a mail to a third party must not hide the waiting customer.
+  const isAnswer =
+    fields.kind !== 'autoReply' &&
+    getAnsweredFields(ticket, fields, ticket.customerEmail).firstUnansweredAt === null
+  const statusAfterSending = isAnswer && ticket.status === 'open' ? 'pending' : null
   return appendTicketMessage(transaction, id, messageId, { ...fields, statusAfterSending })
 }
 

@@ -5,7 +5,7 @@ import { readPages } from '@functions/core/database/readRecords'
 import type { Transaction } from '@functions/core/database/Transaction'
 
 interface ThreadHistory {
-  progress: Pick<ThreadProgress, 'messageCount' | 'firstUnansweredAt' | 'failedMessageIds'>
+  progress: Omit<ThreadProgress, 'lastMessageId' | 'latestWriters'>
   firstReply: ThreadMessage | undefined
 }
 
@@ -16,6 +16,7 @@ export async function readThreadHistory(
   thread: ThreadProgress,
 ): Promise<ThreadHistory> {
   const failedMessageIds = new Set(thread.failedMessageIds)
+  const unansweredAddresses = new Set<string>()
   let storedCount = 0
   let firstUnansweredAt: number | null = null
   let firstReply: ThreadMessage | undefined
@@ -26,13 +27,21 @@ export async function readThreadHistory(
       const { direction, deliveryStatus, isHeld } = message
       if (direction === 'out' && deliveryStatus !== 'failed' && !isHeld) firstReply = message
       if (firstReply) continue
-      if (direction === 'in') firstUnansweredAt = message.createdAt
+      if (direction === 'in') {
+        firstUnansweredAt = message.createdAt
+        unansweredAddresses.add(message.replyTo ?? message.from)
+      }
       if (deliveryStatus === 'failed') failedMessageIds.add(message.id)
     }
   }
   const messageCount = Math.max(storedCount, thread.messageCount)
   return {
-    progress: { messageCount, firstUnansweredAt, failedMessageIds: [...failedMessageIds] },
+    progress: {
+      messageCount,
+      firstUnansweredAt,
+      unansweredAddresses: [...unansweredAddresses],
+      failedMessageIds: [...failedMessageIds],
+    },
     firstReply,
   }
 }

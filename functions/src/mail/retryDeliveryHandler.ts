@@ -16,7 +16,7 @@ import { queueMessageDelivery } from './queueMessageDelivery'
 
 export const retryDeliveryHandler = handleCommand(
   retryMailDelivery,
-  async ({ threadKind, messageId, recipients }, { transaction }) => {
+  async ({ threadKind, messageId, recipients }, { transaction, previous }) => {
     const collection = MESSAGE_COLLECTIONS[threadKind]
     const threadLink = getThreadLink(transaction.get(collection, messageId))
     const current = await loadCurrentThread(transaction, threadLink)
@@ -32,7 +32,10 @@ export const retryDeliveryHandler = handleCommand(
     if (!current || message.kind !== 'normal') return
     clearFailureMarks(transaction, current.link, [messageId])
     await clearFailure(transaction, { link: current.link, partId: messageId })
-    if (current.link.id === threadLink.id) markAnswered(transaction, message)
+    if (current.link.id !== threadLink.id) return
+    // A readdressed reply answers the people for whom it was first meant.
+    const to = [...message.to, ...previous.get(collection, messageId).to]
+    markAnswered(transaction, { ...message, to })
   },
 )
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { businessCollection } from '@domain/core/tenancy/business'
-import { hasSmtpConnection } from '@domain/mail/outgoingMail'
+import { getDefaultSender, hasSmtpConnection } from '@domain/mail/outgoingMail'
 import { findAction } from '@domain/orderActions/orderState'
 import { saveAction } from '@domain/orderActions/saveAction'
 import type { OrderAction } from '@domain/orders/orderAction'
@@ -21,7 +21,7 @@ export const addressMailJob = defineMailDelivery({
       readRecord(server.firestore, businessId, orderCollection, orderId),
     ])
     const action = order && findAction(order, actionId)
-    const from = business?.ticketAddresses[0] ?? business?.senderAddresses[0]
+    const from = business && getDefaultSender(business)
     if (!business || !from || !order?.customerEmail || action?.type !== 'updateAddress')
       return undefined
     return {

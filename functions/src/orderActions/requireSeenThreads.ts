@@ -4,6 +4,7 @@ import { isAwaitingShipment } from '@domain/orderActions/orderState'
 import { orderCollection } from '@domain/orders/records'
 import {
   createUnansweredQuery,
+  getSeenFields,
   listUnansweredThreads,
   THREAD_KINDS,
 } from '@domain/orderThreads/unansweredThreads'
@@ -12,7 +13,7 @@ import { readPage } from '@functions/core/database/readRecords'
 
 /** Throws a conflict if an order is shipped while its customer has a message that its author missed. */
 export async function requireSeenThreads(
-  { orderId, seenThreadIds }: FulfilmentChangeInput,
+  { orderId, seenThreadIds, lastSeenMessageAt = Infinity }: FulfilmentChangeInput,
   { transaction, previous }: CommandHandlerContext,
 ): Promise<void> {
   const order = previous.get(orderCollection, orderId)
@@ -23,10 +24,12 @@ export async function requireSeenThreads(
     return listUnansweredThreads(kind, await readPage(transaction.firestore, query))
   })
   const threads = (await Promise.all(lists)).flat()
-  const unseenThreads = threads.filter(({ id }) => !seenThreadIds.includes(id))
+  const unseenThreads = threads.filter(
+    ({ id, receivedAt }) => !seenThreadIds.includes(id) || receivedAt > lastSeenMessageAt,
+  )
   if (unseenThreads.length === 0) return
   throw createConflict('The customer has written, and has no answer yet.', {
     details: unseenThreads.map(({ preview }) => ({ label: 'Customer’s message', text: preview })),
-    override: { seenThreadIds: threads.map(({ id }) => id) },
+    override: getSeenFields(threads),
   })
 }

@@ -29,6 +29,16 @@ async function matchMember(transaction: Transaction, phone: string): Promise<voi
   if (member) transaction.update(conversationCollection, threadId, getCustomerFields(member))
 }
 
+/** For a thread that a text from staff has created. */
+async function linkNewThread(
+  transaction: Transaction,
+  threadId: string,
+  phone: string,
+): Promise<void> {
+  await matchMember(transaction, phone)
+  await saveChatActivity(transaction, transaction.get(conversationCollection, threadId))
+}
+
 /** Queues the text, or throws a conflict if its member's number has been corrected. */
 async function submitSms(
   transaction: Transaction,
@@ -53,7 +63,11 @@ function clearSmsFailure(transaction: Transaction, messageId: string): Promise<v
 
 export const smsCommandHandlers: CommandHandler[] = [
   handleCommand(startSmsThread, ({ phone }, { transaction }) => matchMember(transaction, phone)),
-  handleCommand(sendChatMessage, (payload, { transaction }) => submitSms(transaction, payload)),
+  handleCommand(sendChatMessage, async (payload, { transaction }) => {
+    const { id, phone } = transaction.get(conversationCollection, payload.conversationId)
+    if (payload.shouldRestart && phone !== null) await linkNewThread(transaction, id, phone)
+    await submitSms(transaction, payload)
+  }),
   handleCommand(retrySms, async (payload, { transaction, previous }) => {
     const { messageId } = payload
     const { status } = transaction.get(chatMessageCollection, messageId)
@@ -66,11 +80,7 @@ export const smsCommandHandlers: CommandHandler[] = [
     async ({ messageId, newMessageId, phone }, { transaction, previous }) => {
       const copy = transaction.find(chatMessageCollection, newMessageId)
       if (!copy || previous.find(chatMessageCollection, newMessageId)) return
-      await matchMember(transaction, phone)
-      await saveChatActivity(
-        transaction,
-        transaction.get(conversationCollection, copy.conversationId),
-      )
+      await linkNewThread(transaction, copy.conversationId, phone)
       queueSms(transaction, { messageId: copy.id, isOldNumberAllowed: true })
       await clearSmsFailure(transaction, messageId)
     },

@@ -1,10 +1,11 @@
 import { createTicket } from '@domain/tickets/commands'
 import { addTicketNote, createNote, replyToTicket } from '@domain/tickets/messageCommands'
-import { ticketCollection } from '@domain/tickets/records'
+import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
 import { changeTicketCustomer, updateTicket, updateTickets } from '@domain/tickets/updateCommands'
 import { claimAttachments } from '@functions/attachments/claimAttachments'
 import { handleCommand, type CommandHandler } from '@functions/core/commands/handlers'
 import { requireSeenThread, requireSeenThreads } from '@functions/mail/unseenMessages'
+import { relinkNewTaskHandler } from './moveTasks'
 import { registerTicket } from './registerTicket'
 import { saveTicketActivity } from './saveTicketActivity'
 import { loadCurrentTicketId, sendTicketReply } from './sendTicketReply'
@@ -28,9 +29,12 @@ export const ticketCommandHandlers: CommandHandler[] = [
   handleCommand(changeTicketCustomer, ({ ticketId }, { transaction }) =>
     saveTicketActivity(transaction, transaction.get(ticketCollection, ticketId)),
   ),
-  handleCommand(replyToTicket, (reply, context) =>
-    sendTicketReply({ kind: 'ticket', id: reply.ticketId }, reply, context),
-  ),
+  handleCommand(replyToTicket, async (reply, context) => {
+    await sendTicketReply({ kind: 'ticket', id: reply.ticketId }, reply, context)
+    const { ticketId } = context.transaction.get(ticketMessageCollection, reply.messageId)
+    await restoreSpamTickets(context, [ticketId])
+  }),
+  relinkNewTaskHandler,
   handleCommand(addTicketNote, async (note, { transaction, caller: { userId } }) => {
     const ticketId = await loadCurrentTicketId(transaction, { kind: 'ticket', id: note.ticketId })
     if (ticketId !== note.ticketId)

@@ -1,10 +1,14 @@
+import { listPendingRecipients } from '@domain/mail/records'
+import { getMessageLink } from '@domain/mailThreads/threadMessage'
 import { markTicketAnswered } from '@domain/tickets/appendTicketMessage'
+import { ticketMessagesQuery } from '@domain/tickets/queries'
 import {
   ticketCollection,
   ticketMessageCollection,
   type TicketMessage,
 } from '@domain/tickets/records'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { deliverMessageJob } from '@functions/mail/deliverMessageJob'
 import { markThreadDelivery } from '@functions/mail/markThreadDelivery'
 import { queueMessageDelivery } from '@functions/mail/queueMessageDelivery'
 
@@ -17,8 +21,27 @@ export async function releaseHeldReply(transaction: Transaction, messageId: stri
   if (!isWaiting(await transaction.load(ticketMessageCollection, messageId))) return
   const reply = transaction.update(ticketMessageCollection, messageId, { isHeld: false })
   const ticket = await transaction.load(ticketCollection, reply.ticketId)
-  if (ticket?.mergedInto === null) markTicketAnswered(transaction, reply)
+  if (
+    listPendingRecipients(reply).some((address) => ticket?.formerCustomerEmails.includes(address))
+  ) {
+    return deliverMessageJob.saveOutcome(getMessageLink(reply), transaction, {
+      status: 'failed',
+      reason: 'The shop confirmed the order change, but the customer’s address has been corrected.',
+      failedRecipients: [],
+    })
+  }
+  if (ticket?.mergedInto === null && reply.statusAfterSending)
+    markTicketAnswered(transaction, reply)
   await queueMessageDelivery(transaction, reply)
+}
+
+/** Keeps the ticket's held replies from finishing it, after a merge with a question they do not answer. */
+export async function clearHeldStatuses(transaction: Transaction, ticketId: string): Promise<void> {
+  const { businessId } = transaction
+  const query = ticketMessagesQuery({ businessId, ticketId, deliveryStatus: 'sending' })
+  for (const { id } of (await transaction.loadQuery(query)).filter(isWaiting)) {
+    transaction.update(ticketMessageCollection, id, { statusAfterSending: null })
+  }
 }
 
 /** Marks a held reply and its ticket as failed, with nothing mailed. The caller reports the cause. */

@@ -3,9 +3,10 @@ import { createNoteFields } from '@domain/tickets/messageCommands'
 import { ticketCollection, ticketMessageCollection } from '@domain/tickets/records'
 import { handleCommand } from '@functions/core/commands/handlers'
 import { deriveId } from '@functions/core/database/deriveId'
-import { clearItemFailures } from '@functions/failures/failures'
+import { moveFailures } from '@functions/failures/failures'
 import { requireSeenThread } from '@functions/mail/unseenMessages'
 import { deleteActivity } from '@functions/members/activities'
+import { clearHeldStatuses } from './heldReplies'
 import { moveMessages } from './moveMessages'
 import { moveTasks } from './moveTasks'
 import { saveTicketActivity } from './saveTicketActivity'
@@ -14,7 +15,7 @@ import { restoreSpamTickets } from './spamHandlers'
 export const mergeTicketsHandler = handleCommand(
   mergeTickets,
   async ({ ticketId, targetTicketId, lastSeenMessageCount }, context) => {
-    const { transaction, caller } = context
+    const { transaction, previous, caller } = context
     const link = { kind: 'ticket', id: ticketId } as const
     await requireSeenThread(context, link, lastSeenMessageCount)
     const source = transaction.get(ticketCollection, ticketId)
@@ -27,11 +28,19 @@ export const mergeTicketsHandler = handleCommand(
       attachmentIds: [],
     })
     const target = transaction.update(ticketCollection, targetTicketId, { lastMessageId: noteId })
+    const isOpen = (id: string): boolean => previous.get(ticketCollection, id).status === 'open'
+    if (isOpen(targetTicketId)) await clearHeldStatuses(transaction, ticketId)
+    if (isOpen(ticketId)) await clearHeldStatuses(transaction, targetTicketId)
     await Promise.all([
       saveTicketActivity(transaction, target),
       restoreSpamTickets(context, [targetTicketId]),
       deleteActivity(transaction, { kind: 'ticket', refId: ticketId }),
-      clearItemFailures(transaction, ticketId),
+      moveFailures(
+        transaction,
+        link,
+        { kind: 'ticket', id: targetTicketId },
+        target.failedMessageIds,
+      ),
       moveMessages(transaction, link),
       moveTasks(transaction, link, targetTicketId),
     ])

@@ -1,7 +1,10 @@
 import type { ThreadLink } from '@domain/mailThreads/threadMessage'
+import { createTask } from '@domain/tasks/commands'
 import { linkedTasksQuery } from '@domain/tasks/queries'
 import { taskCollection } from '@domain/tasks/records'
+import { handleCommand } from '@functions/core/commands/handlers'
 import type { Transaction } from '@functions/core/database/Transaction'
+import { loadCurrentThread } from '@functions/mail/loadCurrentThread'
 
 const MAX_MOVED_TASK_COUNT = 200
 
@@ -17,3 +20,15 @@ export async function moveTasks(
     transaction.update(taskCollection, id, { link: { kind: 'ticket', id: ticketId } })
   }
 }
+
+/** The same for a task that was queued before the conversion or merge. */
+export const relinkNewTaskHandler = handleCommand(
+  createTask,
+  async ({ taskId, link }, { transaction }) => {
+    if (link?.kind !== 'ticket' && link?.kind !== 'email') return
+    const current = await loadCurrentThread(transaction, { kind: link.kind, id: link.id })
+    if (current && current.link.id !== link.id) {
+      transaction.update(taskCollection, taskId, { link: current.link })
+    }
+  },
+)

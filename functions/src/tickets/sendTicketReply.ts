@@ -35,7 +35,10 @@ export async function sendTicketReply(
   await requireUnchangedTicket(origin, previous.get(ticketCollection, ticketId), reply, context)
   if (origin.kind !== 'ticket' || origin.id !== ticketId) {
     await transaction.load(ticketMessageCollection, reply.messageId)
-    addTicketReply({ ...reply, ticketId }, { records: transaction, userId })
+    // After a merge, the author has seen none of the target's own messages.
+    const lastSeenMessageCount =
+      origin.kind === 'ticket' && reply.lastSeenMessageCount ? 0 : reply.lastSeenMessageCount
+    addTicketReply({ ...reply, ticketId, lastSeenMessageCount }, { records: transaction, userId })
   }
   await claimAttachments(transaction, reply.attachmentIds, { claimerId: userId, canForward: true })
   const message = transaction.get(ticketMessageCollection, reply.messageId)

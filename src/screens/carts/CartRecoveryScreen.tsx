@@ -9,11 +9,11 @@ import { Field } from '@/components/form/Field'
 import { SelectField } from '@/components/form/SelectField'
 import { TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { MissingSmtpBanner } from '@/screens/mail/MissingSmtpBanner'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { useBusiness, useMembership } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
 import { ConsentBanner } from './ConsentBanner'
@@ -24,7 +24,10 @@ const formSchema = recoveryMailFieldsSchema.extend({ lastSeenMailAt: z.int().nul
 
 export function CartRecoveryScreen({ route }: ScreenProps<'CartRecovery'>): ReactElement {
   const { record, status } = useRecord(cartCollection, route.params.cartId)
-  if (!record) return <RecordUnavailableScreen title="Recovery email" status={status} />
+  if (!record)
+    return (
+      <UnsavedRecordScreen recordId={route.params.cartId} title="Recovery email" status={status} />
+    )
   return <RecoveryForm cart={record} />
 }
 

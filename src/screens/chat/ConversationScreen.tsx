@@ -6,7 +6,6 @@ import { conversationCollection, type Conversation } from '@domain/chat/records'
 import { formatPhone } from '@domain/core/values/phone'
 import { formatCount } from '@domain/core/values/text'
 import { KeyboardAvoidingBody } from '@/components/KeyboardAvoidingBody'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Screen } from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/routes'
 import { AiToolsButton } from '@/screens/ai/AiToolsButton'
@@ -19,13 +18,14 @@ import { ChatComposer } from './ChatComposer'
 import { ConversationMenu } from './ConversationMenu'
 import { ConversationNotice, SmsRestrictionNotice } from './ConversationNotices'
 import { MessageList } from './MessageList'
+import { MissingConversationScreen } from './MissingConversationScreen'
 import { ResolveButton } from './ResolveButton'
 import { useConversationState, type ConversationState } from './useConversationState'
 import { useMarkAsRead } from './useMarkAsRead'
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { record, status } = useRecord(conversationCollection, route.params.id)
-  if (!record) return <RecordUnavailableScreen title="Conversation" status={status} />
+  if (!record) return <MissingConversationScreen conversationId={route.params.id} status={status} />
   return <ConversationView key={record.id} conversation={record} />
 }
 

@@ -10,11 +10,11 @@ import { TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
 import { ListGroup } from '@/components/ListGroup'
 import { ListItem } from '@/components/ListItem'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Section } from '@/components/Section'
 import { openSection } from '@/navigation/links'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { confirmAction } from '@/services/notices'
 import { useStaff } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
@@ -23,7 +23,10 @@ const groupFieldsSchema = z.object({ title: groupTitleSchema })
 
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactElement {
   const { record, status } = useRecord(conversationCollection, route.params.conversationId)
-  if (!record) return <RecordUnavailableScreen title="Group" status={status} />
+  if (!record)
+    return (
+      <UnsavedRecordScreen recordId={route.params.conversationId} title="Group" status={status} />
+    )
   return <GroupForm group={record} />
 }
 

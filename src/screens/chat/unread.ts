@@ -9,7 +9,7 @@ import { PAGE_SIZE, type Query } from '@domain/core/query/query'
 export interface UnreadQueries {
   /** The unread member chats and SMS threads. */
   customerConversations: Query<Conversation>
-  /** The user's most recent team chats, read or not. */
+  /** The user's team chats, read or not. Load every page of these and of `readMarkers`. */
   teamChats: Query<Conversation>
   readMarkers: Query<ReadMarker>
 }

@@ -16,14 +16,14 @@ import { createId } from '@/services/createId'
 import { confirmAction } from '@/services/notices'
 import type { ConversationState } from './useConversationState'
 
-const chatDraftSchema = z.object({
+export const chatDraftSchema = z.object({
   text: createTextSchema(MAX_CHAT_TEXT_LENGTH).superRefine((text, context) => {
     const error = findVariableError(text)
     if (error) context.addIssue(error)
   }),
   attachments: z.array(localAttachmentSchema),
 })
-const smsDraftSchema = chatDraftSchema.extend({
+export const smsDraftSchema = chatDraftSchema.extend({
   text: chatDraftSchema.shape.text.refine(isWithinSmsLimit, SMS_LENGTH_MESSAGE),
 })
 

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { unreadConversationsQuery } from '@domain/chat/queries'
 import type { ConversationKind } from '@domain/chat/records'
 import type { Query } from '@domain/core/query/query'
+import type { StoredRecord } from '@domain/core/records/collection'
 import { emailThreadsQuery } from '@domain/inbox/queries'
 import { useRecordList } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
@@ -38,10 +39,16 @@ export function useUnreadCountsByKind(businessId: string): Record<ConversationKi
 function useUnreadTeamChatCount(businessId: string): number {
   const { userId } = useSession()
   const queries = createUnreadQueries(businessId, userId)
-  const readMarkers = useRecordList(queries.readMarkers).records
-  return useRecordList(queries.teamChats).records.filter(
+  const readMarkers = useAllRecords(queries.readMarkers)
+  return useAllRecords(queries.teamChats).filter(
     (conversation) => getUnreadCount(conversation, userId, readMarkers) > 0,
   ).length
+}
+
+function useAllRecords<R extends StoredRecord>(query: Query<R>): R[] {
+  const { records, loadMore } = useRecordList(query)
+  useEffect(() => loadMore())
+  return records
 }
 
 /** Counts the live first page of a query, and asks the server to count only if that page is full. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { retryMailDelivery } from '@domain/mailThreads/commands'
 import {
   getMessageLink,
+  getThreadLink,
   MESSAGE_COLLECTIONS,
   type ThreadMessage,
 } from '@domain/mailThreads/threadMessage'
@@ -9,11 +10,11 @@ import { Banner } from '@/components/Banner'
 import { EditorScreen } from '@/components/EditorScreen'
 import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useCurrentRecipients } from '@/screens/mail/useCurrentRecipients'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { useRecord } from '@/store/hooks/useRecord'
 import { recipientFieldsSchema } from './composerForm'
 
@@ -22,7 +23,7 @@ const TITLE = 'Change recipients'
 export function MailRecipientsScreen({ route }: ScreenProps<'MailRecipients'>): ReactElement {
   const { threadKind, messageId } = route.params
   const { record, status } = useRecord(MESSAGE_COLLECTIONS[threadKind], messageId)
-  if (!record) return <RecordUnavailableScreen title={TITLE} status={status} />
+  if (!record) return <UnsavedRecordScreen recordId={messageId} title={TITLE} status={status} />
   return <RecipientsForm message={record} />
 }
 
@@ -37,7 +38,11 @@ function RecipientsForm({ message }: { message: ThreadMessage }): ReactElement {
   const fieldProps = { control: draft.form.control, ...INPUT_PRESETS.email }
 
   const sendMessage = draft.form.handleSubmit(async (recipients) => {
-    await draft.submitCommand(retryMailDelivery, { ...getMessageLink(message), recipients })
+    await draft.submitCommand(retryMailDelivery, {
+      ...getMessageLink(message),
+      threadId: getThreadLink(message).id,
+      recipients,
+    })
     navigation.goBack()
   })
 

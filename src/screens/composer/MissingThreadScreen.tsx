@@ -1,18 +1,15 @@
-import { useState, type ReactElement } from 'react'
-import { useStore } from 'zustand'
+import type { ReactElement } from 'react'
 import { idSchema } from '@domain/core/values/ids'
-import { sendEmail } from '@domain/inbox/commands'
 import { replyToTicket } from '@domain/tickets/messageCommands'
 import { ticketMessageCollection } from '@domain/tickets/records'
 import { Banner } from '@/components/Banner'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
-import { createId } from '@/services/createId'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { confirmAction, type Confirmation } from '@/services/notices'
-import { useBusiness } from '@/store/hooks/useBusiness'
 import { useRecord, type UnavailableStatus } from '@/store/hooks/useRecord'
-import { useSession } from '@/store/hooks/useSession'
+import { useRetainedDraft } from '@/store/hooks/useRetainedDraft'
 import { MailEditor } from './MailEditor'
-import type { SendMail } from './useMailForm'
+import { sendNewEmail, type SendMail } from './useMailForm'
 
 const ORDER_ACTION_CONFIRMATION: Confirmation = {
   title: 'Send the reply alone?',
@@ -30,17 +27,12 @@ interface MissingThreadScreenProps {
 /** Stands in for a thread that was deleted or converted. Its unsent reply can still be finished. */
 export function MissingThreadScreen(props: MissingThreadScreenProps): ReactElement {
   const { title, status, threadId, draftKey } = props
-  const { drafts } = useSession()
-  const businessId = useBusiness().id
-  const storedDraft = useStore(drafts.state, () => drafts.find(businessId, draftKey))
-  // The editor stays while it closes, although sending removes the draft.
-  const [draft, setDraft] = useState(storedDraft)
-  if (!draft && storedDraft) setDraft(storedDraft)
+  const draft = useRetainedDraft(draftKey)
   // A message keeps its id when it moves to a ticket.
   const parentId = idSchema.safeParse(draft?.values.parentMessageId).data
   const parent = useRecord(ticketMessageCollection, parentId)
   if (status !== 'missing' || !draft)
-    return <RecordUnavailableScreen title={title} status={status} />
+    return <UnsavedRecordScreen title={title} recordId={threadId} status={status} hasOwnEditor />
   if (parent.status === 'loading') return <RecordUnavailableScreen title={title} status="loading" />
 
   const ticketId = parent.record?.ticketId
@@ -52,7 +44,7 @@ export function MissingThreadScreen(props: MissingThreadScreenProps): ReactEleme
   const sendReply: SendMail = async ({ orderAction, ...mail }, submit) => {
     if (orderAction && !(await confirmAction(ORDER_ACTION_CONFIRMATION))) return
     if (isConverted) await submit(replyToTicket, { ...mail, ticketId })
-    else await submit(sendEmail, { ...mail, threadId: createId() })
+    else await sendNewEmail(mail, submit)
   }
 
   return (

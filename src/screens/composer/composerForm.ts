@@ -57,6 +57,25 @@ export function createComposerValues(defaults: ComposerDefaults): ComposerValues
   }
 }
 
+/**
+ * Whether `draft` began before the message that `defaults` answer had loaded, and may take its From
+ * and Cc. That never changes To or an edited address, and never follows a message received since.
+ */
+export function isDraftIncomplete(
+  draft: ComposerValues,
+  initialValues: ComposerValues,
+  defaults: ComposerValues,
+): boolean {
+  return (
+    draft.parentMessageId === null &&
+    defaults.parentMessageId !== null &&
+    draft.to === defaults.to &&
+    draft.from === initialValues.from &&
+    draft.cc === initialValues.cc &&
+    draft.lastSeenMessageCount === defaults.lastSeenMessageCount
+  )
+}
+
 export function createComposerSchema(
   hasSubject: boolean,
 ): z.ZodType<ComposerOutput, ComposerValues> {

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import type { Command } from '@domain/core/commands/command'
+import { sendEmail } from '@domain/inbox/commands'
 import { findOwnRecipientError, requireMailSender } from '@domain/mail/outgoingMail'
 import type { TicketReply } from '@domain/tickets/messageCommands'
 import { useDraftForm, type DraftForm } from '@/components/form/useDraftForm'
@@ -20,6 +21,9 @@ export type SubmitMail = <Payload, Input>(
 ) => Promise<void>
 
 export type SendMail = (mail: ComposedMail, submit: SubmitMail) => Promise<void>
+
+export const sendNewEmail: SendMail = (mail, submit) =>
+  submit(sendEmail, { ...mail, threadId: createId() })
 
 export interface MailForm {
   draft: DraftForm<ComposerValues, ComposerOutput>

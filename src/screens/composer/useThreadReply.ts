@@ -9,7 +9,7 @@ import { useQueueItem } from '@/screens/needsMe/useQueueItem'
 import { useHasDraft } from '@/store/hooks/useHasDraft'
 import type { ListState } from '@/store/hooks/useRecordList'
 import { useSession } from '@/store/hooks/useSession'
-import { createComposerValues, type ComposerDefaults } from './composerForm'
+import { createComposerValues, isDraftIncomplete, type ComposerDefaults } from './composerForm'
 import { useDuplicateReplyGuard, type DuplicateReplyGuard } from './useDuplicateReplyGuard'
 import { useGuardedMessages } from './useGuardedMessages'
 import { useMailForm, type MailForm, type SendMail } from './useMailForm'
@@ -72,6 +72,16 @@ export function useThreadReply(options: ThreadReplyOptions): ThreadReply {
     },
     [form],
   )
+
+  const completeAddresses = useEffectEvent(() => {
+    if (!isDraftIncomplete(form.getValues(), initialValues, values)) return
+    form.setValue('from', values.from)
+    form.setValue('cc', values.cc)
+    form.setValue('parentMessageId', values.parentMessageId)
+  })
+  useEffect(() => {
+    if (hasDraft) completeAddresses()
+  }, [hasDraft, values.parentMessageId])
 
   function submitForm(send: SendMail): Promise<void> {
     return mailForm.submitForm(async (mail, submit) => {

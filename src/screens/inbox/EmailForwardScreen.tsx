@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
-import { sendEmail } from '@domain/inbox/commands'
 import { emailMessageCollection } from '@domain/inbox/records'
 import { getReplyAddresses } from '@domain/mail/replyAddresses'
 import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
 import { MailEditor } from '@/screens/composer/MailEditor'
-import { createId } from '@/services/createId'
+import { sendNewEmail } from '@/screens/composer/useMailForm'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useEditedRecord } from '@/store/hooks/useEditedRecord'
 import { createForward } from './forward'
@@ -31,7 +30,7 @@ export function EmailForwardScreen({ route }: ScreenProps<'EmailForward'>): Reac
       title="Forward"
       draftKey={draftKey}
       defaults={defaults ?? {}}
-      onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
+      onSend={sendNewEmail}
     />
   )
 }

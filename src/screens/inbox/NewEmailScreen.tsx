@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
-import { sendEmail } from '@domain/inbox/commands'
 import { memberCollection } from '@domain/members/records'
 import type { ScreenProps } from '@/navigation/routes'
 import { MailEditor } from '@/screens/composer/MailEditor'
-import { createId } from '@/services/createId'
+import { sendNewEmail } from '@/screens/composer/useMailForm'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useCollectionView } from '@/store/hooks/useCollectionView'
 
@@ -17,7 +16,7 @@ export function NewEmailScreen({ route }: ScreenProps<'NewEmail'>): ReactElement
       draftKey={`newEmail/${to ?? ''}`}
       defaults={{ to: to === undefined ? [] : [to] }}
       customerName={recipient?.name ?? ''}
-      onSend={(mail, submit) => submit(sendEmail, { ...mail, threadId: createId() })}
+      onSend={sendNewEmail}
     />
   )
 }

@@ -12,10 +12,10 @@ import { Card } from '@/components/Card'
 import { EditorScreen } from '@/components/EditorScreen'
 import { TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { createId } from '@/services/createId'
 import { confirmAction, showWarning } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
@@ -32,7 +32,8 @@ import { requirePrintable } from './requirePrintable'
 
 export function CreditNoteEditorScreen({ route }: ScreenProps<'CreditNoteEditor'>): ReactElement {
   const { record, status } = useRecord(invoiceCollection, route.params.invoiceId)
-  if (!record) return <RecordUnavailableScreen title="Invoice" status={status} />
+  if (!record)
+    return <UnsavedRecordScreen recordId={route.params.invoiceId} title="Invoice" status={status} />
   return <CreditNoteForm invoice={record} />
 }
 

@@ -16,11 +16,11 @@ import { DayField, type DayPreset } from '@/components/form/DayField'
 import { createMoneyInputSchema } from '@/components/form/moneyInput'
 import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useQueueItem } from '@/screens/needsMe/useQueueItem'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { createId } from '@/services/createId'
 import { useBusiness, useToday } from '@/store/hooks/useBusiness'
 import { useRecord } from '@/store/hooks/useRecord'
@@ -36,7 +36,7 @@ const DATE_PRESETS: DayPreset[] = [
 export function PaymentEditorScreen({ route }: ScreenProps<'PaymentEditor'>): ReactElement {
   const { invoiceId, isFinal = false } = route.params
   const { record, status } = useRecord(invoiceCollection, invoiceId)
-  if (!record) return <RecordUnavailableScreen title="Invoice" status={status} />
+  if (!record) return <UnsavedRecordScreen recordId={invoiceId} title="Invoice" status={status} />
   return <PaymentForm invoice={record} isFinal={isFinal} />
 }
 

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react'
 import { retryMailDelivery } from '@domain/mailThreads/commands'
-import { getMessageLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
+import {
+  getMessageLink,
+  getThreadLink,
+  type ThreadMessage,
+} from '@domain/mailThreads/threadMessage'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Row } from '@/components/Stack'
@@ -32,7 +36,11 @@ export function DeliveryFailure({ message }: DeliveryFailureProps): ReactElement
 
   async function retryDelivery(): Promise<void> {
     if (isHeld && !(await confirmAction(HELD_REPLY_CONFIRMATION))) return
-    await queueCommand(retryMailDelivery, { ...link, recipients })
+    await queueCommand(retryMailDelivery, {
+      ...link,
+      threadId: getThreadLink(message).id,
+      recipients,
+    })
   }
 
   return (

@@ -72,6 +72,13 @@ export class QueueLoader {
     }
   }
 
+  /** The matches that are loaded so far. It adds pages up to the last one. */
+  selectAll<R extends StoredRecord>(query: Query<R>): R[] {
+    const { records, loadMore } = this.selectList(query)
+    loadMore()
+    return records
+  }
+
   selectRecord<R extends StoredRecord>(
     businessId: string,
     collection: Collection<R>,

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { conversationCollection } from '@domain/chat/records'
+import { conversationCollection, readMarkerCollection } from '@domain/chat/records'
 import { DAY_MS, HOUR_MS } from '@domain/core/values/time'
 import { failureCollection } from '@domain/failures/records'
 import { emailThreadCollection } from '@domain/inbox/records'
@@ -274,4 +274,34 @@ describe('a snoozed order', () => {
 
     expect(await readRowIds()).toEqual(['order-0'])
   })
+})
+
+it('ends the snooze of a task that is assigned to the user again', async () => {
+  const task = { id: 'task', title: 'Pack', status: 'todo', assigneeId: USER_ID }
+  await queue.saveRecords(taskCollection, [task])
+  await snoozeFirstRows(1)
+  await queue.saveRecords(taskCollection, [{ id: 'task', assignedAt: NOW }])
+
+  expect(await readRowIds()).toEqual(['task'])
+})
+
+it('lists an unread team chat behind 99 read ones', async () => {
+  const chats = Array.from({ length: 100 }, (_, index) => ({
+    id: `group-${index}`,
+    kind: 'team',
+    participantIds: [USER_ID, 'colleague'],
+    sentCounts: { colleague: 1 },
+    unreadCount: 0,
+    lastMessageAt: index,
+  }))
+  const readMarkers = chats.slice(1).map(({ id }) => ({
+    id: `${id}_${USER_ID}`,
+    userId: USER_ID,
+    conversationId: id,
+    readCount: 1,
+  }))
+  await queue.saveRecords(readMarkerCollection, readMarkers)
+  await queue.saveRecords(conversationCollection, chats)
+
+  expect(await readRowIds()).toEqual(['group-0'])
 })

@@ -116,8 +116,9 @@ export function describeEmailThread(thread: EmailThread): QueueItem {
   }
 }
 
-export function describeTask({ id, title, dueDate, createdAt }: Task, today: string): QueueItem {
-  const item = { id, link: { kind: 'task', id }, title, detail: 'Your task' } as const
+export function describeTask(task: Task, today: string): QueueItem {
+  const { id, title, dueDate, createdAt, assignedAt } = task
+  const item = { id, link: { kind: 'task', id }, title, detail: 'Your task', assignedAt } as const
   if (dueDate === null) return { ...item, reason: 'undatedTask', sortKey: -createdAt }
   const sortKey = Date.parse(dueDate)
   return dueDate < today

@@ -97,9 +97,9 @@ function addMemberActivity(
 
 function selectTeamChats({ loader, business, userId }: QueueContext): QueueItem[] {
   const queries = createUnreadQueries(business.id, userId)
-  const readMarkers = loader.selectList(queries.readMarkers).records
+  const readMarkers = loader.selectAll(queries.readMarkers)
   return loader
-    .selectList(queries.teamChats)
-    .records.filter((conversation) => getUnreadCount(conversation, userId, readMarkers) > 0)
+    .selectAll(queries.teamChats)
+    .filter((conversation) => getUnreadCount(conversation, userId, readMarkers) > 0)
     .map((conversation) => describeConversation(conversation, userId))
 }

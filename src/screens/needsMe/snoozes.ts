@@ -16,7 +16,7 @@ export function hasOwnMessages({ link }: QueueItem): boolean {
   return link.kind !== 'order' && link.kind !== 'invoice'
 }
 
-/** Whether the customer has written, or the ticket has become urgent or been assigned, since. */
+/** Whether the customer has written, or the item has become urgent or been assigned, since. */
 export function isSnoozeInterrupted(snooze: Snooze, item: QueueItem): boolean {
   return (
     (item.customerMessageAt ?? 0) > (snooze.customerMessageAt ?? snooze.updatedAt) ||

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react'
 import { orderCollection, type Order } from '@domain/orders/records'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { useRecord } from '@/store/hooks/useRecord'
 
 export interface OrderProps {
@@ -15,6 +15,6 @@ interface OrderLoaderProps {
 /** Shows `component` as a screen once the order is available. */
 export function OrderLoader({ orderId, component: Content }: OrderLoaderProps): ReactElement {
   const { record, status } = useRecord(orderCollection, orderId)
-  if (!record) return <RecordUnavailableScreen title="Order" status={status} />
+  if (!record) return <UnsavedRecordScreen recordId={orderId} title="Order" status={status} />
   return <Content order={record} />
 }

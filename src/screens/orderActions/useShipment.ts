@@ -9,12 +9,13 @@ import {
 } from '@domain/orderActions/orderState'
 import { fulfilmentSchema, type Order } from '@domain/orders/records'
 import { carrierSchema, trackingNumberSchema } from '@domain/orders/tracking'
-import type { UnansweredThread } from '@domain/orderThreads/unansweredThreads'
+import { getSeenFields, type UnansweredThread } from '@domain/orderThreads/unansweredThreads'
 import { createId } from '@/services/createId'
 import { confirmAction } from '@/services/notices'
 import { useBusiness } from '@/store/hooks/useBusiness'
+import { useSession } from '@/store/hooks/useSession'
 import { askChoice } from './askChoice'
-import { useUnansweredThreads } from './useUnansweredThreads'
+import { listAwaitedPaths, useUnansweredThreads } from './useUnansweredThreads'
 
 export const shipmentFormSchema = z.object({
   trackingNumber: trackingNumberSchema,
@@ -46,6 +47,7 @@ interface ShipmentControls {
 }
 
 export function useShipment(orders: Order[]): ShipmentControls {
+  const session = useSession()
   const business = useBusiness()
   const listThreads = useUnansweredThreads(orders)
 
@@ -76,7 +78,8 @@ export function useShipment(orders: Order[]): ShipmentControls {
         },
         shouldUpdateStorefront: isOrderWritable(order, business),
         shouldMarkPaid: shouldMarkPaid && unpaidOrders.includes(order),
-        seenThreadIds: listThreads(order).map(({ id }) => id),
+        ...getSeenFields(listThreads(order)),
+        awaitedPaths: listAwaitedPaths(session, order),
       }
     }
   }

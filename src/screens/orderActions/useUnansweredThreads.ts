@@ -1,20 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo } from 'react'
 import { evaluateQuery } from '@domain/core/query/evaluateQuery'
+import { getRecordPath } from '@domain/core/records/collection'
 import { isAwaitingShipment } from '@domain/orderActions/orderState'
 import type { Order } from '@domain/orders/records'
 import {
+  COLLECTIONS_BY_THREAD_KIND,
   createUnansweredQuery,
   listUnansweredThreads,
   MAX_QUERIED_MEMBER_COUNT,
+  THREAD_KINDS,
   type ThreadKind,
+  type ThreadRecord,
   type UnansweredThread,
 } from '@domain/orderThreads/unansweredThreads'
 import { reportError } from '@/services/reportError'
 import { useBusiness } from '@/store/hooks/useBusiness'
 import { useCollectionView } from '@/store/hooks/useCollectionView'
 import { useIsOnline, useSession } from '@/store/hooks/useSession'
-import { selectPage } from '@/store/records/selectRecords'
+import { CollectionView, selectPage } from '@/store/records/selectRecords'
+import type { Session } from '@/store/session/Session'
 
 /** Returns the function that lists the unanswered threads of the customer of an unshipped order. */
 export function useUnansweredThreads(orders: Order[]): (order: Order) => UnansweredThread[] {
@@ -32,11 +37,25 @@ export function useUnansweredThreads(orders: Order[]): (order: Order) => Unanswe
   )
 }
 
+/** The threads of the order's customer that are unanswered without the pending commands. */
+export function listAwaitedPaths(session: Session, { businessId, memberId }: Order): string[] {
+  if (memberId === null) return []
+  return THREAD_KINDS.flatMap((kind) => {
+    const query = createUnansweredQuery(kind, businessId, [memberId])
+    const confirmed = new CollectionView<ThreadRecord>(
+      session.getView(businessId, query.collection).cached,
+    )
+    return evaluateQuery(query, confirmed.list())
+      .slice(0, query.limit)
+      .map(({ id }) => getRecordPath(query.collection, id))
+  })
+}
+
 function useThreadsOfKind(kind: ThreadKind, memberIdsKey: string): UnansweredThread[] {
   const session = useSession()
   const isOnline = useIsOnline()
   const businessId = useBusiness().id
-  const view = useCollectionView(businessId, createUnansweredQuery(kind, businessId, []).collection)
+  const view = useCollectionView(businessId, COLLECTIONS_BY_THREAD_KIND[kind])
   const queries = useMemo(() => {
     const memberIds = memberIdsKey.split(' ').filter(Boolean)
     return Array.from({ length: Math.ceil(memberIds.length / MAX_QUERIED_MEMBER_COUNT) }, () =>

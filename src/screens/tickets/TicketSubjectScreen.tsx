@@ -5,9 +5,9 @@ import { ticketFieldsSchema, updateTicket } from '@domain/tickets/updateCommands
 import { EditorScreen } from '@/components/EditorScreen'
 import { TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { RecordUnavailableScreen } from '@/components/RecordUnavailableScreen'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { UnsavedRecordScreen } from '@/screens/outbox/UnsavedRecordScreen'
 import { useRecord } from '@/store/hooks/useRecord'
 import { getTicketDraftKey } from './draftKeys'
 
@@ -15,7 +15,10 @@ const formSchema = ticketFieldsSchema.pick({ subject: true })
 
 export function TicketSubjectScreen({ route }: ScreenProps<'TicketSubject'>): ReactElement {
   const { record, status } = useRecord(ticketCollection, route.params.ticketId)
-  if (!record) return <RecordUnavailableScreen title="Edit subject" status={status} />
+  if (!record)
+    return (
+      <UnsavedRecordScreen recordId={route.params.ticketId} title="Edit subject" status={status} />
+    )
   return <SubjectForm ticket={record} />
 }
 
