@@ -3,7 +3,7 @@ import type { AddressRequest } from '@functions/orderActions/storefrontWriter'
 import { convertToMinorUnits } from '@functions/storefronts/platformFields'
 import type { ShopClient, ShopResource } from '../api/ShopClient'
 import { ShopFailure } from '../api/ShopFailure'
-import { getOrderPath } from '../api/shopOrders'
+import { getOrderPath, readOrderBody } from '../api/shopOrders'
 
 /**
  * WooCommerce recalculates the tax for a new address. If that changes the total of a paid order, the
@@ -31,7 +31,16 @@ export async function updateOrderAddress(
     postcode: fields.postalCode,
     country: fields.country,
   }
-  const changedBody = await client.write('PUT', path, { shipping })
+  const changedBody = await client
+    .write('PUT', path, { shipping })
+    .catch(async (error: unknown) => {
+      // After a lost response, a retry would read the recalculated total as the paid total.
+      const isOutcomeUnknown = error instanceof ShopFailure && error.details.isOutcomeUnknown
+      if (!isOutcomeUnknown || !body.date_paid_gmt) throw error
+      const currentBody = await readOrderBody(client, String(body.id)).catch(() => null)
+      if (!currentBody || currentBody.total === body.total) throw error
+      return currentBody
+    })
   if (!body.date_paid_gmt || changedBody.total === body.total) return
 
   const restoredBody = await client
