@@ -6,7 +6,7 @@ import { buildTestMail, SUPPORT_ADDRESS } from '../support/mail'
 import { signInToMailbox, startTestIssuer } from '../support/oauth'
 import { startTestMailbox } from '../support/testMailbox'
 
-// With these variables, the suite runs against a real server. See docs/mailbox.md.
+// With these variables, the suite runs against a real server. See docs/development.md.
 const serverUrls = [process.env.MAILBOX_IMAP_URL, process.env.MAILBOX_SMTP_URL]
 const realServers = serverUrls[0] && serverUrls.map((url) => new URL(url))
 const issuerPort = Number(process.env.MAILBOX_ISSUER_PORT ?? 0)

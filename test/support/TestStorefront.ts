@@ -9,7 +9,9 @@ import { DEV_WEBHOOK_SECRET } from '@dev/defaultConnections'
 import { requireNatively } from './requireNatively'
 
 function loadDocumentedHandler() {
-  const [, source] = /```js\n(.*?)```/s.exec(readFileSync('docs/order-actions.md', 'utf8'))
+  const [, source] = /```js\n(.*?)```/s.exec(
+    readFileSync('docs/reference/order-actions.md', 'utf8'),
+  )
   const { code } = requireNatively('esbuild').transformSync(source, { format: 'cjs' })
   const handlerModule = { exports: undefined }
   compileFunction(code, ['module', 'require'])(handlerModule, require)

@@ -38,7 +38,7 @@ export function buildShopOrder(productId, overrides = {}) {
   }
 }
 
-/** The real shop that the environment names (see docs/woocommerce.md), or else a new stand-in. */
+/** The real shop that the environment names (see docs/development.md), or else a new stand-in. */
 function getContractCredentials() {
   return process.env.WOOCOMMERCE_URL
     ? {
