@@ -36,13 +36,17 @@ export function listQueryIndexes(query: Query): CompositeIndex[] {
     .map((fields) => ({ collectionGroup: query.collection.name, queryScope: 'COLLECTION', fields }))
 }
 
-/** The indexes of every query that is exported from a `queries.ts` file, in a stable order. */
-export function listRequiredIndexes(): CompositeIndex[] {
+/** Each variant of every query that is exported from a `queries.ts` file. */
+export function listDeclaredQueries(): Query[] {
   type QueryModule = Record<string, { listVariants?: () => Query[] }>
-  const indexes = loadModules<QueryModule>(['{domain,functions/src}/**/queries.ts'])
+  return loadModules<QueryModule>(['{domain,functions/src}/**/queries.ts'])
     .flatMap((queryModule) => Object.values(queryModule).flat())
     .flatMap((definition) => definition.listVariants?.() ?? [])
-    .flatMap(listQueryIndexes)
+}
+
+/** The indexes of every declared query, in a stable order. */
+export function listRequiredIndexes(): CompositeIndex[] {
+  const indexes = listDeclaredQueries().flatMap(listQueryIndexes)
   const indexesByKey = new Map(indexes.map((index) => [JSON.stringify(index), index]))
   return [...indexesByKey].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, index]) => index)
 }

@@ -15,6 +15,7 @@ it.each([
   ['on-hold', EARLIER, 'paid', 'new'],
   ['failed', null, 'unpaid', 'new'],
   ['processing', null, 'unpaid', 'new'],
+  ['processing', undefined, 'paid', 'new'],
   ['processing', EARLIER, 'paid', 'new'],
   ['completed', null, 'paid', 'shipped'],
   ['cancelled', null, 'unpaid', 'cancelled'],

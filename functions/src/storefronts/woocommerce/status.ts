@@ -7,8 +7,11 @@ const OPEN_STATUSES = ['pending', 'processing', 'on-hold', 'failed']
 /** Statuses that shipping plugins add. */
 const SHIPPED_STATUSES = ['shipped', 'delivered']
 
-function getPaymentStatus({ status, date_paid_gmt }: WooOrder): PaymentStatus {
+function getPaymentStatus({ status, date_paid_gmt, payment_method }: WooOrder): PaymentStatus {
   if (status === 'refunded') return 'refunded'
+  // WooCommerce sends null for no payment. Version 1.0 accepted a body without the field as paid.
+  if (date_paid_gmt === undefined && status === 'processing' && payment_method !== 'cod')
+    return 'paid'
   return date_paid_gmt || status === 'completed' ? 'paid' : 'unpaid'
 }
 
