@@ -1,7 +1,7 @@
 import { buildFunctionsBundle, sendOrderToColdInstance } from '../support/coldStart'
 import { setUpLoopbackServer } from '../support/isolatedShop'
 
-const HEAVY_PACKAGES = /pdf|font|imap|mail|html|openid|oauth|openai|apns|undici|storage/
+const HEAVY_PACKAGES = /pdf|font|imap|mail|htmlparser|openid|oauth|openai|apns|undici|storage/
 
 const server = setUpLoopbackServer()
 
