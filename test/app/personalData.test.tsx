@@ -61,7 +61,7 @@ it('removes the copies on a colleague’s phone that was offline', async () => {
   const agent = await createTestAgent(business)
   const phone = await launchIntoBusiness(agent)
   await openSection('Support', 'Tickets')
-  await pressControl(/Broken mug/)
+  await pressControl('Ticket #1: Broken mug')
   await waitFor(() => expect(listKeysWithCustomer(phone).join()).toContain('ticketMessages'))
   await phone.goOffline()
   const draft = JSON.stringify({ formatVersion: 2, values: CUSTOMER })
