@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { runAction } from '@dev/client/callables'
 import { insertStoredRecords, listStoredRecords } from '@dev/client/database'
 import { invoiceCollection } from '@domain/invoices/records'
-import { hasBeenActive } from '@domain/members/hiddenMembers'
+import { hasBeenActive, HIDDEN_ACTIVE_AT } from '@domain/members/hiddenMembers'
 import { memberCollection } from '@domain/members/records'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { exportCsv, importCsv } from '../support/dataTransfer'
@@ -100,6 +100,13 @@ describe('export', () => {
     expect(
       await listStoredRecords(memberCollection, { businessId: otherBusiness.id }),
     ).toMatchObject([SPECIAL_CHARACTER_PROFILE])
+  })
+
+  it('leaves out a member who has only sent spam', async () => {
+    const [member] = buildMembers(business, 1)
+    await insertStoredRecords(memberCollection, [{ ...member, lastActiveAt: HIDDEN_ACTIVE_AT }])
+
+    expect(await exportCsv(business, 'members')).not.toContain(member.email)
   })
 
   it('writes each record once across pages', async () => {

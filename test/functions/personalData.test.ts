@@ -208,6 +208,24 @@ describe('erasure', () => {
     expect(await shop.listValues('orders', 'customerName')).toEqual(['', PERSON.name])
   })
 
+  it.each([
+    [
+      'staff start a thread',
+      () => shop.runCommand('startSmsThread', { phone: PERSON.phone }),
+      true,
+    ],
+    ['the person texts again', () => shop.sendSms(PERSON.phone, 'later'), true],
+    ['the person texts START', () => shop.sendSms(PERSON.phone, 'later', 'START'), false],
+  ])('applies an earlier STOP when %s', async (_, startThread, isOptedOut) => {
+    await shop.sendSms(PERSON.phone, 'stop', 'STOP')
+    await erasePerson()
+    expect(await listTraces()).toEqual([])
+
+    await startThread()
+
+    expect(await shop.listValues('conversations', 'isOptedOut')).toEqual([isOptedOut])
+  })
+
   it('removes a record that was in flight, in a second run', async () => {
     await erasePerson()
     await insertRecord('activities', {

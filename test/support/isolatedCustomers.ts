@@ -47,9 +47,9 @@ export async function createCustomerShop(server) {
         Buffer.from(await buildTestMail({ to: SUPPORT_ADDRESS, ...overrides })),
         origin,
       ),
-    sendSms: (sender, id) =>
+    sendSms: (sender, id, text = 'Hello') =>
       runTransaction(firestore, shop.id, (transaction) =>
-        ingestSms(transaction, { payload: { sender } }, { id, text: 'Hello', attachmentIds: [] }),
+        ingestSms(transaction, { payload: { sender } }, { id, text, attachmentIds: [] }),
       ),
     createMember: (memberId, fields) =>
       shop.runCommand('createMember', { memberId, tags: [], notes: '', ...fields }),

@@ -5,6 +5,7 @@ import type { Business } from '@domain/core/tenancy/business'
 import { getDayRange } from '@domain/core/values/dayRange'
 import { exportPageSchema, type ExportPage, type ExportRequest } from '@domain/dataTransfer/actions'
 import { BYTE_ORDER_MARK, formatCsvRows } from '@domain/dataTransfer/formatCsv'
+import { isMemberHidden } from '@domain/members/hiddenMembers'
 import { readAggregate, readPage } from '@functions/core/database/readRecords'
 import { INVOICE_COLUMNS, MEMBER_COLUMNS, ORDER_COLUMNS, type ExportColumns } from './exportColumns'
 import {
@@ -24,15 +25,16 @@ export function readExportPage(
   async function readCsvPage<R extends StoredRecord>(
     query: Query<R>,
     columns: ExportColumns<R>,
+    isOmitted?: (record: R) => boolean,
   ): Promise<ExportPage> {
     const [records, aggregate] = await Promise.all([
       readPage(firestore, { ...query, limit: EXPORT_PAGE_SIZE, startAfter: cursor ?? undefined }),
       cursor ? undefined : readAggregate(firestore, query),
     ])
     const header = cursor ? '' : BYTE_ORDER_MARK + formatCsvRows([Object.keys(columns)])
-    const rows = records.map((record) =>
-      Object.values(columns).map((getCell) => getCell(record, business)),
-    )
+    const rows = records
+      .filter((record) => !isOmitted?.(record))
+      .map((record) => Object.values(columns).map((getCell) => getCell(record, business)))
     const lastRecordOfFullPage = records[EXPORT_PAGE_SIZE - 1]
     return exportPageSchema.parse({
       csv: header + formatCsvRows(rows),
@@ -46,7 +48,11 @@ export function readExportPage(
   const period = range ? getDayRange(range.firstDay, range.lastDay, business.timeZone) : undefined
   switch (kind) {
     case 'members':
-      return readCsvPage(memberExportQuery({ businessId, createdAt: period }), MEMBER_COLUMNS)
+      return readCsvPage(
+        memberExportQuery({ businessId, createdAt: period }),
+        MEMBER_COLUMNS,
+        isMemberHidden,
+      )
     case 'orders':
       return readCsvPage(orderExportQuery({ businessId, placedAt: period }), ORDER_COLUMNS)
     case 'invoices': {

@@ -13,6 +13,7 @@ import { cartDeletionCollection } from '@functions/carts/deleteCart'
 import { listShopperIds, shopperCollection } from '@functions/carts/shoppers'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { orderSyncStateCollection, type OrderSyncState } from '@functions/orders/orderSyncState'
+import { retainOptOut } from '@functions/sms/retainedOptOuts'
 import { customerAccountCollection } from '@functions/storefronts/ingestMember'
 import { createChatMessageStep, createMailMessageStep, listReferenceSteps } from './dependentSteps'
 import { defineStep, type ErasureContext, type ErasureStep } from './erasureStep'
@@ -55,6 +56,10 @@ export function listRecordSteps(context: ErasureContext, businessId: string): Er
     ...listSteps({
       collection: conversationCollection,
       listDependents: (ids) => [createChatMessageStep(ids)],
+      async erase(conversation, transaction) {
+        transaction.delete(conversationCollection, conversation.id)
+        await retainOptOut(transaction, conversation)
+      },
     }),
     ...listSteps({ collection: cartCollection, erase: eraseCart }),
     ...listSteps({

@@ -14,6 +14,7 @@ import type { Transaction } from '@functions/core/database/Transaction'
 import { clearFailure } from '@functions/failures/failures'
 import { findMemberByPhone } from './findMemberByPhone'
 import { getSmsFailureKey } from './recordSmsFailure'
+import { takeRetainedOptOut } from './retainedOptOuts'
 import { queueSms } from './sendSmsJob'
 
 interface SmsRequest {
@@ -22,8 +23,11 @@ interface SmsRequest {
   isOldNumberAllowed: boolean
 }
 
-async function matchMember(transaction: Transaction, phone: string): Promise<void> {
+/** Gives a thread that staff started its number's retained opt-out and its member. */
+async function completeThread(transaction: Transaction, phone: string): Promise<void> {
   const threadId = getSmsThreadId(transaction.businessId, phone)
+  const optOut = await takeRetainedOptOut(transaction, threadId)
+  if (optOut) transaction.update(conversationCollection, threadId, optOut)
   if (transaction.get(conversationCollection, threadId).memberId !== null) return
   const member = await findMemberByPhone(transaction, phone)
   if (member) transaction.update(conversationCollection, threadId, getCustomerFields(member))
@@ -35,7 +39,7 @@ async function linkNewThread(
   threadId: string,
   phone: string,
 ): Promise<void> {
-  await matchMember(transaction, phone)
+  await completeThread(transaction, phone)
   await saveChatActivity(transaction, transaction.get(conversationCollection, threadId))
 }
 
@@ -62,7 +66,7 @@ function clearSmsFailure(transaction: Transaction, messageId: string): Promise<v
 }
 
 export const smsCommandHandlers: CommandHandler[] = [
-  handleCommand(startSmsThread, ({ phone }, { transaction }) => matchMember(transaction, phone)),
+  handleCommand(startSmsThread, ({ phone }, { transaction }) => completeThread(transaction, phone)),
   handleCommand(sendChatMessage, async (payload, { transaction }) => {
     const { id, phone } = transaction.get(conversationCollection, payload.conversationId)
     if (payload.shouldRestart && phone !== null) await linkNewThread(transaction, id, phone)

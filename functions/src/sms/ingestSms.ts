@@ -1,19 +1,16 @@
 import type { NewChatMessage } from '@domain/chat/appendMessage'
 import { getSmsThreadId } from '@domain/chat/conversationIds'
-import {
-  chatMessageCollection,
-  conversationCollection,
-  type Conversation,
-} from '@domain/chat/records'
+import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { parsePhone } from '@domain/core/values/phone'
 import { getCustomerFields } from '@domain/members/customer'
-import { getOptOutState, type OptOutState } from '@domain/sms/optOut'
+import { getOptOutState } from '@domain/sms/optOut'
 import { isMessageErased } from '@functions/chat/erasedMessages'
 import { receiveCustomerMessage } from '@functions/chat/receiveCustomerMessage'
 import { deriveId } from '@functions/core/database/deriveId'
 import type { Transaction } from '@functions/core/database/Transaction'
 import type { WebhookResult } from '@functions/webhooks/webhookSource'
 import { findMemberByPhone } from './findMemberByPhone'
+import { getStoredOptOut, takeRetainedOptOut } from './retainedOptOuts'
 import { getSender, type IncomingEvent } from './smsEvents'
 
 export type SmsContent = Pick<NewChatMessage, 'id' | 'text' | 'attachmentIds' | 'notice'>
@@ -43,6 +40,8 @@ export async function ingestSms(
     phone === null || thread?.isSecondNumber
       ? undefined
       : await findMemberByPhone(transaction, phone, thread?.memberId)
+  const retainedOptOut = thread ? undefined : await takeRetainedOptOut(transaction, conversationId)
+  const optOut = retainedOptOut ?? getStoredOptOut(thread)
   await receiveCustomerMessage(
     transaction,
     { ...content, conversationId },
@@ -52,18 +51,9 @@ export async function ingestSms(
       ...(deviceId && { gatewayDeviceId: deviceId, simNumber: payload.simNumber ?? null }),
       ...(phone === null
         ? { customerName: sender }
-        : getOptOutState(getStoredOptOut(thread), content.text, payload.receivedAt ?? now)),
+        : getOptOutState(optOut, content.text, payload.receivedAt ?? now)),
       ...(member && getCustomerFields(member)),
     },
   )
   return result
-}
-
-function getStoredOptOut(thread: Conversation | undefined): OptOutState {
-  const { isOptedOut = false, optOutKeywordAt, lastCustomerMessageAt = null } = thread ?? {}
-  // An earlier release did not store the time of a STOP.
-  return {
-    isOptedOut,
-    optOutKeywordAt: optOutKeywordAt ?? (isOptedOut ? lastCustomerMessageAt : null),
-  }
 }
