@@ -5,3 +5,8 @@ export const blockedSendersQuery = defineQuery(blockedSenderCollection, {
   optional: { email: '==' },
   orderBy: ['createdAt', 'desc'],
 })
+
+export const blockedSendersByEmailsQuery = defineQuery(blockedSenderCollection, {
+  where: { email: 'in' },
+  orderBy: ['createdAt', 'desc'],
+})

@@ -33,6 +33,8 @@ interface RecordListProps<R> {
   isInverted?: boolean
   /** For `ListItem` rows in a sheet: no padding and no gaps. */
   isFlush?: boolean
+  /** How many rows the first render contains. */
+  initialRowCount?: number
   /** When it changes, the list scrolls back to its first record. */
   scrollResetKey?: string
   /** An offset from `onScroll`, to which the list returns when it is mounted again. */
@@ -48,6 +50,7 @@ export function RecordList<R extends { id: string }>({
   header,
   isInverted = false,
   isFlush = false,
+  initialRowCount = INITIAL_ROW_COUNT,
   scrollResetKey,
   initialScrollOffset = 0,
   onScroll,
@@ -76,7 +79,7 @@ export function RecordList<R extends { id: string }>({
       inverted={isInverted && hasRecords}
       maintainVisibleContentPosition={isInverted ? THREAD_SCROLL_ANCHOR : undefined}
       // The rows above the offset must have a height before the list can scroll past them.
-      initialNumToRender={INITIAL_ROW_COUNT + Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT)}
+      initialNumToRender={initialRowCount + Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT)}
       onContentSizeChange={restoreScrollOffset}
       onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       ListHeaderComponent={header}

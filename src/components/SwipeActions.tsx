@@ -6,6 +6,7 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { radii, sizes, spacing, tones, type Tone } from '@/theme'
 import type { SheetAction } from './ActionSheet'
+import { Deferred } from './Deferred'
 import { Icon } from './Icon'
 import { Row } from './Stack'
 import { Text } from './Text'
@@ -73,12 +74,16 @@ export function SwipeActions({
         renderLeftActions={() =>
           isEnabled && (
             <Row aria-hidden={isLeftOpen} style={[styles.leftActions, isLeftOpen && styles.hidden]}>
-              {leftActions.map(renderAction)}
+              <Deferred>{leftActions.map(renderAction)}</Deferred>
             </Row>
           )
         }
         renderRightActions={() =>
-          isEnabled && <Row style={styles.rightActions}>{rightActions.map(renderAction)}</Row>
+          isEnabled && (
+            <Row style={styles.rightActions}>
+              <Deferred>{rightActions.map(renderAction)}</Deferred>
+            </Row>
+          )
         }
       >
         {children}

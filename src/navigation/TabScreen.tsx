@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
-import type { ReactElement } from 'react'
+import { memo, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { SyncStatusBar } from '@/components/SyncStatusBar'
@@ -9,6 +9,16 @@ import { BusinessHeader } from './BusinessHeader'
 import type { TabRoutes } from './routes'
 import { SectionPills } from './SectionPills'
 import type { UnreadCounts } from './tabs'
+
+type SectionContentProps = ComponentProps<Section['component']> & { section: Section }
+
+/** A change of the unread counts renders every tab, but not its section. */
+const SectionContent = memo(function SectionContent({
+  section,
+  ...props
+}: SectionContentProps): ReactElement {
+  return <section.component {...props} />
+})
 
 interface TabScreenProps extends BottomTabScreenProps<TabRoutes> {
   sections: Section[]
@@ -37,7 +47,13 @@ export function TabScreen({
         )}
       </View>
       <SyncStatusBar />
-      {section && <section.component key={`${section.id} ${requestId}`} initialFilter={filter} />}
+      {section && (
+        <SectionContent
+          key={`${section.id} ${requestId}`}
+          section={section}
+          initialFilter={filter}
+        />
+      )}
     </SafeAreaView>
   )
 }

@@ -5,11 +5,11 @@ import { memberCollection } from '@domain/members/records'
 import { memberTicketsQuery } from '@domain/tickets/queries'
 import { ticketCollection, type Ticket } from '@domain/tickets/records'
 import { markTicketsSpam } from '@domain/tickets/updateCommands'
-import { blockAddress, unblockAddress } from '@functions/blockedSenders/blockList'
+import { blockAddresses, unblockAddress } from '@functions/blockedSenders/blockList'
 import { handleCommand, type CommandHandlerContext } from '@functions/core/commands/handlers'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { requireSeenThreads } from '@functions/mail/unseenMessages'
-import { deleteActivity } from '@functions/members/activities'
+import { deleteActivity, getActivityReference } from '@functions/members/activities'
 import { saveTicketActivity } from './saveTicketActivity'
 
 export const markSpamHandler = handleCommand(
@@ -23,12 +23,17 @@ export const markSpamHandler = handleCommand(
     const { senderAddresses } = transaction.getBusiness()
     const addresses = new Set(tickets.flatMap(({ customerEmail }) => customerEmail ?? []))
     const memberIds = new Set(tickets.flatMap(({ memberId }) => memberId ?? []))
+    const activityKeys = tickets.map(({ id }) => ({ kind: 'ticket', refId: id }) as const)
     await Promise.all([
-      ...tickets.map(({ id }) => deleteActivity(transaction, { kind: 'ticket', refId: id })),
-      ...[...addresses]
-        .filter((address) => !senderAddresses.includes(address))
-        .map((address) => blockAddress(transaction, address)),
+      transaction.loadAll(
+        activityKeys.map((key) => getActivityReference(transaction.businessId, key)),
+      ),
+      blockAddresses(
+        transaction,
+        [...addresses].filter((address) => !senderAddresses.includes(address)),
+      ),
     ])
+    for (const key of activityKeys) await deleteActivity(transaction, key)
     await Promise.all([...memberIds].map((id) => hideSpamMember(transaction, id)))
   },
 )

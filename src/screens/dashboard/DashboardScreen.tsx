@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Banner } from '@/components/Banner'
+import { Deferred } from '@/components/Deferred'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Section } from '@/components/Section'
 import { useRefreshControl } from '@/components/useRefreshControl'
@@ -34,12 +35,14 @@ export function DashboardScreen(): ReactElement {
       {canSetUp && <StorefrontNotices />}
       <DashboardMetrics dashboard={dashboard} />
       {dashboard.sales && <RevenueChart days={dashboard.sales.days} currency={currency} />}
-      <Section title="Recent activity">
-        <RecentActivity list={dashboard.activities} />
-      </Section>
-      <Section title="Quick actions">
-        <QuickActions />
-      </Section>
+      <Deferred>
+        <Section title="Recent activity">
+          <RecentActivity list={dashboard.activities} />
+        </Section>
+        <Section title="Quick actions">
+          <QuickActions />
+        </Section>
+      </Deferred>
     </ScrollContent>
   )
 }

@@ -1,12 +1,14 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated'
+import { useAnimatedRef } from 'react-native-reanimated'
 import type { Deal, DealStage } from '@domain/deals/records'
 import { opacities } from '@/theme'
 import type { DealDrag } from './useDealDrag'
 import { useDragGesture } from './useDragGesture'
 import type { MoveDeal } from './useMoveDeal'
+
+export const DraggedDealIdContext = createContext<string | null>(null)
 
 interface DraggableDealProps {
   deal: Deal
@@ -17,21 +19,21 @@ interface DraggableDealProps {
 
 /** Starts a drag on a long press. The card stays in its column, dimmed, and `DragOverlay` moves. */
 export function DraggableDeal({ deal, drag, onDrop, children }: DraggableDealProps): ReactElement {
-  const { position } = drag
-  const dealId = deal.id
+  const isDragged = use(DraggedDealIdContext) === deal.id
   const cardView = useAnimatedRef<View>()
   const dropOnStage = useCallback((stage: DealStage) => onDrop(deal, stage), [deal, onDrop])
-  const gesture = useDragGesture(drag, dealId, cardView, dropOnStage)
-  const dimmedStyle = useAnimatedStyle(() => ({
-    opacity: position.get()?.dealId === dealId ? opacities.disabled : 1,
-  }))
+  const gesture = useDragGesture(drag, deal.id, cardView, dropOnStage)
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={dimmedStyle}>
+      <View style={isDragged && styles.dimmed}>
         <View ref={cardView} collapsable={false}>
           {children}
         </View>
-      </Animated.View>
+      </View>
     </GestureDetector>
   )
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: opacities.disabled },
+})

@@ -7,7 +7,7 @@ import { playImpactHaptic } from '@/services/haptics'
 import { spacing } from '@/theme'
 import { BOARD_PADDING, calculateBoardGeometry, COLUMN_GAP, getStageOffset } from './boardGeometry'
 import { DealCard } from './DealCard'
-import { DraggableDeal } from './DraggableDeal'
+import { DraggableDeal, DraggedDealIdContext } from './DraggableDeal'
 import { DragOverlay } from './DragOverlay'
 import { MoveDealSheet } from './MoveDealSheet'
 import { StageColumn } from './StageColumn'
@@ -73,9 +73,11 @@ export function PipelineBoard({ columns }: PipelineBoardProps): ReactElement {
         onScroll={trackScroll}
         contentContainerStyle={styles.columns}
       >
-        {columns.map((column) => (
-          <StageColumn key={column.stage} column={column} drag={drag} renderDeal={renderDeal} />
-        ))}
+        <DraggedDealIdContext value={draggedId}>
+          {columns.map((column) => (
+            <StageColumn key={column.stage} column={column} drag={drag} renderDeal={renderDeal} />
+          ))}
+        </DraggedDealIdContext>
       </Animated.ScrollView>
       {draggedDeal && (
         <DragOverlay drag={drag}>

@@ -12,6 +12,8 @@ import type { DealDrag } from './useDealDrag'
 import type { PipelineColumn } from './usePipelineColumns'
 
 const HIGHLIGHT_DURATION_MS = 120
+/** Cards are taller than rows, so these fill a column on the tallest phone. */
+const INITIAL_CARD_COUNT = 6
 
 interface StageColumnProps {
   column: PipelineColumn
@@ -36,7 +38,14 @@ export function StageColumn({ column, drag, renderDeal }: StageColumnProps): Rea
     <View style={[styles.column, { width: geometry.columnWidth }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />
       <StageHeader stage={stage} totals={totals} />
-      {isListMounted && <RecordList list={list} renderRow={renderDeal} empty={empty} />}
+      {isListMounted && (
+        <RecordList
+          list={list}
+          renderRow={renderDeal}
+          empty={empty}
+          initialRowCount={INITIAL_CARD_COUNT}
+        />
+      )}
     </View>
   )
 }
