@@ -31,7 +31,7 @@ it('puts equality and array conditions before the sort field', () => {
 it('adds an index that covers the summed field', () => {
   expect(describeIndexes(invoicesByDueDateQuery({ businessId: 'b', status: ['sent'] }))).toEqual([
     'businessId ASCENDING, status ASCENDING, dueDate ASCENDING',
-    'businessId ASCENDING, status ASCENDING, dueDate ASCENDING, total ASCENDING',
+    'businessId ASCENDING, status ASCENDING, dueDate ASCENDING, amountDue ASCENDING',
   ])
 })
 
