@@ -117,6 +117,7 @@ describe('one reconciliation after the webhooks were disabled', () => {
 
     orders.created = await shop.createOrder()
     customer = await createCustomer()
+    await shop.callApi('PUT', `customers/${history.customer.id}`, { first_name: 'Clara' })
     await shop.callApi('PUT', `orders/${orders.completed.id}`, { status: 'completed' })
     await shop.callApi('DELETE', `orders/${orders.unrefunded.id}/refunds/${refund.id}?force=true`)
     await shop.callApi('DELETE', `orders/${orders.trashed.id}`)
@@ -140,6 +141,10 @@ describe('one reconciliation after the webhooks were disabled', () => {
 
   it('adds the new customer', async () => {
     expect(await listMembers(customer)).toHaveLength(1)
+  })
+
+  it('updates the changed customer', async () => {
+    expect(await listMembers(history.customer)).toMatchObject([{ name: 'Clara' }])
   })
 
   it('turns the webhooks on again', async () => {

@@ -216,7 +216,7 @@ it('finds an old deletion and an old deleted refund without reading every order'
   expect(storedOrders.reduce((sum, { revenue }) => sum + revenue, 0)).toBe(229 * 4165)
   expect((await readConnection()).sync.correctedCount).toBe(2)
   await runScheduledSync()
-  expect(shop.requests).toHaveLength(4)
+  expect(shop.requests).toHaveLength(5)
 })
 
 it('keeps an order that a list omits but the shop still has', async () => {

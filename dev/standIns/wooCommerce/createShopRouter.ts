@@ -66,6 +66,13 @@ function createApiRoutes(shop: Shop): Router {
       await deliverEvent(shop, 'customer.created', customer)
       response.status(201).json(customer)
     })
+    .put('/customers/:id', async ({ body, params }, response) => {
+      const customer = shop.customers.find(({ id }) => id === Number(params.id))
+      if (!customer) return void response.sendStatus(404)
+      Object.assign(customer, body, { date_modified_gmt: formatGmtTime() })
+      await deliverEvent(shop, 'customer.updated', customer)
+      response.json(customer)
+    })
     .post('/products', ({ body }, response) => {
       const product = productSchema.parse({ ...body, id: ++shop.lastId })
       shop.products.push(product)

@@ -74,6 +74,7 @@ export const customerSchema = z.object({
   last_name: textSchema,
   role: z.string().default('customer'),
   date_created_gmt: z.string(),
+  date_modified_gmt: z.string().optional(),
 })
 
 export const webhookSchema = z.object({

@@ -53,9 +53,13 @@ export async function ingestMembers(
   await transaction.loadAll(
     events.map((event) => [customerAccountCollection, getAccountId(businessId, event)]),
   )
-  const emails = events.map(({ customer }) => customer.email)
+  const newEvents = events.filter((event) => {
+    const account = transaction.find(customerAccountCollection, getAccountId(businessId, event))
+    return account?.eventVersion !== createEventVersion(event)
+  })
+  const emails = newEvents.map(({ customer }) => customer.email)
   await preloadMembersByEmail(transaction, emails)
-  for (const event of events) await ingestMember(transaction, event)
+  for (const event of newEvents) await ingestMember(transaction, event)
 }
 
 /** Applies only what changed in the storefront since its last event, so edits in the app survive. */

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@domain/core/values/time'
+import type { MemberEvent } from '@functions/storefronts/ingestMember'
 import { wooCustomerSchema } from '@functions/storefronts/woocommerce/customer'
-import { createTimeQuery, resourceSchema } from '../api/ShopClient'
+import { createTimeQuery, resourceSchema, type ShopResource } from '../api/ShopClient'
 import { convertOrders } from '../api/shopOrders'
 import { readNextPage, readOrdersById, type SyncStep } from './syncStep'
 
@@ -54,8 +55,24 @@ export const readCustomers: SyncStep = async (context) => {
       nextLastCustomerId: maxId,
       lastCustomerId: isPhaseComplete ? maxId : lastCustomerId,
     },
-    customers: newRows.flatMap((row) => wooCustomerSchema.safeParse(row).data ?? []),
+    customers: convertCustomers(newRows),
   }
+}
+
+/** Each sync reads one more page of all customers, so that a missed change heals in time. */
+export const rereadCustomers: SyncStep = async ({ client, sync: { customerOffset, pageSize } }) => {
+  const page = Math.floor(customerOffset / pageSize) + 1
+  const query = { orderby: 'id', order: 'desc', role: 'all', per_page: pageSize, page }
+  const { rows } = await client.readPage('customers', resourceSchema, query)
+  return {
+    isPhaseComplete: true,
+    cursor: { customerOffset: rows.length < pageSize ? 0 : page * pageSize },
+    customers: convertCustomers(rows),
+  }
+}
+
+function convertCustomers(rows: ShopResource[]): MemberEvent[] {
+  return rows.flatMap((row) => wooCustomerSchema.safeParse(row).data ?? [])
 }
 
 /** An unreadable order may have been deleted, or a later release may be able to read it. */

@@ -12,6 +12,7 @@ export const syncPhaseSchema = z.enum([
   'history',
   'changes',
   'customers',
+  'customerChanges',
   'unreadableOrders',
   'orderCount',
   'refundCount',
@@ -49,6 +50,8 @@ export const shopSyncCollection = defineCollection({
     /** Every customer up to this id has been read. */
     lastCustomerId: z.int().default(0),
     nextLastCustomerId: z.int().default(0),
+    /** The index in the list of customers at which the next sync reads them again. */
+    customerOffset: z.int().default(0),
     /** The ranges whose counts are still to be compared. */
     ranges: z.array(timeRangeSchema).default([]),
     refundCursor: z.array(z.unknown()).nullable().default(null),

@@ -8,7 +8,13 @@ import { ShopFailure } from '../api/ShopFailure'
 import { checkWebhooks } from './checkWebhooks'
 import { compareOrderCounts } from './compareOrderCounts'
 import { compareRefundCounts } from './compareRefundCounts'
-import { readChanges, readCustomers, readHistory, rereadUnreadableOrders } from './listSteps'
+import {
+  readChanges,
+  readCustomers,
+  readHistory,
+  rereadCustomers,
+  rereadUnreadableOrders,
+} from './listSteps'
 import { shopSyncCollection, type ShopSync, type SyncPhase } from './records'
 import { removeUnusedWebhooks } from './removeWebhooksJob'
 import { saveStep } from './saveStep'
@@ -28,6 +34,7 @@ const STEPS: Record<SyncPhase, SyncStep> = {
   history: readHistory,
   changes: readChanges,
   customers: readCustomers,
+  customerChanges: rereadCustomers,
   unreadableOrders: rereadUnreadableOrders,
   orderCount: compareOrderCounts,
   refundCount: compareRefundCounts,
