@@ -4,6 +4,7 @@ import { createTestBusiness } from '../support/builders'
 import { pressAlertButton, fillField, openSection, pressControl } from '../support/interactions'
 import { listBusinessRecords, receiveMail } from '../support/mail'
 import { launchIntoBusiness } from '../support/TestPhone'
+import { extendUndoWindow } from '../support/undo'
 
 let business
 
@@ -41,6 +42,7 @@ it('marks a read thread as unread on request', async () => {
 })
 
 it('restores a thread that a swipe action deleted on Undo', async () => {
+  extendUndoWindow()
   await pressControl('Delete: Broken mug')
   await screen.findByText('Your inbox is empty')
 

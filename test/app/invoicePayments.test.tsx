@@ -11,6 +11,7 @@ import {
   waitForInvoice,
 } from '../support/invoices'
 import { launchIntoInvoice } from '../support/invoiceScreens'
+import { extendUndoWindow } from '../support/undo'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
@@ -36,6 +37,7 @@ it('records a dated payment, and shows the amount due', async () => {
 })
 
 it('takes Mark as paid back on Undo', async () => {
+  extendUndoWindow()
   await phone.goOffline()
   await pressControl('Mark as paid')
   await pressControl('Save')

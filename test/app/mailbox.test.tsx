@@ -10,7 +10,10 @@ import { openSetting } from '../support/settings'
 import { startTestMailbox } from '../support/testMailbox'
 import { launchIntoBusiness } from '../support/TestPhone'
 
-jest.mock('expo-linking', () => ({ createURL: (path) => `tilldesk://${path}` }))
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `tilldesk://${path}`,
+}))
 jest.mock('expo-web-browser')
 
 let business

@@ -8,6 +8,7 @@ import { waitForMail } from '../support/mailCatcher'
 import { createTestSavedReply } from '../support/savedReplies'
 import { launchApp, launchIntoBusiness } from '../support/TestPhone'
 import { createTestTicket } from '../support/tickets'
+import { extendUndoWindow } from '../support/undo'
 
 describe('with tickets in two businesses', () => {
   let tickets
@@ -91,6 +92,7 @@ describe('with two waiting chats', () => {
   })
 
   it('returns to the unsent text on Undo', async () => {
+    extendUndoWindow()
     await fillField('Message', 'Sold out')
     await pressControl('Send')
     await pressControl('Undo')

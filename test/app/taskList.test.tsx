@@ -7,6 +7,7 @@ import { createTestBusiness } from '../support/builders'
 import { fillField, openSection, pressControl } from '../support/interactions'
 import { createTestTask, getRelativeDay } from '../support/tasks'
 import { launchIntoBusiness } from '../support/TestPhone'
+import { extendUndoWindow } from '../support/undo'
 
 let business
 
@@ -74,6 +75,7 @@ it('pages through the tasks with a date before those without', async () => {
 })
 
 it('restores the earlier status when a completion is undone', async () => {
+  extendUndoWindow()
   await createTestTask(business, { status: 'doing' })
   await openTasks()
 

@@ -13,6 +13,7 @@ import {
   sendTicketReply,
 } from '../support/tickets'
 import { openReplyComposer, sendReply } from '../support/ticketScreens'
+import { extendUndoWindow } from '../support/undo'
 
 const SUPPLIER = 'pat@supplier.example'
 
@@ -89,6 +90,7 @@ it('offers a corrected address to a draft', async () => {
 })
 
 it('returns a reply to the composer on Undo', async () => {
+  extendUndoWindow()
   await phone.goOffline()
   await sendReply('Sorry!', 'Send and resolve')
   await screen.findByText('Queued until you are back online')

@@ -9,6 +9,7 @@ import { createTestTask } from '../support/tasks'
 import { launchIntoBusiness } from '../support/TestPhone'
 import { createTestTicket, deliverCustomerReply, readTicket } from '../support/tickets'
 import { openTicket } from '../support/ticketScreens'
+import { extendUndoWindow } from '../support/undo'
 
 let business
 let ticket
@@ -70,6 +71,7 @@ it('assigns the selected tickets', async () => {
 })
 
 it('restores a ticket that a swipe action resolved on Undo', async () => {
+  extendUndoWindow()
   await openTickets()
   await pressControl('Resolve: Broken mug')
   await screen.findByText('No open tickets')

@@ -47,7 +47,7 @@ beforeAll(async () => {
   await batch.commit()
 })
 
-it('requires a membership for all but four requests', () => {
+it('requires a membership for all but the requests about an account or joining a business', () => {
   const openRequests = [...COMMANDS, ...ACTIONS].filter(({ permission }) => permission === null)
 
   expect(openRequests.map(({ type }) => type)).toEqual([
@@ -55,6 +55,8 @@ it('requires a membership for all but four requests', () => {
     'acceptInvite',
     'declineInvite',
     'deleteAccount',
+    'signOutOtherDevices',
+    'syncSessions',
   ])
 })
 

@@ -54,7 +54,8 @@ describe.each([
   beforeAll(async () => {
     business = await createTestBusiness()
     await registerTestDevice(business.owner)
-    await waitForNextSecond()
+    // A revocation within a second of the account's creation does not count.
+    await waitForNextSecond().then(waitForNextSecond)
     await revokeSessions(business.owner)
   })
 

@@ -1,7 +1,7 @@
 import type { UserRecord } from 'firebase-admin/auth'
 import type { Firestore } from 'firebase-admin/firestore'
 import { signOutOtherDevices, syncSessions } from '@domain/accounts/commands'
-import { DAY_MS } from '@domain/core/values/time'
+import { DAY_MS, SECOND_MS } from '@domain/core/values/time'
 import { handleAction, type ActionHandler } from '@functions/core/commands/handlers'
 import type { Schedule } from '@functions/core/jobs/schedule'
 import { requireRecentPassword, revokeSessions } from './revokeSessions'
@@ -15,8 +15,9 @@ async function copyAuthRevocation(
   earliestTime = 0,
 ): Promise<void> {
   const revokedAt = Date.parse(tokensValidAfterTime)
-  // A new account's tokens are valid from its creation.
-  const isRevoked = revokedAt > Math.max(earliestTime, Date.parse(metadata.creationTime))
+  // A new account's tokens are valid from its creation, which can end in the next second.
+  const isRevoked =
+    revokedAt > Math.max(earliestTime, Date.parse(metadata.creationTime) + SECOND_MS)
   if (isRevoked) await revokeSessions(firestore, uid, revokedAt)
 }
 

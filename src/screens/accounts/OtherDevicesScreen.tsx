@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react'
-import { signOutOtherDevices } from '@domain/accounts/commands'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
 import { Text } from '@/components/Text'
 import type { ScreenProps } from '@/navigation/routes'
 import { showSuccess } from '@/services/notices'
-import { useSession } from '@/store/hooks/useSession'
 import { PasswordConfirmation } from './PasswordConfirmation'
+import { useSignOutOtherDevices } from './useSignOutOtherDevices'
 
 export function OtherDevicesScreen({ navigation }: ScreenProps<'OtherDevices'>): ReactElement {
-  const session = useSession()
+  const signOutOtherDevices = useSignOutOtherDevices()
 
   async function revokeOtherSessions(): Promise<void> {
-    await session.runAction(null, signOutOtherDevices, {})
+    await signOutOtherDevices()
     showSuccess('Your other devices are signed out')
     if (navigation.isFocused()) navigation.goBack()
   }

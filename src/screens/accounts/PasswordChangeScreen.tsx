@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { signOutOtherDevices } from '@domain/accounts/commands'
 import { PasswordField } from '@/components/form/PasswordField'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { useAwaitedSubmit } from '@/components/form/useAwaitedSubmit'
@@ -12,9 +11,9 @@ import { useDependencies } from '@/dependencies'
 import type { ScreenProps } from '@/navigation/routes'
 import { changePassword } from '@/services/accounts'
 import { showSuccess } from '@/services/notices'
-import { useSession } from '@/store/hooks/useSession'
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps'
 import { currentPasswordSchema, newPasswordSchema } from './fields'
+import { useSignOutOtherDevices } from './useSignOutOtherDevices'
 
 const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
@@ -23,12 +22,12 @@ const passwordChangeSchema = z.object({
 
 export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange'>): ReactElement {
   const { firebase } = useDependencies()
-  const session = useSession()
+  const signOutOtherDevices = useSignOutOtherDevices()
   const form = useValidatedForm(passwordChangeSchema, { currentPassword: '', newPassword: '' })
   const submission = useAwaitedSubmit(form, async ({ currentPassword, newPassword }) => {
     await changePassword(firebase, currentPassword, newPassword)
     // If this request fails, the server's schedule ends the other sessions within minutes.
-    await session.runAction(null, signOutOtherDevices, {}).catch(() => undefined)
+    await signOutOtherDevices().catch(() => undefined)
     showSuccess('Password changed')
     if (navigation.isFocused()) navigation.goBack()
   })
