@@ -10,7 +10,13 @@ import { parseSearchInput, removeRecordLabel } from './searchInput'
 import { splitSearchWords } from './searchText'
 import { listSimilarNameTerms } from './similarNameTerms'
 
-const DEFAULT_FIELDS = { businessId: 'shop', tags: [], shipments: [], trackingNumber: null }
+const DEFAULT_FIELDS = {
+  businessId: 'shop',
+  tags: [],
+  otherEmails: [],
+  shipments: [],
+  trackingNumber: null,
+}
 
 /** The record `oldest`, behind more than a page of records with `otherFields`. */
 function buildRecords(oldestFields, otherFields) {

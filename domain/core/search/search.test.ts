@@ -5,7 +5,15 @@ import { parseSearchInput } from './searchInput'
 import { createSearchTerms, splitSearchWords } from './searchText'
 
 function buildMember(fields) {
-  return { name: 'Maria', email: 'm@shop.test', phone: null, tags: [], createdAt: 0, ...fields }
+  return {
+    name: 'Maria',
+    email: 'm@shop.test',
+    phone: null,
+    tags: [],
+    otherEmails: [],
+    createdAt: 0,
+    ...fields,
+  }
 }
 
 function searchCache(members, text, country = 'US') {
