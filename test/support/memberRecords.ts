@@ -12,6 +12,7 @@ export function buildMembers(business, memberCount) {
     name: `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
     email: `customer-${index}@example.com`,
     phone: `+1202${5_000_000 + index}`,
+    otherEmails: [],
     tags: TAG_LISTS[index % TAG_LISTS.length],
     createdAt: index,
     lastActiveAt: NEVER_ACTIVE_AT + index,
