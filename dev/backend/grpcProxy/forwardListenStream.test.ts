@@ -69,3 +69,13 @@ it("ends the client's stream when a response stays incomplete", () => {
 
   expect(client.end).toHaveBeenCalled()
 })
+
+it("ends the client's stream after 15 seconds without a response", () => {
+  upstream.emit('data', RESPONSE)
+  jest.advanceTimersByTime(14_999)
+  expect(client.end).not.toHaveBeenCalled()
+
+  jest.advanceTimersByTime(1)
+
+  expect(client.end).toHaveBeenCalled()
+})

@@ -4,14 +4,18 @@ import { decodeListenRequest, encodeListenRequest, isListenResponse } from './li
 
 /** The emulator writes a message at once, so one that stays incomplete has a wrong length. */
 const INCOMPLETE_MESSAGE_TIMEOUT_MS = 2000
+/** Longer than a query takes, and shorter than a test waits. */
+const IDLE_TIMEOUT_MS = 15_000
 /** Longer than a commit takes to notify its listeners. */
 const CLOSE_DELAY_MS = 10_000
 
 /**
- * Forwards the messages of a Listen stream around two defects of the emulator:
+ * Forwards the messages of a Listen stream around three defects of the emulator:
  *
  * - It sometimes interleaves two responses, after which the SDK backs off for a minute. The client's
  *   stream is ended instead, so the SDK resumes at once.
+ * - The same race can drop a response, or all later ones, without a trace. An idle stream is
+ *   therefore ended too, and the SDK reads its targets again.
  * - A commit that notifies a stream while it closes is applied, but returns an error. The
  *   emulator's stream is therefore closed only after its targets have been removed.
  */
@@ -44,7 +48,7 @@ function forwardRequests(client: Duplex, upstream: Duplex): void {
 
 function forwardResponses(upstream: Duplex, client: Duplex): void {
   const reader = new GrpcMessageReader()
-  let timer: NodeJS.Timeout | undefined
+  let timer = setTimeout(() => client.end(), IDLE_TIMEOUT_MS)
 
   upstream.on('data', (chunk: Buffer) => {
     clearTimeout(timer)
@@ -52,9 +56,10 @@ function forwardResponses(upstream: Duplex, client: Duplex): void {
       if (isListenResponse(message)) writeMessage(client, message)
       else client.end()
     }
-    if (reader.hasIncompleteMessage()) {
-      timer = setTimeout(() => client.end(), INCOMPLETE_MESSAGE_TIMEOUT_MS)
-    }
+    const timeoutMs = reader.hasIncompleteMessage()
+      ? INCOMPLETE_MESSAGE_TIMEOUT_MS
+      : IDLE_TIMEOUT_MS
+    timer = setTimeout(() => client.end(), timeoutMs)
   })
 }
 
