@@ -43,6 +43,19 @@ describe('a ticket', () => {
     ticketId = ticket.id
   })
 
+  it('shows the eleventh unseen message in a second conflict', async () => {
+    for (let index = 1; index <= 11; index++) {
+      const note = { ticketId, messageId: randomUUID(), body: `Note ${index}`, attachmentIds: [] }
+      await runAgentCommand('addTicketNote', note)
+    }
+    const first = await getConflict(sendTicketReply(business, ticket, { lastSeenMessageCount: 1 }))
+
+    const second = await getConflict(sendTicketReply(business, ticket, first.override))
+
+    expect(first.details[0].text).toBe('Note 1')
+    expect(second.details).toMatchObject([{ text: 'Note 11' }])
+  })
+
   it('refuses a reply after a colleague has replied and closed it', async () => {
     await sendTicketReply(business, ticket, { body: 'Full refund', status: 'closed' }, agent)
 

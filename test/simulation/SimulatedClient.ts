@@ -18,6 +18,8 @@ export class SimulatedClient {
   shownRefusalIds = new Set()
   /** By command id: the request, and each response of the server, also one that was then dropped. */
   exchanges = new Map()
+  /** The commands with a server fault. The emulator can apply a commit and still report one. */
+  faultedIds = new Set()
   #requests = new Set()
   #stopTasks = []
 
@@ -101,6 +103,8 @@ export class SimulatedClient {
     if (response instanceof Refusal || !(response instanceof Error)) {
       const responses = [...(this.exchanges.get(request.id)?.responses ?? []), response]
       this.exchanges.set(request.id, { request, responses })
+    } else {
+      this.faultedIds.add(request.id)
     }
     if (fault === 'dropResponse') throw new UnreachableError()
     if (response instanceof Error) throw response

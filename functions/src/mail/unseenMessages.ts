@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@domain/core/query/query'
 import { createConflict, type ConflictDetail } from '@domain/core/refusal'
 import { truncateText } from '@domain/core/values/text'
 import { hasUnseenMessages, isUnseenMessage } from '@domain/mail/threadProgress'
@@ -13,6 +14,7 @@ import { loadCurrentThread } from './loadCurrentThread'
 
 export const UNSEEN_MESSAGES_REFUSAL = 'There is a new message that you have not seen.'
 
+const MAX_READ_MESSAGE_COUNT = 200
 const MAX_QUOTED_MESSAGE_COUNT = 10
 const MAX_QUOTED_LENGTH = 600
 
@@ -41,25 +43,33 @@ export async function findUnseenMessages(
 
   const followUpId =
     'followUpTicketId' in thread && thread.status === 'closed' && thread.followUpTicketId
-  const details = await Promise.all([
-    quoteMessages(context, current.link, lastSeenCount + messageOffset),
-    followUpId ? quoteMessages(context, { kind: 'ticket', id: followUpId }, 0) : [],
+  const [messages, followUpMessages] = await Promise.all([
+    readUnseenMessages(context, current.link, lastSeenCount + messageOffset, thread.messageCount),
+    followUpId ? readUnseenMessages(context, { kind: 'ticket', id: followUpId }, 0, PAGE_SIZE) : [],
   ])
-  return { details: details.flat(), messageCount: thread.messageCount - messageOffset }
+  // Send anyway accepts only what was quoted. The rest is the next conflict.
+  const firstUnquotedNumber = messages[MAX_QUOTED_MESSAGE_COUNT]?.number ?? thread.messageCount + 1
+  return {
+    details: [messages, followUpMessages]
+      .flatMap((list) => list.slice(0, MAX_QUOTED_MESSAGE_COUNT))
+      .map(describeMessage),
+    messageCount: firstUnquotedNumber - 1 - messageOffset,
+  }
 }
 
-async function quoteMessages(
+/** In the order of their numbers, which after a merge is not that of their times. */
+async function readUnseenMessages(
   { transaction, caller }: CommandHandlerContext,
   link: ThreadLink,
   lastSeenCount: number,
-): Promise<ConflictDetail[]> {
-  const query = createMessagesQuery(transaction.businessId, link)
+  messageCount: number,
+): Promise<ThreadMessage[]> {
+  const limit = Math.min(Math.max(messageCount, PAGE_SIZE), MAX_READ_MESSAGE_COUNT)
+  const query = createMessagesQuery(transaction.businessId, link, { limit })
   const messages = await readPage(transaction.firestore, query)
   return messages
     .filter((message) => isUnseenMessage(message, lastSeenCount, caller.userId))
-    .slice(0, MAX_QUOTED_MESSAGE_COUNT)
-    .reverse()
-    .map(describeMessage)
+    .sort((first, second) => (first.number ?? 0) - (second.number ?? 0))
 }
 
 function describeMessage(message: ThreadMessage): ConflictDetail {

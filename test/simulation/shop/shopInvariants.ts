@@ -2,7 +2,7 @@ import { Refusal } from '@domain/core/refusal'
 
 /** Each accepted command with its author's intent and the first version of its main record. */
 function listAcceptedCommands(clients, collectionName) {
-  return clients.flatMap(({ exchanges, intents }) =>
+  return clients.flatMap(({ exchanges, intents, faultedIds }) =>
     [...exchanges.values()].flatMap(({ request, responses }) => {
       const mainId = request.payload.ticketId ?? request.payload.invoiceId
       const [record] = responses
@@ -10,7 +10,9 @@ function listAcceptedCommands(clients, collectionName) {
         .filter(({ collection, record }) => collection === collectionName && record.id === mainId)
         .map(({ record }) => record)
         .sort((first, second) => first.updatedAt - second.updatedAt)
-      return record ? [{ ...request, ...intents.get(request.id), record }] : []
+      // After a fault, only a repeat may have responded, with a later version.
+      const isFirstVersion = !faultedIds.has(request.id)
+      return record ? [{ ...request, ...intents.get(request.id), record, isFirstVersion }] : []
     }),
   )
 }
@@ -60,6 +62,6 @@ export async function listBuriedMessages({ shop, clients }) {
     const isOpen = tickets.find(({ id }) => id === message.ticketId).status === 'open'
     return laterCommands.length === 0
       ? !isOpen
-      : laterCommands.some((command) => !hasSeen(command, message))
+      : laterCommands.some((command) => command.isFirstVersion && !hasSeen(command, message))
   })
 }
