@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { runCommand } from '@dev/client/callables'
 import { updateStoredRecord } from '@dev/client/database'
 import { waitUntil } from '@dev/waitUntil'
@@ -7,7 +7,7 @@ import { DAY_MS } from '@domain/core/values/time'
 import { createTestAgent, createTestBusiness } from '../support/builders'
 import { createTestCart, getPastTime, readCart, sendTestRecovery } from '../support/carts'
 import { listRowLabels, expectAccessibilityValue } from '../support/dashboard'
-import { openSection, pressControl } from '../support/interactions'
+import { fillField, openSection, pressControl } from '../support/interactions'
 import { createTestOrder } from '../support/orders'
 import { launchIntoBusiness } from '../support/TestPhone'
 import { TestSmtpServer } from '../support/TestSmtpServer'
@@ -116,7 +116,7 @@ it('reopens a queued recovery email after a colleague has sent one', async () =>
   const phone = await openCart()
   await pressControl('Send recovery email')
   await phone.goOffline()
-  fireEvent.changeText(await screen.findByLabelText('Subject'), 'Ten percent off')
+  await fillField('Subject', 'Ten percent off')
   await pressControl('Send')
   await screen.findByText('Sending')
   await sendTestRecovery({ ...business, owner: agent }, cartId)

@@ -11,21 +11,43 @@ export async function countTaps(run) {
   return tapCount - initialCount
 }
 
-/** Waits for the control with this label and role, and presses it. */
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false, busy: false })
-  tapCount++
-  await act(async () => fireEvent.press(control))
+function isMounted(element) {
+  return element === screen.UNSAFE_root || (element.parent !== null && isMounted(element.parent))
 }
 
-export async function fillField(label, text) {
-  const field = await screen.findByLabelText(label)
-  await act(async () => fireEvent.changeText(field, text))
+/**
+ * Passes the result of `findElement` to `dispatchEvent`. A snapshot can unmount the element before
+ * its query resolves, and `fireEvent` ignores such an element, so its replacement is found instead.
+ */
+export async function fireOnElement(findElement, dispatchEvent) {
+  const element = await findElement()
+  if (!isMounted(element)) return fireOnElement(findElement, dispatchEvent)
+  await act(async () => dispatchEvent(element))
+}
+
+/** Waits for the control with this label and role, and presses it. */
+export function pressControl(name, role = 'button') {
+  tapCount++
+  return fireOnElement(
+    () => screen.findByRole(role, { name, disabled: false, busy: false }),
+    fireEvent.press,
+  )
+}
+
+/** Much faster than `pressControl`, whose query by role takes long in a large tree. */
+export function pressLabel(label) {
+  return fireOnElement(() => screen.findByLabelText(label), fireEvent.press)
+}
+
+export function fillField(label, text) {
+  return fireOnElement(
+    () => screen.findByLabelText(label),
+    (field) => fireEvent.changeText(field, text),
+  )
 }
 
 export async function openSection(tab, section) {
-  const tabButton = await screen.findByLabelText(new RegExp(`^${tab} tab`))
-  await act(async () => fireEvent.press(tabButton))
+  await pressLabel(new RegExp(`^${tab} tab`))
   if (section) await pressControl(new RegExp(`^${section}`), 'tab')
 }
 
