@@ -1,8 +1,6 @@
 import {
   count,
-  disableNetwork,
   doc,
-  enableNetwork,
   getAggregateFromServer,
   getDocsFromServer,
   onSnapshot,
@@ -26,6 +24,7 @@ import { isRevokedSessionError, translateBackendError } from './backendErrors'
 import type { FirebaseClient } from './firebaseClient'
 import { buildPageQuery, buildUnlimitedQuery } from './firestoreQuery'
 import { reportError } from './reportError'
+import { setNetworkEnabled } from './setNetworkEnabled'
 import { writeOwnDocument } from './writeOwnDocument'
 
 /** Without it, no snapshot follows when the server confirms what Firestore had in memory. */
@@ -106,7 +105,7 @@ export function createFirebaseBackend(client: FirebaseClient, userId: string): B
     uploadAttachment: (request) =>
       sendRequest((idToken) => uploadFile({ functionsOrigin, userId, idToken }, request)),
     getIdToken: () => sendRequest(async (idToken) => idToken),
-    setNetworkEnabled: (isEnabled) => (isEnabled ? enableNetwork : disableNetwork)(firestore),
+    setNetworkEnabled: (isEnabled) => setNetworkEnabled(firestore, isEnabled),
   }
 }
 
