@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
+import { useCalendarRefresh } from '@/screens/events/useCalendarRefresh'
 import { BusinessContext, createStaffQuery, type BusinessAccess } from '@/store/hooks/useBusiness'
 import { useSession } from '@/store/hooks/useSession'
 import { AppStack } from './AppStack'
@@ -31,6 +32,7 @@ export function BusinessNavigator({ access }: BusinessNavigatorProps): ReactElem
   )
 
   usePrefetch(access)
+  useCalendarRefresh()
   useBannerFilter(navigationRef)
 
   useEffect(() => session.watchList(createStaffQuery(businessId)), [session, businessId])

@@ -10,6 +10,7 @@ import {
   pickDate,
   pressControl,
 } from '../support/interactions'
+import { runOwnerCommand } from '../support/mail'
 import { launchIntoBusiness } from '../support/TestPhone'
 
 const CALENDAR_SWITCH = 'Add to my phone’s calendar'
@@ -29,13 +30,14 @@ function expectCalendarEntries(expectedEntries) {
 }
 
 async function openEventWithCalendarEntry() {
-  await createTestEvent(business)
+  const eventId = await createTestEvent(business)
   await pressControl('Planning')
   await pressControl(CALENDAR_SWITCH, 'switch')
   await pressControl('Save')
   await expectCalendarEntries([{ title: 'Planning' }])
   await pressControl('Planning')
   await screen.findByRole('switch', { name: CALENDAR_SWITCH, checked: true })
+  return eventId
 }
 
 beforeEach(async () => {
@@ -90,6 +92,21 @@ it('deletes an event together with its calendar entry', async () => {
   await expectStoredEvents([])
   await expectCalendarEntries([])
 })
+
+it.each([
+  ['updateEvent', { changes: { title: 'Review' } }, [{ title: 'Review' }]],
+  ['deleteEvent', {}, []],
+])(
+  'applies another phone’s %s to the calendar entry at the next start',
+  async (type, fields, expectedEntries) => {
+    const eventId = await openEventWithCalendarEntry()
+    await runOwnerCommand(business, type, { eventId, ...fields })
+
+    await phone.restart()
+
+    await expectCalendarEntries(expectedEntries)
+  },
+)
 
 it('explains a denied calendar permission', async () => {
   phone.deviceCalendar.isPermissionGranted = false

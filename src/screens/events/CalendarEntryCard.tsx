@@ -16,7 +16,7 @@ export function CalendarEntryCard({ controls }: CalendarEntryCardProps): ReactEl
       <Card>
         <SwitchRow
           label="Add to my phone’s calendar"
-          description="Updated each time you save."
+          description="Updated each time you open Tilldesk."
           value={controls.isEnabled}
           onChange={(isEnabled) => controls.setEnabled(isEnabled).catch(showError)}
         />

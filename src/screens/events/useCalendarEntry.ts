@@ -1,13 +1,9 @@
 import { useEffect, useState } from 'react'
 import { useDependencies } from '@/dependencies'
-import {
-  entryReferenceSchema,
-  type CalendarEntry,
-  type EntryReference,
-} from '@/services/DeviceCalendar'
+import type { CalendarEntry } from '@/services/DeviceCalendar'
 import { showWarning } from '@/services/notices'
 import { useSession } from '@/store/hooks/useSession'
-import { parseStoredJson } from '@/store/UserStorage'
+import { readCalendarCopy, writeCalendarCopy } from './calendarCopies'
 
 export interface CalendarEntryControls {
   /** Whether saving the event also saves its entry. True at first if it already has one. */
@@ -22,19 +18,17 @@ export interface CalendarEntryControls {
 /** The copy of one event in the phone's calendar. Its reference is stored on this phone only. */
 export function useCalendarEntry(eventId: string): CalendarEntryControls {
   const { deviceCalendar } = useDependencies()
-  const { storage } = useSession()
-  const storageKey = `calendarEntries/${eventId}`
-  const [reference, setReference] = useState<EntryReference>()
+  const session = useSession()
+  const [hasCopy, setHasCopy] = useState(false)
   const [isChosen, setIsChosen] = useState<boolean>()
   const [isPermissionDenied, setIsPermissionDenied] = useState(false)
-  const isEnabled = isChosen ?? reference !== undefined
+  const isEnabled = isChosen ?? hasCopy
 
   useEffect(() => {
-    storage
-      .read('settings', storageKey)
-      .then((text) => setReference(parseStoredJson(entryReferenceSchema, text)))
-      .catch(() => setReference(undefined))
-  }, [storage, storageKey])
+    readCalendarCopy(session, eventId)
+      .then((copy) => setHasCopy(copy !== undefined))
+      .catch(() => setHasCopy(false))
+  }, [session, eventId])
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
     const isDenied = shouldEnable && !(await deviceCalendar.requestPermission())
@@ -42,23 +36,14 @@ export function useCalendarEntry(eventId: string): CalendarEntryControls {
     setIsChosen(shouldEnable && !isDenied)
   }
 
-  async function writeEntry(entry: CalendarEntry | null): Promise<void> {
-    if (!entry && !reference) return
-    if (!(await deviceCalendar.requestPermission())) {
+  async function syncEntry(entry: CalendarEntry | null): Promise<void> {
+    try {
+      if (await writeCalendarCopy(session, deviceCalendar, eventId, isEnabled ? entry : null))
+        return
       showWarning('Your phone’s calendar was not updated. Allow calendar access in its settings.')
-    } else if (entry) {
-      const savedReference = await deviceCalendar.saveEntry(entry, reference)
-      await storage.write('settings', storageKey, JSON.stringify(savedReference))
-    } else if (reference) {
-      await deviceCalendar.deleteEntry(reference)
-      await storage.remove('settings', storageKey)
+    } catch {
+      showWarning('Your phone’s calendar was not updated. Check that it has a calendar account.')
     }
-  }
-
-  function syncEntry(entry: CalendarEntry | null): Promise<void> {
-    return writeEntry(isEnabled ? entry : null).catch(() =>
-      showWarning('Your phone’s calendar was not updated. Check that it has a calendar account.'),
-    )
   }
 
   return { isEnabled, isPermissionDenied, setEnabled, syncEntry }
