@@ -62,6 +62,20 @@ it('imports nothing, and records a success, when nothing is new', async () => {
   expect((await shop.readConnection('imap')).lastSuccessAt).not.toBeNull()
 })
 
+it('archives every mail of a restored mailbox, but imports new mail first', async () => {
+  await saveSettings()
+  await pollBodies()
+  for (let index = 0; index < 25; index++) await appendMail(`Old ${index}`, Date.UTC(2020, 0, 15))
+  await appendMail('New')
+
+  await pollBodies()
+
+  const oldMessages = await shop.listRecords('emailMessages')
+  const [newMessage] = await shop.listRecords('ticketMessages')
+  expect(oldMessages).toHaveLength(25)
+  expect(oldMessages.filter(({ updatedAt }) => updatedAt > newMessage.updatedAt)).toHaveLength(5)
+})
+
 it('imports the mail since the first save when that had a mistyped username', async () => {
   await saveSettings({ username: 'mistyped' })
   await shop.setTimes('connections', 'createdAt', Date.now() - 2 * HOUR_MS)

@@ -45,7 +45,14 @@ export class FolderReader {
     const { uidNext, exists, ...mailbox } = await client.mailboxOpen(path, { readOnly: true })
     const uidValidity = String(mailbox.uidValidity)
     const isValid = stored?.uidValidity === uidValidity
-    const newCursor = { path, uidValidity, initialUidNext: uidNext, lastUid: 0, retries: [] }
+    const newCursor = {
+      path,
+      uidValidity,
+      initialUidNext: uidNext,
+      lastUid: 0,
+      retries: [],
+      backlogUid: null,
+    }
     const reader = new FolderReader(client, role, isValid ? stored : newCursor)
     const { lastUid } = reader.cursor
     const query = isValid
@@ -68,6 +75,15 @@ export class FolderReader {
   /** Moves the cursor past the message that `peekMessage` returned. */
   advanceCursor(): void {
     this.cursor.lastUid = this.summaries.shift()?.uid ?? this.cursor.lastUid
+  }
+
+  /** The first page of summaries from `backlogUid` up to `lastUid`. */
+  async fetchBacklogPage(): Promise<FetchMessageObject[]> {
+    const { backlogUid, lastUid } = this.cursor
+    if (backlogUid === null || backlogUid > lastUid) return []
+    await this.selectFolder()
+    const uids = await searchUids(this.client, { uid: `${backlogUid}:${lastUid}` })
+    return uids.length === 0 ? [] : this.fetchSummaries(uids.slice(0, PAGE_SIZE))
   }
 
   /** Leaves out the messages that are no longer in the folder. */

@@ -15,8 +15,8 @@ import { selectMailFolders } from './mailFolders'
 const MAX_IMPORT_DURATION_MS = 40 * SECOND_MS
 /** A poll that finds nothing writes `polledAt` only this often. */
 const POLLED_AT_RESOLUTION_MS = 10 * MINUTE_MS
-/** A restored mailbox has thousands of old mails, behind which new mail would wait for hours. */
-const MAX_OLD_MAIL_COUNT = 100
+/** Further old mails, of which a restored mailbox has thousands, wait behind the new ones. */
+const MAX_OLD_MAIL_COUNT = 20
 const MAX_RETRY_COUNT = 200
 /** This attempt stores a notice, so that staff know of the mail while its import is retried. */
 const NOTICE_ATTEMPT_NUMBER = 5
@@ -57,8 +57,9 @@ export class MailboxSync {
       cursor.polledAt = startedAt
     }
     await sync.saveCursor()
-    // Last, so that a message that keeps failing cannot delay new ones.
+    // Last, so that neither old messages nor one that keeps failing can delay new ones.
     for (const reader of sync.readers) await sync.retryMessages(reader, deadline)
+    for (const reader of sync.readers) await sync.importBacklogPage(reader, deadline)
   }
 
   private async openFolders(): Promise<void> {
@@ -83,8 +84,9 @@ export class MailboxSync {
       reader.advanceCursor()
       if (!shouldImportMessage(this.context, reader, message)) continue
       const isOld = isOldMessage(message, this.context.cursor)
-      if (isOld && ++this.oldMailCount > MAX_OLD_MAIL_COUNT) continue
-      await this.attemptImport(reader, message, 1)
+      const isDeferred = isOld && ++this.oldMailCount > MAX_OLD_MAIL_COUNT
+      if (isDeferred) reader.cursor.backlogUid ??= message.uid
+      else await this.attemptImport(reader, message, 1)
     }
     return false
   }
@@ -110,6 +112,20 @@ export class MailboxSync {
       if (message) await this.attemptImport(reader, message, attemptCount + 1)
       else await this.saveCursor()
     }
+  }
+
+  private async importBacklogPage(reader: FolderReader, deadline: number): Promise<void> {
+    const { context } = this
+    const messages = await reader.fetchBacklogPage()
+    if (messages.length === 0) reader.cursor.backlogUid = null
+    for (const message of messages) {
+      if (Date.now() >= deadline) break
+      reader.cursor.backlogUid = message.uid + 1
+      if (shouldImportMessage(context, reader, message) && isOldMessage(message, context.cursor)) {
+        await this.attemptImport(reader, message, 1)
+      }
+    }
+    await this.saveCursor()
   }
 
   private async attemptImport(

@@ -85,7 +85,7 @@ function convertInboxCursor(cursor: InboxCursor, now: number): AccountCursor {
     folders:
       uidValidity === null
         ? []
-        : [{ path: 'INBOX', uidValidity, initialUidNext, lastUid, retries }],
+        : [{ path: 'INBOX', uidValidity, initialUidNext, lastUid, retries, backlogUid: null }],
   }
 }
 

@@ -15,6 +15,8 @@ const folderCursorSchema = z.object({
   lastUid: z.int(),
   /** Messages up to `lastUid` whose import failed for a reason that may be temporary. */
   retries: z.array(z.object({ uid: z.int(), attemptCount: z.int() })),
+  /** The old messages from this UID up to `lastUid` are left to later polls. */
+  backlogUid: z.int().nullable().default(null),
 })
 export type FolderCursor = z.infer<typeof folderCursorSchema>
 
