@@ -17,6 +17,7 @@ import {
 } from './listSteps'
 import { shopSyncCollection, type ShopSync, type SyncPhase } from './records'
 import { removeUnusedWebhooks } from './removeWebhooksJob'
+import { requireSameShop } from './requireSameShop'
 import { saveStep } from './saveStep'
 import { updateProgress } from './syncProgress'
 import { updateSync, type SyncRecords, type SyncRun } from './syncRun'
@@ -61,6 +62,7 @@ export async function syncShop(
 async function runSteps(run: SyncRun): Promise<SyncRecords | undefined> {
   const deadline = Date.now() + RUN_DURATION_MS
   let records = await updateSync(run, startReconciliation)
+  if (records?.sync.modifiedAfter === null) await requireSameShop(run)
   records &&= await checkWebhooks(run, records)
 
   let successCount = 0
