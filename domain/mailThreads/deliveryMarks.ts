@@ -2,6 +2,7 @@ import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { markThreadAnswered } from '@domain/inbox/appendMessage'
 import { getEarliestTime } from '@domain/mail/threadProgress'
 import { markTicketAnswered } from '@domain/tickets/appendTicketMessage'
+import type { Ticket } from '@domain/tickets/records'
 import { updateTicketRecord } from '@domain/tickets/updateTicketRecord'
 import { THREAD_COLLECTIONS, type ThreadLink, type ThreadMessage } from './threadMessage'
 
@@ -33,7 +34,19 @@ export function markDeliveryFailed(
         thread.firstUnansweredAt === null ? unreachedAddresses : thread.unansweredAddresses,
     }),
   })
-  if ('isSpam' in thread && !thread.isSpam) updateTicketRecord(records, id, { status: 'open' })
+  if (!('isSpam' in thread) || thread.isSpam) return
+  updateTicketRecord(records, id, {
+    status: 'open',
+    ...(isUnanswered &&
+      isOnlyReply(thread, message) && { firstReplyAt: null, firstReplyAuthorId: null }),
+  })
+}
+
+function isOnlyReply(
+  { firstReplyAt, lastMessageAt }: Ticket,
+  { createdAt }: ThreadMessage,
+): boolean {
+  return firstReplyAt !== null && firstReplyAt >= createdAt && lastMessageAt <= createdAt
 }
 
 export function clearFailureMarks(

@@ -147,6 +147,27 @@ describe('a failed reply', () => {
     )
   })
 
+  it('does not count as the first reply', async () => {
+    smtp.refusedRecipients = [ticket.customerEmail]
+
+    await deliverReply()
+
+    expect(await readTicket(ticket.id)).toMatchObject({
+      firstReplyAt: null,
+      firstReplyAuthorId: null,
+    })
+  })
+
+  it('leaves an earlier reply as the first', async () => {
+    const { createdAt } = await deliverReply()
+    await deliverCustomerReply(business, ticket)
+    smtp.refusedRecipients = [ticket.customerEmail]
+
+    await deliverReply()
+
+    expect((await readTicket(ticket.id)).firstReplyAt).toBe(createdAt)
+  })
+
   it('reopens a resolved ticket when it bounces', async () => {
     const { id, internetMessageId } = await deliverReply({ status: 'resolved' })
 
