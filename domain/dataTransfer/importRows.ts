@@ -17,7 +17,7 @@ export const importRowSchema = z.object({
   email: emailSchema,
   name: cellSchema,
   phone: cellSchema,
-  /** ISO 3166-1 alpha-2. */
+  /** A name, or an ISO 3166-1 code. */
   country: cellSchema,
   tags: cellSchema,
   notes: cellSchema,

@@ -38,6 +38,14 @@ export function listUnprintableCharacters(text: string): string[] {
   return [...new Set(normalizePrintedText(text).match(OUTSIDE_ALL_FONTS))]
 }
 
+/** `text` as it goes on a PDF, with a replacement for each character that no font covers. */
+export function replaceUnprintableText(
+  text: string,
+  getReplacement: (character: string) => string,
+): string {
+  return normalizePrintedText(text).replace(OUTSIDE_ALL_FONTS, (match) => getReplacement(match))
+}
+
 /** A message that names the characters of `text` that no font covers, or undefined. */
 export function findPrintError(text: string): string | undefined {
   const characters = listUnprintableCharacters(text)

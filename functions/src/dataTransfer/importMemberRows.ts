@@ -15,6 +15,7 @@ import {
   isStillErased,
   preloadMembersByEmail,
 } from '@functions/members/memberEmails'
+import { resolveCountryNames } from './resolveCountryNames'
 
 export async function importMemberRows(
   transaction: Transaction,
@@ -27,7 +28,7 @@ export async function importMemberRows(
     preloadMembersByEmail(transaction, emails),
   ])
   const results: RowResult[] = []
-  for (const row of rows) {
+  for (const row of await resolveCountryNames(rows)) {
     if (await isStillErased(transaction, row.email)) {
       results.push(createSkippedResult(row, 'This person’s data was erased'))
       continue

@@ -1,7 +1,6 @@
 import { splitSearchWords } from '@domain/core/search/searchText'
 import { unescapeCell } from '@domain/dataTransfer/formatCsv'
 import type { ImportRow } from '@domain/dataTransfer/importRows'
-import { findCountryCode } from './countryNames'
 
 /** Google Contacts puts it between several values in one cell. */
 const ENTRY_SEPARATOR = ' ::: '
@@ -126,7 +125,7 @@ export function readMemberCells(
     email: getFirstEntry(getValue('email')),
     name: joinName(getValue('firstName'), getValue('name'), getValue('lastName')),
     phone: getFirstEntry(getValue('phone')),
-    country: findCountryCode(getValue('country')) ?? getValue('country'),
+    country: getValue('country'),
     tags: values.tags?.map(normalizeTagList).join(',') ?? '',
     notes: values.notes?.join('\n') ?? '',
     company: getValue('company'),

@@ -1,5 +1,6 @@
 import { formatCsvRows } from '@domain/dataTransfer/formatCsv'
 import { planRowImport } from '@domain/dataTransfer/planRowImport'
+import { resolveCountryNames } from '@functions/dataTransfer/resolveCountryNames'
 import { assignColumn } from './memberColumns'
 import { readMemberFile } from './readMemberFile'
 
@@ -16,7 +17,7 @@ function readText(text) {
 
 async function readProfiles(text) {
   const { rows } = await readText(text)
-  return rows.map((row) => planRowImport(row, undefined, 'US').profile)
+  return (await resolveCountryNames(rows)).map((row) => planRowImport(row, undefined, 'US').profile)
 }
 
 it.each([

@@ -4,7 +4,9 @@ import {
   normalizePrintedText,
 } from '@domain/invoices/printableText'
 import { requireNatively } from '@test/support/requireNatively'
-import { getFallbackFonts } from './fonts'
+import { createTextFormatter, getFallbackFonts } from './fonts'
+
+jest.mock('fontkit', () => requireNatively('fontkit'))
 
 const PRINTED_CHARACTERS = Array.from({ length: 0x30000 }, (_, codePoint) =>
   String.fromCodePoint(codePoint),
@@ -34,4 +36,12 @@ describe.each(['normal', 'bold'])('in the %s weight', (weight) => {
 
     expect(listMissingGlyphs(characters, fontPaths)).toEqual([])
   })
+})
+
+it('romanises the text of an earlier release that no font covers', async () => {
+  const name = 'Zoë सीता'
+
+  const formatText = await createTextFormatter(name, 'USD')
+
+  expect(formatText(name)).toEqual([{ text: 'Zoë siitaa' }])
 })

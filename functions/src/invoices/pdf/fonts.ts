@@ -1,6 +1,10 @@
 import { readFile } from 'node:fs/promises'
 import { memoize } from '@domain/core/values/memoize'
-import { isCoveredByMainFont, normalizePrintedText } from '@domain/invoices/printableText'
+import {
+  isCoveredByMainFont,
+  normalizePrintedText,
+  replaceUnprintableText,
+} from '@domain/invoices/printableText'
 
 /** pdfmake reads a font's file only for a document that uses the font. */
 export function getFallbackFonts(): Record<FallbackFont, Record<'normal' | 'bold', string>> {
@@ -71,9 +75,11 @@ export async function createTextFormatter(
     }
   }
 
+  // Only an invoice that an earlier release issued can hold text that no font covers.
+  const { transliterate } = await import('transliteration')
   return (text) => {
     const runs: TextRun[] = []
-    for (const character of normalizePrintedText(text)) {
+    for (const character of replaceUnprintableText(text, transliterate)) {
       const font = fontsByCharacter.get(character)
       const lastRun = runs.at(-1)
       if (lastRun && lastRun.font === font) lastRun.text += character
