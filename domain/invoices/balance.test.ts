@@ -13,7 +13,12 @@ const createPaymentCall = (amount, date = '2027-01-05') => [
   'recordInvoicePayment',
   { amount, date },
 ]
+const createRepaymentCall = (amount, fields) => [
+  'recordInvoiceRepayment',
+  { amount, date: '2027-02-01', ...fields },
+]
 const createCreditCall = (...lines) => ['createCreditNote', { lines }]
+const VOIDED_DEPOSIT_CALLS = [createPaymentCall(1000), ['voidInvoice']]
 
 /** Applies `calls` on 2027-02-01 to a sent invoice of 30.00, and returns the result. */
 function applyCalls(calls, overrides = {}) {
@@ -119,6 +124,16 @@ it.each([
     'This invoice is already paid',
     [createPaymentCall(3000), ['removeInvoicePayment', { paymentId: 'payment0' }]],
   ],
+  ['You owe only $10.00', [...VOIDED_DEPOSIT_CALLS, createRepaymentCall(1001)]],
+  ['You owe only $0.00', [createPaymentCall(1000), createRepaymentCall(1)]],
+  [
+    'What you owe this customer changed',
+    [
+      ...VOIDED_DEPOSIT_CALLS,
+      createRepaymentCall(400),
+      createRepaymentCall(400, { expectedAmountOwed: 1000 }),
+    ],
+  ],
   ['This invoice is void', [['voidInvoice'], createCreditCall(COASTER)]],
   [
     'changed in the meantime',
@@ -146,11 +161,41 @@ it('refuses to lower a draft’s total below its deposit', () => {
 })
 
 it.each([
-  ['the payments of a void invoice', [createPaymentCall(1000), ['voidInvoice']], 1000],
+  ['the payments of a void invoice', VOIDED_DEPOSIT_CALLS, 1000],
+  ['the rest after a repayment', [...VOIDED_DEPOSIT_CALLS, createRepaymentCall(400)], 600],
+  [
+    'a repayment that was removed',
+    [
+      ...VOIDED_DEPOSIT_CALLS,
+      createRepaymentCall(1000),
+      ['removeInvoicePayment', { paymentId: 'payment2' }],
+    ],
+    1000,
+  ],
+  [
+    'only the second credit after the first was repaid',
+    [
+      ['markInvoicePaid'],
+      createCreditCall(COASTER),
+      createRepaymentCall(600),
+      createCreditCall(COASTER),
+    ],
+    600,
+  ],
   ['the credit on a paid invoice', [['markInvoicePaid'], createCreditCall(COASTER)], 600],
   ['nothing of a part-paid invoice', [createPaymentCall(1000), createCreditCall(COASTER)], 0],
 ])('owes the customer %s', (_, calls, expectedAmount) => {
   expect(calculateAmountOwedToCustomer(applyCalls(calls))).toBe(expectedAmount)
+})
+
+it('keeps the paid date of an invoice after a repayment', () => {
+  const calls = [createPaymentCall(3000), createCreditCall(COASTER), createRepaymentCall(600)]
+
+  expect(applyCalls(calls)).toMatchObject({
+    paidDate: '2027-01-05',
+    amountPaid: 2400,
+    amountDue: 0,
+  })
 })
 
 it('leaves later payments and credit notes out of an invoice on an earlier day', () => {

@@ -49,6 +49,16 @@ export function findPaymentError(
   return amount > amountDue ? `Only ${formatMoney(amountDue, currency)} is still due` : undefined
 }
 
+/** The message for a repayment of more than is owed, or undefined. */
+export function findRepaymentError(
+  invoice: Invoice,
+  amount: number,
+  currency: string,
+): string | undefined {
+  const owedAmount = calculateAmountOwedToCustomer(invoice)
+  return amount > owedAmount ? `You owe only ${formatMoney(owedAmount, currency)}` : undefined
+}
+
 /** An issued invoice as it stood at the end of `day`. */
 export function getInvoiceOnDay(invoice: Invoice, day: string): Invoice {
   const closingDate = invoice.paidDate ?? invoice.voidDate

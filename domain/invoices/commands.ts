@@ -8,7 +8,12 @@ import { createCreditNote } from './createCreditNote'
 import { createInvoice, updateInvoice } from './draftCommands'
 import { invoiceSettingsSchema } from './fields'
 import { MAIL_COMMANDS } from './mailCommands'
-import { markInvoicePaid, recordInvoicePayment, removeInvoicePayment } from './paymentCommands'
+import {
+  markInvoicePaid,
+  recordInvoicePayment,
+  recordInvoiceRepayment,
+  removeInvoicePayment,
+} from './paymentCommands'
 import { deleteInvoice, markInvoiceSent, voidInvoice } from './statusCommands'
 
 export const updateSellerDetails = defineCommand({
@@ -56,6 +61,7 @@ export const invoiceCommands: Command[] = [
   ...MAIL_COMMANDS,
   markInvoiceSent,
   recordInvoicePayment,
+  recordInvoiceRepayment,
   removeInvoicePayment,
   markInvoicePaid,
   createCreditNote,

@@ -22,6 +22,7 @@ const taxGroupSchema = z.object({ taxPercent: z.number(), subtotal: z.int(), tax
 /** The sum of the lines that share a rate, and the tax on it. */
 export type TaxGroup = z.infer<typeof taxGroupSchema>
 
+/** A negative `amount` is a repayment to the customer. */
 const paymentSchema = z.object({ id: z.string(), amount: z.int(), date: z.string() })
 export type InvoicePayment = z.infer<typeof paymentSchema>
 

@@ -33,7 +33,7 @@ function listRows(bytes) {
   return new TextDecoder().decode(bytes).trimEnd().split('\r\n')
 }
 
-describe('with a refund, a payment, a credit note and a void after March', () => {
+describe('with a refund, a payment, a credit note, a void and a repayment after March', () => {
   let marchFiles
   let repeatedMarchFiles
   let laterFiles
@@ -61,6 +61,8 @@ describe('with a refund, a payment, a credit note and a void after March', () =>
     await createTestCreditNote(business, invoice.id)
     await runInvoiceCommand(business, 'voidInvoice', invoice.id)
     today = getRelativeDay(0)
+    const repayment = { paymentId: 'repayment', amount: 750, date: today }
+    await runInvoiceCommand(business, 'recordInvoiceRepayment', invoice.id, repayment)
     repeatedMarchFiles = await exportFiles(business, MARCH)
     laterFiles = await exportFiles(business, { firstDay: '2025-04-01', lastDay: today })
   })
@@ -92,6 +94,7 @@ describe('with a refund, a payment, a credit note and a void after March', () =>
       '2025-04-02,Sale,#1002,,Casey Customer,USD,25,0,25',
       '2025-04-02,Refund,#1001,,Casey Customer,USD,-12.5,0,-12.5',
       '2025-04-01,Payment,INV-0001,,Maria Member,USD,,,4',
+      `${today},Repayment,INV-0001,,Maria Member,USD,,,-7.5`,
       `${today},Credit note,CN-0001,INV-0001,Maria Member,USD,-5,-1,-6`,
       `${today},Void,INV-0001,,Maria Member,USD,-20,-1.4,-21.4`,
     ])

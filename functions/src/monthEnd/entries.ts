@@ -7,11 +7,11 @@ import type { Order } from '@domain/orders/records'
 
 /**
  * One dated event. It holds no status or balance, so a later event cannot change it. The amounts of
- * a refund, a credit note and a void are negative.
+ * a refund, a repayment, a credit note and a void are negative.
  */
 export interface LedgerEntry {
   date: string
-  type: 'Sale' | 'Refund' | 'Invoice' | 'Payment' | 'Credit note' | 'Void'
+  type: 'Sale' | 'Refund' | 'Invoice' | 'Payment' | 'Repayment' | 'Credit note' | 'Void'
   number: string | null
   /** The number of a credit note's invoice, or of an invoice's order. */
   relatedNumber?: string | null
@@ -82,7 +82,7 @@ export function listPaymentEntries(invoice: Invoice, business: Business): Ledger
   return invoice.payments.map(({ date, amount }) => ({
     ...describeInvoice(invoice, business),
     date,
-    type: 'Payment',
+    type: amount < 0 ? 'Repayment' : 'Payment',
     tax: null,
     total: amount,
   }))

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
+import { calculateAmountOwedToCustomer } from '@domain/invoices/balance'
 import { sendInvoiceReminder } from '@domain/invoices/mailCommands'
 import { isOperationAllowed } from '@domain/invoices/status'
 import { Button } from '@/components/Button'
@@ -11,7 +12,7 @@ import { useBusiness } from '@/store/hooks/useBusiness'
 import { DraftActions } from './DraftActions'
 import { useInvoiceMail, type InvoiceProps } from './useInvoiceMail'
 
-/** The next steps of a draft or an unpaid invoice. */
+/** The next steps of a draft, an unpaid or an overpaid invoice. */
 export function InvoiceMainActions({ invoice, member }: InvoiceProps): ReactElement | null {
   const navigation = useAppNavigation()
   const { currency } = useBusiness()
@@ -19,6 +20,15 @@ export function InvoiceMainActions({ invoice, member }: InvoiceProps): ReactElem
   const { recipient, canSendMail, payload, confirmAndSend } = useInvoiceMail({ invoice, member })
   const invoiceId = invoice.id
   if (isOperationAllowed(invoice, 'send')) return <DraftActions invoice={invoice} member={member} />
+  if (calculateAmountOwedToCustomer(invoice) > 0) {
+    return (
+      <Button
+        label="Record repayment"
+        icon="arrow-undo-outline"
+        onPress={() => navigation.navigate('RepaymentEditor', { invoiceId })}
+      />
+    )
+  }
   if (!isOperationAllowed(invoice, 'markPaid')) return null
 
   async function sendReminder(): Promise<void> {

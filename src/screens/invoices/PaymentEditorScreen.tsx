@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { formatMoney } from '@domain/core/values/money'
-import { daySchema } from '@domain/core/values/time'
 import { findPaymentError } from '@domain/invoices/balance'
-import {
-  markInvoicePaid,
-  paymentAmountSchema,
-  recordInvoicePayment,
-} from '@domain/invoices/paymentCommands'
+import { markInvoicePaid, recordInvoicePayment } from '@domain/invoices/paymentCommands'
 import { invoiceCollection, type Invoice } from '@domain/invoices/records'
 import { Card } from '@/components/Card'
 import { DetailRow } from '@/components/DetailRow'
 import { EditorScreen } from '@/components/EditorScreen'
-import { DayField, type DayPreset } from '@/components/form/DayField'
-import { createMoneyInputSchema } from '@/components/form/moneyInput'
+import { DayField } from '@/components/form/DayField'
 import { INPUT_PRESETS, TextField } from '@/components/form/TextField'
 import { useDraftForm } from '@/components/form/useDraftForm'
 import { Text } from '@/components/Text'
@@ -27,26 +21,17 @@ import { useRecord } from '@/store/hooks/useRecord'
 import { useSession } from '@/store/hooks/useSession'
 import { discardUnsentMail } from './discardUnsentMail'
 import { getInvoiceTitle } from './invoiceLabels'
-
-const DATE_PRESETS: DayPreset[] = [
-  { label: 'Today', daysFromToday: 0 },
-  { label: 'Yesterday', daysFromToday: -1 },
-]
+import {
+  createPaymentAmountSchema,
+  createPaymentDateSchema,
+  PAYMENT_DATE_PRESETS,
+} from './paymentForm'
 
 export function PaymentEditorScreen({ route }: ScreenProps<'PaymentEditor'>): ReactElement {
   const { invoiceId, isFinal = false } = route.params
   const { record, status } = useRecord(invoiceCollection, invoiceId)
   if (!record) return <UnsavedRecordScreen recordId={invoiceId} title="Invoice" status={status} />
   return <PaymentForm invoice={record} isFinal={isFinal} />
-}
-
-function createAmountSchema(invoice: Invoice, currency: string): z.ZodType<number, string> {
-  return createMoneyInputSchema(currency)
-    .pipe(paymentAmountSchema)
-    .superRefine((amount, context) => {
-      const error = findPaymentError(invoice, amount, currency)
-      if (error !== undefined) context.addIssue(error)
-    })
 }
 
 interface PaymentFormProps {
@@ -63,8 +48,12 @@ function PaymentForm({ invoice, isFinal }: PaymentFormProps): ReactElement {
   const { id: invoiceId, amountDue } = invoice
   const { isInQueue, openNextItem, reopenItem } = useQueueItem({ kind: 'invoice', id: invoiceId })
   const schema = z.object({
-    amount: isFinal ? z.string().transform(() => amountDue) : createAmountSchema(invoice, currency),
-    date: daySchema.refine((date) => date <= today, 'Choose today or an earlier day'),
+    amount: isFinal
+      ? z.string().transform(() => amountDue)
+      : createPaymentAmountSchema(currency, (amount) =>
+          findPaymentError(invoice, amount, currency),
+        ),
+    date: createPaymentDateSchema(today),
   })
   const draftKey = `${isFinal ? 'finalPayment' : 'payment'}/${invoiceId}`
   const draft = useDraftForm(draftKey, schema, { amount: '', date: today })
@@ -106,7 +95,7 @@ function PaymentForm({ invoice, isFinal }: PaymentFormProps): ReactElement {
           {...INPUT_PRESETS.decimal}
         />
       )}
-      <DayField control={control} name="date" label="Paid on" presets={DATE_PRESETS} />
+      <DayField control={control} name="date" label="Paid on" presets={PAYMENT_DATE_PRESETS} />
       <Text variant="caption" color="secondary">
         Once a sent invoice has nothing due, it is paid and locked. Only a credit note can then
         correct it.

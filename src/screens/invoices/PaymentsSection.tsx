@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { formatMoney } from '@domain/core/values/money'
 import { formatDay } from '@domain/core/values/timeFormat'
 import { removeInvoicePayment } from '@domain/invoices/paymentCommands'
-import type { Invoice } from '@domain/invoices/records'
+import type { Invoice, InvoicePayment } from '@domain/invoices/records'
 import { isOperationAllowed } from '@domain/invoices/status'
 import { IconButton } from '@/components/IconButton'
 import { IconTile } from '@/components/IconTile'
@@ -18,45 +18,61 @@ interface PaymentsSectionProps {
 }
 
 export function PaymentsSection({ invoice }: PaymentsSectionProps): ReactElement {
-  const { currency } = useBusiness()
-  const queueCommand = useQueueCommand()
-  const { id: invoiceId, payments, issueDate } = invoice
+  return (
+    <Section title="Payments">
+      <ListGroup>
+        {invoice.payments.map((payment) => (
+          <PaymentItem key={payment.id} invoice={invoice} payment={payment} />
+        ))}
+      </ListGroup>
+    </Section>
+  )
+}
 
-  async function confirmRemoval(paymentId: string, amountText: string): Promise<void> {
+interface PaymentItemProps {
+  invoice: Invoice
+  payment: InvoicePayment
+}
+
+function PaymentItem({ invoice, payment }: PaymentItemProps): ReactElement {
+  const queueCommand = useQueueCommand()
+  const { id: invoiceId, issueDate } = invoice
+  const { id: paymentId, amount, date } = payment
+  const amountText = formatMoney(Math.abs(amount), useBusiness().currency)
+  const isRepayment = amount < 0
+  const noun = isRepayment ? 'repayment' : 'payment'
+  const paymentLabel = issueDate === null || date < issueDate ? 'Deposit' : 'Paid'
+
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: 'Remove this payment?',
-      message: `The ${amountText} is then due again. Remove only a payment that was recorded by mistake.`,
+      title: `Remove this ${noun}?`,
+      message: `The ${amountText} is then ${isRepayment ? 'owed' : 'due'} again. Remove only a ${noun} that was recorded by mistake.`,
       confirmLabel: 'Remove',
     })
     if (isConfirmed) await queueCommand(removeInvoicePayment, { invoiceId, paymentId })
   }
 
   return (
-    <Section title="Payments">
-      <ListGroup>
-        {payments.map(({ id, amount, date }) => {
-          const amountText = formatMoney(amount, currency)
-          const isDeposit = issueDate === null || date < issueDate
-          return (
-            <ListItem
-              key={id}
-              title={amountText}
-              subtitle={`${isDeposit ? 'Deposit' : 'Paid'} on ${formatDay(date)}`}
-              leading={<IconTile icon="cash-outline" tone="green" />}
-              trailing={
-                isOperationAllowed(invoice, 'changePayments') && (
-                  <IconButton
-                    label={`Remove payment of ${amountText}`}
-                    icon="trash-outline"
-                    color="secondary"
-                    onPress={() => confirmRemoval(id, amountText)}
-                  />
-                )
-              }
-            />
-          )
-        })}
-      </ListGroup>
-    </Section>
+    <ListItem
+      title={amountText}
+      subtitle={`${isRepayment ? 'Paid back' : paymentLabel} on ${formatDay(date)}`}
+      leading={
+        isRepayment ? (
+          <IconTile icon="arrow-undo-outline" tone="amber" />
+        ) : (
+          <IconTile icon="cash-outline" tone="green" />
+        )
+      }
+      trailing={
+        (isRepayment || isOperationAllowed(invoice, 'changePayments')) && (
+          <IconButton
+            label={`Remove ${noun} of ${amountText}`}
+            icon="trash-outline"
+            color="secondary"
+            onPress={confirmRemoval}
+          />
+        )
+      }
+    />
   )
 }

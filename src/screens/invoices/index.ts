@@ -7,6 +7,7 @@ import { InvoiceEditorScreen } from './InvoiceEditorScreen'
 import { createInvoiceFilterQuery } from './invoiceFilters'
 import { InvoicesScreen } from './InvoicesScreen'
 import { PaymentEditorScreen } from './PaymentEditorScreen'
+import { RepaymentEditorScreen } from './RepaymentEditorScreen'
 import { SellerDetailsScreen } from './SellerDetailsScreen'
 
 export type InvoicesRoutes = {
@@ -14,6 +15,7 @@ export type InvoicesRoutes = {
   /** `id` edits a draft. The others prefill a new invoice. */
   InvoiceEditor: { id?: string; memberId?: string; duplicateOfId?: string; orderId?: string }
   PaymentEditor: { invoiceId: string; isFinal?: boolean }
+  RepaymentEditor: { invoiceId: string }
   CreditNoteDetail: { id: string }
   CreditNoteEditor: { invoiceId: string }
   SellerDetails: undefined
@@ -32,6 +34,7 @@ export const invoicesArea: AppArea = {
   modals: {
     InvoiceEditor: InvoiceEditorScreen,
     PaymentEditor: PaymentEditorScreen,
+    RepaymentEditor: RepaymentEditorScreen,
     CreditNoteEditor: CreditNoteEditorScreen,
     SellerDetails: SellerDetailsScreen,
   },

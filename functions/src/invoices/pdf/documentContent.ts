@@ -114,7 +114,10 @@ function listBalanceRows(invoice: PrintedInvoice): BalanceRow[] {
   const owedAmount = calculateAmountOwedToCustomer(invoice)
   const rows: BalanceRow[] = [
     { label: 'Total', amount: total, isTotal: true },
-    ...payments.map(({ date, amount }) => ({ label: `Paid ${formatDay(date)}`, amount: -amount })),
+    ...payments.map(({ date, amount }) => ({
+      label: `${amount < 0 ? 'Paid back' : 'Paid'} ${formatDay(date)}`,
+      amount: -amount,
+    })),
     ...credits.map(({ date, amount }) => ({
       label: `Credited ${formatDay(date)}`,
       amount: -amount,

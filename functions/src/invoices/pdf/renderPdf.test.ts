@@ -79,6 +79,17 @@ it('prints the payments of a void invoice as owed to the customer', () => {
   )
 })
 
+it('prints a repayment, after which nothing is owed', () => {
+  const payments = [
+    { id: 'deposit', amount: 1000, date: '2026-12-20' },
+    { id: 'repayment', amount: -1000, date: '2026-12-22' },
+  ]
+
+  expect(listClosingTexts(serializeContent({ status: 'void', payments }))).toMatch(
+    /Paid back Dec 22, 2026 \| 10\.00 \| Amount due \| USD 0\.00$/,
+  )
+})
+
 it('prints a credit note’s own amounts and its reason', () => {
   const creditNote = {
     number: 'CN-0001',
