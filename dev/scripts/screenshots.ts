@@ -8,24 +8,20 @@ import { startBackend } from '../backend/startBackend'
 import { loadModules } from '../loadModules'
 import { SAMPLE_PROFILES } from '../sampleData/sampleBusinesses'
 import { addLoginSuffix, seedSampleData } from '../sampleData/seedSampleData'
-import { captureScene, signIn } from '../screenshots/captureScene'
+import { captureScene, signIn, VIEWPORT } from '../screenshots/captureScene'
 import { launchBrowser } from '../screenshots/launchBrowser'
 import type { Scene } from '../screenshots/scene'
 import { servePreview } from '../screenshots/servePreview'
 import { TEST_LOGINS } from '../testLogins'
 
-const USAGE =
-  'Usage: npm run screenshots -- <directory> [--only <pattern>] [--width <px>] [--empty] [--offline]'
-const VIEWPORT_HEIGHT = 844
+const USAGE = 'Usage: npm run screenshots -- <directory> [--only <pattern>] [--empty]'
 
 runScript(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       only: { type: 'string', default: '' },
-      width: { type: 'string', default: '390' },
       empty: { type: 'boolean', default: false },
-      offline: { type: 'boolean', default: false },
     },
   })
   const [outputDirectory] = positionals
@@ -49,8 +45,11 @@ runScript(async () => {
   const { name: businessName, timeZone } = SAMPLE_PROFILES[0].details
   let failureCount = 0
   for (const login of new Set(scenes.map((scene) => scene.login))) {
-    const viewport = { width: Number(values.width), height: VIEWPORT_HEIGHT }
-    const page = await browser.newPage({ viewport, locale: 'en-US', timezoneId: timeZone })
+    const page = await browser.newPage({
+      viewport: VIEWPORT,
+      locale: 'en-US',
+      timezoneId: timeZone,
+    })
     page.on('pageerror', (error) => console.error(`Page error: ${error.message}`))
     page.on('dialog', (dialog) => void dialog.accept())
     await page.goto(url)
@@ -59,10 +58,10 @@ runScript(async () => {
       await signIn(page, testLogin, login === 'empty' ? undefined : businessName)
     }
     for (const scene of scenes.filter((candidate) => candidate.login === login)) {
-      const path = join(outputDirectory, `${scene.name}.png`)
+      const pathPrefix = join(outputDirectory, scene.name)
       try {
-        await captureScene(page, scene, path, values.offline)
-        console.log(path)
+        await captureScene(page, scene, pathPrefix)
+        console.log(`${pathPrefix}.png`)
       } catch (error) {
         failureCount++
         console.error(`Scene ${scene.name} failed: ${String(error)}`)

@@ -1,4 +1,5 @@
-import { TEST_LOGINS } from '../../testLogins'
+import { randomUUID } from 'node:crypto'
+import { TEST_LOGINS, TEST_PASSWORD } from '../../testLogins'
 import { fillField, pressControl, type Scene } from '../scene'
 
 function pressInOrder(...labels: (string | RegExp)[]): Scene['open'] {
@@ -57,6 +58,20 @@ export const scenes: Scene[] = [
     async open(page) {
       await pressInOrder('Settings', 'Connections', /^Outgoing mail,/, 'Test connection')(page)
       await page.getByRole('alert').waitFor()
+    },
+  },
+  {
+    // The last scene without a login, because it signs up.
+    name: 'connection-unverified',
+    login: 'none',
+    async open(page) {
+      await pressControl(page, 'Create an account')
+      await fillField(page, 'Name', 'Ida Berg')
+      await fillField(page, 'Email', `ida-${randomUUID().slice(0, 4)}@tilldesk.test`)
+      await fillField(page, 'Password', TEST_PASSWORD)
+      await pressInOrder('Create account', 'Create a business')(page)
+      await fillField(page, 'Business name', 'Berg Candles')
+      await pressInOrder('Create', 'Settings', 'Connections', 'Connect mailbox')(page)
     },
   },
 ]

@@ -62,4 +62,12 @@ export const scenes: Scene[] = [
       await scrollTo('Tax (%)')(page)
     },
   },
+  // Last, because the first of these voids a sample invoice.
+  createScene('invoice-owed', ['Invoice INV-0002', 'Void invoice'], scrollTo('Record repayment')),
+  createScene('invoice-repayment-editor', ['Invoice INV-0002', 'Record repayment']),
+  createScene(
+    'invoice-repaid',
+    ['Invoice INV-0002', 'Record repayment', 'Save'],
+    scrollTo('CN-0001'),
+  ),
 ]

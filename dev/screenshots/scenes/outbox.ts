@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { runCommand } from '@dev/client/callables'
+import { deliverWebhook } from '@dev/client/webhooks'
+import { SAMPLE_CUSTOMERS } from '@dev/sampleData/sampleBusinesses'
 import { readPageSession } from '../readPageSession'
 import { fillField, openSection, pressControl, pressFirst, type Scene } from '../scene'
 
@@ -33,6 +35,31 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Save')
       await pressControl(page, '1 change not saved')
       await runCommand(user, businessId, 'deleteTask', { taskId })
+    },
+  },
+  {
+    name: 'unsent-changes-deleted-record',
+    needsRecords: true,
+    async open(page) {
+      const { user, businessId } = await readPageSession(page)
+      const ticketId = await deliverWebhook(businessId, 'storefront', {
+        type: 'ticket',
+        id: randomUUID(),
+        customer: SAMPLE_CUSTOMERS.daniel,
+        subject: 'Wrong size',
+        body: 'The apron is too small.',
+      })
+      await openSection(page, 'Support', 'Tickets')
+      await pressFirst(page, /Wrong size/)
+      await pressControl(page, 'More actions')
+      await pressControl(page, 'Edit subject')
+      await page.evaluate(() => window.dispatchEvent(new Event('offline')))
+      await fillField(page, 'Subject', 'Exchange the apron for a larger one')
+      await pressControl(page, 'Save')
+      await runCommand(user, businessId, 'deleteTicket', { ticketId })
+      await page.evaluate(() => window.dispatchEvent(new Event('online')))
+      await page.getByText('Not saved', { exact: true }).waitFor()
+      await pressControl(page, 'Edit')
     },
   },
   {
