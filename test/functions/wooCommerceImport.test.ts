@@ -1,9 +1,12 @@
 import { READ_ONLY_SHOP_KEYS } from '@dev/client/wooCommerce'
 import { formatOrder } from '@dev/standIns/wooCommerce/orders'
 import { createRefund } from '@dev/standIns/wooCommerce/refunds'
+import { defineSearchQuery } from '@domain/core/query/defineSearchQuery'
 import { MINUTE_MS } from '@domain/core/values/time'
+import { orderCollection } from '@domain/orders/records'
 import { readConnectionSettings } from '@functions/connections/connectionSettings'
 import { recordConnectionStatus } from '@functions/connections/recordConnectionStatus'
+import { readPage } from '@functions/core/database/readRecords'
 import { runTransaction } from '@functions/core/database/runTransaction'
 import { deleteOrder } from '@functions/orders/deleteOrder'
 import { getOrderId } from '@functions/orders/orderEvent'
@@ -72,6 +75,15 @@ it('resumes after a crash at the page that was not stored', async () => {
   stalledResponse.sendStatus(401)
   expect(shop.requests.filter(isHistoryRequest).map(({ query }) => query.page)).toEqual(['2'])
   expect(await listOrders()).toHaveLength(120)
+})
+
+it('lists the newest imported order first in a search', async () => {
+  const orders = shop.addHistory(101)
+  await connectShop()
+
+  const query = defineSearchQuery(orderCollection)({ businessId: business.id, term: 'brandt' })
+
+  expect((await readPage(server.firestore, query))[0].number).toBe(orders[100].id)
 })
 
 it('skips no order when an imported one is deleted between two pages', async () => {

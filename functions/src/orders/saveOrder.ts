@@ -49,7 +49,10 @@ export async function saveOrder(
       known?.storefrontFulfilment === details.fulfilment ? known.fulfilment : details.fulfilment,
     storefrontFulfilment: details.fulfilment,
   }
-  if (!isEqual(fields, previous)) transaction.upsert(orderCollection, id, fields)
+  // Search results are sorted by `createdAt`, and an import stores the newest orders first.
+  const createdAt = Math.min(details.placedAt, transaction.now)
+  if (!previous) transaction.create(orderCollection, id, fields, createdAt)
+  else if (!isEqual(fields, previous)) transaction.upsert(orderCollection, id, fields)
   const order = recalculateOrder(transaction, id, previous)
   if (!order.isTest) lockCurrency(transaction)
   await saveOrderActivity(transaction, order, isImported)
