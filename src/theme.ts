@@ -29,6 +29,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const radii = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 }
 
 export const sizes = {
+  /** A screen of less width leaves out what is only decoration. */
+  regularScreen: 360,
   touchTarget: 44,
   control: 48,
   smallIcon: 16,

@@ -4,9 +4,9 @@ import { colors, radii, sizes, spacing, tones } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Stack'
 import { Text } from './Text'
-import { Touchable } from './Touchable'
+import { Touchable, type TouchableProps } from './Touchable'
 
-interface ChipProps {
+interface ChipProps extends Pick<TouchableProps, 'onLayout'> {
   label: string
   onPress: () => void
   isSelected?: boolean
@@ -22,11 +22,18 @@ export function Chip({
   icon = isSelected ? 'checkmark' : undefined,
   role = 'button',
   accessibilityLabel = label,
+  onLayout,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'blue' : 'secondary'
   const state = role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected }
   return (
-    <Touchable role={role} label={accessibilityLabel} onPress={() => onPress()} {...state}>
+    <Touchable
+      role={role}
+      label={accessibilityLabel}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+      {...state}
+    >
       <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={sizes.smallIcon} color={color} />}
         <Text variant="caption" color={color} numberOfLines={1}>
@@ -52,7 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },

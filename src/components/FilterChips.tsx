@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { useRef, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native'
 import { spacing } from '@/theme'
 import { Chip } from './Chip'
 import type { Option } from './options'
@@ -16,8 +16,17 @@ export function FilterChips<Value>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null)
+  const screenWidth = useWindowDimensions().width
+
+  /** Selecting a chip adds its checkmark, so this also follows each change of `value`. */
+  function centerChip({ x, width }: LayoutRectangle): void {
+    scrollRef.current?.scrollTo({ x: Math.max(0, x + (width - screenWidth) / 2) })
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -31,6 +40,7 @@ export function FilterChips<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => option.value === value && centerChip(nativeEvent.layout)}
         />
       ))}
     </ScrollView>

@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable'
 interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string
   subtitle?: string
+  subtitleLineCount?: number
   /** Quoted below the subtitle. */
   excerpt?: string
   titleColor?: TextColor
@@ -23,6 +24,7 @@ interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
 export function ListItem({
   title,
   subtitle,
+  subtitleLineCount = 2,
   excerpt,
   titleColor,
   leading,
@@ -39,7 +41,7 @@ export function ListItem({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -13,6 +13,7 @@ interface QueueRowContentProps {
   /** An `Avatar` or an `IconTile`. */
   picture?: ReactNode
   title: string
+  titleLineCount?: number
   /** At the end of the first line. */
   age: string
   detail: string
@@ -26,6 +27,7 @@ interface QueueRowContentProps {
 export function QueueRowContent({
   picture,
   title,
+  titleLineCount = 1,
   age,
   detail,
   marks = [],
@@ -37,7 +39,7 @@ export function QueueRowContent({
       {picture}
       <Stack gap="none" isFlexible>
         <Row>
-          <Text variant="label" numberOfLines={1} isFlexible>
+          <Text variant="label" numberOfLines={titleLineCount} isFlexible>
             {title}
           </Text>
           <Text variant="caption" color="secondary">

@@ -31,7 +31,11 @@ export function Screen({ title, subtitle, leading, actions, children }: ScreenPr
     <SafeAreaView style={styles.screen}>
       <Row gap="none" style={styles.header}>
         {leading ?? backButton}
-        <Stack gap="none" isFlexible style={styles.titles}>
+        <Stack
+          gap="none"
+          isFlexible
+          style={[styles.titles, isCentered && !actions && styles.balancedTitles]}
+        >
           <Text role="heading" variant="heading" numberOfLines={1} isCentered={isCentered}>
             {title}
           </Text>
@@ -58,4 +62,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   titles: { paddingHorizontal: spacing.sm },
+  // About the width of the Cancel button on the other side.
+  balancedTitles: { marginRight: sizes.largeTile + spacing.sm },
 })

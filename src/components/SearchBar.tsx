@@ -5,6 +5,7 @@ import { spacing } from '@/theme'
 import { IconButton } from './IconButton'
 import { Input } from './Input'
 import { Row, Stack } from './Stack'
+import { useIsNarrowScreen } from './useIsNarrowScreen'
 
 interface SearchBarProps {
   /** Also the placeholder, such as "Search orders". */
@@ -23,6 +24,7 @@ export function SearchBar({
   autoFocus,
   children,
 }: SearchBarProps): ReactElement {
+  const isCompact = useIsNarrowScreen() && children !== undefined
   const clearButton = (
     <IconButton label="Clear search" icon="close" color="secondary" onPress={() => onChange('')} />
   )
@@ -32,7 +34,7 @@ export function SearchBar({
         <Input
           role="searchbox"
           label={label}
-          placeholder={label}
+          placeholder={isCompact ? 'Search' : label}
           icon="search"
           value={value}
           onChangeText={onChange}

@@ -10,16 +10,24 @@ interface SwitchRowProps {
   description?: string
   value: boolean
   onChange: (value: boolean) => void
+  isDisabled?: boolean
 }
 
 /** The whole row is the control, because a switch alone is smaller than a touch target. */
-export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       label={label}
       accessibilityHint={description}
       aria-checked={value}
+      disabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <Row gap="md">

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon'
 import { Row } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
+import { useIsNarrowScreen } from '@/components/useIsNarrowScreen'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Section } from './area'
 import { appendUnreadCount } from './tabAccessibility'
@@ -26,7 +27,7 @@ export function SectionPills({
   selectedId,
   onSelect,
 }: SectionPillsProps): ReactElement {
-  const hasIcons = sections.length <= MAX_SECTION_COUNT_WITH_ICONS
+  const hasIcons = !useIsNarrowScreen() && sections.length <= MAX_SECTION_COUNT_WITH_ICONS
   return (
     <ScrollView
       horizontal

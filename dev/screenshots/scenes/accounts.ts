@@ -71,6 +71,7 @@ export const scenes: Scene[] = [
       await fillField(page, 'Password', TEST_PASSWORD)
       await pressInOrder('Create account', 'Create a business')(page)
       await fillField(page, 'Business name', 'Berg Candles')
+      await fillField(page, 'Sender address 1', 'hello@bergcandles.example')
       await pressInOrder('Create', 'Settings', 'Connections', 'Connect mailbox')(page)
     },
   },

@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
         body: 'The apron is too small.',
       })
       await openSection(page, 'Support', 'Tickets')
-      await pressFirst(page, /Wrong size/)
+      await pressFirst(page, /^Ticket #\d+: Wrong size/)
       await pressControl(page, 'More actions')
       await pressControl(page, 'Edit subject')
       await page.evaluate(() => window.dispatchEvent(new Event('offline')))

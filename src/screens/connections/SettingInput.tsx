@@ -11,7 +11,7 @@ import { SECURITY_OPTIONS, type SettingField } from './settingFields'
 
 const STORED_SECRET_PROPS = {
   placeholder: 'Unchanged',
-  hint: 'Enter it again if you change the server or the username.',
+  hint: 'Enter it again if you change the server or account.',
 }
 
 interface SettingInputProps {

@@ -42,6 +42,7 @@ function renderFileDetails(
             : 'Only empty fields of existing members are filled in.'
         }
         value={shouldOverwrite}
+        isDisabled={!reviseFile}
         onChange={(value) => void reviseFile?.(() => ({ ...file, shouldOverwrite: value }))}
       />
     </>

@@ -25,6 +25,7 @@ export function CustomerItem({ record }: CustomerItemProps): ReactElement {
   const details = {
     title: name,
     subtitle: email === name ? undefined : email,
+    subtitleLineCount: 1,
     leading: <Avatar name={name} />,
   }
 

@@ -52,6 +52,7 @@ export function NeedsMeRow({ item, hasBusinessName, onSnooze }: NeedsMeRowProps)
         <QueueRowContent
           picture={<IconTile icon={icon} tone={tone} />}
           title={title}
+          titleLineCount={isFailure ? 2 : 1}
           age={age}
           detail={joinDetails(hasBusinessName && snoozedUntil === null && businessName, detail)}
           marks={mark && [mark]}
