@@ -50,7 +50,7 @@ export async function saveOrder(
     storefrontFulfilment: details.fulfilment,
   }
   // Search results are sorted by `createdAt`, and an import stores the newest orders first.
-  const createdAt = Math.min(details.placedAt, transaction.now)
+  const createdAt = isImported ? details.placedAt : transaction.now
   if (!previous) transaction.create(orderCollection, id, fields, createdAt)
   else if (!isEqual(fields, previous)) transaction.upsert(orderCollection, id, fields)
   const order = recalculateOrder(transaction, id, previous)
