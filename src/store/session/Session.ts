@@ -15,6 +15,7 @@ import { CachePersister, isRequiredAtStartup } from '../records/CachePersister'
 import { RecordStore } from '../records/RecordStore'
 import { CollectionView } from '../records/selectRecords'
 import { UserStorage, type KeyValueStorage } from '../UserStorage'
+import { watchStoredRecord } from './watchStoredRecord'
 
 const SELECTED_BUSINESS_KEY = 'selectedBusinessId'
 
@@ -102,16 +103,7 @@ export class Session {
   ): Unsubscribe {
     const watchedRecord = { id }
     this.watchedRecords.add(watchedRecord)
-    const unsubscribe = this.backend.watchRecord(collection, id, {
-      next: (received) => {
-        // A user of two businesses may read both, but a record shows only in its own.
-        const record = received && belongsToScope(received, scope) ? received : undefined
-        if (record) this.records.storeRecords(scope, collection, [record])
-        else this.records.deleteRecord(scope, collection, id)
-        observer?.next(record)
-      },
-      error: (error) => observer?.error(error),
-    })
+    const unsubscribe = watchStoredRecord(this, { scope, collection, id }, observer)
     return () => {
       unsubscribe()
       this.watchedRecords.delete(watchedRecord)
@@ -178,8 +170,4 @@ export class Session {
   ): Promise<void> {
     await this.outbox.enqueue(scope, saveOwnDocument, { collection: collection.name, id, fields })
   }
-}
-
-function belongsToScope(record: StoredRecord, scope: string): boolean {
-  return scope === ACCOUNT_SCOPE || ('businessId' in record && record.businessId === scope)
 }
