@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { act, render, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { deleteApp } from 'firebase/app'
 import { signInWithEmailAndPassword } from 'firebase/auth'
 import { createEmulatorClient } from '@dev/createEmulatorClient'
@@ -9,6 +9,7 @@ import { TEST_PASSWORD } from '@dev/testLogins'
 import { App } from '../../App'
 import { createAuthPersistence } from './authPersistence'
 import { MemoryStorage } from './MemoryStorage'
+import { renderLive } from './renderLive'
 import { TestNetwork } from './TestNetwork'
 
 const phones = new Set()
@@ -45,7 +46,7 @@ export class TestPhone {
       pushGateway: this.pushGateway,
       deviceCalendar: this.deviceCalendar,
     }
-    this.#view = render(<App dependencies={dependencies} />)
+    this.#view = renderLive(<App dependencies={dependencies} />)
   }
 
   async quit() {

@@ -11,39 +11,22 @@ export async function countTaps(run) {
   return tapCount - initialCount
 }
 
-function isMounted(element) {
-  return element === screen.UNSAFE_root || (element.parent !== null && isMounted(element.parent))
-}
-
-/**
- * Passes the result of `findElement` to `dispatchEvent`. A snapshot can unmount the element before
- * its query resolves, and `fireEvent` ignores such an element, so its replacement is found instead.
- */
-export async function fireOnElement(findElement, dispatchEvent) {
-  const element = await findElement()
-  if (!isMounted(element)) return fireOnElement(findElement, dispatchEvent)
-  await act(async () => dispatchEvent(element))
-}
-
 /** Waits for the control with this label and role, and presses it. */
-export function pressControl(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false })
   tapCount++
-  return fireOnElement(
-    () => screen.findByRole(role, { name, disabled: false, busy: false }),
-    fireEvent.press,
-  )
+  await act(async () => fireEvent.press(control))
 }
 
 /** Much faster than `pressControl`, whose query by role takes long in a large tree. */
-export function pressLabel(label) {
-  return fireOnElement(() => screen.findByLabelText(label), fireEvent.press)
+export async function pressLabel(label) {
+  const control = await screen.findByLabelText(label)
+  await act(async () => fireEvent.press(control))
 }
 
-export function fillField(label, text) {
-  return fireOnElement(
-    () => screen.findByLabelText(label),
-    (field) => fireEvent.changeText(field, text),
-  )
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
 }
 
 export async function openSection(tab, section) {
