@@ -7,13 +7,41 @@ const { root } = parse(`
   message ListenRequest { string database = 1; Target add_target = 2; int32 remove_target = 3; }
   message ListenResponse {
     oneof response_type {
-      bytes target_change = 2;
-      bytes document_change = 3;
-      bytes document_delete = 4;
+      TargetChange target_change = 2;
+      DocumentChange document_change = 3;
+      DocumentDelete document_delete = 4;
       bytes filter = 5;
-      bytes document_remove = 6;
+      DocumentRemove document_remove = 6;
     }
   }
+  message TargetChange {
+    int32 type = 1; repeated int32 target_ids = 2; Status cause = 3; bytes resume_token = 4;
+    Timestamp read_time = 6;
+  }
+  message DocumentChange {
+    Document document = 1; repeated int32 target_ids = 5; repeated int32 removed_target_ids = 6;
+  }
+  message DocumentDelete {
+    string document = 1; Timestamp read_time = 4; repeated int32 removed_target_ids = 6;
+  }
+  message DocumentRemove {
+    string document = 1; repeated int32 removed_target_ids = 2; Timestamp read_time = 4;
+  }
+  message Document {
+    string name = 1; repeated Field fields = 2; Timestamp create_time = 3; Timestamp update_time = 4;
+  }
+  message Field { string key = 1; Value value = 2; }
+  message Value {
+    oneof value_type {
+      bool boolean_value = 1; int64 integer_value = 2; fixed64 double_value = 3;
+      MapValue map_value = 6; ArrayValue array_value = 9; Timestamp timestamp_value = 10;
+      int32 null_value = 11; string string_value = 17; bytes bytes_value = 18;
+    }
+  }
+  message MapValue { repeated Field fields = 1; }
+  message ArrayValue { repeated Value values = 1; }
+  message Timestamp { int64 seconds = 1; int32 nanos = 2; }
+  message Status { int32 code = 1; string message = 2; repeated bytes details = 3; }
 `)
 const requestType = root.lookupType('ListenRequest')
 const responseType = root.lookupType('ListenResponse')
@@ -32,6 +60,7 @@ export function encodeListenRequest(request: ListenRequest): Uint8Array {
   return requestType.encode(request).finish()
 }
 
+/** False also if another response has overwritten bytes inside a nested message or a string. */
 export function isListenResponse(message: Buffer): boolean {
   try {
     const encoded = responseType.encode(responseType.decode(message)).finish()
