@@ -1,7 +1,7 @@
 import { decodeListenRequest, isListenResponse } from './listenMessages'
 
 it('accepts a target change as a response', () => {
-  expect(isListenResponse(Buffer.from([0x12, 2, 8, 1]))).toBe(true)
+  expect(isListenResponse(Buffer.from([0x12, 6, 8, 1, 0x12, 2, 0xea, 7]))).toBe(true)
 })
 
 it('accepts a document whose field is null', () => {

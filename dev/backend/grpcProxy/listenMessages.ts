@@ -43,6 +43,8 @@ const { root } = parse(`
   message Timestamp { int64 seconds = 1; int32 nanos = 2; }
   message Status { int32 code = 1; string message = 2; repeated bytes details = 3; }
 `)
+// Until it is resolved, a type does not pack its repeated numbers as proto3 does.
+root.resolveAll()
 const requestType = root.lookupType('ListenRequest')
 const responseType = root.lookupType('ListenResponse')
 
