@@ -71,11 +71,25 @@ it("ends the client's stream when a response stays incomplete", () => {
 })
 
 it("ends the client's stream after 15 seconds without a response", () => {
+  jest.advanceTimersByTime(10_000)
   upstream.emit('data', RESPONSE)
   jest.advanceTimersByTime(14_999)
   expect(client.end).not.toHaveBeenCalled()
 
   jest.advanceTimersByTime(1)
+
+  expect(client.end).toHaveBeenCalled()
+})
+
+it("ends the client's stream after 15 seconds in which a result was only repeated", () => {
+  const documentChange = frameMessage(Buffer.from([0x1a, 5, 0x0a, 3, 0x0a, 1, 0x61]))
+  const reset = frameMessage(Buffer.from([0x12, 2, 8, 4]))
+  upstream.emit('data', documentChange)
+  jest.advanceTimersByTime(10_000)
+  upstream.emit('data', Buffer.concat([reset, documentChange]))
+  expect(client.end).not.toHaveBeenCalled()
+
+  jest.advanceTimersByTime(5000)
 
   expect(client.end).toHaveBeenCalled()
 })

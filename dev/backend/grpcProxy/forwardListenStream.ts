@@ -1,6 +1,12 @@
+import { hash } from 'node:crypto'
 import type { Duplex } from 'node:stream'
 import { frameMessage, GrpcMessageReader } from './GrpcMessageReader'
-import { decodeListenRequest, encodeListenRequest, isListenResponse } from './listenMessages'
+import {
+  decodeListenRequest,
+  encodeListenRequest,
+  isListenResponse,
+  isResultDelimiter,
+} from './listenMessages'
 
 /** The emulator writes a message at once, so one that stays incomplete has a wrong length. */
 const INCOMPLETE_MESSAGE_TIMEOUT_MS = 2000
@@ -14,8 +20,9 @@ const CLOSE_DELAY_MS = 10_000
  *
  * - It sometimes interleaves two responses, after which the SDK backs off for a minute. The client's
  *   stream is ended instead, so the SDK resumes at once.
- * - The same race can drop a response, or all later ones, without a trace. An idle stream is
- *   therefore ended too, and the SDK reads its targets again.
+ * - The same race can drop a response, or all later ones of a target, without a trace. An idle
+ *   stream is therefore ended too, and the SDK reads its targets again. A stream that only repeats
+ *   results is idle, because any business's commit to a collection resends each query of it.
  * - A commit that notifies a stream while it closes is applied, but returns an error. The
  *   emulator's stream is therefore closed only after its targets have been removed.
  */
@@ -48,18 +55,26 @@ function forwardRequests(client: Duplex, upstream: Duplex): void {
 
 function forwardResponses(upstream: Duplex, client: Duplex): void {
   const reader = new GrpcMessageReader()
-  let timer = setTimeout(() => client.end(), IDLE_TIMEOUT_MS)
+  const responseHashes = new Set<string>()
+  const idleTimer = setTimeout(() => client.end(), IDLE_TIMEOUT_MS)
+  let incompleteMessageTimer: NodeJS.Timeout | undefined
+
+  function forwardResponse(message: Buffer): void {
+    writeMessage(client, message)
+    const responseHash = hash('sha256', message)
+    if (responseHashes.has(responseHash) || isResultDelimiter(message)) return
+    responseHashes.add(responseHash)
+    idleTimer.refresh()
+  }
 
   upstream.on('data', (chunk: Buffer) => {
-    clearTimeout(timer)
+    clearTimeout(incompleteMessageTimer)
     for (const message of reader.read(chunk)) {
-      if (isListenResponse(message)) writeMessage(client, message)
+      if (isListenResponse(message)) forwardResponse(message)
       else client.end()
     }
-    const timeoutMs = reader.hasIncompleteMessage()
-      ? INCOMPLETE_MESSAGE_TIMEOUT_MS
-      : IDLE_TIMEOUT_MS
-    timer = setTimeout(() => client.end(), timeoutMs)
+    if (reader.hasIncompleteMessage())
+      incompleteMessageTimer = setTimeout(() => client.end(), INCOMPLETE_MESSAGE_TIMEOUT_MS)
   })
 }
 

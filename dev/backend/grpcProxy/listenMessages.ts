@@ -48,6 +48,9 @@ root.resolveAll()
 const requestType = root.lookupType('ListenRequest')
 const responseType = root.lookupType('ListenResponse')
 
+const TARGET_ADDED = 1
+const TARGET_REMOVED = 2
+
 interface ListenRequest {
   database?: string
   addTarget?: { targetId: number }
@@ -70,4 +73,10 @@ export function isListenResponse(message: Buffer): boolean {
   } catch {
     return false
   }
+}
+
+/** Whether a valid response is a RESET, CURRENT or NO_CHANGE, which enclose each result. */
+export function isResultDelimiter(message: Buffer): boolean {
+  const { targetChange } = responseType.toObject(responseType.decode(message))
+  return targetChange !== undefined && ![TARGET_ADDED, TARGET_REMOVED].includes(targetChange.type)
 }
