@@ -15,6 +15,7 @@ import { CachePersister, isRequiredAtStartup } from '../records/CachePersister'
 import { RecordStore } from '../records/RecordStore'
 import { CollectionView } from '../records/selectRecords'
 import { UserStorage, type KeyValueStorage } from '../UserStorage'
+import { watchStoredList } from './watchStoredList'
 import { watchStoredRecord } from './watchStoredRecord'
 
 const SELECTED_BUSINESS_KEY = 'selectedBusinessId'
@@ -119,13 +120,7 @@ export class Session {
     const releaseList = this.records.retainList(listKey)
     const watchedList = { query, listKey }
     this.watchedLists.add(watchedList)
-    const unsubscribe = this.backend.watchQuery(query, {
-      next: (result) => {
-        this.records.storeList(query, result, listKey)
-        observer?.next?.(result)
-      },
-      error: (error) => observer?.error?.(error),
-    })
+    const unsubscribe = watchStoredList(this, { query, listKey }, observer)
     return () => {
       unsubscribe()
       releaseList()
