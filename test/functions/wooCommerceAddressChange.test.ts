@@ -12,60 +12,72 @@ async function connectShop({ credentials }) {
   await business.runJobs('syncShop')
 }
 
+async function updateOrders(fields) {
+  for (const { id } of await business.listRecords('orders')) {
+    await server.firestore.doc(`orders/${id}`).update(fields)
+  }
+}
+
 beforeEach(async () => {
   business = await createIsolatedShop(server)
   shop = await startLocalShop()
   otherShop = await startLocalShop()
   shop.addHistory(2)
   await connectShop(shop)
-  // The stand-in's orders lack the `_links` from which this address is derived.
-  const adminUrl = 'https://old.example/wp-admin/post.php'
-  for (const { id } of await business.listRecords('orders')) {
-    await server.firestore.doc(`orders/${id}`).update({ adminUrl })
-  }
 })
 
 afterEach(() => [shop, otherShop].forEach(({ stop }) => stop()))
 
-describe('the same shop at a new address', () => {
-  beforeEach(async () => {
-    Object.assign(otherShop.state, structuredClone(shop.state), { webhooks: [] })
-    otherShop.addOrder()
-    await connectShop(otherShop)
+describe.each([
+  [
+    'another address',
+    { adminUrl: 'https://old.example/wp-admin/post.php' },
+    'has the orders of old.example',
+  ],
+  ['version 1.0', { adminUrl: null, sourceId: null }, 'has none of this business’s'],
+])('with orders of %s', (_, orderFields, expectedError) => {
+  beforeEach(() => updateOrders(orderFields))
+
+  describe('the same shop at a new address', () => {
+    beforeEach(async () => {
+      Object.assign(otherShop.state, structuredClone(shop.state), { webhooks: [] })
+      otherShop.addOrder()
+      await connectShop(otherShop)
+    })
+
+    it('is imported', async () => {
+      expect(await business.listRecords('orders')).toHaveLength(3)
+    })
+
+    it('takes over the webhooks', async () => {
+      await business.runJobs('removeShopWebhooks')
+
+      expect([shop, otherShop].map(({ state }) => state.webhooks.length)).toEqual([0, 6])
+    })
   })
 
-  it('is imported', async () => {
-    expect(await business.listRecords('orders')).toHaveLength(3)
-  })
+  describe('a different shop whose order ids overlap', () => {
+    let storedOrders
 
-  it('takes over the webhooks', async () => {
-    await business.runJobs('removeShopWebhooks')
+    beforeEach(async () => {
+      storedOrders = await business.listRecords('orders')
+      otherShop.addOrder()
+      await connectShop(otherShop)
+    })
 
-    expect([shop, otherShop].map(({ state }) => state.webhooks.length)).toEqual([0, 6])
-  })
-})
+    it('changes no stored order', async () => {
+      expect(await business.listRecords('orders')).toEqual(storedOrders)
+    })
 
-describe('a different shop whose order ids overlap', () => {
-  let storedOrders
+    it('gets no webhooks', () => {
+      expect(otherShop.state.webhooks).toEqual([])
+    })
 
-  beforeEach(async () => {
-    storedOrders = await business.listRecords('orders')
-    otherShop.addOrder()
-    await connectShop(otherShop)
-  })
-
-  it('changes no stored order', async () => {
-    expect(await business.listRecords('orders')).toEqual(storedOrders)
-  })
-
-  it('gets no webhooks', () => {
-    expect(otherShop.state.webhooks).toEqual([])
-  })
-
-  it('is reported with the address of the first shop', async () => {
-    expect(await business.readConnection('woocommerce')).toMatchObject({
-      isBroken: true,
-      lastError: expect.stringContaining('has the orders of old.example'),
+    it('is reported to the owner', async () => {
+      expect(await business.readConnection('woocommerce')).toMatchObject({
+        isBroken: true,
+        lastError: expect.stringContaining(expectedError),
+      })
     })
   })
 })

@@ -1,6 +1,9 @@
+import { SECOND_MS } from '@domain/core/values/time'
+import type { Order } from '@domain/orders/records'
 import { readPage } from '@functions/core/database/readRecords'
+import { getOrderId } from '@functions/orders/orderEvent'
 import { gmtTimeSchema } from '@functions/storefronts/woocommerce/fields'
-import { MAX_PAGE_SIZE, resourceSchema } from '../api/ShopClient'
+import { createTimeQuery, MAX_PAGE_SIZE, resourceSchema } from '../api/ShopClient'
 import { ShopFailure } from '../api/ShopFailure'
 import { sourceOrdersQuery } from './queries'
 import type { SyncRun } from './syncRun'
@@ -8,8 +11,8 @@ import type { SyncRun } from './syncRun'
 const datedOrderSchema = resourceSchema.extend({ date_created_gmt: gmtTimeSchema })
 
 /**
- * Rejects if the latest stored orders came from another address and the shop has none of them, since
- * its sync would overwrite and delete them. A shop that has moved to a new address passes.
+ * Rejects if the latest stored orders came from another or an unknown address and the shop has none
+ * of them, since its sync would overwrite and delete them. A shop that has moved passes.
  */
 export async function requireSameShop({ server, settings, client }: SyncRun): Promise<void> {
   const { businessId, baseUrl } = settings
@@ -22,19 +25,28 @@ export async function requireSameShop({ server, settings, client }: SyncRun): Pr
       limit: MAX_PAGE_SIZE,
     }),
   )
-  const otherAdminUrl = latestOrders.find(
-    ({ adminUrl }) => adminUrl !== null && !adminUrl.startsWith(`${baseUrl}/wp-admin/`),
-  )?.adminUrl
-  if (!otherAdminUrl) return
+  const otherOrders = latestOrders.filter(
+    ({ adminUrl }) => !adminUrl?.startsWith(`${baseUrl}/wp-admin/`),
+  )
+  if (otherOrders.length === 0) return
 
-  const timesBySourceId = new Map(latestOrders.map((order) => [order.sourceId, order.placedAt]))
+  // The shop is queried by time, because an order of version 1.0 may have no `sourceId`.
+  const timesById = new Map(latestOrders.map(({ id, placedAt }) => [id, placedAt]))
   const { rows } = await client.readPage('orders', datedOrderSchema, {
-    include: latestOrders.flatMap(({ sourceId }) => sourceId ?? []),
+    ...createTimeQuery({ before: Math.max(...timesById.values()) + SECOND_MS }),
+    orderby: 'date',
+    order: 'desc',
     _fields: ['id', 'date_created_gmt'],
   })
-  if (rows.some((row) => timesBySourceId.get(row.id) === row.date_created_gmt)) return
-  throw new ShopFailure(
-    `This business has the orders of ${new URL(otherAdminUrl).host}, and this is a different shop. Connect that shop again, and add another business for this one.`,
-    { isTemporary: false },
+  const hasStoredOrder = rows.some(
+    (row) => timesById.get(getOrderId(businessId, 'woocommerce', row.id)) === row.date_created_gmt,
   )
+  if (!hasStoredOrder) throw new ShopFailure(describeOtherShop(otherOrders), { isTemporary: false })
+}
+
+function describeOtherShop(orders: Order[]): string {
+  const adminUrl = orders.find((order) => order.adminUrl !== null)?.adminUrl
+  return adminUrl
+    ? `This business has the orders of ${new URL(adminUrl).host}, and this is a different shop. Connect that shop again, and add another business for this one.`
+    : 'This shop has none of this business’s WooCommerce orders. Add another business for it. If it is the same shop, connect it again after its next order.'
 }

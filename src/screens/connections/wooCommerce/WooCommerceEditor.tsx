@@ -9,7 +9,6 @@ import { ScrollContent } from '@/components/ScrollContent'
 import { Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import { useBusiness } from '@/store/hooks/useBusiness'
 import { useConnectShop } from './useConnectShop'
 
 const KEY_PROPS = { ...INPUT_PRESETS.verbatim, autoComplete: 'off' } as const
@@ -19,8 +18,6 @@ interface WooCommerceEditorProps {
 }
 
 export function WooCommerceEditor({ connection }: WooCommerceEditorProps): ReactElement {
-  // The first order locks the currency.
-  const mayHaveOrders = useBusiness().isCurrencyLocked
   const navigation = useAppNavigation()
   const [storedUrl] = useState(String(connection?.publicSettings.baseUrl ?? ''))
   const [hasOwnKeys, setHasOwnKeys] = useState(false)
@@ -41,11 +38,7 @@ export function WooCommerceEditor({ connection }: WooCommerceEditorProps): React
           name="baseUrl"
           label="Shop address"
           placeholder="myshop.com"
-          hint={
-            storedUrl || mayHaveOrders
-              ? 'Add another business for a different shop. Here, it could replace older WooCommerce orders.'
-              : undefined
-          }
+          hint={storedUrl ? 'For a second shop, add another business.' : undefined}
           onSubmitEditing={hasOwnKeys ? undefined : submission.submit}
         />
         {hasOwnKeys && (
