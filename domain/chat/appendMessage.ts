@@ -30,8 +30,12 @@ export function appendMessage(records: ChangeSet, message: NewChatMessage): Chat
     lastMessageAt: sentAt,
   })
   const isOutboundSms = conversation.kind === 'sms' && !isFromCustomer
-  const status = isOutboundSms ? 'sending' : 'sent'
-  return records.create(chatMessageCollection, id, { ...fields, sentAt, status })
+  return records.create(chatMessageCollection, id, {
+    ...fields,
+    sentAt,
+    status: isOutboundSms ? 'sending' : 'sent',
+    questionReceivedAt: isOutboundSms ? conversation.firstUnansweredAt : null,
+  })
 }
 
 /** Stores a reply that nobody wrote. The customer keeps waiting, and it is never mailed. */

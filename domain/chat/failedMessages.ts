@@ -22,3 +22,27 @@ export function setFailureMark(
     hasFailedMessage: failedMessageIds.length > 0,
   })
 }
+
+/** After `failed` did not arrive, the customer waits again, unless staff have acted since. */
+export function resumeWait(records: ChangeSet, failed: ChatMessage): void {
+  const thread = records.get(conversationCollection, failed.conversationId)
+  const lastActionAt = Math.max(thread.lastReplyAt ?? 0, thread.resolvedAt ?? 0)
+  if (failed.questionReceivedAt === null || lastActionAt > failed.sentAt) return
+  records.update(conversationCollection, thread.id, {
+    firstUnansweredAt: failed.questionReceivedAt,
+  })
+}
+
+/** For a failed text that is sent again or has arrived. Only a later customer message still waits. */
+export function revertFailure(records: ChangeSet, message: ChatMessage): void {
+  setFailureMark(records, message, false)
+  const { id, firstUnansweredAt, lastCustomerMessageAt } = records.get(
+    conversationCollection,
+    message.conversationId,
+  )
+  if (firstUnansweredAt === null || firstUnansweredAt !== message.questionReceivedAt) return
+  const hasLaterQuestion = (lastCustomerMessageAt ?? 0) > message.sentAt
+  records.update(conversationCollection, id, {
+    firstUnansweredAt: hasLaterQuestion ? lastCustomerMessageAt : null,
+  })
+}

@@ -98,6 +98,8 @@ export const chatMessageCollection = defineCollection({
     sentAt: timestampSchema,
     status: z.enum(['sending', 'sent', 'failed']),
     failureReason: z.string().nullable().default(null),
+    /** The conversation's `firstUnansweredAt` before this outbound text. */
+    questionReceivedAt: timestampSchema.nullable().default(null),
     /** The number to which a copy of this failed text was sent. */
     resentToPhone: z.string().nullable().default(null),
     /** The id under which the SMS gateway knows the message. */

@@ -6,7 +6,7 @@ import { idSchema, newIdSchema } from '@domain/core/values/ids'
 import { formatPhone } from '@domain/core/values/phone'
 import { getAccessibleConversation, requireSendable } from './access'
 import { getSmsThreadId } from './conversationIds'
-import { setFailureMark } from './failedMessages'
+import { revertFailure, setFailureMark } from './failedMessages'
 import { appendStaffMessage, listMessageTargets } from './messageCommands'
 import { chatMessageCollection, conversationCollection, type ChatMessage } from './records'
 import { e164Schema, saveConversation } from './startCommands'
@@ -41,7 +41,7 @@ export const retrySms = defineCommand({
     const thread = records.get(conversationCollection, message.conversationId)
     requireSendable(thread, records.getBusiness())
     records.update(chatMessageCollection, message.id, { status: 'sending', failureReason: null })
-    setFailureMark(records, message, false)
+    revertFailure(records, message)
   },
 })
 
@@ -66,7 +66,7 @@ export const readdressSms = defineCommand({
     saveConversation(records, conversationId, { kind: 'sms', phone })
     appendStaffMessage({ id, conversationId, text: message.text, attachmentIds: [] }, context)
     records.update(chatMessageCollection, message.id, { resentToPhone: phone })
-    setFailureMark(records, message, false)
+    revertFailure(records, message)
   },
 })
 

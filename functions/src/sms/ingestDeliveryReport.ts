@@ -1,4 +1,4 @@
-import { setFailureMark } from '@domain/chat/failedMessages'
+import { revertFailure } from '@domain/chat/failedMessages'
 import { chatMessageCollection, conversationCollection } from '@domain/chat/records'
 import { createPreview } from '@domain/core/values/text'
 import type { Transaction } from '@functions/core/database/Transaction'
@@ -31,7 +31,7 @@ export async function ingestDeliveryReport(
     // A text whose submission seemed to fail may have reached the gateway after all.
     const wasFailed = message.status === 'failed'
     if (wasFailed && (await transaction.load(conversationCollection, message.conversationId))) {
-      setFailureMark(transaction, message, false)
+      revertFailure(transaction, message)
       await clearFailure(transaction, getSmsFailureKey(message))
     }
   }

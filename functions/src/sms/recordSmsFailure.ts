@@ -1,5 +1,5 @@
 import { getCustomerTitle } from '@domain/chat/conversationTitle'
-import { setFailureMark } from '@domain/chat/failedMessages'
+import { resumeWait, setFailureMark } from '@domain/chat/failedMessages'
 import {
   chatMessageCollection,
   conversationCollection,
@@ -26,6 +26,7 @@ export async function recordSmsFailure(
   const thread = await transaction.load(conversationCollection, message.conversationId)
   if (!thread || message.resentToPhone !== null) return
   setFailureMark(transaction, message, true)
+  resumeWait(transaction, message)
   const title = `Text not delivered to ${getCustomerTitle(thread)}`
   const subject = { ...getSmsFailureKey(message), title, authorId: message.senderId }
   await reportFailure(transaction, subject, failureReason)
