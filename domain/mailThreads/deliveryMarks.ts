@@ -2,7 +2,6 @@ import type { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { markThreadAnswered } from '@domain/inbox/appendMessage'
 import { getEarliestTime } from '@domain/mail/threadProgress'
 import { markTicketAnswered } from '@domain/tickets/appendTicketMessage'
-import type { Ticket } from '@domain/tickets/records'
 import { updateTicketRecord } from '@domain/tickets/updateTicketRecord'
 import { THREAD_COLLECTIONS, type ThreadLink, type ThreadMessage } from './threadMessage'
 
@@ -13,6 +12,14 @@ export function markAnswered(records: ChangeSet, reply: ThreadMessage): void {
   else markThreadAnswered(records, reply)
 }
 
+export function hasFailedFor(
+  { deliveryStatus, undeliveredRecipients }: ThreadMessage,
+  address: string,
+): boolean {
+  if (deliveryStatus !== 'failed') return false
+  return undeliveredRecipients.length === 0 || undeliveredRecipients.includes(address)
+}
+
 /** Marks the thread and reopens a ticket. A customer who got nothing is unanswered again. */
 export function markDeliveryFailed(
   records: ChangeSet,
@@ -20,10 +27,8 @@ export function markDeliveryFailed(
   message: ThreadMessage,
 ): void {
   const thread = records.get(THREAD_COLLECTIONS[kind], id)
-  const { undeliveredRecipients, questionReceivedAt } = message
-  const unreachedAddresses = message.to.filter(
-    (address) => undeliveredRecipients.length === 0 || undeliveredRecipients.includes(address),
-  )
+  const { questionReceivedAt } = message
+  const unreachedAddresses = message.to.filter((address) => hasFailedFor(message, address))
   const isUnanswered = questionReceivedAt !== null && unreachedAddresses.length > 0
   const failedMessageIds = [...new Set([...thread.failedMessageIds, message.id])]
   records.update(THREAD_COLLECTIONS[kind], id, {
@@ -35,18 +40,7 @@ export function markDeliveryFailed(
     }),
   })
   if (!('isSpam' in thread) || thread.isSpam) return
-  updateTicketRecord(records, id, {
-    status: 'open',
-    ...(isUnanswered &&
-      isOnlyReply(thread, message) && { firstReplyAt: null, firstReplyAuthorId: null }),
-  })
-}
-
-function isOnlyReply(
-  { firstReplyAt, lastMessageAt }: Ticket,
-  { createdAt }: ThreadMessage,
-): boolean {
-  return firstReplyAt !== null && firstReplyAt >= createdAt && lastMessageAt <= createdAt
+  updateTicketRecord(records, id, { status: 'open' })
 }
 
 export function clearFailureMarks(

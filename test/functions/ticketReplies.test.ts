@@ -168,16 +168,41 @@ describe('a failed reply', () => {
     expect((await readTicket(ticket.id)).firstReplyAt).toBe(createdAt)
   })
 
-  it('reopens a resolved ticket when it bounces', async () => {
-    const { id, internetMessageId } = await deliverReply({ status: 'resolved' })
-
+  function receiveBounce({ internetMessageId }) {
     const returnedHeaders = `Message-ID: ${internetMessageId}`
-    await receiveRawMail(
+    return receiveRawMail(
       business,
       buildBounce({ recipient: ticket.customerEmail, returnedHeaders }),
     )
+  }
 
-    expect(await readTicket(ticket.id)).toMatchObject({ status: 'open', failedMessageIds: [id] })
+  it('does not count as the first reply although the customer has written since', async () => {
+    const reply = await deliverReply()
+    await deliverCustomerReply(business, ticket)
+
+    await receiveBounce(reply)
+
+    expect((await readTicket(ticket.id)).firstReplyAt).toBeNull()
+  })
+
+  it('makes the next reply the first', async () => {
+    const reply = await deliverReply()
+    const { createdAt } = await deliverReply()
+
+    await receiveBounce(reply)
+
+    expect((await readTicket(ticket.id)).firstReplyAt).toBe(createdAt)
+  })
+
+  it('reopens a resolved ticket when it bounces', async () => {
+    const reply = await deliverReply({ status: 'resolved' })
+
+    await receiveBounce(reply)
+
+    expect(await readTicket(ticket.id)).toMatchObject({
+      status: 'open',
+      failedMessageIds: [reply.id],
+    })
   })
 
   it('leaves no mark or notice after Retry, and sets its status again', async () => {

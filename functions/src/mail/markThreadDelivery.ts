@@ -3,6 +3,7 @@ import { clearFailureMarks, markDeliveryFailed } from '@domain/mailThreads/deliv
 import { getThreadLink, type ThreadMessage } from '@domain/mailThreads/threadMessage'
 import type { Transaction } from '@functions/core/database/Transaction'
 import type { FailureSubject } from '@functions/failures/failures'
+import { correctFirstReply } from './correctFirstReply'
 import { queueMessageDeletion } from './deleteThreadMessages'
 import { loadCurrentThread, type CurrentThread } from './loadCurrentThread'
 import { loadMessage } from './loadMessage'
@@ -21,6 +22,8 @@ export async function markThreadDelivery(
     markDeliveryFailed(transaction, current.link, message)
   else await clearSupersededFailures(transaction, current, message)
   if (isAutomatic) return undefined
+  if (current?.link.kind === 'ticket')
+    await correctFirstReply(transaction, current.link.id, message)
   return {
     link: current?.link ?? getThreadLink(message),
     partId: message.id,
