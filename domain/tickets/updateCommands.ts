@@ -61,7 +61,11 @@ export function requireUnmerged(ticket: Ticket): void {
   throw new Refusal('failed-precondition', `Ticket #${ticket.number} was merged into another one.`)
 }
 
-function editTicket(ticket: Ticket, edit: Edit<TicketFields>, { records }: CommandContext): void {
+function editTicket(
+  ticket: Ticket,
+  edit: Edit<TicketFields>,
+  { records, userId }: CommandContext,
+): void {
   // A message reopens a ticket, and is a conflict of its own.
   const previous = { ...edit.previous, ...(ticket.status === 'open' && { status: 'open' }) }
   requireUnchangedFields(ticket, { ...edit, previous }, () => ({
@@ -74,7 +78,12 @@ function editTicket(ticket: Ticket, edit: Edit<TicketFields>, { records }: Comma
       userIds: ticket.assigneeId ? [ticket.assigneeId] : [],
     },
   }))
-  updateTicketRecord(records, ticket.id, edit.changes)
+  // A new `assignedAt` would end a snooze that the author has queued after taking the ticket.
+  const isSelfAssigned = edit.changes.assigneeId === userId
+  updateTicketRecord(records, ticket.id, {
+    ...edit.changes,
+    ...(isSelfAssigned && { assignedAt: ticket.assignedAt }),
+  })
 }
 
 export const updateTicket = defineCommand({

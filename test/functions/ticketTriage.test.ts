@@ -6,7 +6,7 @@ import { isMemberHidden } from '@domain/members/hiddenMembers'
 import { activityCollection, memberCollection } from '@domain/members/records'
 import { taskCollection } from '@domain/tasks/records'
 import { ticketMessageCollection } from '@domain/tickets/records'
-import { createTestBusiness } from '../support/builders'
+import { createTestAgent, createTestBusiness } from '../support/builders'
 import { runOwnerCommand } from '../support/mail'
 import { createTestMember } from '../support/members'
 import { createTestOrder } from '../support/orders'
@@ -49,9 +49,24 @@ it('changes several tickets although one of them no longer exists', async () => 
   expect(await readTicket(ticket.id)).toMatchObject({
     ...changes,
     resolvedAt: expect.any(Number),
-    assignedAt: expect.any(Number),
     firstUnansweredAt: null,
   })
+})
+
+it('sets assignedAt of a ticket that is given to a colleague', async () => {
+  const changes = { assigneeId: (await createTestAgent(business)).id }
+
+  await runOwnerCommand(business, 'updateTicket', { ticketId: ticket.id, changes })
+
+  expect((await readTicket(ticket.id)).assignedAt).toBeGreaterThan(ticket.createdAt)
+})
+
+it('leaves assignedAt of a ticket that the author takes', async () => {
+  const changes = { assigneeId: business.owner.id }
+
+  await runOwnerCommand(business, 'updateTicket', { ticketId: ticket.id, changes })
+
+  expect(await readTicket(ticket.id)).toMatchObject({ ...changes, assignedAt: null })
 })
 
 it('moves a ticket and its activity to another customer', async () => {
