@@ -33,3 +33,15 @@ it('reports an unknown outcome if the total is unchanged after a lost response',
     details: { isOutcomeUnknown: true },
   })
 })
+
+it('fails without a retry if the total cannot be read after a lost response', async () => {
+  const client = {
+    ...createLossyClient(),
+    read: () => Promise.reject(convertNetworkError(new Error())),
+  }
+
+  await expect(updateOrderAddress(client, PAID_BODY, 'USD', REQUEST)).rejects.toMatchObject({
+    message: expect.stringContaining('Check the address and the total'),
+    details: { isTemporary: false },
+  })
+})

@@ -5,6 +5,9 @@ import type { ShopClient, ShopResource } from '../api/ShopClient'
 import { ShopFailure } from '../api/ShopFailure'
 import { getOrderPath, readOrderBody } from '../api/shopOrders'
 
+const UNCONFIRMED_MESSAGE =
+  'WooCommerce stopped answering during this change. Check the address and the total there.'
+
 /**
  * WooCommerce recalculates the tax for a new address. If that changes the total of a paid order, the
  * total would no longer be what the customer paid, so the previous address is restored.
@@ -37,7 +40,9 @@ export async function updateOrderAddress(
       // After a lost response, a retry would read the recalculated total as the paid total.
       const isOutcomeUnknown = error instanceof ShopFailure && error.details.isOutcomeUnknown
       if (!isOutcomeUnknown || !body.date_paid_gmt) throw error
-      const currentBody = await readOrderBody(client, String(body.id)).catch(() => null)
+      const currentBody = await readOrderBody(client, String(body.id)).catch(() => {
+        throw new ShopFailure(UNCONFIRMED_MESSAGE, { isTemporary: false })
+      })
       if (!currentBody || currentBody.total === body.total) throw error
       return currentBody
     })
