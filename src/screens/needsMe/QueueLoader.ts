@@ -27,7 +27,7 @@ export interface LoadStatus {
 export class QueueLoader {
   private readonly session: Session
   private readonly onChange: () => void
-  private readonly pagersByKey = new Map<string, Pager<StoredRecord>>()
+  private readonly pagersByKey = new Map<string, unknown>()
   private readonly subscriptionsByKey = new Map<string, Unsubscribe>()
   private readonly selectedKeys = new Set<string>()
   private status: LoadStatus = { isLoaded: true, hasError: false }
@@ -109,14 +109,15 @@ export class QueueLoader {
 
   private getPager<R extends StoredRecord>(query: Query<R>): Pager<R> {
     const key = getQueryKey(query)
-    const pager = this.pagersByKey.get(key) ?? createPager<StoredRecord>(this.session, query)
+    // The key names the collection, so the pager is one for its records.
+    const existingPager = this.pagersByKey.get(key) as Pager<R> | undefined
+    const pager = existingPager ?? createPager(this.session, query)
     this.pagersByKey.set(key, pager)
     this.retain(key, () => {
       pager.state.subscribe(this.onChange)
       return pager.watchPages()
     })
-    // The key names the collection, so the pager is one for its records.
-    return pager as unknown as Pager<R>
+    return pager
   }
 
   private retain(key: string, subscribe: () => Unsubscribe): void {
