@@ -8,6 +8,8 @@ export class TestNetwork {
   ports = {}
   isConnected = true
   roundTripMs = 0
+  /** The device stays connected, but no request reaches Firestore. */
+  isFirestoreStalled = false
   #listeners = new Set()
   #servers = []
   #sockets = new Set()
@@ -50,7 +52,10 @@ export class TestNetwork {
       this.roundTripMs ? setTimeout(task, this.roundTripMs / 2) : task()
     this.#sockets.add(source)
     source.setNoDelay(true)
-    source.on('data', (chunk) => runDelayed(() => destination.write(chunk)))
+    source.on('data', (chunk) => {
+      const isDropped = this.isFirestoreStalled && source.localPort === this.ports.firestore
+      if (!isDropped) runDelayed(() => destination.write(chunk))
+    })
     source.on('error', () => destination.destroy())
     source.on('close', () => {
       this.#sockets.delete(source)

@@ -5,6 +5,8 @@ import './disableKeepAlive'
 
 // A file's first test also waits for Babel to compile the screens that it opens.
 configure({ asyncUtilTimeout: 60_000 })
+// React captures a stack trace for each element. Jest's limit of 100 frames slows every render.
+Error.stackTraceLimit = 10
 // Firestore logs each connection that a test cuts on purpose.
 setLogLevel('silent')
 
