@@ -40,7 +40,7 @@ export function revertFailure(records: ChangeSet, message: ChatMessage): void {
     conversationCollection,
     message.conversationId,
   )
-  if (firstUnansweredAt === null || firstUnansweredAt !== message.questionReceivedAt) return
+  if (firstUnansweredAt === null || firstUnansweredAt >= message.sentAt) return
   const hasLaterQuestion = (lastCustomerMessageAt ?? 0) > message.sentAt
   records.update(conversationCollection, id, {
     firstUnansweredAt: hasLaterQuestion ? lastCustomerMessageAt : null,

@@ -15,12 +15,13 @@ export const conversationBackfill = defineBackfill({
     const { id: conversationId, businessId, kind, unreadCount, lastMessageAt } = conversation
     if (kind === 'team' || isCurrent(conversation)) return undefined
     const messages = await readPage(firestore, chatMessagesQuery({ businessId, conversationId }))
-    const lastReplyAt = messages.find(({ isFromCustomer }) => !isFromCustomer)?.sentAt ?? null
+    const replies = messages.filter(({ isFromCustomer }) => !isFromCustomer)
+    const answeredAt = replies.find(({ status }) => status !== 'failed')?.sentAt ?? 0
     const needsAnswer = ({ sentAt, text }: ChatMessage): boolean =>
-      sentAt > (lastReplyAt ?? 0) && (kind !== 'sms' || parseOptOutKeyword(text) === undefined)
+      sentAt > answeredAt && (kind !== 'sms' || parseOptOutKeyword(text) === undefined)
     const isDone = unreadCount === 0 && now - lastMessageAt > MAX_READ_WAIT_MS
     const firstUnansweredAt = isDone ? null : (messages.findLast(needsAnswer)?.sentAt ?? null)
-    return { lastReplyAt, firstUnansweredAt }
+    return { lastReplyAt: replies[0]?.sentAt ?? null, firstUnansweredAt }
   },
 })
 
