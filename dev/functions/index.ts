@@ -7,7 +7,6 @@ import { createFunctions, SCHEDULES } from '@functions/createFunctions'
 import { getEmulatedFunctionsOrigin, LOOPBACK_HOST } from '../addresses'
 import { DEFAULT_CONNECTIONS } from '../defaultConnections'
 import { createDiskAttachmentStore } from './diskAttachmentStore'
-import { createIngestionBaselines } from './ingestionBaselines'
 import { resolveStandInSrv } from './standInDns'
 import { standInPushSender } from './standInPushSender'
 
@@ -37,7 +36,11 @@ const server: ServerAdapters = {
 
 export = {
   ...createFunctions(server),
-  ...createIngestionBaselines(server.firestore),
+  /** The baseline of the webhook benchmarks. */
+  baselineBareWrite: onRequest(async (request, response) => {
+    const { id } = await server.firestore.collection('baselineOrders').add(request.body)
+    response.json({ id })
+  }),
   /** `POST /runSchedule/<name>` runs one schedule, and `/runSchedule` all. The emulator runs none. */
   runSchedule: onRequest({ timeoutSeconds: 540 }, async (request, response) => {
     const name = request.path.slice(1)
