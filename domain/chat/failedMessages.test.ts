@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { ChangeSet } from '@domain/core/commands/ChangeSet'
 import { appendMessage } from './appendMessage'
 import { resumeWait, revertFailure } from './failedMessages'
-import { conversationCollection } from './records'
+import { chatMessageCollection, conversationCollection } from './records'
 
 let records
 let question
@@ -11,6 +11,16 @@ let reply
 function appendText({ isFromCustomer }) {
   const fields = { conversationId: 'thread', senderId: 'sender', text: 'Hi', attachmentIds: [] }
   return appendMessage(records, { ...fields, id: randomUUID(), isFromCustomer })
+}
+
+function failText({ id }) {
+  records.update(chatMessageCollection, id, { status: 'failed' })
+  const messages = records
+    .listChanges()
+    .filter(({ collection }) => collection === chatMessageCollection)
+    .map(({ record }) => record)
+    .sort((first, second) => second.sentAt - first.sentAt)
+  resumeWait(records, 'thread', messages)
 }
 
 function getWaitStart() {
@@ -26,7 +36,7 @@ beforeEach(() => {
 })
 
 it('resumes the wait from the question that a failed text answered', () => {
-  resumeWait(records, reply)
+  failText(reply)
 
   expect(getWaitStart()).toBe(question.sentAt)
 })
@@ -34,13 +44,30 @@ it('resumes the wait from the question that a failed text answered', () => {
 it('does not resume the wait after a later reply', () => {
   appendText({ isFromCustomer: false })
 
-  resumeWait(records, reply)
+  failText(reply)
+
+  expect(getWaitStart()).toBeNull()
+})
+
+it('resumes the wait when two consecutive texts both fail', () => {
+  const secondReply = appendText({ isFromCustomer: false })
+
+  failText(reply)
+  failText(secondReply)
+
+  expect(getWaitStart()).toBe(question.sentAt)
+})
+
+it('does not resume the wait of a chat that has been marked as done since', () => {
+  records.update(conversationCollection, 'thread', { resolvedAt: reply.sentAt + 1 })
+
+  failText(reply)
 
   expect(getWaitStart()).toBeNull()
 })
 
 it('ends the resumed wait when the text is sent again', () => {
-  resumeWait(records, reply)
+  failText(reply)
 
   revertFailure(records, reply)
 
@@ -48,7 +75,7 @@ it('ends the resumed wait when the text is sent again', () => {
 })
 
 it('keeps a later question waiting when the text is sent again', () => {
-  resumeWait(records, reply)
+  failText(reply)
   const laterQuestion = appendText({ isFromCustomer: true })
 
   revertFailure(records, reply)

@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@domain/core/commands/ChangeSet'
+import { getEarliestTime } from '@domain/mail/threadProgress'
 import { conversationCollection, type ChatMessage, type Conversation } from './records'
 
 const MAX_FAILED_ID_COUNT = 100
@@ -23,14 +24,23 @@ export function setFailureMark(
   })
 }
 
-/** After `failed` did not arrive, the customer waits again, unless staff have acted since. */
-export function resumeWait(records: ChangeSet, failed: ChatMessage): void {
-  const thread = records.get(conversationCollection, failed.conversationId)
-  const lastActionAt = Math.max(thread.lastReplyAt ?? 0, thread.resolvedAt ?? 0)
-  if (failed.questionReceivedAt === null || lastActionAt > failed.sentAt) return
-  records.update(conversationCollection, thread.id, {
-    firstUnansweredAt: failed.questionReceivedAt,
-  })
+/** The customer waits again if each reply since a question has failed. `messages` is newest first. */
+export function resumeWait(
+  records: ChangeSet,
+  conversationId: string,
+  messages: ChatMessage[],
+): void {
+  const { resolvedAt } = records.get(conversationCollection, conversationId)
+  const replies = messages.filter((message) => !message.isFromCustomer && !message.isAutomatic)
+  const lastAnswer = replies.find(
+    (reply) => reply.status !== 'failed' || reply.resentToPhone !== null,
+  )
+  const answeredAt = Math.max(lastAnswer?.sentAt ?? 0, resolvedAt ?? 0)
+  const firstUnansweredAt = getEarliestTime(
+    ...replies.filter(({ sentAt }) => sentAt > answeredAt).map((reply) => reply.questionReceivedAt),
+  )
+  if (firstUnansweredAt === null) return
+  records.update(conversationCollection, conversationId, { firstUnansweredAt })
 }
 
 /** For a failed text that is sent again or has arrived. Only a later customer message still waits. */

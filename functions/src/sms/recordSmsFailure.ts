@@ -1,5 +1,6 @@
 import { getCustomerTitle } from '@domain/chat/conversationTitle'
 import { resumeWait, setFailureMark } from '@domain/chat/failedMessages'
+import { chatMessagesQuery } from '@domain/chat/queries'
 import {
   chatMessageCollection,
   conversationCollection,
@@ -26,7 +27,11 @@ export async function recordSmsFailure(
   const thread = await transaction.load(conversationCollection, message.conversationId)
   if (!thread || message.resentToPhone !== null) return
   setFailureMark(transaction, message, true)
-  resumeWait(transaction, message)
+  const messagesQuery = chatMessagesQuery({
+    businessId: thread.businessId,
+    conversationId: thread.id,
+  })
+  resumeWait(transaction, thread.id, await transaction.loadQuery(messagesQuery))
   const title = `Text not delivered to ${getCustomerTitle(thread)}`
   const subject = { ...getSmsFailureKey(message), title, authorId: message.senderId }
   await reportFailure(transaction, subject, failureReason)
