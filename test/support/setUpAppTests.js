@@ -2,6 +2,7 @@ import { configure } from '@testing-library/react-native'
 import { setLogLevel } from 'firebase/firestore'
 import { Alert } from 'react-native'
 import './disableKeepAlive'
+import './unrefTimeouts'
 
 // A file's first test also waits for Babel to compile the screens that it opens.
 configure({ asyncUtilTimeout: 60_000 })
