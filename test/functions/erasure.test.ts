@@ -1,57 +1,27 @@
 import '../support/mockLogger'
-import { strFromU8, unzipSync } from 'fflate'
-import { writePersonalDataArchive } from '@/services/dataTransfer/writePersonalDataArchive'
 import { createCustomerShop } from '../support/isolatedCustomers'
 import { setUpLoopbackServer } from '../support/isolatedShop'
-import { INBOX_ADDRESS, SUPPORT_ADDRESS } from '../support/mail'
-import { buildWooOrder } from '../support/storefronts'
+import { SUPPORT_ADDRESS } from '../support/mail'
+import {
+  BILLING,
+  createShopWithPerson,
+  MAIL,
+  OTHER,
+  PAST,
+  PERSON,
+  receiveEverything,
+  SENDER,
+  WOO_ORDER,
+} from '../support/personalData'
 
-const PERSON = { name: 'Ottilie Quarrington', email: 'oq77@example.com', phone: '+12025550143' }
-const SENDER = `${PERSON.name} <${PERSON.email}>`
-const OTHER = { name: 'Bo Park', email: 'bo@example.com' }
 const DETAILS = /ottilie|quarrington|oq77|555.?0143|larkspur|peanut/i
-const PAST = '2026-01-05T10:00:00Z'
-const BILLING = {
-  first_name: 'Ottilie',
-  last_name: 'Quarrington',
-  address_1: '12 Larkspur Lane',
-  country: 'US',
-  ...PERSON,
-}
-const WOO_ORDER = buildWooOrder({
-  billing: BILLING,
-  customer_note: 'No peanuts',
-  refunds: [{ id: 1, total: '-1.00', reason: 'Peanut allergy' }],
-})
-const MAIL = {
-  from: SENDER,
-  text: 'No peanuts',
-  messageId: '<first@example.com>',
-  date: new Date(PAST),
-  attachments: [{ filename: 'note.txt', content: 'Peanut allergy' }],
-}
-const EVENTS = [
-  { type: 'member', id: 'account', updatedAt: PAST },
-  { type: 'chatMessage', id: 'chat', text: 'No peanuts' },
-  { type: 'ticket', id: 'form', subject: 'Peanuts', body: 'None, please' },
-]
 
 const server = setUpLoopbackServer()
 let shop
 
 beforeEach(async () => {
-  shop = await createCustomerShop(server)
-  await shop.createMember('person', { ...PERSON, notes: 'Peanut allergy' })
+  shop = await createShopWithPerson(server)
 })
-
-async function receiveEverything() {
-  await shop.sendMail(MAIL)
-  await shop.sendMail({ ...MAIL, to: INBOX_ADDRESS, messageId: '<second@example.com>' })
-  await shop.sendWoo('order.updated', WOO_ORDER)
-  await shop.sendCart({ id: 'cart', customer: PERSON })
-  for (const event of EVENTS) await shop.sendEvent({ ...event, customer: PERSON })
-  await shop.sendSms(PERSON.phone, 'text')
-}
 
 function insertRecord(collectionName, fields) {
   const time = new Date(PAST)
@@ -94,7 +64,7 @@ async function listTraces() {
 
 describe('erasure', () => {
   it('leaves the person in no collection and no file but an issued invoice', async () => {
-    await receiveEverything()
+    await receiveEverything(shop)
     await shop.sendWoo('order.updated', { ...WOO_ORDER, id: 816 })
     await shop.sendWoo('order.deleted', { id: 816 })
     await shop.createInvoice('draft', 'person')
@@ -142,7 +112,7 @@ describe('erasure', () => {
   })
 
   it('finishes more than a page of each kind of record after a crash', async () => {
-    await receiveEverything()
+    await receiveEverything(shop)
     for (const name of ['tickets', 'ticketMessages', 'messages', 'orders', 'carts', 'activities']) {
       await shop.duplicateFirstRecord(name, 100)
     }
@@ -168,10 +138,10 @@ describe('erasure', () => {
   }, 120_000)
 
   it('is not undone by redelivered events, older records or an import', async () => {
-    await receiveEverything()
+    await receiveEverything(shop)
     await erasePerson()
 
-    await receiveEverything()
+    await receiveEverything(shop)
     await shop.sendWoo('order.updated', {
       ...WOO_ORDER,
       status: 'completed',
@@ -242,7 +212,7 @@ describe('erasure', () => {
   })
 
   it('covers the records of an earlier address and of a deleted member', async () => {
-    await receiveEverything()
+    await receiveEverything(shop)
     await shop.runCommand('deleteMember', { memberId: 'person' })
     await shop.createMember('again', PERSON)
     await shop.sendOrder({ customer: PERSON })
@@ -308,43 +278,4 @@ describe('erasure', () => {
 
     expect(await otherShop.listValues('orders', 'customerName')).toEqual([PERSON.name, PERSON.name])
   })
-})
-
-it('exports each of the person’s records and files once, across pages', async () => {
-  await receiveEverything()
-  await shop.duplicateFirstRecord('ticketMessages', 250)
-  await shop.duplicateFirstRecord('orders', 250)
-  await shop.sendOrder({ customer: OTHER })
-  await shop.sendMail({ from: OTHER.email })
-  const pagePaths = []
-  async function runAction(_, { type }, payload) {
-    const page = await shop.runAction(type, payload)
-    pagePaths.push(...page.files.map(({ path }) => path))
-    return page
-  }
-  const chunks = []
-
-  await writePersonalDataArchive(
-    { session: { runAction }, signal: new AbortController().signal },
-    {
-      memberId: 'person',
-      readAttachment: ({ id }) => server.attachmentStore.read(`${shop.id}/attachments/${id}`),
-    },
-    (bytes) => chunks.push(bytes),
-  )
-
-  const files = unzipSync(Buffer.concat(chunks))
-  const readFiles = (pattern) =>
-    Object.keys(files)
-      .filter((path) => pattern.test(path))
-      .map((path) => strFromU8(files[path]))
-  expect(pagePaths).toEqual([...new Set(pagePaths)])
-  expect(JSON.parse(readFiles(/^member.json/)[0])).toMatchObject({
-    ...PERSON,
-    notes: 'Peanut allergy',
-  })
-  expect(readFiles(/^orders/)).toHaveLength(251)
-  expect(readFiles(/^tickets\/.+\//)).toHaveLength(252)
-  expect(readFiles(/note.txt$/)).toEqual(['Peanut allergy', 'Peanut allergy'])
-  expect(readFiles(/./).join()).not.toContain(OTHER.email)
 })
