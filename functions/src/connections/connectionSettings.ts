@@ -5,11 +5,11 @@ import {
   SECRET_SETTINGS,
   type ConnectionSettings,
 } from '@domain/connections/settings'
-import type { RecordOf } from '@domain/core/records/collection'
+import type { RecordOf, RecordReference } from '@domain/core/records/collection'
 import { businessCollection } from '@domain/core/tenancy/business'
 import { type ConnectionKind } from '@domain/core/tenancy/connectionKind'
 import { readRecord } from '@functions/core/database/readRecords'
-import { Transaction } from '@functions/core/database/Transaction'
+import type { Transaction } from '@functions/core/database/Transaction'
 import { decryptJson, encryptJson } from '@functions/core/security/encryption'
 import type { ServerAdapters } from '@functions/core/server'
 import { clearFailure } from '@functions/failures/failures'
@@ -37,22 +37,29 @@ export async function readConnectionSettings<Kind extends ConnectionKind>(
   return secret && decryptSettings(server, secret, kind)
 }
 
-/** Reads the settings and the status of a connection in one round trip. */
-export async function readSettingsWithStatus<Kind extends ConnectionKind>(
-  server: ServerAdapters,
+/** The documents that `loadSettingsWithStatus` reads. */
+export function listSettingsReferences(
   businessId: string,
-  kind: Kind,
-): Promise<{ settings?: StoredSettings<Kind>; connection?: Connection }> {
-  const records = new Transaction(server.firestore, businessId)
+  kind: ConnectionKind,
+): RecordReference[] {
   const id = getConnectionId(businessId, kind)
-  await records.loadAll([
+  return [
     [connectionSecretCollection, id],
     [connectionCollection, id],
-  ])
-  const secret = records.find(connectionSecretCollection, id)
+  ]
+}
+
+export async function loadSettingsWithStatus<Kind extends ConnectionKind>(
+  server: ServerAdapters,
+  transaction: Transaction,
+  kind: Kind,
+): Promise<{ settings?: StoredSettings<Kind>; connection?: Connection }> {
+  const id = getConnectionId(transaction.businessId, kind)
+  await transaction.loadAll(listSettingsReferences(transaction.businessId, kind))
+  const secret = transaction.find(connectionSecretCollection, id)
   return {
     settings: secret && decryptSettings(server, secret, kind),
-    connection: records.find(connectionCollection, id),
+    connection: transaction.find(connectionCollection, id),
   }
 }
 
@@ -149,8 +156,7 @@ export async function clearConnectionFailure(
 async function loadConnection(transaction: Transaction, kind: ConnectionKind): Promise<string> {
   const id = getConnectionId(transaction.businessId, kind)
   await transaction.loadAll([
-    [connectionCollection, id],
-    [connectionSecretCollection, id],
+    ...listSettingsReferences(transaction.businessId, kind),
     [connectionScheduleCollection, id],
   ])
   return id

@@ -1,10 +1,13 @@
 import type { z } from 'zod'
 import { parseOrRefuse, Refusal } from '@domain/core/refusal'
 import type { StorefrontKind } from '@domain/orders/records'
-import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { verifySignature } from '@functions/core/security/signature'
-import type { WebhookResult, WebhookSource } from '@functions/webhooks/webhookSource'
+import {
+  defineTransactionalSource,
+  type WebhookResult,
+  type WebhookSource,
+} from '@functions/webhooks/webhookSource'
 import { parsePlatformJson } from './platformFields'
 
 /** A Shopify order repeats each line in its fulfilments and refunds, at about 2 KB a copy. */
@@ -37,25 +40,23 @@ interface Platform extends Pick<WebhookSource, 'isPing'> {
 /** The webhook of a commerce platform that names each body's topic in a header. */
 export function createPlatformSource(platform: Platform): WebhookSource {
   const { kind, isPing, signatureHeader, topicHeader, handlers } = platform
-  return {
+  return defineTransactionalSource({
     kind,
     isPing,
     maxBodyBytes: MAX_BODY_BYTES,
     verify: (request, secret) =>
       verifySignature(secret, request.body, request.getHeader(signatureHeader)),
-    async ingest(request, server, businessId) {
+    parse(request) {
       const topic = request.getHeader(topicHeader)
       if (!topic) throw new Refusal('invalid-argument', `The ${topicHeader} header is missing`)
       const handler = handlers.find(({ topics }) => topics.includes(topic))
-      if (!handler) return { ignored: true }
+      if (!handler) return () => ({ ignored: true })
       const body = parsePlatformJson(request.body)
       const senderError = platform.describeErrorBody?.(body)
-      if (senderError) return { ignored: true, senderError }
+      if (senderError) return () => ({ ignored: true, senderError })
       const event = parseOrRefuse(handler.schema, body)
-      if (event === null) return { ignored: true }
-      return runTransaction(server.firestore, businessId, (transaction) =>
-        handler.ingest(transaction, event),
-      )
+      if (event === null) return () => ({ ignored: true })
+      return (transaction) => handler.ingest(transaction, event)
     },
-  }
+  })
 }

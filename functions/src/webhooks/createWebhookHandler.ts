@@ -1,11 +1,4 @@
-import { Refusal } from '@domain/core/refusal'
 import { newIdSchema } from '@domain/core/values/ids'
-import { readSettingsWithStatus } from '@functions/connections/connectionSettings'
-import {
-  hasRecentSuccess,
-  recordConnectionStatus,
-  recordWrongSignature,
-} from '@functions/connections/recordConnectionStatus'
 import {
   getClientAddress,
   getRequestBody,
@@ -15,7 +8,7 @@ import {
 } from '@functions/core/http/httpHandler'
 import { createClientRateLimiter } from '@functions/core/limits/rateLimiter'
 import type { ServerAdapters } from '@functions/core/server'
-import { isTestRequest } from './testRequest'
+import { WebhookIngester } from './WebhookIngester'
 import type { WebhookRequest, WebhookSource } from './webhookSource'
 
 const MAX_REQUESTS_PER_MINUTE = { toOneBusiness: 12_000, toAllBusinesses: 30_000 }
@@ -25,6 +18,7 @@ export function createWebhookHandler(
   sources: WebhookSource[],
 ): HttpHandler {
   const limiter = createClientRateLimiter(MAX_REQUESTS_PER_MINUTE)
+  const ingester = new WebhookIngester(server)
 
   return withErrorResponses(async (httpRequest, response) => {
     const [businessId = '', kind] = httpRequest.path.split('/').filter(Boolean).slice(-2)
@@ -42,29 +36,7 @@ export function createWebhookHandler(
       return
     }
 
-    const { settings, connection } = newIdSchema.safeParse(businessId).success
-      ? await readSettingsWithStatus(server, businessId, source.kind)
-      : {}
-    if (!settings || !source.verify(request, settings.secret)) {
-      if (settings) await recordWrongSignature(server, settings)
-      throw new HttpError(401, 'Unauthorized')
-    }
-    if (isTestRequest(request)) {
-      response.json({ ignored: true })
-      return
-    }
-
-    const { senderError, ...result } = await source
-      .ingest(request, server, businessId)
-      .catch(async (error: unknown) => {
-        if (error instanceof Refusal) {
-          await recordConnectionStatus(server, settings, error)
-        }
-        throw error
-      })
-    if (senderError || !connection || !hasRecentSuccess(connection, Date.now())) {
-      await recordConnectionStatus(server, settings, senderError ? { message: senderError } : null)
-    }
-    response.json(result)
+    if (!newIdSchema.safeParse(businessId).success) throw new HttpError(401, 'Unauthorized')
+    response.json(await ingester.ingest({ businessId, source, request }))
   })
 }

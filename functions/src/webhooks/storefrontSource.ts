@@ -1,10 +1,14 @@
 import { z } from 'zod'
 import { parseOrRefuse, Refusal } from '@domain/core/refusal'
-import { runTransaction } from '@functions/core/database/runTransaction'
 import type { Transaction } from '@functions/core/database/Transaction'
 import { parseJsonBody } from '@functions/core/http/parseJsonBody'
 import { verifySignature } from '@functions/core/security/signature'
-import { MAX_JSON_WEBHOOK_BYTES, type WebhookResult, type WebhookSource } from './webhookSource'
+import {
+  defineTransactionalSource,
+  MAX_JSON_WEBHOOK_BYTES,
+  type WebhookResult,
+  type WebhookSource,
+} from './webhookSource'
 
 /** Stores one `type` of event of Tilldesk's own storefront format. */
 export interface StorefrontEventHandler<Event = unknown> {
@@ -22,12 +26,12 @@ export function defineStorefrontEventHandler<Event>(
 const envelopeSchema = z.object({ type: z.string().max(100) })
 
 export function createStorefrontSource(handlers: StorefrontEventHandler[]): WebhookSource {
-  return {
+  return defineTransactionalSource({
     kind: 'storefront',
     maxBodyBytes: MAX_JSON_WEBHOOK_BYTES,
     verify: (request, secret) =>
       verifySignature(secret, request.body, request.getHeader('X-Tilldesk-Signature')),
-    async ingest(request, server, businessId) {
+    parse(request) {
       const data = parseJsonBody(request.body)
       const { type } = parseOrRefuse(envelopeSchema, data)
       const handler = handlers.find((candidate) => candidate.type === type)
@@ -36,11 +40,9 @@ export function createStorefrontSource(handlers: StorefrontEventHandler[]): Webh
         throw new Refusal('invalid-argument', `type: Expected one of ${types} (received "${type}")`)
       }
       const event = parseOrRefuse(handler.schema, data)
-      return runTransaction(server.firestore, businessId, (transaction) =>
-        handler.ingest(event, transaction),
-      )
+      return (transaction) => handler.ingest(event, transaction)
     },
-  }
+  })
 }
 
 declare module '@functions/core/area' {

@@ -33,6 +33,7 @@ export class Transaction extends ChangeSet {
   readonly firestore: Firestore
   private readonly documentsByPath: Map<string, LoadedDocument>
   private readonly directWrites = new Map<unknown, DocumentWrite>()
+  private readonly deferredReferences: RecordReference[] = []
 
   constructor(firestore: Firestore, businessId: string) {
     const documentsByPath = new Map<string, LoadedDocument>()
@@ -69,10 +70,15 @@ export class Transaction extends ChangeSet {
     this.directWrites.set(key, write)
   }
 
+  /** Adds `references` to the round trip of the next `loadAll`. */
+  deferLoad(references: RecordReference[]): void {
+    this.deferredReferences.push(...references)
+  }
+
   /** Loads the records in one round trip. Refuses if one of them belongs to another business. */
   async loadAll(references: RecordReference[]): Promise<void> {
     const collectionsByPath = new Map<string, Collection>()
-    for (const [collection, id] of references) {
+    for (const [collection, id] of [...references, ...this.deferredReferences.splice(0)]) {
       const path = id && getRecordPath(collection, id)
       if (path && !this.documentsByPath.has(path)) collectionsByPath.set(path, collection)
     }
