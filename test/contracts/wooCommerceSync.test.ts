@@ -1,9 +1,10 @@
 import { getEmulatedFunctionsOrigin } from '@dev/addresses'
-import { listStoredRecords } from '@dev/client/database'
+import { listStoredRecords, updateStoredRecord } from '@dev/client/database'
 import { DEV_WEBHOOK_SECRET } from '@dev/defaultConnections'
 import { waitUntil } from '@dev/waitUntil'
 import { getWebhookAddress } from '@domain/connections/webhookAddress'
 import { memberCollection } from '@domain/members/records'
+import { orderCollection } from '@domain/orders/records'
 import { createTestBusiness, createTestEmail } from '../support/builders'
 import {
   connectShop,
@@ -79,6 +80,17 @@ it('imports a customer who has no order', async () => {
 })
 
 it('has one webhook for each topic after connecting twice over a hand-made one', async () => {
+  await connectShop(business, shop)
+
+  expect(await listWebhookStatuses()).toEqual(ACTIVE_WEBHOOKS)
+})
+
+it('recognizes the shop by its orders when one was stored from another address', async () => {
+  const order = await shop.createOrder()
+  const { id } = await waitUntil(() => readShopOrder(business, order))
+  await disconnectShop(business, shop)
+  await updateStoredRecord(orderCollection, id, { adminUrl: 'https://old.example/wp-admin/' })
+
   await connectShop(business, shop)
 
   expect(await listWebhookStatuses()).toEqual(ACTIVE_WEBHOOKS)
