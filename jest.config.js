@@ -56,5 +56,6 @@ module.exports = {
   testTimeout: 180_000,
   // The emulators need processor time too.
   maxWorkers: 2,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, and freeing a larger heap can take longer.
+  workerIdleMemoryLimit: '700MB',
 }
