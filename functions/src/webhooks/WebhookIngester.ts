@@ -32,7 +32,7 @@ interface Ingestion {
 /** Verifies each delivery against the stored secret, ingests it and updates the connection's status. */
 export class WebhookIngester {
   private readonly server: ServerAdapters
-  /** The last secret read. It selects `tryIngestThenVerify`, and authorizes no write. */
+  /** The last secret read of each connection. It may be stale, so it authorizes no write. */
   private readonly secretsByConnectionId = new Map<string, string>()
 
   constructor(server: ServerAdapters) {
@@ -41,7 +41,7 @@ export class WebhookIngester {
 
   async ingest(delivery: Delivery): Promise<WebhookResult> {
     if (isTestRequest(delivery.request)) {
-      await this.verify(delivery)
+      await this.verifyDelivery(delivery)
       return { ignored: true }
     }
     const { result, settings, connection } =
@@ -54,7 +54,7 @@ export class WebhookIngester {
     return response
   }
 
-  private async verify({
+  private async verifyDelivery({
     businessId,
     source,
     request,
@@ -72,7 +72,7 @@ export class WebhookIngester {
 
   private async verifyThenIngest(delivery: Delivery): Promise<Ingestion> {
     const { businessId, source, request } = delivery
-    const { settings, connection } = await this.verify(delivery)
+    const { settings, connection } = await this.verifyDelivery(delivery)
     try {
       return { result: await source.ingest(request, this.server, businessId), settings, connection }
     } catch (error) {
